@@ -1,0 +1,66 @@
+import { z } from 'zod';
+import type { Situation } from '../ledger/decide';
+import type { Account } from '../records/directory';
+import { byId, cursor, noInput } from '../schemas/fields';
+import { scopeSchema } from '../schemas/scope';
+import { FIGURES, type Totals } from '../status/totals';
+import type { Day, DayRange, Instant } from '../time';
+import type { ValuedPosition } from '../valuation/position';
+import type { AccountFigures } from '../valuation/standing';
+import { call, type Page } from './define';
+
+export interface OfficeTotals extends Totals {
+  officeId: string;
+  code: string;
+  name: string;
+}
+
+export interface Status extends Totals, DayRange {
+  asOf: Instant;
+  /** Each in its own base currency. */
+  offices: OfficeTotals[];
+  /** Trading events that are not booked, and may belong in these figures. */
+  heldEvents: number;
+}
+
+export interface AccountRow
+  extends
+    AccountFigures,
+    Pick<Account, 'number' | 'clientId' | 'clientName' | 'type' | 'status' | 'openPositions'> {
+  accountId: string;
+  settledPl: string;
+  missing: string[];
+}
+
+export interface BreakdownRow extends AccountRow {
+  /** The chosen figure in the scope's currency; a count for `openPositions`. */
+  value: string | number | null;
+  /** `value` holds only the parts that are known. */
+  partial: boolean;
+}
+
+export interface Breakdown extends Page<BreakdownRow> {
+  currency: string;
+  asOf: Instant;
+  /** What the rows of all pages add up to, at the same instant. */
+  totals: Totals;
+}
+
+export interface ServerTime {
+  now: Instant;
+  today: Day;
+  timeZone: string;
+}
+
+export const statusCalls = {
+  getServerTime: call('dealer', noInput).returns<ServerTime>(),
+  getStatus: call('dealer', scopeSchema).returns<Status>(),
+  getBreakdown: call(
+    'dealer',
+    scopeSchema.extend({ figure: z.enum(FIGURES), cursor }),
+  ).returns<Breakdown>(),
+  /** An account's valuation, with a page of its open positions at the same prices. */
+  valueAccount: call('dealer', byId.extend({ cursor })).returns<
+    Page<ValuedPosition> & { situation: Situation; asOf: Instant }
+  >(),
+};

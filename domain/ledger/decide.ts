@@ -1,0 +1,73 @@
+import { decimal, withoutResidue, ZERO, type Decimal } from '../decimal';
+import { amountText, fromMinor } from '../money';
+import type { Account, Funds, Office } from '../records/directory';
+import { Refusal, type RefusalReason, type Risk } from '../refusal';
+import type { Market } from '../valuation/Market';
+import { freeFundsOf, marginStateOf, type Standing } from '../valuation/standing';
+import { addFunds, netMinor } from './funds';
+import type { OrderTerms } from './orders';
+
+/** All that a decision needs to know of an account. Plain JSON, so the app can preview with it. */
+export interface Situation extends Standing, Pick<Account, 'status' | 'heldEvents'> {
+  /** It holds positions, and its trading server has gone quiet. */
+  sourceSilent: boolean;
+}
+
+export interface Decision {
+  after: Situation;
+  /** Booking it needs `acknowledgeRisk` unless this is empty. */
+  risks: Risk[];
+}
+
+export const lowersFunds = (change: Funds): boolean => netMinor(change) < 0;
+
+function shortfall(reason: RefusalReason, available: Decimal, currency: string): Refusal {
+  const amount = amountText(available.gt(0) ? available : ZERO, currency, 'towardZero');
+  return new Refusal(reason, { available: { amount, currency } });
+}
+
+function checkWithdrawal(before: Situation, amountMinor: number): void {
+  const free = freeFundsOf(before);
+  if (free === null) throw new Refusal('rate-unavailable', { missing: before.missing });
+  if (fromMinor(amountMinor, before.currency).gt(free)) {
+    throw shortfall('insufficient-funds', free, before.currency);
+  }
+}
+
+function risksOf(after: Situation): Risk[] {
+  const state = marginStateOf(after);
+  const risks: Risk[] = [];
+  if (state === 'call') risks.push('margin-call');
+  if (state === 'unknown') risks.push('unvalued');
+  if (after.heldEvents > 0) risks.push('held-events');
+  if (after.sourceSilent) risks.push('source-silent');
+  return risks;
+}
+
+/** Checks the account's state, then its funds, then the risk. Throws the first refusal. */
+export function decideOrder(before: Situation, order: OrderTerms): Decision {
+  if (before.status === 'disabled') throw new Refusal('account-disabled');
+  if (order.type === 'withdrawal') checkWithdrawal(before, order.amountMinor);
+
+  const after = { ...before, ...addFunds(before, order.change) };
+  if (order.change.creditMinor < 0 && after.creditMinor < 0) {
+    const credit = fromMinor(before.creditMinor, before.currency);
+    throw shortfall('insufficient-credit', credit, before.currency);
+  }
+  return { after, risks: lowersFunds(order.change) ? risksOf(after) : [] };
+}
+
+export function needsApproval(
+  amountMinor: number,
+  currency: string,
+  office: Pick<Office, 'approvalAbove' | 'baseCurrency'>,
+  market: Market,
+): boolean {
+  if (office.approvalAbove === null) return false;
+  const size = market.convert(
+    fromMinor(amountMinor, currency).abs(),
+    currency,
+    office.baseCurrency,
+  );
+  return size.missing.length > 0 || withoutResidue(size.known).gt(decimal(office.approvalAbove));
+}

@@ -1,0 +1,29 @@
+/** Every bound that a dealer, an administrator or a connector can meet. */
+export const LIMITS = {
+  postingAmount: 10_000_000,
+  postingDecimals: 2,
+  commentLength: 500,
+  nameLength: 80,
+  leverage: 1000,
+  /** Custom claims hold 1,000 bytes. */
+  officesPerDealer: 24,
+  accountsPerClient: 200,
+  /** Positions or waiting postings that one edit of an account may rewrite. */
+  rowsPerAccountEdit: 10_000,
+  favourites: 200,
+  requestCharacters: 64_000,
+  batchBytes: 2 * 1024 * 1024,
+  batchEvents: 1000,
+  batchTicks: 10_000,
+  batchSymbols: 2000,
+  /** The latest prices of all symbols share one document. */
+  symbols: 3000,
+  postingsPerReply: 100,
+  /** A transaction's worth of these still adds up to a safe integer. */
+  feedAmountMinor: 90_000_000_000_000,
+} as const;
+
+export const PAGE_SIZE = 25;
+
+/** Firestore's limit on the combinations that one query's `in` filters make. */
+export const QUERY_COMBINATIONS = 30;

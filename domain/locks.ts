@@ -1,0 +1,41 @@
+import { isEmpty } from './ledger/funds';
+import { recordOf } from './lists';
+import type { Account, Client, Group, Office } from './records/directory';
+import { Refusal } from './refusal';
+
+// Which fields of a record can no longer change. The server enforces these, and forms show them.
+
+/** Another currency would change what the approval limit is worth, with nobody approving. */
+export const lockedOfficeFields = (office: Pick<Office, 'approvalAbove'>): 'baseCurrency'[] =>
+  office.approvalAbove === null ? [] : ['baseCurrency'];
+
+export const lockedGroupFields = (
+  group: Pick<Group, 'hasHadAccounts'>,
+): ('currency' | 'officeId')[] => (group.hasHadAccounts ? ['currency', 'officeId'] : []);
+
+export const lockedClientFields = (client: Pick<Client, 'accounts'>): 'officeId'[] =>
+  client.accounts.length > 0 ? ['officeId'] : [];
+
+export function lockedAccountFields(
+  account: Pick<Account, 'lastSeq' | 'source' | 'login'>,
+): ('type' | 'clientId' | 'source' | 'login')[] {
+  if (account.lastSeq === 0) return [];
+  const link = (['source', 'login'] as const).filter((name) => account[name] !== null);
+  return ['type', 'clientId', ...link];
+}
+
+export function requireUnchanged<Name extends string>(
+  locked: readonly Name[],
+  before: Record<NoInfer<Name>, unknown>,
+  after: Record<NoInfer<Name>, unknown>,
+): void {
+  const changed = locked.filter((name) => before[name] !== after[name]);
+  if (changed.length > 0) {
+    throw new Refusal('field-locked', { fields: recordOf(changed, () => 'locked' as const) });
+  }
+}
+
+/** Closed positions count too, and only a query finds those. */
+export const holdsNothing = (
+  account: Pick<Account, 'balanceMinor' | 'creditMinor' | 'openPositions'>,
+): boolean => isEmpty(account) && account.openPositions === 0;

@@ -1,0 +1,52 @@
+import { addDays } from 'date-fns/addDays';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
+
+/** ISO 8601 in UTC with milliseconds, so that instants sort as text. */
+export type Instant = string;
+/** `YYYY-MM-DD` in the brokerage's time zone. */
+export type Day = string;
+
+export interface DayRange {
+  from: Day;
+  /** Included. */
+  to: Day;
+}
+
+const STALE_AFTER_MS = 30_000;
+
+export const instantOf = (epochMs: number): Instant => new Date(epochMs).toISOString();
+
+export const isStale = (lastHeard: Instant, nowMs: number): boolean =>
+  nowMs - Date.parse(lastHeard) > STALE_AFTER_MS;
+
+/** Rises even when two edits share a millisecond, or the clock steps back. */
+export const nextUpdatedAt = (previous: Instant | undefined, nowMs: number): Instant =>
+  instantOf(previous ? Math.max(nowMs, Date.parse(previous) + 1) : nowMs);
+
+export const monthOf = (day: Day): string => day.slice(0, 7);
+
+const toDay = (date: Date): Day => lightFormat(date, 'yyyy-MM-dd');
+
+export const shiftDay = (day: Day, days: number): Day => toDay(addDays(parseISO(day), days));
+
+export const PERIODS = ['today', 'yesterday', 'this-week', 'this-month', 'last-month'] as const;
+export type Period = (typeof PERIODS)[number];
+
+const monthUpTo = (to: Day): DayRange => ({ from: `${monthOf(to)}-01`, to });
+
+export function rangeOfPeriod(period: Period, today: Day): DayRange {
+  switch (period) {
+    case 'today':
+      return { from: today, to: today };
+    case 'yesterday':
+      return rangeOfPeriod('today', shiftDay(today, -1));
+    case 'this-week':
+      return { from: toDay(startOfISOWeek(parseISO(today))), to: today };
+    case 'this-month':
+      return monthUpTo(today);
+    case 'last-month':
+      return monthUpTo(shiftDay(monthUpTo(today).from, -1));
+  }
+}

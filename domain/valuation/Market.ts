@@ -1,0 +1,111 @@
+import { decimal, ONE, type Decimal } from '../decimal';
+import { ascending } from '../lists';
+import type { Price } from '../records/market';
+import type { SymbolSpec } from '../schemas/feed';
+import { isStale } from '../time';
+import { exactly, mergeNames, unknown, type Valued } from './valued';
+
+export const PIVOT_CURRENCY = 'USD';
+
+export type LatestTick = Pick<Price, 'symbol' | 'bid' | 'ask' | 'updatedAt'>;
+
+export interface Touch {
+  bid: Decimal;
+  ask: Decimal;
+  stale: readonly string[];
+}
+
+/** A fraction, because the rounded reciprocal of an inverse quote is not exact. */
+export interface Rate {
+  times: Decimal;
+  per: Decimal;
+  stale: readonly string[];
+}
+
+/** The symbol table and the latest prices at one instant, and the conversions that they allow. */
+export class Market {
+  private readonly specs: Map<string, SymbolSpec>;
+  private readonly touches = new Map<string, Touch>();
+  /** The quote of each pair, by base and then quote currency. */
+  private readonly pairs = new Map<string, Touch>();
+  private readonly currencies = new Set<string>();
+  private readonly rates = new Map<string, Rate | null>();
+
+  constructor(specs: readonly SymbolSpec[], ticks: readonly LatestTick[], nowMs: number) {
+    this.specs = new Map(specs.map((spec) => [spec.symbol, spec]));
+    // Oldest first, so that the newest quote of a pair is the one that stays.
+    const oldestFirst = [...ticks].sort(
+      (a, b) => ascending(a.updatedAt, b.updatedAt) || ascending(b.symbol, a.symbol),
+    );
+    for (const { symbol, bid, ask, updatedAt } of oldestFirst) {
+      const touch = {
+        bid: decimal(bid),
+        ask: decimal(ask),
+        stale: isStale(updatedAt, nowMs) ? [symbol] : [],
+      };
+      if (touch.bid.lte(0)) continue;
+      this.touches.set(symbol, touch);
+
+      const spec = this.specs.get(symbol);
+      if (!spec?.baseCurrency) continue;
+      this.pairs.set(`${spec.baseCurrency}/${spec.quoteCurrency}`, touch);
+      this.currencies.add(spec.baseCurrency).add(spec.quoteCurrency);
+    }
+  }
+
+  spec(symbol: string): SymbolSpec | undefined {
+    return this.specs.get(symbol);
+  }
+
+  touch(symbol: string): Touch | undefined {
+    return this.touches.get(symbol);
+  }
+
+  /** The direct pair, else the inverse, else through USD, else through one other currency. */
+  rate(from: string, to: string): Rate | null {
+    const key = `${from}/${to}`;
+    let rate = this.rates.get(key);
+    if (rate === undefined) {
+      rate = this.quotedRate(from, to) ?? this.crossRate(from, to);
+      this.rates.set(key, rate);
+    }
+    return rate;
+  }
+
+  convert(amount: Decimal | Valued, from: string, to: string): Valued {
+    const figure = 'known' in amount ? amount : exactly(amount);
+    if (from === to) return figure;
+    const rate = this.rate(from, to);
+    if (!rate) return unknown(...mergeNames(figure.missing, [from, to]));
+    const product = figure.known.times(rate.times);
+    return {
+      known: rate.per.eq(ONE) ? product : product.div(rate.per),
+      missing: figure.missing,
+      stale: mergeNames(figure.stale, rate.stale),
+    };
+  }
+
+  private quotedRate(from: string, to: string): Rate | null {
+    if (from === to) return { times: ONE, per: ONE, stale: [] };
+    const direct = this.pairs.get(`${from}/${to}`);
+    const touch = direct ?? this.pairs.get(`${to}/${from}`);
+    if (!touch) return null;
+    const mid = touch.bid.plus(touch.ask).times('0.5');
+    return { times: direct ? mid : ONE, per: direct ? ONE : mid, stale: touch.stale };
+  }
+
+  private crossRate(from: string, to: string): Rate | null {
+    for (const via of [PIVOT_CURRENCY, ...[...this.currencies].sort()]) {
+      const first = this.quotedRate(from, via);
+      const second = first && this.quotedRate(via, to);
+      if (first && second) {
+        return {
+          times: first.times.times(second.times),
+          per: first.per.times(second.per),
+          stale: mergeNames(first.stale, second.stale),
+        };
+      }
+    }
+    return null;
+  }
+}

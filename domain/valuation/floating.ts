@@ -1,0 +1,28 @@
+import { decimal } from '../decimal';
+import type { Leg } from './legs';
+import type { Market } from './Market';
+import { addValued, sumValued, unknown, type Valued } from './valued';
+
+/** The floating P/L of some legs, in the currency of the account or group that holds them. */
+export function floatingPlOf(legs: readonly Leg[], currency: string, market: Market): Valued {
+  const unpriced: Valued[] = [];
+  // Summed per quote currency first, since dividing is what valuation spends its time on.
+  const byQuoteCurrency = new Map<string, Valued>();
+  for (const leg of legs) {
+    const spec = market.spec(leg.symbol);
+    const touch = market.touch(leg.symbol);
+    if (!spec || !touch) {
+      unpriced.push(unknown(leg.symbol));
+      continue;
+    }
+    const known =
+      leg.side === 'buy'
+        ? touch.bid.times(leg.units).minus(leg.cost)
+        : decimal(leg.cost).minus(touch.ask.times(leg.units));
+    const part = { known, missing: [], stale: touch.stale };
+    const sum = byQuoteCurrency.get(spec.quoteCurrency);
+    byQuoteCurrency.set(spec.quoteCurrency, sum ? addValued(sum, part) : part);
+  }
+  const converted = [...byQuoteCurrency].map(([from, sum]) => market.convert(sum, from, currency));
+  return sumValued([...converted, ...unpriced]);
+}

@@ -1,0 +1,99 @@
+import { decimal, roundTo, withoutResidue, type Decimal } from '../decimal';
+import { fundsText, netMinor } from '../ledger/funds';
+import { amountText, fromMinor } from '../money';
+import type { Account, Funds } from '../records/directory';
+import { floatingPlOf } from './floating';
+import { unpackLegs } from './legs';
+import { usedMarginOf, type MarginTerms } from './margin';
+import type { Market } from './Market';
+import { caveatsOf, isPartial, type Valued } from './valued';
+
+/** An account is near margin call at or below this many times its group's level. */
+export const NEAR_CALL_FACTOR = '1.5';
+
+/** One account's money and valuation, unrounded. Null is "n/a". */
+export interface Standing extends Funds {
+  currency: string;
+  marginCallPct: string;
+  floatingPl: string | null;
+  usedMargin: string | null;
+  missing: string[];
+  stale: string[];
+}
+
+export type MarginState = 'safe' | 'near' | 'call' | 'unknown';
+
+/** A standing as it is printed. */
+export interface AccountFigures {
+  currency: string;
+  balance: string;
+  credit: string;
+  floatingPl: string | null;
+  equity: string | null;
+  usedMargin: string | null;
+  freeFunds: string | null;
+  /** Also null with no margin in use. */
+  marginLevelPct: string | null;
+}
+
+const wholeOrNull = (figure: Valued) => (isPartial(figure) ? null : figure.known.toFixed());
+
+export function standingOf(
+  account: Funds & Pick<Account, 'legs'>,
+  terms: MarginTerms,
+  market: Market,
+): Standing {
+  const legs = unpackLegs(account.legs);
+  const floatingPl = floatingPlOf(legs, terms.currency, market);
+  const usedMargin = usedMarginOf(legs, terms, market);
+  return {
+    balanceMinor: account.balanceMinor,
+    creditMinor: account.creditMinor,
+    currency: terms.currency,
+    marginCallPct: terms.marginCallPct,
+    floatingPl: wholeOrNull(floatingPl),
+    usedMargin: wholeOrNull(usedMargin),
+    ...caveatsOf([floatingPl, usedMargin]),
+  };
+}
+
+export function equityOf(standing: Standing): Decimal | null {
+  if (standing.floatingPl === null) return null;
+  return fromMinor(netMinor(standing), standing.currency).plus(standing.floatingPl);
+}
+
+export function freeFundsOf({ balanceMinor, currency, usedMargin }: Standing): Decimal | null {
+  if (usedMargin === null) return null;
+  return withoutResidue(fromMinor(balanceMinor, currency).minus(usedMargin));
+}
+
+export function marginLevelPctOf(standing: Standing): Decimal | null {
+  const equity = equityOf(standing);
+  const margin = decimal(standing.usedMargin ?? 0);
+  return equity === null || margin.eq(0) ? null : equity.times(100).div(margin);
+}
+
+export function marginStateOf(standing: Standing): MarginState {
+  if (standing.floatingPl === null || standing.usedMargin === null) return 'unknown';
+  const exactLevel = marginLevelPctOf(standing);
+  if (exactLevel === null) return 'safe';
+  const level = withoutResidue(exactLevel);
+  if (level.lte(standing.marginCallPct)) return 'call';
+  return level.lte(decimal(standing.marginCallPct).times(NEAR_CALL_FACTOR)) ? 'near' : 'safe';
+}
+
+export function figuresOf(standing: Standing): AccountFigures {
+  const { currency } = standing;
+  const text = (amount: Decimal | string | null) =>
+    amount === null ? null : amountText(decimal(amount), currency);
+  const level = marginLevelPctOf(standing);
+  return {
+    currency,
+    ...fundsText(standing, currency),
+    floatingPl: text(standing.floatingPl),
+    equity: text(equityOf(standing)),
+    usedMargin: text(standing.usedMargin),
+    freeFunds: text(freeFundsOf(standing)),
+    marginLevelPct: level && roundTo(level, 2),
+  };
+}

@@ -1,0 +1,35 @@
+import { ZERO, type Decimal } from '../decimal';
+import { unique } from '../lists';
+
+/** A figure at full precision, with what it had to leave out and what it took from old quotes. */
+export interface Valued {
+  known: Decimal;
+  /** Symbols with no price, and both currencies of each missing rate. */
+  missing: readonly string[];
+  /** Symbols whose quote was used though it is stale. */
+  stale: readonly string[];
+}
+
+export const exactly = (known: Decimal): Valued => ({ known, missing: [], stale: [] });
+
+export const unknown = (...missing: string[]): Valued => ({ known: ZERO, missing, stale: [] });
+
+export const isPartial = (figure: Valued): boolean => figure.missing.length > 0;
+
+export const mergeNames = (a: readonly string[], b: readonly string[]): readonly string[] =>
+  b.every((name) => a.includes(name)) ? a : unique([...a, ...b]);
+
+export const addValued = (a: Valued, b: Valued): Valued => ({
+  known: a.known.plus(b.known),
+  missing: mergeNames(a.missing, b.missing),
+  stale: mergeNames(a.stale, b.stale),
+});
+
+export const sumValued = (parts: readonly Valued[]): Valued =>
+  parts.reduce(addValued, exactly(ZERO));
+
+/** The warnings that go with some figures. */
+export const caveatsOf = (figures: readonly Valued[]) => ({
+  missing: unique(figures.flatMap((figure) => figure.missing)).sort(),
+  stale: unique(figures.flatMap((figure) => figure.stale)).sort(),
+});
