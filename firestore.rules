@@ -1,0 +1,83 @@
+rules_version = '2';
+
+// Whatever is not named here is closed. The only write is a dealer's own preferences.
+service cloud.firestore {
+  match /databases/{database}/documents {
+    // A token outlives a change of rights by up to an hour, so the dealer document decides.
+    function me() {
+      return get(/databases/$(database)/documents/dealers/$(request.auth.uid)).data;
+    }
+
+    function isDealer() {
+      return request.auth != null
+        && me().active == true
+        && request.auth.token.auth_time > me().sessionsEndedAtSec;
+    }
+
+    function isAdmin() {
+      return isDealer() && me().role == 'admin';
+    }
+
+    function isSelf(uid) {
+      return isDealer() && request.auth.uid == uid;
+    }
+
+    function seesOffice(officeId) {
+      return isDealer() && officeId in me().officeIds;
+    }
+
+    function seesRecord() {
+      return isAdmin() || seesOffice(resource.data.officeId);
+    }
+
+    // Prices go by claims alone, which halves their reads.
+    function seesPrices() {
+      return request.auth != null && request.auth.token.get('role', '') in ['dealer', 'admin'];
+    }
+
+    function arePreferences(data) {
+      let office = data.get('defaultOfficeId', null);
+      let favourites = data.get('favourites', []);
+      return data.keys().hasOnly(['defaultOfficeId', 'refreshSeconds', 'theme', 'favourites'])
+        && (office == null || (office is string && office.size() <= 36))
+        && data.get('refreshSeconds', 15) in [5, 15, 30, 60]
+        && data.get('theme', 'dark') in ['dark', 'light', 'system']
+        && favourites is list
+        && favourites.size() <= 200
+        && favourites.join('').size() <= 200 * 32
+        // Only a list of strings comes back from text unchanged.
+        && (favourites.size() == 0 || favourites.join('\n').split('\n') == favourites);
+    }
+
+    match /preferences/{uid} {
+      allow get, delete: if isSelf(uid);
+      allow create, update: if isSelf(uid) && arePreferences(request.resource.data);
+    }
+
+    match /dealers/{uid} {
+      allow get: if isSelf(uid);
+      allow read: if isAdmin();
+    }
+
+    match /offices/{officeId} {
+      allow read: if isAdmin() || seesOffice(officeId);
+    }
+
+    match /groups/{id} { allow read: if seesRecord(); }
+    match /clients/{id} { allow read: if seesRecord(); }
+    match /accounts/{id} { allow read: if seesRecord(); }
+    match /moneyTransactions/{id} { allow read: if seesRecord(); }
+    match /positions/{id} { allow read: if seesRecord(); }
+    match /logEvents/{id} { allow read: if seesRecord(); }
+    match /deliveries/{id} { allow read: if seesRecord(); }
+    match /approvals/{id} { allow read: if seesRecord(); }
+    match /auditEntries/{id} { allow read: if seesRecord(); }
+
+    match /quotes/{symbol} { allow read: if seesPrices(); }
+    match /quoteCloses/{symbol} { allow read: if seesPrices(); }
+    match /market/{table} { allow read: if seesPrices(); }
+
+    match /sources/{name} { allow read: if isDealer(); }
+    match /heldEvents/{id} { allow read: if isAdmin(); }
+  }
+}

@@ -1,0 +1,38 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { AuditEntry, AuditValue, FieldChange } from '@/domain/records/controls';
+import type { Dealer } from '@/domain/records/people';
+import { newId } from './store/ids';
+import type { Work } from './store/Work';
+
+/** Null is an operator's command. */
+export type Actor = Pick<Dealer, 'id' | 'email'> | null;
+
+export type AuditedFields = Record<string, AuditValue>;
+
+type Deed = Pick<AuditEntry, 'subject' | 'subjectId' | 'label' | 'officeId' | 'action'> & {
+  before?: AuditedFields;
+  after?: AuditedFields;
+  comment?: string;
+};
+
+function changesBetween(before: AuditedFields, after: AuditedFields): FieldChange[] {
+  return Object.keys({ ...before, ...after })
+    .map((field) => ({ field, before: before[field] ?? null, after: after[field] ?? null }))
+    .filter((change) => !isDeepStrictEqual(change.before, change.after));
+}
+
+/** Writes who did what, in the transaction that does it. */
+export function audit(work: Work, actor: Actor, deed: Deed): void {
+  const { before = {}, after = {}, comment = '', ...subject } = deed;
+  const id = newId();
+  work.put('auditEntries', id, {
+    id,
+    ...subject,
+    changes: changesBetween(before, after),
+    comment,
+    dealerId: actor?.id ?? null,
+    dealerEmail: actor?.email ?? null,
+    createdAt: work.now,
+    day: work.today,
+  });
+}

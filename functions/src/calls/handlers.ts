@@ -1,0 +1,46 @@
+import type { CallName } from '@/domain/calls';
+import { decideApproval, withdrawApproval } from '../approvals/decide';
+import { createAccount, deleteAccount, saveAccount } from '../directory/accounts';
+import { deleteClient, saveClient } from '../directory/clients';
+import { saveDealer } from '../directory/dealers';
+import { saveGroup } from '../directory/groups';
+import { saveOffice } from '../directory/offices';
+import { dismissHeldEvent, retryHeldEvents } from '../feed/review';
+import { markPostingEntered, resendPosting } from '../link/review';
+import { postMoneyTransaction, resolvePosting } from '../postings/post';
+import { reverseTransaction } from '../postings/reverse';
+import { reportHandlers } from '../reports/handlers';
+import { riskHandlers } from '../risk/handlers';
+import { getBreakdown } from '../status/getBreakdown';
+import { getServerTime } from '../status/getServerTime';
+import { getStatus } from '../status/getStatus';
+import { valueAccount } from '../status/valueAccount';
+import { verifyHandlers } from '../verify/handlers';
+import type { Handler } from './context';
+
+export const HANDLERS: { [Name in CallName]: Handler<Name> } = {
+  saveOffice,
+  saveGroup,
+  saveClient,
+  createAccount,
+  saveAccount,
+  deleteClient,
+  deleteAccount,
+  saveDealer,
+  postMoneyTransaction,
+  resolvePosting,
+  reverseTransaction,
+  decideApproval,
+  withdrawApproval,
+  getServerTime,
+  getStatus,
+  getBreakdown,
+  valueAccount,
+  resendPosting,
+  markPostingEntered,
+  retryHeldEvents,
+  dismissHeldEvent,
+  ...reportHandlers,
+  ...riskHandlers,
+  ...verifyHandlers,
+};

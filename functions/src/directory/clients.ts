@@ -1,0 +1,47 @@
+import { requireOffice } from '@/domain/access';
+import { lockedClientFields, requireUnchanged } from '@/domain/locks';
+import { fullName } from '@/domain/records/directory';
+import { Refusal } from '@/domain/refusal';
+import { searchableAccount, searchableClient } from '@/domain/search/tokens';
+import type { Handler } from '../calls/context';
+import { uniqueKey } from '../store/uniqueKeys';
+import { deleteRecord, saveRecord, type RecordKind } from './save';
+
+const CLIENTS: RecordKind<'clients'> = {
+  collection: 'clients',
+  subject: 'client',
+  officeOf: ({ officeId }) => officeId,
+  labelOf: fullName,
+  async auditedOf({ firstName, lastName, email, phone, country, idNumber, officeId }, work) {
+    const { code: office } = await work.require('offices', officeId);
+    return { firstName, lastName, email, phone, country, idNumber, office };
+  },
+  claimsOf: ({ officeId, email }) => [
+    { key: uniqueKey.clientEmail(officeId, email), field: 'email', refusal: 'email-taken' },
+  ],
+  async propagate(work, _before, client) {
+    if (!client) return;
+    for (const account of client.accounts) {
+      work.patch('accounts', account.id, {
+        clientName: fullName(client),
+        ...searchableAccount(client, account),
+      });
+    }
+  },
+};
+
+export const saveClient: Handler<'saveClient'> = (context, input) =>
+  saveRecord(context, CLIENTS, input, {
+    authorise: () => requireOffice(context.dealer, input.officeId),
+    async decide(work, before) {
+      if (before) requireUnchanged(lockedClientFields(before), before, input);
+      await work.require('offices', input.officeId);
+      const accounts = before?.accounts ?? [];
+      return { content: { ...input, accounts, ...searchableClient(input, accounts) } };
+    },
+  });
+
+export const deleteClient: Handler<'deleteClient'> = (context, { id }) =>
+  deleteRecord(context, CLIENTS, id, (client) => {
+    if (client.accounts.length > 0) throw new Refusal('client-has-accounts');
+  });

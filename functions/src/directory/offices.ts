@@ -1,0 +1,74 @@
+import { decimal } from '@/domain/decimal';
+import { lockedOfficeFields, requireUnchanged } from '@/domain/locks';
+import type { ApprovalRequest } from '@/domain/records/controls';
+import { fieldRefusal, Refusal } from '@/domain/refusal';
+import { searchable } from '@/domain/search/tokens';
+import { requestApproval } from '../approvals/request';
+import type { Actor } from '../audit';
+import type { Handler } from '../calls/context';
+import { uniqueKey } from '../store/uniqueKeys';
+import type { Work } from '../store/Work';
+import { hasTwoAdmins } from './dealers';
+import { saveRecord, writeRecord, type RecordKind } from './save';
+
+const OFFICES: RecordKind<'offices'> = {
+  collection: 'offices',
+  subject: 'office',
+  officeOf: ({ id }) => id,
+  labelOf: ({ code }) => code,
+  auditedOf: ({ code, name, baseCurrency, approvalAbove }) => ({
+    code,
+    name,
+    baseCurrency,
+    approvalAbove,
+  }),
+  claimsOf: ({ code }) => [
+    { key: uniqueKey.officeCode(code), field: 'code', refusal: 'code-taken' },
+  ],
+};
+
+export const saveOffice: Handler<'saveOffice'> = (context, input) =>
+  saveRecord<'offices', { approvalId?: string }>(context, OFFICES, input, {
+    async decide(work, before) {
+      const { id, code, name, baseCurrency, approvalAbove: to } = input;
+      if (before) requireUnchanged(lockedOfficeFields(before), before, input);
+      const from = before?.approvalAbove ?? null;
+      if (from === null && to !== null && !(await hasTwoAdmins(work)))
+        throw fieldRefusal('approvalAbove', 'needs-two-admins');
+
+      const content = {
+        code,
+        name,
+        baseCurrency,
+        approvalAbove: to,
+        ...searchable(`${code} ${name}`, [name]),
+      };
+      if (from === null || (to !== null && decimal(to).lte(from))) return { content };
+
+      const request = {
+        kind: 'limit',
+        officeCode: code,
+        currency: baseCurrency,
+        from,
+        to,
+      } as const;
+      const approvalId = await requestApproval(work, context.dealer, {
+        officeId: id,
+        accountId: null,
+        request,
+      });
+      return { content: { ...content, approvalAbove: from }, approvalId };
+    },
+  });
+
+export async function applyApprovedLimit(
+  work: Work,
+  approver: Actor,
+  officeId: string,
+  request: Extract<ApprovalRequest, { kind: 'limit' }>,
+): Promise<void> {
+  const office = await work.require('offices', officeId);
+  if (office.approvalAbove !== request.from || office.baseCurrency !== request.currency)
+    throw new Refusal('changed-by-someone-else');
+  await writeRecord(work, approver, OFFICES, officeId, { ...office, approvalAbove: request.to });
+}

@@ -1,0 +1,152 @@
+import { decimal } from '@/domain/decimal';
+import { mismatchWith } from '@/domain/ledger/accountBooks';
+import { postingTerms } from '@/domain/ledger/orders';
+import { LIMITS } from '@/domain/limits';
+import { toMinor } from '@/domain/money';
+import type { Account } from '@/domain/records/directory';
+import type { HoldReason } from '@/domain/records/market';
+import { Refusal } from '@/domain/refusal';
+import type { FeedEvent, FeedEventOf } from '@/domain/schemas/feed';
+import { bookMoney } from '../ledger/money';
+import { bookClose, bookOpen } from '../ledger/trades';
+import { acceptDelivery, rejectDelivery } from '../link/queue';
+import { derivedId } from '../store/ids';
+import type { Work } from '../store/Work';
+import { findAccount, findDelivery, positionIdOf, type Sender } from './lookup';
+import type { SymbolTable } from './market';
+
+export interface EventContext extends Sender {
+  symbols: SymbolTable;
+}
+
+/** Why an event could not be applied, and whose figures may be wrong for it. */
+export interface Obstacle {
+  reason: HoldReason;
+  account: Account | undefined;
+}
+
+type Applier<Kind extends FeedEvent['kind']> = (
+  work: Work,
+  context: EventContext,
+  event: FeedEventOf<Kind>,
+  account: Account,
+) => Promise<HoldReason | void>;
+
+const isAbsurd = (minor: number) => Math.abs(minor) > LIMITS.feedAmountMinor;
+
+const open: Applier<'open'> = async (work, { source, symbols }, event, account) => {
+  const { position: ticket, symbol, side, volume, price: openPrice, time: openedAt } = event;
+  const id = positionIdOf(source, ticket);
+  const contractSize = symbols.get(symbol)?.contractSize;
+  if (contractSize === undefined) return 'unknown-symbol';
+  if (await work.get('positions', id)) return 'duplicate-position';
+  await bookOpen(
+    work,
+    account,
+    { id, source, ticket, symbol, side, volume, openPrice, contractSize, openedAt },
+    event.seq,
+  );
+};
+
+const close: Applier<'close'> = async (work, { source }, event, account) => {
+  const position = await work.get('positions', positionIdOf(source, event.position));
+  if (position?.status !== 'open') return 'unknown-position';
+  const volume = event.volume ?? position.volume;
+  if (decimal(volume).gt(position.volume)) return 'volume-too-large';
+  const settledPlMinor = toMinor(event.settledPl, account.currency);
+  if (isAbsurd(settledPlMinor)) return 'invalid-amount';
+  await bookClose(
+    work,
+    account,
+    position,
+    { volume, closePrice: event.price, settledPlMinor, closedAt: event.time },
+    event.seq,
+  );
+};
+
+const money: Applier<'money'> = async (work, { source }, event, account) => {
+  const order = {
+    ...postingTerms(event, account.currency),
+    transactionId: derivedId('money', source, event.seq),
+  };
+  if (isAbsurd(order.amountMinor)) return 'invalid-amount';
+  const origin = {
+    dealerId: null,
+    dealerEmail: null,
+    approverEmail: null,
+    source,
+    createdAt: event.time,
+  };
+  await bookMoney(work, account, order, origin, event.seq);
+};
+
+const compare: Applier<'balance'> = async (work, { source }, event, account) => {
+  const theirs = {
+    balanceMinor: toMinor(event.balance, account.currency),
+    creditMinor: toMinor(event.credit, account.currency),
+    source,
+    comparedAt: event.time,
+  };
+  const mismatch = mismatchWith(account, theirs);
+  if (mismatch ?? account.mismatch) work.patch('accounts', account.id, { mismatch });
+};
+
+async function acknowledge(
+  work: Work,
+  sender: Sender,
+  event: FeedEventOf<'ack'>,
+): Promise<HoldReason | void> {
+  const delivery = await findDelivery(work, event);
+  if (delivery?.source !== sender.source || delivery.accountType !== sender.accountType)
+    return 'unknown-posting';
+  const wasNeverOffered =
+    delivery.type === 'reversal' && ['blocked', 'cancelled'].includes(delivery.state);
+  if (wasNeverOffered) return 'unknown-posting';
+  await (event.accepted
+    ? acceptDelivery(work, delivery)
+    : rejectDelivery(work, delivery, event.reason));
+}
+
+const mayTouch = (sender: Sender, account: Account) =>
+  account.type === sender.accountType && (account.source ?? sender.source) === sender.source;
+
+async function dispatch(
+  work: Work,
+  context: EventContext,
+  event: FeedEvent,
+  account: Account | undefined,
+): Promise<HoldReason | void> {
+  if (event.kind === 'ack') return acknowledge(work, context, event);
+  if (!account) return event.kind === 'close' ? 'unknown-position' : 'unknown-account';
+  // A source closes its own positions, even if their account has since been given to another.
+  const isOwnPosition = event.kind === 'close' && account.type === context.accountType;
+  if (!isOwnPosition && !mayTouch(context, account)) return 'forbidden-account';
+  switch (event.kind) {
+    case 'open':
+      return open(work, context, event, account);
+    case 'close':
+      return close(work, context, event, account);
+    case 'money':
+      return money(work, context, event, account);
+    case 'balance':
+      return compare(work, context, event, account);
+  }
+}
+
+/** Applies the event whole, or writes nothing and says what is in its way. */
+export async function applyEvent(
+  work: Work,
+  context: EventContext,
+  event: FeedEvent,
+): Promise<Obstacle | null> {
+  const account = await findAccount(work, context, event);
+  // A server whose clock runs ahead must not book into a day that has not begun.
+  const timely = event.time > work.now ? { ...event, time: work.now } : event;
+  try {
+    const reason = await dispatch(work, context, timely, account);
+    return reason ? { reason, account } : null;
+  } catch (error) {
+    if (error instanceof Refusal) return { reason: 'invalid-amount', account };
+    throw error;
+  }
+}

@@ -1,0 +1,86 @@
+import type { HeldEvent } from '@/domain/records/market';
+import type { Dealer } from '@/domain/records/people';
+import { Refusal } from '@/domain/refusal';
+import { audit } from '../audit';
+import type { Handler } from '../calls/context';
+import { bySymbol, readSymbols } from '../store/market';
+import { Reader } from '../store/Reader';
+import { Work } from '../store/Work';
+import { applyEvent, type EventContext } from './events';
+import { holdEvent, releaseEvent } from './held';
+import { findAccount, prefetch } from './lookup';
+
+const RETRIES_PER_CALL = 100;
+
+function auditRelease(
+  work: Work,
+  dealer: Dealer,
+  held: HeldEvent,
+  state: 'applied' | 'dismissed',
+  comment?: string,
+): void {
+  audit(work, dealer, {
+    subject: 'held-event',
+    subjectId: held.id,
+    label: `${held.source} #${held.seq}`,
+    officeId: null,
+    action: state === 'applied' ? 'retry' : 'dismiss',
+    before: { state: 'held' },
+    after: { state },
+    comment,
+  });
+}
+
+async function retry(work: Work, context: EventContext, held: HeldEvent): Promise<boolean> {
+  const { event } = held;
+  // An old comparison says nothing of today's figures: it ends once its account can be found.
+  const isSpent = event.kind === 'balance' && (await findAccount(work, context, event));
+  await releaseEvent(work, held, 'applied');
+  const obstacle = isSpent ? null : await applyEvent(work, context, event);
+  if (obstacle) await holdEvent(work, context, event, obstacle, held.heldAt);
+  return !obstacle;
+}
+
+export const retryHeldEvents: Handler<'retryHeldEvents'> = async (
+  context,
+  { source, afterSeq },
+) => {
+  const reader = new Reader(context);
+  const inOrder = reader
+    .collection('heldEvents')
+    .where('state', '==', 'held')
+    .where('source', '==', source)
+    .orderBy('seq')
+    .startAfter(afterSeq ?? 0)
+    .limit(RETRIES_PER_CALL);
+  const [listed, specs] = await Promise.all([reader.list(inOrder), readSymbols(reader)]);
+  const symbols = bySymbol(specs);
+
+  return Work.run(context, async (work) => {
+    // Read again under lock, since another administrator may be retrying the same events.
+    const current = await work.getAll(
+      'heldEvents',
+      listed.map(({ id }) => id),
+    );
+    const waiting = current.filter(({ state }) => state === 'held');
+    await Promise.all(waiting.map((held) => prefetch(work, held, [held.event])));
+
+    let applied = 0;
+    for (const held of waiting) {
+      if (!(await retry(work, { source, accountType: held.accountType, symbols }, held))) continue;
+      applied += 1;
+      auditRelease(work, context.dealer, held, 'applied');
+    }
+    const next = listed[RETRIES_PER_CALL - 1]?.seq;
+    return { applied, stillHeld: waiting.length - applied, ...(next && { next }) };
+  });
+};
+
+export const dismissHeldEvent: Handler<'dismissHeldEvent'> = (context, { id, comment }) =>
+  Work.run(context, async (work) => {
+    const held = await work.require('heldEvents', id);
+    if (held.state !== 'held') throw new Refusal('already-decided');
+    await releaseEvent(work, held, 'dismissed');
+    auditRelease(work, context.dealer, held, 'dismissed', comment);
+    return { id };
+  });

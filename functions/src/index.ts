@@ -1,0 +1,49 @@
+import { initializeApp } from 'firebase-admin/app';
+import { onCall, onRequest, type CallableOptions } from 'firebase-functions/https';
+import { CALLS, type CallName } from '@/domain/calls';
+import { keysOf, recordOf } from '@/domain/lists';
+import { toHttpsError } from './calls/httpsError';
+import { runCall } from './calls/runCall';
+import { receiveBatch } from './feed/receive';
+import { feedSecret, region, timeZone, warmInstances } from './params';
+import { createServer, type Server } from './server';
+import { requireKnownFormat } from './store/format';
+
+const app = initializeApp();
+let opened: Server | undefined;
+
+async function openServer(): Promise<Server> {
+  return (opened ??= await requireKnownFormat(createServer(app, timeZone.value())));
+}
+
+const ORDINARY = { region, memory: '512MiB' } as const;
+const WARM = { minInstances: warmInstances };
+/** These may hold a large part of the book in memory. */
+const SCANNING = { memory: '2GiB', concurrency: 8 } as const;
+
+const SIZES: Partial<Record<CallName, CallableOptions>> = {
+  postMoneyTransaction: WARM,
+  getStatus: WARM,
+  getBreakdown: SCANNING,
+};
+
+const callable = (name: CallName) =>
+  onCall<unknown>({ ...ORDINARY, ...SIZES[name] }, async ({ auth, data }) => {
+    try {
+      const caller = auth && { uid: auth.uid, signedInAtSec: auth.token.auth_time };
+      return await runCall(await openServer(), name, caller, data);
+    } catch (error) {
+      throw toHttpsError(error);
+    }
+  });
+
+const ingestTrading = onRequest(
+  { ...ORDINARY, secrets: [feedSecret] },
+  async (request, response) => {
+    const reply = await receiveBatch(await openServer(), request, feedSecret.value());
+    response.status(reply.status).json(reply.body);
+  },
+);
+
+// Firebase deploys each property of the module as a function of that name.
+module.exports = { ...recordOf(keysOf(CALLS), callable), ingestTrading };

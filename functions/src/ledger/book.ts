@@ -1,0 +1,54 @@
+import { afterMoney, afterTrade } from '@/domain/ledger/accountBooks';
+import type { Flows } from '@/domain/ledger/flows';
+import { minorText } from '@/domain/money';
+import type { Account, Funds } from '@/domain/records/directory';
+import type { AccountStamp, LogEvent } from '@/domain/records/history';
+import { bookKeyOf, type Writer } from '@/domain/records/totals';
+import type { Leg } from '@/domain/valuation/legs';
+import { newId } from '../store/ids';
+import type { Work } from '../store/Work';
+import { addToDayTotals, addToDeskTotals, addToFeedTotals } from './totals';
+
+type LogLine = Omit<LogEvent, keyof AccountStamp | 'id' | 'createdAt' | 'summary'>;
+
+interface Booking {
+  writer: Writer;
+  change: Funds;
+  leg?: Leg;
+  /** Counts on the day that the log line says it occurred. */
+  flows?: Partial<Flows>;
+  log: LogLine;
+}
+
+function summaryOf({ type, trade, amountMinor }: LogLine, currency: string): string {
+  const deal = trade ? ` ${trade.side} ${trade.volume} ${trade.symbol} @ ${trade.price}` : '';
+  const amount = amountMinor === null ? '' : ` ${minorText(amountMinor, currency)} ${currency}`;
+  return `${type}${deal}${amount}`;
+}
+
+/**
+ * The one path by which anything is booked: the account, its book's running totals, the day totals
+ * and the log move together. What can be refused is worked out before anything is written.
+ */
+export async function book(work: Work, account: Account, booking: Booking): Promise<AccountStamp> {
+  const { writer, change, leg, flows, log } = booking;
+  const accountSeq = account.lastSeq + 1;
+  const books = { ...afterMoney(account, change), ...(leg && afterTrade(account, leg)) };
+
+  if (writer === 'feed') await addToFeedTotals(work, account.bookId, change, leg ? [leg] : []);
+  else addToDeskTotals(work, account.bookId, change);
+  if (flows) addToDayTotals(work, account, writer, work.server.dayOf(log.occurredAt), flows);
+  work.patch('accounts', account.id, { ...books, lastSeq: accountSeq });
+
+  const { id: accountId, number: accountNumber, currency } = account;
+  const stamp = { ...bookKeyOf(account), accountId, accountNumber, currency, accountSeq };
+  const id = newId();
+  work.put('logEvents', id, {
+    id,
+    ...stamp,
+    ...log,
+    summary: summaryOf(log, currency),
+    createdAt: work.now,
+  });
+  return stamp;
+}

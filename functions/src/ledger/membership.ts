@@ -1,0 +1,44 @@
+import { isEmpty, negateFunds, NO_FUNDS } from '@/domain/ledger/funds';
+import type { Account } from '@/domain/records/directory';
+import { bookKeyOf } from '@/domain/records/totals';
+import { negateLeg, unpackLegs } from '@/domain/valuation/legs';
+import type { Work } from '../store/Work';
+import { rowsToRewrite } from './rowsToRewrite';
+import { addToDayTotals, addToDeskTotals, addToFeedTotals } from './totals';
+
+async function shift(work: Work, account: Account, direction: 1 | -1): Promise<void> {
+  const funds = direction > 0 ? account : negateFunds(account);
+  const legs = unpackLegs(account.legs);
+
+  addToDeskTotals(work, account.bookId, funds, direction);
+  if (legs.length > 0)
+    await addToFeedTotals(
+      work,
+      account.bookId,
+      NO_FUNDS,
+      direction > 0 ? legs : legs.map(negateLeg),
+    );
+  if (!isEmpty(funds)) {
+    addToDayTotals(work, account, 'desk', work.today, {
+      movedBalance: funds.balanceMinor,
+      movedCredit: funds.creditMinor,
+    });
+  }
+}
+
+/** An account joins, leaves or changes its book, with its money and its open positions. */
+export async function changeBook(
+  work: Work,
+  before: Account | undefined,
+  after: Account | undefined,
+): Promise<void> {
+  if (before?.bookId === after?.bookId) return;
+  if (before) await shift(work, before, -1);
+  if (!after) return;
+
+  await shift(work, after, 1);
+  if (after.openPositions === 0) return;
+  const open = work.collection('positions').where('status', '==', 'open');
+  for (const id of await rowsToRewrite(work, after, open))
+    work.patch('positions', id, bookKeyOf(after));
+}

@@ -1,0 +1,41 @@
+import type { Flows } from '@/domain/ledger/flows';
+import { addFunds, NO_FUNDS } from '@/domain/ledger/funds';
+import type { Account, Funds } from '@/domain/records/directory';
+import { accountMonthId, bookMonthId, type Writer } from '@/domain/records/totals';
+import { monthOf, type Day } from '@/domain/time';
+import { addLegs, packLegs, unpackLegs, type Leg } from '@/domain/valuation/legs';
+import type { Work } from '../store/Work';
+
+export function addToDeskTotals(work: Work, bookId: string, change: Funds, accounts = 0): void {
+  const { balanceMinor, creditMinor } = change;
+  work.increment('deskTotals', bookId, { bookId }, { balanceMinor, creditMinor, accounts });
+}
+
+export async function addToFeedTotals(
+  work: Work,
+  bookId: string,
+  change: Funds,
+  legs: Leg[],
+): Promise<void> {
+  const totals = await work.get('feedTotals', bookId);
+  work.put('feedTotals', bookId, {
+    bookId,
+    ...addFunds(totals ?? NO_FUNDS, change),
+    legs: packLegs(addLegs(totals ? unpackLegs(totals.legs) : [], legs)),
+  });
+}
+
+export function addToDayTotals(
+  work: Work,
+  account: Account,
+  writer: Writer,
+  day: Day,
+  flows: Partial<Flows>,
+): void {
+  const key = { bookId: account.bookId, month: monthOf(day) };
+  const ofBook = { ...key, writer };
+  const ofAccount = { ...key, accountId: account.id, accountNumber: account.number };
+  const deltas = { days: { [day]: flows } };
+  work.increment('bookMonths', bookMonthId(ofBook), ofBook, deltas);
+  work.increment('accountMonths', accountMonthId(ofAccount), ofAccount, deltas);
+}

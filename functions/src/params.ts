@@ -1,0 +1,18 @@
+import { defineInt, defineSecret, defineString } from 'firebase-functions/params';
+
+export const region = defineString('REGION', {
+  default: 'us-central1',
+  description: 'Where the functions run. Choose the region of your Firestore database.',
+});
+
+export const timeZone = defineString('TIME_ZONE', {
+  default: 'UTC',
+  description: 'The IANA time zone in which days are cut. Choose it before the first transaction.',
+});
+
+export const warmInstances = defineInt('WARM_INSTANCES', {
+  default: 0,
+  description: 'Instances kept warm for postings and Status. They are billed while idle.',
+});
+
+export const feedSecret = defineSecret('FEED_SECRET');

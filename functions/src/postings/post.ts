@@ -1,0 +1,96 @@
+import { requireAdmin, requireOffice, seesOffice } from '@/domain/access';
+import type { PostingResult } from '@/domain/calls/postings';
+import { decimal } from '@/domain/decimal';
+import { fundsText } from '@/domain/ledger/funds';
+import { postingTerms } from '@/domain/ledger/orders';
+import type { PostingKey } from '@/domain/records/collections';
+import type { Dealer } from '@/domain/records/people';
+import { mustExist, Refusal, type RefusalReason } from '@/domain/refusal';
+import type { CallContext, Handler } from '../calls/context';
+import { derivedId, newId } from '../store/ids';
+import { readSnapshot } from '../store/snapshot';
+import { Work } from '../store/Work';
+import { submitOrder } from './orders';
+
+/** Refusals by state or funds stay with the key, so a late copy cannot post once funds arrive. */
+const KEPT_REFUSALS: RefusalReason[] = [
+  'account-disabled',
+  'insufficient-funds',
+  'insufficient-credit',
+  'rate-unavailable',
+];
+
+const keyIdOf = (dealer: Dealer, key: string) => derivedId('posting-key', dealer.id, key);
+
+function answerOf(key: PostingKey): PostingResult {
+  if (key.state === 'answered') return key.result;
+  throw key.state === 'voided'
+    ? new Refusal('key-voided')
+    : new Refusal(key.refusal.reason, key.refusal);
+}
+
+export const postMoneyTransaction: Handler<'postMoneyTransaction'> = async (context, input) => {
+  const { dealer } = context;
+  if (input.bookOnly) requireAdmin(dealer);
+  const keyId = keyIdOf(dealer, input.idempotencyKey);
+  const inputDigest = derivedId(
+    input.accountId,
+    input.type,
+    decimal(input.amount).toFixed(),
+    input.comment,
+    input.bookOnly,
+  );
+
+  const key = await Work.run(context, async (work) => {
+    const [used, found] = await Promise.all([
+      work.get('postingKeys', keyId),
+      work.get('accounts', input.accountId),
+    ]);
+    if (found) requireOffice(dealer, found.officeId);
+    if (used && used.state !== 'voided' && used.inputDigest !== inputDigest)
+      throw new Refusal('key-reused');
+    if (used) return used;
+
+    const account = mustExist(found);
+    const order = { ...postingTerms(input, account.currency), transactionId: newId() };
+    const answer = await submitOrder(work, dealer, account, order, input.acknowledgeRisk).then(
+      (result): PostingKey => ({ state: 'answered', inputDigest, result }),
+      (error: unknown): PostingKey => {
+        if (!(error instanceof Refusal && KEPT_REFUSALS.includes(error.details.reason)))
+          throw error;
+        return { state: 'refused', inputDigest, refusal: error.details };
+      },
+    );
+    work.put('postingKeys', keyId, answer);
+    return answer;
+  });
+  return answerOf(key);
+};
+
+function followApproval(context: CallContext, first: PostingResult): Promise<PostingResult> {
+  return readSnapshot(context, async (reader) => {
+    const approval = await reader.get('approvals', first.id);
+    if (!approval?.accountId || approval.state === 'pending') return first;
+    const account = await reader.get('accounts', approval.accountId);
+    return {
+      ...first,
+      outcome: approval.state === 'approved' ? 'posted' : 'declined',
+      ...(account &&
+        seesOffice(context.dealer, account.officeId) &&
+        fundsText(account, account.currency)),
+    };
+  });
+}
+
+export const resolvePosting: Handler<'resolvePosting'> = async (context, { idempotencyKey }) => {
+  const keyId = keyIdOf(context.dealer, idempotencyKey);
+  const key = await Work.run(context, async (work) => {
+    const used = await work.get('postingKeys', keyId);
+    // The request may still be on its way. Voiding its key is what makes "not posted" certain.
+    if (!used) work.put('postingKeys', keyId, { state: 'voided' });
+    return used;
+  });
+  if (!key || key.state === 'voided') return { outcome: 'not-posted' };
+  const first = answerOf(key);
+  return first.outcome === 'awaiting-approval' ? followApproval(context, first) : first;
+};

@@ -1,0 +1,84 @@
+import { z } from 'zod';
+import { decimal, ZERO } from '@/domain/decimal';
+import { PAGE_SIZE, QUERY_COMBINATIONS } from '@/domain/limits';
+import { chunk, groupBy } from '@/domain/lists';
+import { fromMinor } from '@/domain/money';
+import type { Account } from '@/domain/records/directory';
+import { mustExist } from '@/domain/refusal';
+import type { Book } from '@/domain/status/scope';
+import { bookIdsOf } from '../scope';
+import { rank, type Ranked, type Ranking } from './ranked';
+
+/** The stored value and the number of the last account taken from an index. */
+export const indexPlaceSchema = z.tuple([z.int(), z.int()]);
+type IndexPlace = z.infer<typeof indexPlaceSchema>;
+
+export interface IndexedRank extends Ranked {
+  place: IndexPlace;
+}
+
+// For the accounts that a scan leaves out: which they are, their order, and whether the figure is 0.
+const PLANS = {
+  balance: { field: 'balanceMinor', idleOnly: false, isZero: false },
+  credit: { field: 'creditMinor', idleOnly: false, isZero: false },
+  openPositions: { field: 'openPositions', idleOnly: false, isZero: false },
+  equity: { field: 'fundsMinor', idleOnly: true, isZero: false },
+  floatingPl: { field: 'fundsMinor', idleOnly: true, isZero: true },
+  settledPl: { field: 'balanceMinor', idleOnly: false, isZero: true },
+} as const;
+
+export const indexHoldsOnlyZeros = ({ figure }: Ranking): boolean => PLANS[figure].isZero;
+
+/** Books that convert alike keep their order when converted, so one query can rank them together. */
+export function lanesOf({ scope, figure }: Ranking): Book[][] {
+  const alike = groupBy(scope.books, ({ group, office }) =>
+    figure === 'openPositions' || PLANS[figure].isZero
+      ? ''
+      : `${group.currency}/${office.baseCurrency}`,
+  );
+  return [...alike.values()].flatMap((books) => chunk(books, QUERY_COMBINATIONS));
+}
+
+/** More than a page of a lane's accounts, unless it ends first. */
+export async function rankByIndex(
+  ranking: Ranking,
+  books: Book[],
+  after: IndexPlace | null,
+  scanned: ReadonlySet<string>,
+): Promise<IndexedRank[]> {
+  const { reader, figure } = ranking;
+  const { field, idleOnly, isZero } = PLANS[figure];
+  const book = mustExist(books[0]);
+  const inLane = reader.collection('accounts').where('bookId', 'in', bookIdsOf({ books }));
+  const ordered = (idleOnly ? inLane.where('hasPositions', '==', false) : inLane)
+    .orderBy(field, 'desc')
+    .orderBy('number');
+
+  const rankOf = (account: Account): IndexedRank => {
+    const place: IndexPlace = [account[field], account.number];
+    const isMoney = !isZero && field !== 'openPositions';
+    const ranked = rank(
+      ranking,
+      book,
+      account,
+      isMoney ? fromMinor(account[field], account.currency) : ZERO,
+    );
+    return {
+      ...ranked,
+      place,
+      ...(field === 'openPositions' && { value: decimal(account[field]) }),
+    };
+  };
+
+  const found: IndexedRank[] = [];
+  // The limit doubles while scanned accounts crowd out the others.
+  for (let place = after, limit = PAGE_SIZE + 1; found.length <= PAGE_SIZE; limit *= 2) {
+    const ranks = (
+      await reader.list((place ? ordered.startAfter(...place) : ordered).limit(limit))
+    ).map(rankOf);
+    found.push(...ranks.filter(({ accountId }) => !scanned.has(accountId)));
+    place = ranks[limit - 1]?.place ?? null;
+    if (!place) break;
+  }
+  return found;
+}

@@ -1,0 +1,47 @@
+import { z } from 'zod';
+import { PAGE_SIZE } from '@/domain/limits';
+import { isPresent } from '@/domain/lists';
+import { indexHoldsOnlyZeros, indexPlaceSchema, lanesOf, rankByIndex } from './indexed';
+import { byRank, type Ranked, type Ranking } from './ranked';
+import { rankByScan } from './scanned';
+
+export const rankingPlaceSchema = z.object({
+  scanned: z.int().min(0),
+  lanes: z.array(z.union([indexPlaceSchema, z.literal('ended'), z.null()])),
+});
+type RankingPlace = z.infer<typeof rankingPlaceSchema>;
+
+/** Merges the scanned ranking with each lane's index, and says where each one stopped. */
+export async function rankPage(ranking: Ranking, start: RankingPlace | null) {
+  const allScanned = await rankByScan(ranking);
+  const scannedIds = new Set(allScanned.map(({ accountId }) => accountId));
+  let offset = start?.scanned ?? 0;
+  const zerosCanWait = indexHoldsOnlyZeros(ranking) && allScanned[offset + PAGE_SIZE]?.value?.gt(0);
+
+  const lanes = await Promise.all(
+    lanesOf(ranking).map(async (books, index) => {
+      const place = start?.lanes[index] ?? null;
+      const queue =
+        place === 'ended' || zerosCanWait
+          ? []
+          : await rankByIndex(ranking, books, place, scannedIds);
+      return { place, queue };
+    }),
+  );
+  const best = () =>
+    [allScanned[offset], ...lanes.map(({ queue }) => queue[0])].filter(isPresent).sort(byRank)[0];
+
+  const ranks: Ranked[] = [];
+  for (let head = best(); head && ranks.length < PAGE_SIZE; head = best()) {
+    ranks.push(head);
+    const lane = lanes.find(({ queue }) => queue[0] === head);
+    if (lane) lane.place = lane.queue.shift()?.place ?? null;
+    else offset += 1;
+  }
+
+  const places = lanes.map(({ place, queue }) =>
+    queue.length > 0 || zerosCanWait ? place : ('ended' as const),
+  );
+  const next: RankingPlace | null = best() ? { scanned: offset, lanes: places } : null;
+  return { ranks, next };
+}

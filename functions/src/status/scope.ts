@@ -1,0 +1,57 @@
+import { isAdmin, requireOffice } from '@/domain/access';
+import { ascending } from '@/domain/lists';
+import type { Group, Office } from '@/domain/records/directory';
+import type { Dealer } from '@/domain/records/people';
+import { fieldRefusal } from '@/domain/refusal';
+import { rangeOfScope, type ScopeRequest } from '@/domain/schemas/scope';
+import { booksOf, type Scope } from '@/domain/status/scope';
+import { PIVOT_CURRENCY } from '@/domain/valuation/Market';
+import type { Reader } from '../store/Reader';
+
+async function readPlaces(
+  reader: Reader,
+  dealer: Dealer,
+  { officeId, groupId }: ScopeRequest,
+): Promise<[Office[], Group[]]> {
+  if (officeId) requireOffice(dealer, officeId);
+  if (groupId) {
+    const group = await reader.require('groups', groupId);
+    requireOffice(dealer, group.officeId);
+    if (officeId && officeId !== group.officeId) throw fieldRefusal('groupId', 'other-office');
+    return [[await reader.require('offices', group.officeId)], [group]];
+  }
+
+  const groups = reader.collection('groups');
+  if (!officeId && isAdmin(dealer))
+    return Promise.all([reader.list(reader.collection('offices')), reader.list(groups)]);
+  const officeIds = officeId ? [officeId] : dealer.officeIds;
+  return Promise.all([
+    Promise.all(officeIds.map((id) => reader.require('offices', id))),
+    reader.listIn(groups, 'officeId', officeIds),
+  ]);
+}
+
+export async function readScope(
+  reader: Reader,
+  dealer: Dealer,
+  request: ScopeRequest,
+): Promise<Scope> {
+  const [[offices, groups], preferences] = await Promise.all([
+    readPlaces(reader, dealer, request),
+    reader.get('preferences', dealer.id),
+  ]);
+  offices.sort((a, b) => ascending(a.code, b.code));
+  groups.sort((a, b) => ascending(a.sortKey, b.sortKey) || ascending(a.id, b.id));
+
+  const home = offices.find(({ id }) => id === preferences?.defaultOfficeId) ?? offices[0];
+  const accountType = request.accountType ?? 'live';
+  return {
+    offices,
+    books: booksOf(offices, groups, accountType),
+    accountType,
+    currency: home?.baseCurrency ?? PIVOT_CURRENCY,
+    range: rangeOfScope(request, reader.today),
+  };
+}
+
+export const bookIdsOf = (scope: Pick<Scope, 'books'>): string[] => scope.books.map(({ id }) => id);

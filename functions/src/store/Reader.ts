@@ -1,0 +1,82 @@
+import DataLoader from 'dataloader';
+import type {
+  CollectionReference,
+  DocumentData,
+  Query,
+  Transaction,
+} from 'firebase-admin/firestore';
+import { QUERY_COMBINATIONS } from '@/domain/limits';
+import { chunk, isPresent } from '@/domain/lists';
+import type { CollectionName, Collections } from '@/domain/records/collections';
+import { mustExist } from '@/domain/refusal';
+import { instantOf, type Day, type Instant } from '@/domain/time';
+import type { Server } from '../server';
+
+/** Typed reads for one request. Documents asked for together travel together, and only once. */
+export class Reader {
+  private readonly loader: DataLoader<string, DocumentData | undefined>;
+
+  constructor(
+    readonly server: Server,
+    protected readonly transaction?: Transaction,
+    private fixedNowMs?: number,
+  ) {
+    this.loader = new DataLoader(async (paths) => {
+      const snapshots = await (transaction ?? server.db).getAll(
+        ...paths.map((path) => server.db.doc(path)),
+      );
+      return snapshots.map((snapshot) => snapshot.data());
+    });
+  }
+
+  /** Fixed at first use. In a transaction that is after its locks are held, so times follow commits. */
+  get nowMs(): number {
+    return (this.fixedNowMs ??= this.server.nowMs());
+  }
+
+  get now(): Instant {
+    return instantOf(this.nowMs);
+  }
+
+  get today(): Day {
+    return this.server.dayOf(this.now);
+  }
+
+  collection<Name extends CollectionName>(name: Name) {
+    return this.server.db.collection(name) as CollectionReference<Collections[Name]>;
+  }
+
+  get<Name extends CollectionName>(name: Name, id: string) {
+    return this.loader.load(`${name}/${id}`) as Promise<Collections[Name] | undefined>;
+  }
+
+  /** Refuses with `not-found`. */
+  async require<Name extends CollectionName>(name: Name, id: string): Promise<Collections[Name]> {
+    return mustExist(await this.get(name, id));
+  }
+
+  /** Those that exist, in the order asked. */
+  async getAll<Name extends CollectionName>(
+    name: Name,
+    ids: readonly string[],
+  ): Promise<Collections[Name][]> {
+    return (await Promise.all(ids.map((id) => this.get(name, id)))).filter(isPresent);
+  }
+
+  async list<Row>(query: Query<Row>): Promise<Row[]> {
+    const snapshot = await (this.transaction?.get(query) ?? query.get());
+    return snapshot.docs.map((document) => document.data());
+  }
+
+  /** `field in values` for any number of values. Order and limit hold within each part. */
+  async listIn<Row>(
+    query: Query<Row>,
+    field: keyof Row & string,
+    values: readonly string[],
+  ): Promise<Row[]> {
+    const parts = chunk(values, QUERY_COMBINATIONS).map((some) =>
+      this.list(query.where(field, 'in', some)),
+    );
+    return (await Promise.all(parts)).flat();
+  }
+}
