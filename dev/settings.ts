@@ -1,0 +1,18 @@
+import firebaseConfig from '@/firebase.json';
+
+/** Firebase treats a `demo-` project as emulators only, and reaches no real service for it. */
+export const PROJECT_ID = 'demo-offdesk';
+export const REGION = 'us-central1';
+export const HOST = '127.0.0.1';
+export const APP_PORT = 8081;
+
+const { auth, firestore, functions, hub, logging } = firebaseConfig.emulators;
+
+export const PORTS = {
+  auth: auth.port,
+  firestore: firestore.port,
+  firestoreSocket: firestore.websocketPort,
+  functions: functions.port,
+  hub: hub.port,
+  logging: logging.port,
+};

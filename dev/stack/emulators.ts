@@ -1,0 +1,51 @@
+import { createWriteStream, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import logins from '../logins.json';
+import { PORTS, PROJECT_ID, REGION } from '../settings';
+import { ROOT, startChild } from './children';
+import { PlainError } from './command';
+import { isolateFirebaseCli, pointAtEmulators } from './environment';
+import { requireFreePorts, requirePrograms } from './prerequisites';
+
+export const EMULATOR_LOG = path.join(ROOT, 'emulators.log');
+
+async function prepareFunctions(): Promise<void> {
+  writeFileSync(path.join(ROOT, 'functions/.secret.local'), `FEED_SECRET=${logins.feedSecret}\n`);
+  writeFileSync(
+    path.join(ROOT, 'functions/.env.local'),
+    `REGION=${REGION}\nTIME_ZONE=UTC\nWARM_INSTANCES=0\n`,
+  );
+  const build = startChild('npm', ['run', '--silent', 'build:functions']);
+  if ((await build.exitCode) !== 0) throw new PlainError('The functions did not build.');
+}
+
+/** Resolves once Auth, Firestore and Functions serve. `stopped` rejects if they end by themselves. */
+export async function startEmulators(): Promise<{ stopped: Promise<never> }> {
+  isolateFirebaseCli();
+  pointAtEmulators();
+  requirePrograms();
+  await requireFreePorts(Object.values(PORTS));
+  await prepareFunctions();
+
+  const args = ['emulators:start', '--only', 'auth,firestore,functions', '--project', PROJECT_ID];
+  const env = { ...process.env, FUNCTIONS_DISCOVERY_TIMEOUT: '120' };
+  const { child, exitCode } = startChild('firebase', args, {
+    stdio: ['ignore', 'pipe', 'pipe'],
+    env,
+  });
+  const log = createWriteStream(EMULATOR_LOG);
+  child.stdout?.pipe(log, { end: false });
+  child.stderr?.pipe(log, { end: false });
+
+  const stopped = exitCode.then(() => {
+    throw new PlainError(`The emulators stopped: see ${path.basename(EMULATOR_LOG)}.`);
+  });
+  const ready = new Promise<void>((resolve) => {
+    child.stdout?.on(
+      'data',
+      (output: Buffer) => output.includes('All emulators ready') && resolve(),
+    );
+  });
+  await Promise.race([ready, stopped]);
+  return { stopped };
+}
