@@ -3,8 +3,12 @@ import type { AccountBooks, Funds, Mismatch } from '../records/directory';
 import { addLegs, countPositions, packLegs, unpackLegs, type Leg } from '../valuation/legs';
 import { addFunds, isEmpty, netMinor, NO_FUNDS, subtractFunds } from './funds';
 
+/** Goes with every change to an account's money, legs or group. */
+export const DUE_FOR_VALUATION = { safeUntil: 0 };
+
 export const EMPTY_BOOKS: AccountBooks = {
   ...NO_FUNDS,
+  ...DUE_FOR_VALUATION,
   fundsMinor: 0,
   legs: packLegs([]),
   heldSymbols: [],
@@ -18,12 +22,13 @@ export const EMPTY_BOOKS: AccountBooks = {
 
 export function afterMoney(books: AccountBooks, change: Funds): Partial<AccountBooks> {
   const funds = addFunds(books, change);
-  return { ...funds, fundsMinor: netMinor(funds) };
+  return { ...funds, ...DUE_FOR_VALUATION, fundsMinor: netMinor(funds) };
 }
 
 export function afterTrade(books: AccountBooks, change: Leg): Partial<AccountBooks> {
   const legs = addLegs(unpackLegs(books.legs), [change]);
   return {
+    ...DUE_FOR_VALUATION,
     legs: packLegs(legs),
     heldSymbols: unique(legs.map((leg) => leg.symbol)),
     openPositions: countPositions(legs),

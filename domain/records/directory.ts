@@ -70,6 +70,8 @@ export interface AccountBooks extends Funds {
   heldSymbols: string[];
   openPositions: number;
   hasPositions: boolean;
+  /** The margin watch passes it over until its office's odometer reads this. 0 has it valued. */
+  safeUntil: number;
   /** Numbers the account's transactions and trades; 0 until the first. */
   lastSeq: number;
   heldEvents: number;

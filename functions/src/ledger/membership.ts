@@ -1,3 +1,4 @@
+import { DUE_FOR_VALUATION } from '@/domain/ledger/accountBooks';
 import { isEmpty, negateFunds, NO_FUNDS } from '@/domain/ledger/funds';
 import type { Account } from '@/domain/records/directory';
 import { bookKeyOf } from '@/domain/records/totals';
@@ -38,6 +39,7 @@ export async function changeBook(
 
   await shift(work, after, 1);
   if (after.openPositions === 0) return;
+  work.patch('accounts', after.id, DUE_FOR_VALUATION);
   const open = work.collection('positions').where('status', '==', 'open');
   for (const id of await rowsToRewrite(work, after, open))
     work.patch('positions', id, bookKeyOf(after));
