@@ -1,1 +1,3 @@
-export const verifyHandlers = {};
+import { verifyBooks } from './verifyBooks';
+
+export const verifyHandlers = { verifyBooks };
