@@ -63,9 +63,13 @@ export class Reader {
     return (await Promise.all(ids.map((id) => this.get(name, id)))).filter(isPresent);
   }
 
+  /** With each document's version, for a later write that must find it unchanged. */
+  async snapshots<Row>(query: Query<Row>) {
+    return (await (this.transaction?.get(query) ?? query.get())).docs;
+  }
+
   async list<Row>(query: Query<Row>): Promise<Row[]> {
-    const snapshot = await (this.transaction?.get(query) ?? query.get());
-    return snapshot.docs.map((document) => document.data());
+    return (await this.snapshots(query)).map((document) => document.data());
   }
 
   /** `field in values` for any number of values. Order and limit hold within each part. */
