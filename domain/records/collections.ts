@@ -5,6 +5,7 @@ import type { Approval, AuditEntry, Delivery } from './controls';
 import type { Account, Client, Group, Office } from './directory';
 import type { LogEvent, MoneyTransaction, Position } from './history';
 import type { HeldEvent, PackedTable, Quote, QuoteCloses, Source } from './market';
+import type { AccountMove } from './moves';
 import type { Dealer, Preferences } from './people';
 import type { AccountMonth, BookMonth, DeskTotals, FeedTotals } from './totals';
 
@@ -27,6 +28,7 @@ export interface Collections {
   accounts: Account;
   moneyTransactions: MoneyTransaction;
   positions: Position;
+  accountMoves: AccountMove;
   logEvents: LogEvent;
   quotes: Quote;
   quoteCloses: QuoteCloses;

@@ -1,17 +1,19 @@
 import { DUE_FOR_VALUATION } from '@/domain/ledger/accountBooks';
-import { isEmpty, negateFunds, NO_FUNDS } from '@/domain/ledger/funds';
+import { negateFunds, NO_FUNDS } from '@/domain/ledger/funds';
 import type { Account } from '@/domain/records/directory';
 import { bookKeyOf } from '@/domain/records/totals';
 import { negateLeg, unpackLegs } from '@/domain/valuation/legs';
 import type { Work } from '../store/Work';
+import { bookMove } from './moves';
 import { rowsToRewrite } from './rowsToRewrite';
-import { addToDayTotals, addToDeskTotals, addToFeedTotals } from './totals';
+import { addToDeskTotals, addToFeedTotals } from './totals';
 
 async function shift(work: Work, account: Account, direction: 1 | -1): Promise<void> {
   const funds = direction > 0 ? account : negateFunds(account);
   const legs = unpackLegs(account.legs);
 
-  addToDeskTotals(work, account.bookId, funds, direction);
+  addToDeskTotals(work, account.bookId, NO_FUNDS, direction);
+  bookMove(work, account, funds);
   if (legs.length > 0)
     await addToFeedTotals(
       work,
@@ -19,12 +21,6 @@ async function shift(work: Work, account: Account, direction: 1 | -1): Promise<v
       NO_FUNDS,
       direction > 0 ? legs : legs.map(negateLeg),
     );
-  if (!isEmpty(funds)) {
-    addToDayTotals(work, account, 'desk', work.today, {
-      movedBalance: funds.balanceMinor,
-      movedCredit: funds.creditMinor,
-    });
-  }
 }
 
 /** An account joins, leaves or changes its book, with its money and its open positions. */
