@@ -1,1 +1,53 @@
-export const reportCalls = {};
+import { z } from 'zod';
+import type { Account } from '../records/directory';
+import type { SummaryRow, SummaryTotals } from '../reports/officeSummary';
+import type { PositionRow, PositionTotals } from '../reports/openPositions';
+import type { StatementRow, StatementTotals } from '../reports/statement';
+import { REPORT_LIMITS, REPORTS, type ReportName, type ZonedTime } from '../reports/terms';
+import type { TransactionRow, TransactionTotals } from '../reports/transactions';
+import { cursor, id, optional } from '../schemas/fields';
+import { scopeSchema, type AccountTypeChoice } from '../schemas/scope';
+import type { DayRange } from '../time';
+import { call, type Page } from './define';
+
+/** What a report says of itself. */
+export interface ReportHeading extends DayRange {
+  asOf: ZonedTime;
+  timeZone: string;
+  offices: { code: string; name: string }[];
+  group: string | null;
+  account: Pick<Account, 'id' | 'number' | 'clientName' | 'status' | 'login'> | null;
+  accountType: AccountTypeChoice;
+  /** Trading events that are not booked, and may belong in these figures. */
+  heldEvents: number;
+}
+
+interface Table<Row, Totals> extends Page<Row> {
+  columns: readonly (keyof Row)[];
+  /** This and `totals` cover all pages. */
+  rowCount: number;
+  totals: Totals;
+}
+
+export interface ReportTables {
+  'account-statement': Table<StatementRow, StatementTotals>;
+  transactions: Table<TransactionRow, TransactionTotals>;
+  'office-summary': Table<SummaryRow, SummaryTotals>;
+  'open-positions': Table<PositionRow, PositionTotals>;
+}
+
+export type Report<Name extends ReportName = ReportName> = {
+  [Each in Name]: { report: Each } & ReportHeading & ReportTables[Each];
+}[Name];
+
+export const reportCalls = {
+  runReport: call(
+    'dealer',
+    scopeSchema.extend({
+      report: z.enum(REPORTS),
+      accountId: optional(id),
+      cursor,
+      pageSize: optional(z.int().min(1).max(REPORT_LIMITS.largestPage)),
+    }),
+  ).returns<Report>(),
+};

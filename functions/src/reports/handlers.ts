@@ -1,1 +1,18 @@
-export const reportHandlers = {};
+import type { ReportName } from '@/domain/reports/terms';
+import type { Handler } from '../calls/context';
+import { runOfficeSummary } from './officeSummary';
+import { runOpenPositions } from './openPositions';
+import { runStatement } from './statement';
+import { runTransactions } from './transactions';
+
+const RUNNERS: Record<ReportName, Handler<'runReport'>> = {
+  'account-statement': runStatement,
+  transactions: runTransactions,
+  'office-summary': runOfficeSummary,
+  'open-positions': runOpenPositions,
+};
+
+const runReport: Handler<'runReport'> = (context, request) =>
+  RUNNERS[request.report](context, request);
+
+export const reportHandlers = { runReport };

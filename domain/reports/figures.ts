@@ -1,0 +1,83 @@
+import { decimal, sumDecimals } from '../decimal';
+import { changeOfFlows, sumFlows } from '../ledger/flows';
+import { addFunds, subtractFunds } from '../ledger/funds';
+import { isPresent, keysOf, recordOf } from '../lists';
+import { amountText } from '../money';
+import type { Funds } from '../records/directory';
+import type { MonthOfDays } from '../records/totals';
+import { convertFromBook, type Book } from '../status/scope';
+import type { DayRange } from '../time';
+import type { Market } from '../valuation/Market';
+import { caveatsOf, isPartial, sumValued, type Valued } from '../valuation/valued';
+
+/**
+ * A range's opening, flows and closing, in minor units. The opening is today's funds less all that
+ * has happened since, so it stays right when an event arrives late.
+ */
+export function rollForward(fundsNow: Funds, monthsSince: readonly MonthOfDays[], range: DayRange) {
+  const since = sumFlows(monthsSince, { from: range.from });
+  const flows = sumFlows(monthsSince, range);
+  const opening = subtractFunds(fundsNow, changeOfFlows(since));
+  const closing = addFunds(opening, changeOfFlows(flows));
+  return {
+    ...flows,
+    openingBalance: opening.balanceMinor,
+    openingCredit: opening.creditMinor,
+    closingBalance: closing.balanceMinor,
+    closingCredit: closing.creditMinor,
+  };
+}
+export type RolledForward = ReturnType<typeof rollForward>;
+
+export interface BookFigures<Name extends string> {
+  book: Book;
+  figures: Record<Name, Valued>;
+}
+
+/** Converts book by book, as Status does, so that the two agree to the last digit. */
+export const sumConverted = <Name extends string>(
+  books: readonly BookFigures<NoInfer<Name>>[],
+  names: readonly Name[],
+  currency: string,
+  market: Market,
+) =>
+  recordOf(names, (name) =>
+    sumValued(
+      books.map(({ book, figures }) => convertFromBook(figures[name], book, currency, market)),
+    ),
+  );
+
+export type PrintedTotals<Name extends string> = Record<Name, string> & {
+  currency: string;
+  /** The figures that leave out a part, for want of what `missing` names. */
+  partial: Name[];
+  missing: string[];
+  stale: string[];
+};
+
+export function printTotals<Name extends string>(
+  sums: Record<Name, Valued>,
+  currency: string,
+): PrintedTotals<Name> {
+  const names: Name[] = keysOf(sums);
+  return {
+    currency,
+    ...recordOf(names, (name) => amountText(sums[name].known, currency)),
+    partial: names.filter((name) => isPartial(sums[name])),
+    ...caveatsOf(Object.values(sums)),
+  };
+}
+
+/** The known part of a figure, or "n/a" where none of it is known. */
+export const printKnown = (figure: Valued, currency: string): string | null =>
+  isPartial(figure) && figure.known.eq(0) ? null : amountText(figure.known, currency);
+
+/** What printed figures lack to reach their printed total. Undefined where they add up. */
+export function roundingOf(
+  total: string | null,
+  printed: readonly (string | null)[],
+  currency: string,
+): string | undefined {
+  const rest = decimal(total ?? 0).minus(sumDecimals(printed.filter(isPresent)));
+  return total === null || rest.eq(0) ? undefined : amountText(rest, currency);
+}

@@ -1,0 +1,107 @@
+import { sumDecimals } from '../decimal';
+import { ascending, groupBy } from '../lists';
+import type { Position, Side } from '../records/history';
+import { convertFromBook, type Book } from '../status/scope';
+import { floatingPlOf } from '../valuation/floating';
+import { countPositions, legOf, type Leg } from '../valuation/legs';
+import type { Market } from '../valuation/Market';
+import { valuePosition, type ValuedPosition } from '../valuation/position';
+import { isPartial, sumValued } from '../valuation/valued';
+import { printKnown, printTotals, type PrintedTotals } from './figures';
+import type { InZone } from './terms';
+
+export interface PositionRow extends ValuedPosition, Pick<Position, 'accountId' | 'accountNumber'> {
+  /** `floatingPl` in the currency of the totals. */
+  value: string | null;
+}
+
+export const POSITION_COLUMNS = [
+  'accountNumber',
+  'ticket',
+  'openedAt',
+  'symbol',
+  'side',
+  'volume',
+  'openPrice',
+  'currentPrice',
+  'floatingPl',
+  'currency',
+  'value',
+] as const;
+
+interface SymbolTotals {
+  symbol: string;
+  openPositions: number;
+  buyLots: string;
+  sellLots: string;
+  floatingPl: string | null;
+  /** `floatingPl` holds only the parts that are known. */
+  partial: boolean;
+}
+
+export interface PositionTotals extends PrintedTotals<'floatingPl'> {
+  openPositions: number;
+  bySymbol: SymbolTotals[];
+}
+
+interface Holding {
+  book: Book;
+  legs: Leg[];
+}
+
+const valueOf = ({ book, legs }: Holding, currency: string, market: Market) =>
+  convertFromBook(floatingPlOf(legs, book.group.currency, market), book, currency, market);
+
+export function positionRow(
+  position: Position,
+  book: Book,
+  currency: string,
+  market: Market,
+  inZone: InZone,
+): PositionRow {
+  return {
+    ...valuePosition(position, market),
+    accountId: position.accountId,
+    accountNumber: position.accountNumber,
+    openedAt: inZone(position.openedAt),
+    value: printKnown(valueOf({ book, legs: [legOf(position)] }, currency, market), currency),
+  };
+}
+
+const legsOf = (holdings: readonly Holding[]) => holdings.flatMap(({ legs }) => legs);
+
+const lotsOf = (legs: readonly Leg[], side: Side) =>
+  sumDecimals(legs.filter((leg) => leg.side === side).map(({ lots }) => lots)).toFixed();
+
+export function positionTotals(
+  holdings: readonly Holding[],
+  currency: string,
+  market: Market,
+): PositionTotals {
+  const sum = (some: readonly Holding[]) =>
+    sumValued(some.map((holding) => valueOf(holding, currency, market)));
+
+  const single = holdings.flatMap(({ book, legs }) =>
+    legs.map((leg) => ({ symbol: leg.symbol, book, legs: [leg] })),
+  );
+  const bySymbol = [...groupBy(single, ({ symbol }) => symbol)]
+    .sort(([a], [b]) => ascending(a, b))
+    .map(([symbol, own]) => {
+      const legs = legsOf(own);
+      const floatingPl = sum(own);
+      return {
+        symbol,
+        openPositions: countPositions(legs),
+        buyLots: lotsOf(legs, 'buy'),
+        sellLots: lotsOf(legs, 'sell'),
+        floatingPl: printKnown(floatingPl, currency),
+        partial: isPartial(floatingPl),
+      };
+    });
+
+  return {
+    ...printTotals({ floatingPl: sum(holdings) }, currency),
+    openPositions: countPositions(legsOf(holdings)),
+    bySymbol,
+  };
+}

@@ -1,0 +1,109 @@
+import { z } from 'zod';
+import { sumFlows } from '../ledger/flows';
+import { netMinor } from '../ledger/funds';
+import { ascending, groupBy, recordOf } from '../lists';
+import { fromMinor, minorText } from '../money';
+import { POSTING_TYPES, type MoneyTransaction } from '../records/history';
+import type { MonthOfDays } from '../records/totals';
+import type { Book, Scope } from '../status/scope';
+import type { Market } from '../valuation/Market';
+import { exactly } from '../valuation/valued';
+import { printTotals, sumConverted } from './figures';
+import type { InZone, ZonedTime } from './terms';
+
+export interface TransactionRow extends Pick<
+  MoneyTransaction,
+  'id' | 'accountId' | 'accountNumber' | 'type' | 'countsAs' | 'currency' | 'comment'
+> {
+  time: ZonedTime;
+  /** Signed like its effect on the balance or the credit. */
+  amount: string;
+  /** Absent where the trading system booked it. */
+  dealer?: string;
+  approver?: string;
+  reversesId?: string;
+  /** Also where the reversal came after the range. */
+  reversedById?: string;
+}
+
+export const TRANSACTION_COLUMNS = [
+  'time',
+  'accountNumber',
+  'type',
+  'amount',
+  'currency',
+  'dealer',
+  'approver',
+  'comment',
+  'countsAs',
+  'id',
+  'reversesId',
+  'reversedById',
+] as const;
+
+export function transactionRow(
+  transaction: MoneyTransaction,
+  reversedById: string | undefined,
+  inZone: InZone,
+): TransactionRow {
+  const { id, accountId, accountNumber, type, countsAs, currency, comment } = transaction;
+  const { dealerEmail: dealer, approverEmail: approver, reversesId } = transaction;
+  return {
+    id,
+    time: inZone(transaction.createdAt),
+    accountId,
+    accountNumber,
+    type,
+    countsAs,
+    amount: minorText(netMinor(transaction.change), currency),
+    currency,
+    comment,
+    ...(dealer && { dealer }),
+    ...(approver && { approver }),
+    ...(reversesId && { reversesId }),
+    ...(reversedById && { reversedById }),
+  };
+}
+
+const moneyByType = z.object({
+  currency: z.string(),
+  count: z.int(),
+  ...recordOf(POSTING_TYPES, () => z.string()),
+});
+
+/** A schema, because these totals travel in the cursor. */
+export const transactionTotalsSchema = moneyByType.extend({
+  byCurrency: z.array(moneyByType),
+  partial: z.array(z.enum(POSTING_TYPES)),
+  missing: z.array(z.string()),
+  stale: z.array(z.string()),
+});
+export type TransactionTotals = z.infer<typeof transactionTotalsSchema>;
+
+export function transactionTotals(
+  { books, range, currency }: Scope,
+  monthsOf: (book: Book) => MonthOfDays[],
+  market: Market,
+): TransactionTotals {
+  const byCurrency = [...groupBy(books, ({ group }) => group.currency)]
+    .map(([own, alike]) => {
+      const flows = sumFlows(alike.flatMap(monthsOf), range);
+      const money = recordOf(POSTING_TYPES, (type) => minorText(flows[type], own));
+      return { currency: own, count: flows.moneyCount, ...money };
+    })
+    .filter(({ count }) => count > 0)
+    .sort((a, b) => ascending(a.currency, b.currency));
+
+  const byBook = books.map((book) => {
+    const flows = sumFlows(monthsOf(book), range);
+    const figures = recordOf(POSTING_TYPES, (type) =>
+      exactly(fromMinor(flows[type], book.group.currency)),
+    );
+    return { book, figures };
+  });
+  return {
+    ...printTotals(sumConverted(byBook, POSTING_TYPES, currency, market), currency),
+    count: byCurrency.reduce((sum, { count }) => sum + count, 0),
+    byCurrency,
+  };
+}
