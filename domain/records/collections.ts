@@ -1,5 +1,6 @@
 import type { PostingResult } from '../calls/postings';
 import type { RefusalDetails } from '../refusal';
+import type { Odometer } from '../risk/odometer';
 import type { Instant } from '../time';
 import type { Approval, AuditEntry, Delivery } from './controls';
 import type { Account, Client, Group, Office } from './directory';
@@ -43,6 +44,7 @@ export interface Collections {
   feedTotals: FeedTotals;
   bookMonths: BookMonth;
   accountMonths: AccountMonth;
+  marginOdometers: Odometer & { officeId: string };
   postingKeys: PostingKey;
   /** Who holds a value that must be unique. */
   uniqueKeys: { ownerId: string };

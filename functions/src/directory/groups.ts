@@ -1,8 +1,11 @@
 import { requireAdmin, requireOffice } from '@/domain/access';
 import { lockedGroupFields, requireUnchanged } from '@/domain/locks';
+import { HORIZON } from '@/domain/risk/odometer';
 import { searchable } from '@/domain/search/tokens';
 import type { Handler } from '../calls/context';
 import { saveRecord, type RecordKind } from './save';
+
+const MARGIN_TERMS = ['leverage', 'marginCallPct', 'hedging'] as const;
 
 const GROUPS: RecordKind<'groups'> = {
   collection: 'groups',
@@ -12,6 +15,12 @@ const GROUPS: RecordKind<'groups'> = {
   async auditedOf({ name, officeId, currency, leverage, marginCallPct, hedging }, work) {
     const { code: office } = await work.require('offices', officeId);
     return { name, office, currency, leverage, marginCallPct, hedging };
+  },
+  // New terms void what the margin watch has proved. Winding it on takes one write, at any size.
+  async propagate(work, before, after) {
+    if (!before || MARGIN_TERMS.every((name) => before[name] === after?.[name])) return;
+    const { officeId } = before;
+    work.increment('marginOdometers', officeId, { officeId }, { reading: HORIZON });
   },
 };
 

@@ -1,0 +1,150 @@
+import { decimal, roundTo, sumDecimals, ZERO, type Decimal } from '../decimal';
+import { groupBy } from '../lists';
+import { amountText } from '../money';
+import type { Side } from '../records/history';
+import { convertFromBook, type Book } from '../status/scope';
+import { floatingPlOf } from '../valuation/floating';
+import { addLegs, countPositions, type Leg } from '../valuation/legs';
+import type { Market } from '../valuation/Market';
+import { caveatsOf, isPartial, sumValued, unknown, type Valued } from '../valuation/valued';
+
+/** Some legs, and the book that they are held in. */
+export interface Holding {
+  book: Book;
+  legs: Leg[];
+}
+
+/** What clients hold of one symbol, unrounded. The house stands on the other side. */
+export interface Exposure {
+  symbol: string;
+  legs: Leg[];
+  /** Units bought less units sold, at the mid price. */
+  netValue: Valued;
+  floatingPl: Valued;
+}
+
+export interface SideFigures {
+  lots: string;
+  /** Weighted by size; null with nothing on this side. */
+  meanOpenPrice: string | null;
+}
+
+/** An exposure as it is printed. */
+export interface ExposureFigures {
+  symbol: string;
+  bought: SideFigures;
+  sold: SideFigures;
+  netLots: string;
+  openPositions: number;
+  netValue: string | null;
+  floatingPl: string | null;
+  /** `floatingPl` holds only the parts that are known. */
+  partial: boolean;
+}
+
+export interface ExposureTotals {
+  symbols: number;
+  /** The symbols' net values added up without their signs. */
+  openValue: string;
+  floatingPl: string;
+  /** What the totals hold beyond the sum of their printed rows. */
+  rounding: { openValue: string; floatingPl: string };
+  missing: string[];
+  stale: string[];
+}
+
+export const netOf = (legs: readonly Leg[], size: 'lots' | 'units'): Decimal =>
+  sumDecimals(legs.map((leg) => decimal(leg[size]).times(leg.side === 'buy' ? 1 : -1)));
+
+const sumLegs = (parts: readonly { legs: Leg[] }[]) =>
+  addLegs(
+    [],
+    parts.flatMap(({ legs }) => legs),
+  );
+
+function netValueOf(symbol: string, legs: Leg[], currency: string, market: Market): Valued {
+  const spec = market.spec(symbol);
+  const touch = market.touch(symbol);
+  if (!spec || !touch) return unknown(symbol);
+  const known = netOf(legs, 'units').times(touch.bid.plus(touch.ask)).times('0.5');
+  return market.convert({ known, missing: [], stale: touch.stale }, spec.quoteCurrency, currency);
+}
+
+/** One exposure a symbol. Floating P/L is converted as Status converts it, so the two agree. */
+export function exposuresOf(
+  holdings: readonly Holding[],
+  currency: string,
+  market: Market,
+): Exposure[] {
+  // Books that convert alike are added first, since dividing is what valuation spends its time on.
+  const lanes = groupBy(
+    holdings,
+    ({ book }) => `${book.group.currency}/${book.office.baseCurrency}`,
+  );
+  const parts = [...lanes.values()].flatMap((lane) =>
+    [...groupBy(sumLegs(lane), (leg) => leg.symbol)].map(([symbol, legs]) => {
+      const { book } = lane[0];
+      const inBook = floatingPlOf(legs, book.group.currency, market);
+      return { symbol, legs, floatingPl: convertFromBook(inBook, book, currency, market) };
+    }),
+  );
+  return [...groupBy(parts, (part) => part.symbol)].map(([symbol, ofSymbol]) => {
+    const legs = sumLegs(ofSymbol);
+    return {
+      symbol,
+      legs,
+      netValue: netValueOf(symbol, legs, currency, market),
+      floatingPl: sumValued(ofSymbol.map((part) => part.floatingPl)),
+    };
+  });
+}
+
+/** Largest first whichever its side, and "n/a" last. */
+export const bySize = ({ netValue: a }: Exposure, { netValue: b }: Exposure): number =>
+  Number(isPartial(a)) - Number(isPartial(b)) || b.known.abs().cmp(a.known.abs());
+
+function sideFigures({ legs, symbol }: Exposure, side: Side, market: Market): SideFigures {
+  const leg = legs.find((candidate) => candidate.side === side);
+  const spec = market.spec(symbol);
+  return {
+    lots: leg?.lots ?? '0',
+    meanOpenPrice: leg && spec ? roundTo(decimal(leg.cost).div(leg.units), spec.digits) : null,
+  };
+}
+
+export function exposureFigures(
+  exposure: Exposure,
+  currency: string,
+  market: Market,
+): ExposureFigures {
+  const { symbol, legs, netValue, floatingPl } = exposure;
+  const text = (figure: Valued) =>
+    isPartial(figure) && figure.known.eq(ZERO) ? null : amountText(figure.known, currency);
+  return {
+    symbol,
+    bought: sideFigures(exposure, 'buy', market),
+    sold: sideFigures(exposure, 'sell', market),
+    netLots: netOf(legs, 'lots').toFixed(),
+    openPositions: countPositions(legs),
+    netValue: text(netValue),
+    floatingPl: text(floatingPl),
+    partial: isPartial(floatingPl),
+  };
+}
+
+export function exposureTotals(exposures: readonly Exposure[], currency: string): ExposureTotals {
+  const addUp = (amounts: Decimal[]) => {
+    const total = amountText(sumDecimals(amounts), currency);
+    const printed = sumDecimals(amounts.map((amount) => amountText(amount, currency)));
+    return { total, rounding: amountText(decimal(total).minus(printed), currency) };
+  };
+  const openValue = addUp(exposures.map(({ netValue }) => netValue.known.abs()));
+  const floating = addUp(exposures.map(({ floatingPl }) => floatingPl.known));
+  return {
+    symbols: exposures.length,
+    openValue: openValue.total,
+    floatingPl: floating.total,
+    rounding: { openValue: openValue.rounding, floatingPl: floating.rounding },
+    ...caveatsOf(exposures.flatMap(({ netValue, floatingPl }) => [netValue, floatingPl])),
+  };
+}
