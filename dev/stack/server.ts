@@ -1,6 +1,8 @@
 import { initializeApp } from 'firebase-admin/app';
 import { randomUUID } from 'node:crypto';
-import { createServer } from '@/functions/src/server';
+import { batchSchema, type BatchInput } from '@/domain/schemas/feed';
+import { ingestBatch } from '@/functions/src/feed/ingest';
+import { createServer, type Server } from '@/functions/src/server';
 import { PROJECT_ID } from '../settings';
 import { pointAtEmulators } from './environment';
 
@@ -10,3 +12,13 @@ export function connectServer({ projectId = PROJECT_ID, timeZone = 'UTC', nowMs 
   const app = initializeApp({ projectId }, randomUUID());
   return { app, server: createServer(app, timeZone, nowMs) };
 }
+
+/** The same server with its clock stopped, for writing history. */
+export const serverAt = (server: Server, atMs: number): Server => ({
+  ...server,
+  nowMs: () => atMs,
+});
+
+/** Hands batches to the feed's handler, with no HTTP and no signature. */
+export const sendDirectly = (server: Server) => (batch: BatchInput) =>
+  ingestBatch(server, batchSchema.parse(batch));

@@ -1,0 +1,50 @@
+import type { CallInput, CallName } from '@/domain/calls';
+import { runCall } from '@/functions/src/calls/runCall';
+import { makeFirstAdmin } from '@/functions/src/directory/dealers';
+import type { Server } from '@/functions/src/server';
+import { derivedId } from '@/functions/src/store/ids';
+import logins from '../logins.json';
+import { serverAt } from '../stack/server';
+import { OFFICES } from './plan';
+
+/** Calls as one member of staff, at a moment of the sample's history. */
+const actingAs =
+  (server: Server, uid: string) =>
+  <Name extends CallName>(atMs: number, name: Name, input: CallInput<Name>) =>
+    runCall(serverAt(server, atMs), name, { uid, signedInAtSec: Math.floor(atMs / 1000) }, input);
+
+/** All that an empty stack holds. */
+export async function seedAdmin(server: Server): Promise<string> {
+  const uid = await makeFirstAdmin(server, logins.admin.email);
+  await server.auth.updateUser(uid, { password: logins.admin.password });
+  return uid;
+}
+
+/** The offices and their groups, and the people of logins.json. */
+export async function foundBrokerage(server: Server, atMs: number) {
+  const admin = actingAs(server, await seedAdmin(serverAt(server, atMs)));
+  for (const { record, groups } of OFFICES) {
+    await admin(atMs, 'saveOffice', record);
+    await Promise.all(groups.map((group) => admin(atMs, 'saveGroup', group)));
+  }
+
+  async function hire(
+    { email, password }: typeof logins.admin,
+    rights: Pick<CallInput<'saveDealer'>, 'role' | 'officeIds'>,
+  ) {
+    const id = derivedId('sample', email);
+    await admin(atMs, 'saveDealer', { id, email, active: true, ...rights });
+    await server.auth.updateUser(id, { password });
+    return actingAs(server, id);
+  }
+  const officeIds = OFFICES.slice(0, 2).map(({ record }) => record.id);
+  const dealer = await hire(logins.dealer, { role: 'dealer', officeIds });
+  const secondAdmin = await hire(logins.secondAdmin, { role: 'admin', officeIds: [] });
+
+  return {
+    admin,
+    deskOf: (officeId: string) => (officeIds.includes(officeId) ? dealer : secondAdmin),
+  };
+}
+
+export type Staff = Awaited<ReturnType<typeof foundBrokerage>>;
