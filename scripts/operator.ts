@@ -1,0 +1,81 @@
+import { applicationDefault, deleteApp, initializeApp } from 'firebase-admin/app';
+import { parseArgs } from 'node:util';
+import { Refusal } from '@/domain/refusal';
+import { createServer, type Server } from '@/functions/src/server';
+import { requireKnownFormat } from '@/functions/src/store/format';
+
+/** Something that the operator can put right. It is printed as one line. */
+export class OperatorError extends Error {}
+
+interface Invocation {
+  operands: string[];
+  options: Record<string, string | undefined>;
+  /** Opens the project. A command that cuts days must give the deployment's time zone. */
+  connect: (timeZone?: string) => Promise<Server>;
+}
+
+interface OperatorCommand {
+  usage: string;
+  /** How many arguments it takes beside its options. */
+  operands?: number;
+  /** Its options beside `--project`. Each takes a value. */
+  options?: string[];
+  run: (invocation: Invocation) => Promise<void>;
+}
+
+function readArguments({ usage, operands = 0, options = [] }: OperatorCommand) {
+  const misuse = new OperatorError(`Usage: ${usage}`);
+  const known = ['project', ...options].map((name) => [name, { type: 'string' }] as const);
+  try {
+    const { values, positionals } = parseArgs({
+      options: Object.fromEntries(known),
+      allowPositionals: true,
+    });
+    if (!values.project || positionals.length !== operands) throw misuse;
+    return { projectId: values.project, operands: positionals, options: values };
+  } catch {
+    throw misuse;
+  }
+}
+
+/** Firestore would retry for a minute and then crash, where credentials are missing. */
+async function requireCredentials(): Promise<void> {
+  const firestore = process.env.FIRESTORE_EMULATOR_HOST;
+  const auth = process.env.FIREBASE_AUTH_EMULATOR_HOST;
+  if (firestore && auth) return;
+  if (firestore || auth)
+    throw new OperatorError(
+      'Set both FIRESTORE_EMULATOR_HOST and FIREBASE_AUTH_EMULATOR_HOST, or neither.',
+    );
+  try {
+    await applicationDefault().getAccessToken();
+  } catch {
+    throw new OperatorError(
+      "No working Google credentials: set GOOGLE_APPLICATION_CREDENTIALS to the project's service account key.",
+    );
+  }
+}
+
+function wordsFor(error: unknown): string {
+  if (error instanceof OperatorError) return error.message;
+  if (error instanceof Refusal) return `Refused: ${error.details.reason}.`;
+  return `Failed: ${error instanceof Error ? error.message : String(error)}`;
+}
+
+async function invoke(command: OperatorCommand): Promise<void> {
+  const { projectId, ...input } = readArguments(command);
+  const app = initializeApp({ projectId });
+  async function connect(timeZone = 'UTC') {
+    await requireCredentials();
+    return requireKnownFormat(createServer(app, timeZone));
+  }
+  await command.run({ ...input, connect }).finally(() => deleteApp(app));
+}
+
+/** Runs a command on the project that `--project` names, with the operator's own credentials. */
+export function runOperatorCommand(command: OperatorCommand): void {
+  invoke(command).catch((error: unknown) => {
+    console.error(wordsFor(error));
+    process.exitCode = 1;
+  });
+}
