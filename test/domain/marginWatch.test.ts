@@ -96,7 +96,9 @@ function happeningsOf(model, dice) {
 
 const forSeeds = (numRuns, check) =>
   fc.assert(
-    fc.property(fc.noShrink(fc.noBias(fc.integer())), (seed) => check(diceOf(seed))),
+    fc.property(fc.noShrink(fc.noBias(fc.integer({ min: 1, max: 2e9 }))), (seed) =>
+      check(diceOf(seed)),
+    ),
     { numRuns, seed: 7 },
   );
 

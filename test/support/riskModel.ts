@@ -6,6 +6,7 @@ import { assess, worstFirst } from '@/domain/risk/watch';
 import { legOf } from '@/domain/valuation/legs';
 import { Market } from '@/domain/valuation/Market';
 import { equityOf } from '@/domain/valuation/standing';
+import { seededRandom } from '../bench/book/random';
 
 const listOf = (assessments) =>
   worstFirst(assessments).map(({ account, state }) => `${account.number} ${state}`);
@@ -84,19 +85,11 @@ export function riskModel(symbols) {
   return model;
 }
 
-/** A seeded source of choices (mulberry32). */
 export function diceOf(seed) {
-  const next = () => {
-    seed = (seed + 0x6d2b79f5) | 0;
-    let bits = Math.imul(seed ^ (seed >>> 15), 1 | seed);
-    bits = (bits + Math.imul(bits ^ (bits >>> 7), 61 | bits)) ^ bits;
-    return ((bits ^ (bits >>> 14)) >>> 0) / 2 ** 32;
-  };
-  const below = (count) => Math.floor(next() * count);
+  const random = seededRandom(seed);
   return {
-    below,
-    between: (low, high) => low + next() * (high - low),
-    pick: (choices) => choices[below(choices.length)],
-    normal: () => Math.sqrt(-2 * Math.log(1 - next())) * Math.cos(2 * Math.PI * next()),
+    ...random,
+    below: (count) => Math.floor(random.between(0, count)),
+    normal: () => Math.log(random.logNormal(1)),
   };
 }
