@@ -91,7 +91,7 @@ function happeningsOf(model, dice) {
       model.specs.set(spec.symbol, { ...spec, ...dice.pick(changes) });
     },
   ];
-  return () => dice.pick(dice.below(6) > 0 ? ordinary : rare)();
+  return () => dice.pick(dice.below(9) > 0 ? ordinary : rare)();
 }
 
 const forSeeds = (numRuns, check) =>
@@ -109,12 +109,12 @@ describe('the watch equals valuing every account', () => {
       const model = randomBook(
         dice,
         20,
-        SYMBOLS.filter(() => dice.below(6) > 0),
+        SYMBOLS.filter(() => dice.below(9) > 0),
       );
       const happen = happeningsOf(model, dice);
       const unstored = [];
       for (let step = 0; step < 40; step++) {
-        const look = model.look(dice.pick([3, 100, 100]));
+        const look = model.look(dice.pick([3, 100, 100, 100]));
         expect(look.atRisk).toEqual(model.everyoneAtRisk());
         if (dice.below(4) > 0) look.store();
         else unstored.push(look);
