@@ -5,6 +5,8 @@ export const PROJECT_ID = 'demo-offdesk';
 export const REGION = 'us-central1';
 export const HOST = '127.0.0.1';
 export const APP_PORT = 8081;
+/** Metro works here while the stack starts. The app's port leads to it once all is ready. */
+export const METRO_PORT = 19081;
 
 const { auth, firestore, functions, hub, logging } = firebaseConfig.emulators;
 

@@ -7,9 +7,11 @@ export const ROOT = path.resolve(__dirname, '../..');
 
 const GRACE_MS = 20_000;
 const running = new Set<ChildProcess>();
+let isStopping = false;
 
 /** In a group of its own, so that Ctrl-C reaches it once: at a second, Firebase abandons Java. */
 export function startChild(command: string, args: string[], options: SpawnOptions = {}) {
+  if (isStopping) throw new Error(`Too late to start ${command}.`);
   const child = spawn(command, args, {
     cwd: ROOT,
     stdio: ['ignore', 'inherit', 'inherit'],
@@ -31,5 +33,6 @@ async function stop(child: ChildProcess): Promise<void> {
 }
 
 export async function stopChildren(): Promise<void> {
+  isStopping = true;
   await Promise.all([...running].map(stop));
 }

@@ -1,4 +1,4 @@
-import { createWriteStream, writeFileSync } from 'node:fs';
+import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import logins from '../logins.json';
 import { PORTS, PROJECT_ID, REGION } from '../settings';
@@ -6,8 +6,7 @@ import { ROOT, startChild } from './children';
 import { PlainError } from './command';
 import { isolateFirebaseCli, pointAtEmulators } from './environment';
 import { requireFreePorts, requirePrograms } from './prerequisites';
-
-export const EMULATOR_LOG = path.join(ROOT, 'emulators.log');
+import { startService } from './service';
 
 async function prepareFunctions(): Promise<void> {
   writeFileSync(path.join(ROOT, 'functions/.secret.local'), `FEED_SECRET=${logins.feedSecret}\n`);
@@ -20,7 +19,9 @@ async function prepareFunctions(): Promise<void> {
 }
 
 /** Resolves once Auth, Firestore and Functions serve. `stopped` rejects if they end by themselves. */
-export async function startEmulators(): Promise<{ stopped: Promise<never> }> {
+export async function startEmulators(
+  config = 'firebase.json',
+): Promise<{ stopped: Promise<never> }> {
   isolateFirebaseCli();
   pointAtEmulators();
   requirePrograms();
@@ -29,16 +30,9 @@ export async function startEmulators(): Promise<{ stopped: Promise<never> }> {
 
   const args = ['emulators:start', '--only', 'auth,firestore,functions', '--project', PROJECT_ID];
   const env = { ...process.env, FUNCTIONS_DISCOVERY_TIMEOUT: '120' };
-  const { child, exitCode } = startChild('firebase', args, {
-    stdio: ['ignore', 'pipe', 'pipe'],
+  const service = { name: 'The emulators', log: 'emulators.log' };
+  const { child, stopped } = startService(service, 'firebase', [...args, '--config', config], {
     env,
-  });
-  const log = createWriteStream(EMULATOR_LOG);
-  child.stdout?.pipe(log, { end: false });
-  child.stderr?.pipe(log, { end: false });
-
-  const stopped = exitCode.then(() => {
-    throw new PlainError(`The emulators stopped: see ${path.basename(EMULATOR_LOG)}.`);
   });
   const ready = new Promise<void>((resolve) => {
     child.stdout?.on(
