@@ -13,8 +13,11 @@ const NOTATIONS = [
   /^([1-9]\d{0,2}(?: \d{3})+)(?:[.,](\d*))?$/,
 ];
 
-/** A thousand to some people, and a little over one to others. */
-const AMBIGUOUS = /^[1-9]\d{0,2}[.,]\d{3}$/;
+/**
+ * `1,234` is over a thousand to some people, and a little over one to others. `1000,000` may be a
+ * million with a separator left out, and its last zero would slip past a limit on decimals.
+ */
+const AMBIGUOUS = /^[1-9](?:\d{0,2}[.,]\d{3}|\d*[.,]\d\d0)$/;
 
 /** Arabic and Persian keypads type their own digits; both blocks start at a multiple of 16. */
 export const toLatinDigits = (text: string): string =>
@@ -34,7 +37,8 @@ export function readTypedNumber(typed: string): TypedNumber {
   const digits = text.replace(/^[+-] ?/, '');
   if (AMBIGUOUS.test(digits)) return { problem: 'ambiguous-number' };
   const match = NOTATIONS.map((notation) => notation.exec(digits)).find(Boolean);
-  if (!match || !/\d/.test(digits)) return { problem: 'not-a-number' };
+  // Normalising has turned the likes of ² into digits.
+  if (!match || !/\d/.test(digits) || /\p{No}/u.test(typed)) return { problem: 'not-a-number' };
 
   const [, whole = '', fraction = ''] = match;
   const magnitude = decimal(`0${whole.replace(/\D/g, '')}.${fraction}0`);

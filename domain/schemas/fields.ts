@@ -69,14 +69,18 @@ export const typedDecimal = z.string().transform((typed, context) => {
   return z.NEVER;
 });
 
-const isPlausible = (time: string) => time >= '1970' && time < '3000';
+const FIRST_DAY = '1970-01-01';
+const LAST_DAY = '2999-12-31';
 
 export const instant = z.iso
   .datetime({ offset: true, abort: true })
-  .refine(isPlausible, problem('invalid'))
+  .refine((time) => time > FIRST_DAY && time < LAST_DAY, problem('invalid'))
   .transform((text) => instantOf(Date.parse(text)));
 
-export const day = z.iso.date(problem('invalid')).refine(isPlausible, problem('invalid'));
+/** Nothing is booked beyond these days, so a range up to `9999-12-31` loses nothing by ending there. */
+export const day = z.iso
+  .date(problem('invalid'))
+  .overwrite((text) => (text < FIRST_DAY ? FIRST_DAY : text > LAST_DAY ? LAST_DAY : text));
 
 export const cursor = optional(z.string().max(32_000));
 

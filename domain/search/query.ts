@@ -12,7 +12,7 @@ export interface SearchQuery {
 function narrowestToken(words: string[]): string {
   const longestFirst = [...words].sort((a, b) => b.length - a.length);
   const [first = '', second] = longestFirst;
-  const reference = longestFirst.find((word) => /^\d{4,}$/.test(word));
+  const reference = longestFirst.find((word) => /\d{4}/.test(word));
   if (reference ?? !second) return clip(reference ?? first);
   return pairToken(clip(first, PAIR_LETTERS), clip(second ?? '', PAIR_LETTERS));
 }
