@@ -1,6 +1,7 @@
 import { HttpsError, type FunctionsErrorCode } from 'firebase-functions/https';
 import { write } from 'firebase-functions/logger';
 import { Refusal, type RefusalReason } from '@/domain/refusal';
+import { SignedOut } from './SignedOut';
 
 const CODES: Partial<Record<RefusalReason, FunctionsErrorCode>> = {
   'not-allowed': 'permission-denied',
@@ -32,7 +33,7 @@ export function toHttpsError(error: unknown): HttpsError {
   if (error instanceof Refusal) {
     const { reason } = error.details;
     return new HttpsError(
-      CODES[reason] ?? 'failed-precondition',
+      error instanceof SignedOut ? 'unauthenticated' : (CODES[reason] ?? 'failed-precondition'),
       sentenceOf(reason),
       error.details,
     );

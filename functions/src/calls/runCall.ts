@@ -1,11 +1,13 @@
 import { hasLiveSession, requireAdmin } from '@/domain/access';
 import { CALLS, type CallName, type CallResult, type ParsedInput } from '@/domain/calls';
 import { LIMITS } from '@/domain/limits';
-import { Refusal } from '@/domain/refusal';
+import { attempt, Refusal } from '@/domain/refusal';
 import { parseOrRefuse } from '@/domain/schemas/parse';
+import { authoriseMalformedPosting } from '../postings/post';
 import type { Server } from '../server';
 import { Reader } from '../store/Reader';
 import { HANDLERS } from './handlers';
+import { SignedOut } from './SignedOut';
 
 export interface Caller {
   uid: string;
@@ -19,13 +21,18 @@ export async function runCall<Name extends CallName>(
   caller: Caller | undefined,
   input: unknown,
 ): Promise<CallResult<Name>> {
-  if (!caller) throw new Refusal('not-allowed');
+  if (!caller) throw new SignedOut();
   const snapshot = await new Reader(server).collection('dealers').doc(caller.uid).get();
   const dealer = snapshot.data();
   if (!dealer || !hasLiveSession(dealer, caller.signedInAtSec)) throw new Refusal('not-allowed');
   if (CALLS[name].role === 'admin') requireAdmin(dealer);
 
   if (JSON.stringify(input ?? {}).length > LIMITS.requestCharacters) throw new Refusal('too-large');
-  const parsed = parseOrRefuse(CALLS[name].input, input ?? {}) as ParsedInput<Name>;
-  return HANDLERS[name]({ ...server, dealer, readTime: snapshot.readTime }, parsed);
+  const context = { ...server, dealer, readTime: snapshot.readTime };
+  const parsed = attempt(() => parseOrRefuse(CALLS[name].input, input ?? {}));
+  if (parsed instanceof Refusal) {
+    if (name === 'postMoneyTransaction') await authoriseMalformedPosting(context, input);
+    throw parsed;
+  }
+  return HANDLERS[name](context, parsed as ParsedInput<Name>);
 }

@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import type { IncomingHttpHeaders } from 'node:http';
 import { Webhook } from 'standardwebhooks';
 import { z } from 'zod';
@@ -21,7 +22,7 @@ const MOST = {
 };
 
 /** `secrets` may hold several, separated by spaces, so that one can be rotated with no outage. */
-function isSigned(body: string, headers: IncomingHttpHeaders, secrets: string): boolean {
+function isSigned(body: Buffer, headers: IncomingHttpHeaders, secrets: string): boolean {
   const signature = recordOf(SIGNATURE_HEADERS, (name) => String(headers[name] ?? ''));
   return secrets.split(/\s+/).some((secret) => {
     try {
@@ -48,17 +49,17 @@ export async function receiveBatch(
   secrets: string,
 ): Promise<FeedReply> {
   if (request.method !== 'POST') return { status: 405, body: { error: 'Use POST.' } };
-  if ((request.rawBody?.length ?? 0) > LIMITS.batchBytes) {
+  const body = request.rawBody ?? Buffer.alloc(0);
+  if (body.length > LIMITS.batchBytes) {
     return { status: 413, body: { error: `A batch holds at most ${LIMITS.batchBytes} bytes.` } };
   }
-  const body = request.rawBody?.toString() ?? '';
   if (!isSigned(body, request.headers, secrets)) {
     return { status: 401, body: { error: 'The signature is missing, wrong or too old.' } };
   }
 
-  const content = parseObject(body);
+  const content = isUtf8(body) && parseObject(body.toString());
   if (!content)
-    return { status: 400, body: { field: 'body', error: 'The body is no JSON object.' } };
+    return { status: 400, body: { field: 'body', error: 'The body is no JSON object in UTF-8.' } };
   for (const [field, most] of Object.entries(MOST)) {
     const list = content[field];
     if (Array.isArray(list) && list.length > most) {

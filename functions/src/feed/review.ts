@@ -1,3 +1,6 @@
+import { narrowMismatch } from '@/domain/ledger/accountBooks';
+import { subtractFunds } from '@/domain/ledger/funds';
+import type { Account } from '@/domain/records/directory';
 import type { HeldEvent } from '@/domain/records/market';
 import type { Dealer } from '@/domain/records/people';
 import { Refusal } from '@/domain/refusal';
@@ -31,13 +34,22 @@ function auditRelease(
   });
 }
 
+/** A comparison made after the event counted it as a difference, which must not be settled twice. */
+async function explainMismatch(work: Work, before: Account, { event }: HeldEvent): Promise<void> {
+  if (!before.mismatch || before.mismatch.comparedAt < event.time) return;
+  const change = subtractFunds(await work.require('accounts', before.id), before);
+  work.patch('accounts', before.id, { mismatch: narrowMismatch(before.mismatch, change) });
+}
+
 async function retry(work: Work, context: EventContext, held: HeldEvent): Promise<boolean> {
   const { event } = held;
+  const account = await findAccount(work, context, event);
   // An old comparison says nothing of today's figures: it ends once its account can be found.
-  const isSpent = event.kind === 'balance' && (await findAccount(work, context, event));
+  const isSpent = event.kind === 'balance' && account;
   await releaseEvent(work, held, 'applied');
   const obstacle = isSpent ? null : await applyEvent(work, context, event);
   if (obstacle) await holdEvent(work, context, event, obstacle, held.heldAt);
+  else if (account) await explainMismatch(work, account, held);
   return !obstacle;
 }
 

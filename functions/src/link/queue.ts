@@ -1,3 +1,4 @@
+import { narrowMismatch } from '@/domain/ledger/accountBooks';
 import { addFunds, subtractFunds } from '@/domain/ledger/funds';
 import type { Delivery, DeliveryState, MoneyOrder } from '@/domain/records/controls';
 import type { Account } from '@/domain/records/directory';
@@ -62,10 +63,14 @@ export async function acceptDelivery(
   if (delivery.state === 'accepted') return;
   const [account, reversal] = await readAffected(work, delivery);
   moveDelivery(work, delivery.id, 'accepted', { rejection: null, enteredByHand });
-  if (account)
+  if (account) {
+    // A difference of just this posting means that they had booked it before they told us.
+    const isExplained = account.mismatch && !narrowMismatch(account.mismatch, delivery.change);
     work.patch('accounts', account.id, {
       undelivered: subtractFunds(account.undelivered, delivery.change),
+      ...(isExplained && { mismatch: null }),
     });
+  }
   if (reversal) moveDelivery(work, reversal.id, 'waiting');
 }
 

@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { requireAdmin, requireOffice, seesOffice } from '@/domain/access';
 import type { PostingResult } from '@/domain/calls/postings';
 import { decimal } from '@/domain/decimal';
@@ -6,27 +7,43 @@ import { postingTerms } from '@/domain/ledger/orders';
 import type { PostingKey } from '@/domain/records/collections';
 import type { Dealer } from '@/domain/records/people';
 import { mustExist, Refusal, type RefusalReason } from '@/domain/refusal';
+import { id } from '@/domain/schemas/fields';
 import type { CallContext, Handler } from '../calls/context';
 import { derivedId, newId } from '../store/ids';
+import { Reader } from '../store/Reader';
 import { readSnapshot } from '../store/snapshot';
 import { Work } from '../store/Work';
 import { submitOrder } from './orders';
 
-/** Refusals by state or funds stay with the key, so a late copy cannot post once funds arrive. */
+/** These stay with the key, so that a late copy cannot post once the obstacle has gone. */
 const KEPT_REFUSALS: RefusalReason[] = [
   'account-disabled',
   'insufficient-funds',
   'insufficient-credit',
   'rate-unavailable',
+  'risk-not-acknowledged',
 ];
 
 const keyIdOf = (dealer: Dealer, key: string) => derivedId('posting-key', dealer.id, key);
+
+/** The one refusal that is a question: the same key may come again with the acknowledgement. */
+const awaitsAcknowledgement = (key: PostingKey) =>
+  key.state === 'refused' && key.refusal.reason === 'risk-not-acknowledged';
 
 function answerOf(key: PostingKey): PostingResult {
   if (key.state === 'answered') return key.result;
   throw key.state === 'voided'
     ? new Refusal('key-voided')
     : new Refusal(key.refusal.reason, key.refusal);
+}
+
+/** Who is asking comes before the input's shape, as far as a malformed posting shows it. */
+export async function authoriseMalformedPosting(context: CallContext, input: unknown) {
+  if (z.object({ bookOnly: z.literal(true) }).safeParse(input).success)
+    requireAdmin(context.dealer);
+  const named = z.object({ accountId: id }).safeParse(input).data;
+  const account = named && (await new Reader(context).get('accounts', named.accountId));
+  if (account) requireOffice(context.dealer, account.officeId);
 }
 
 export const postMoneyTransaction: Handler<'postMoneyTransaction'> = async (context, input) => {
@@ -47,12 +64,13 @@ export const postMoneyTransaction: Handler<'postMoneyTransaction'> = async (cont
       work.get('accounts', input.accountId),
     ]);
     if (found) requireOffice(dealer, found.officeId);
+    const terms = found && postingTerms(input, found.currency);
     if (used && used.state !== 'voided' && used.inputDigest !== inputDigest)
       throw new Refusal('key-reused');
-    if (used) return used;
+    if (used && !(input.acknowledgeRisk && awaitsAcknowledgement(used))) return used;
 
     const account = mustExist(found);
-    const order = { ...postingTerms(input, account.currency), transactionId: newId() };
+    const order = { ...mustExist(terms), transactionId: newId() };
     const answer = await submitOrder(work, dealer, account, order, input.acknowledgeRisk).then(
       (result): PostingKey => ({ state: 'answered', inputDigest, result }),
       (error: unknown): PostingKey => {
@@ -87,7 +105,7 @@ export const resolvePosting: Handler<'resolvePosting'> = async (context, { idemp
   const key = await Work.run(context, async (work) => {
     const used = await work.get('postingKeys', keyId);
     // The request may still be on its way. Voiding its key is what makes "not posted" certain.
-    if (!used) work.put('postingKeys', keyId, { state: 'voided' });
+    if (!used || awaitsAcknowledgement(used)) work.put('postingKeys', keyId, { state: 'voided' });
     return used;
   });
   if (!key || key.state === 'voided') return { outcome: 'not-posted' };

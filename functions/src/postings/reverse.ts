@@ -16,9 +16,11 @@ export const reverseTransaction: Handler<'reverseTransaction'> = (
 ) =>
   Work.run(context, async (work) => {
     const [original] = await Promise.all([
-      work.require('moneyTransactions', id),
+      work.get('moneyTransactions', id),
       requireUnreversed(work, id),
     ]);
+    if (!original)
+      throw new Refusal((await work.get('positions', id)) ? 'not-reversible' : 'not-found');
     const order = { ...reversalTerms(original, comment), transactionId: reversalIdOf(id) };
     const account = await work.require('accounts', original.accountId);
     return submitOrder(work, context.dealer, account, order, acknowledgeRisk);
