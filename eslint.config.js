@@ -24,9 +24,7 @@ const zones = Object.entries(LAYERS).map(([folder, allowed]) => ({
 
 const OUTSIDE_WORLD = {
   group: [
-    'firebase',
-    'firebase/*',
-    'firebase-admin/*',
+    '/firebase*',
     '@react-native-async-storage/*',
     '@react-native-community/netinfo',
     'expo-clipboard',
@@ -45,7 +43,7 @@ const NAVIGATION = {
   group: ['@react-navigation/*'],
   message: 'Only components/navigation/ uses it.',
 };
-const REACT = { group: ['react', 'react-native', 'expo*'], message: 'domain/ is pure.' };
+const REACT = { group: ['react', 'react-native', 'expo', 'expo-*'], message: 'domain/ is pure.' };
 const WHOLE_LIBRARIES = ['date-fns', '@expo/vector-icons', 'libphonenumber-js'].map((name) => ({
   name,
   message: 'Import the part that you need: the bundler keeps all that is imported.',

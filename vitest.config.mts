@@ -12,7 +12,7 @@ export default defineConfig({
         extends: true,
         test: {
           name: 'server',
-          include: ['test/{functions,rules,simulation}/**/*.test.ts'],
+          include: ['test/{functions,rules,simulation,formats,indexes}/**/*.test.ts'],
           // On the emulator, transactions that meet on a document stall for seconds.
           testTimeout: 120_000,
           hookTimeout: 120_000,

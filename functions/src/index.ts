@@ -25,6 +25,10 @@ const SIZES: Partial<Record<CallName, CallableOptions>> = {
   postMoneyTransaction: WARM,
   getStatus: WARM,
   getBreakdown: SCANNING,
+  verifyBooks: SCANNING,
+  getMarginWatch: SCANNING,
+  getSymbolHolders: SCANNING,
+  runReport: { memory: '1GiB', concurrency: 16 },
 };
 
 const callable = (name: CallName) =>
