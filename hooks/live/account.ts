@@ -1,0 +1,75 @@
+import { useEffect } from 'react';
+import useLatestCallback from 'use-latest-callback';
+import type { Situation } from '@/domain/ledger/decide';
+import type { Account } from '@/domain/records/directory';
+import type { Instant } from '@/domain/time';
+import type { ValuedPosition } from '@/domain/valuation/position';
+import { useCall } from '../queries/useCall';
+import type { Reading } from '../reading';
+import { usePreferences } from '../session/useDealer';
+import { useIsOnline } from '../useConnection';
+import { useLiveRecord } from './useLive';
+
+export interface ValuedAccount {
+  account: Account;
+  situation: Situation;
+  positions: ValuedPosition[];
+  /** When its positions were priced. */
+  valuedAt?: Instant;
+}
+
+/** What the account's document tells by itself, which with no positions is everything. */
+function situationWithoutPrices(account: Account): Situation {
+  const { balanceMinor, creditMinor, currency, status, heldEvents } = account;
+  const figure = account.hasPositions ? null : '0';
+  return {
+    balanceMinor,
+    creditMinor,
+    currency,
+    status,
+    heldEvents,
+    floatingPl: figure,
+    usedMargin: figure,
+    marginCallPct: '0',
+    missing: [],
+    stale: [],
+    sourceSilent: false,
+  };
+}
+
+/** An account, live. The server values its positions at each booking and at the refresh interval. */
+export function useValuedAccount(id: string | null): Reading<ValuedAccount | null> {
+  const record = useLiveRecord('accounts', id);
+  const account = record.data;
+  const isOnline = useIsOnline();
+  const { refreshSeconds } = usePreferences();
+  const valuation = useCall(
+    'valueAccount',
+    { id: id ?? '' },
+    { enabled: account?.hasPositions === true, everyMs: refreshSeconds * 1000 },
+  );
+
+  const revalue = useLatestCallback(valuation.refresh);
+  useEffect(() => {
+    void revalue();
+  }, [account?.lastSeq, account?.updatedAt, account?.heldEvents, revalue]);
+
+  const reading = {
+    error: null,
+    copyFromMs: valuation.copyFromMs ?? record.copyFromMs,
+    refresh: valuation.refresh,
+  };
+  if (!account) return { ...reading, data: account };
+  if (valuation.data) {
+    const { situation, rows: positions, asOf: valuedAt } = valuation.data;
+    return { ...reading, data: { account, situation, positions, valuedAt } };
+  }
+  const isBeingValued = account.hasPositions && isOnline && !valuation.error;
+  return {
+    ...reading,
+    error: valuation.error,
+    data: isBeingValued
+      ? undefined
+      : { account, situation: situationWithoutPrices(account), positions: [] },
+  };
+}

@@ -1,0 +1,53 @@
+import type { PostingResult } from '@/domain/calls/postings';
+import { decimal } from '@/domain/decimal';
+import type { PostingEntry } from '@/domain/ledger/orders';
+import { amountText } from '@/domain/money';
+import type { Account } from '@/domain/records/directory';
+import { Refusal } from '@/domain/refusal';
+import { t } from '@/i18n';
+import { NotSent } from '@/lib/failures';
+import { amendSentPosting, useSentPostingsStore } from '@/stores/sentPostings';
+import { useCommand } from '../mutations/useCommand';
+import { useDealer } from '../session/useDealer';
+import { useServices } from '../useServices';
+import { recordSent, strikeSent } from './sentLog';
+
+/** Sends a posting once, under a new key. It throws a refusal; anything less certain is `unknown`. */
+export function useSendPosting({ id: accountId, number: accountNumber, currency }: Account) {
+  const services = useServices();
+  const dealerId = useDealer().id;
+  const post = useCommand('postMoneyTransaction');
+
+  return async (
+    entry: PostingEntry,
+    acknowledgeRisk: boolean,
+  ): Promise<PostingResult | 'unknown'> => {
+    const idempotencyKey = services.device.newId();
+    const amount = amountText(decimal(entry.amount), currency);
+    const sent = {
+      idempotencyKey,
+      accountId,
+      accountNumber,
+      type: entry.type,
+      amount,
+      currency,
+      isInFlight: true,
+    };
+    await recordSent(services, dealerId, sent).catch(() =>
+      Promise.reject(new NotSent(t('posting.unknown.unrecorded'))),
+    );
+
+    const answer = await post({ ...entry, accountId, idempotencyKey, acknowledgeRisk }).catch(
+      (error: unknown) => (error instanceof Refusal ? error : null),
+    );
+    // If the session ended meanwhile, nobody is here to be told, so it is settled at the next sign-in.
+    const isAwaited = useSentPostingsStore.getState().postings.includes(sent);
+    if (!answer || !isAwaited) {
+      amendSentPosting(idempotencyKey, { isInFlight: false });
+      return 'unknown';
+    }
+    await strikeSent(services, dealerId, idempotencyKey);
+    if (answer instanceof Refusal) throw answer;
+    return answer;
+  };
+}

@@ -1,0 +1,68 @@
+import { useEffect } from 'react';
+import { Refusal } from '@/domain/refusal';
+import { backoffMs } from '@/lib/backoff';
+import { isRefused } from '@/lib/failures';
+import { amendSentPosting, useSentPostingsStore, type Settlement } from '@/stores/sentPostings';
+import { queryClient } from '../queries/queryClient';
+import { useDealer } from '../session/useDealer';
+import { useCanWrite } from '../useConnection';
+import { useServices, type Services } from '../useServices';
+import { openSentLog, strikeSent } from './sentLog';
+
+/** Null is no answer yet. `not-allowed` is none: it is about this question, not about the posting. */
+const askOutcome = ({ call }: Services, idempotencyKey: string): Promise<Settlement | null> =>
+  call('resolvePosting', { idempotencyKey }).catch((error: unknown) =>
+    error instanceof Refusal && !isRefused(error, 'not-allowed')
+      ? { outcome: 'refused', refusal: error.details }
+      : null,
+  );
+
+function keepAsking(services: Services, key: string): () => void {
+  let isStopped = false;
+  async function ask(failures: number) {
+    if (isStopped) return;
+    const settlement = await askOutcome(services, key);
+    if (!settlement) {
+      setTimeout(() => void ask(failures + 1), backoffMs(failures));
+      return;
+    }
+    amendSentPosting(key, { settlement });
+    void queryClient.invalidateQueries();
+  }
+  void ask(0);
+  return () => {
+    isStopped = true;
+  };
+}
+
+/** This dealer's postings whose outcome they have not been told. Null until the phone was read. */
+export function useSentPostings() {
+  const { id } = useDealer();
+  return useSentPostingsStore(({ ownerId, postings }) => (ownerId === id ? postings : null));
+}
+
+/** Settles every posting that got no answer, by its key. It never sends one again. */
+export function useUnknownOutcomes() {
+  const services = useServices();
+  const dealerId = useDealer().id;
+  const canAsk = useCanWrite();
+  const postings = useSentPostings();
+  const unsettledKey = postings?.find(
+    ({ isInFlight, settlement }) => !isInFlight && !settlement,
+  )?.idempotencyKey;
+
+  useEffect(() => {
+    void openSentLog(services, dealerId);
+    return () => useSentPostingsStore.setState({ ownerId: null, postings: [] });
+  }, [services, dealerId]);
+
+  useEffect(
+    () => (canAsk && unsettledKey ? keepAsking(services, unsettledKey) : undefined),
+    [services, canAsk, unsettledKey],
+  );
+
+  return {
+    settled: postings?.find(({ settlement }) => settlement),
+    acknowledge: (key: string) => void strikeSent(services, dealerId, key),
+  };
+}

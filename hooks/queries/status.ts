@@ -1,0 +1,21 @@
+import type { FigureName } from '@/domain/status/totals';
+import { seesOffice } from '@/domain/access';
+import { useFiltersStore } from '@/stores/filters';
+import { useDealer, usePreferences } from '../session/useDealer';
+import { useCall, usePagedCall } from './useCall';
+
+/** Status's filters as a scope. The breakdowns and the risk screens follow it too. */
+export function useStatusScope() {
+  const dealer = useDealer();
+  const { defaultOfficeId } = usePreferences();
+  const { officeId = defaultOfficeId, ...filters } = useFiltersStore();
+  return { ...filters, officeId: officeId && seesOffice(dealer, officeId) ? officeId : null };
+}
+
+export function useStatus() {
+  const { refreshSeconds } = usePreferences();
+  return useCall('getStatus', useStatusScope(), { everyMs: refreshSeconds * 1000 });
+}
+
+export const useBreakdown = (figure: FigureName) =>
+  usePagedCall('getBreakdown', { ...useStatusScope(), figure });

@@ -1,0 +1,79 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { backoffMs } from '@/lib/backoff';
+import { isRefused } from '@/lib/failures';
+import { Refusal } from '@/domain/refusal';
+import { forget, remember, useCacheStore } from '@/stores/cache';
+import { useConnectionStore } from '@/stores/connection';
+import { UNMARKED_COPY_MS, useCacheEntry, type ListReading } from '../reading';
+import { useIsInView, useIsOnline } from '../useConnection';
+import { useNow } from '../useNow';
+
+export interface ReadOptions {
+  enabled?: boolean;
+  /** Reads again this often while in view. */
+  everyMs?: number;
+}
+
+interface Source<Page, Cursor> {
+  key: string;
+  fetchPage: (cursor: Cursor | null) => Promise<Page>;
+  nextOf?: (page: Page) => Cursor | undefined;
+}
+
+const isWithdrawn = (error: unknown) => isRefused(error, 'not-allowed', 'not-found');
+
+/** The one cached read. Its data is the pages loaded so far; the first is kept for offline use. */
+export function useCachedRead<Page, Cursor = never>(
+  { key, fetchPage, nextOf }: Source<Page, Cursor>,
+  { enabled = true, everyMs }: ReadOptions = {},
+): Required<ListReading<Page>> {
+  const generation = useCacheStore((cache) => cache.generation);
+  const hasNetwork = useConnectionStore((connection) => connection.hasNetwork);
+  const isActive = useIsInView() && enabled && hasNetwork;
+  const isOnline = useIsOnline();
+  const nowMs = useNow(UNMARKED_COPY_MS);
+  const copy = useCacheEntry<Page>(key);
+
+  const query = useInfiniteQuery({
+    queryKey: [key, generation],
+    enabled: isActive,
+    initialPageParam: null as Cursor | null,
+    getNextPageParam: (page: Page) => nextOf?.(page),
+    refetchInterval: ({ state }) =>
+      everyMs ??
+      (state.error && !(state.error instanceof Refusal)
+        ? backoffMs(state.errorUpdateCount)
+        : false),
+    queryFn: ({ pageParam }) =>
+      fetchPage(pageParam as Cursor | null).then(
+        (page) => {
+          if (pageParam === null) remember(key, page, generation);
+          return page;
+        },
+        (error: Error) => {
+          if (isWithdrawn(error)) forget(key);
+          return Promise.reject(error);
+        },
+      ),
+  });
+
+  const pages =
+    !enabled || isWithdrawn(query.error) ? undefined : (query.data?.pages ?? (copy && [copy.data]));
+  const confirmedAtMs = copy?.savedAtMs ?? query.dataUpdatedAt;
+  const isCatchingUp =
+    query.isFetching &&
+    !query.isFetchingNextPage &&
+    nowMs - confirmedAtMs > UNMARKED_COPY_MS + (everyMs ?? 0);
+  const isCopy = !isOnline || isCatchingUp || (query.isError && !query.isFetchNextPageError);
+  const last = pages?.at(-1);
+  return {
+    data: pages,
+    error: query.error,
+    copyFromMs: pages && isCopy ? confirmedAtMs : null,
+    refresh: async () => isActive && query.refetch(),
+    hasMore: last !== undefined && nextOf?.(last) !== undefined,
+    loadMore() {
+      if (isActive && query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+    },
+  };
+}

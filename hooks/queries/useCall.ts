@@ -1,0 +1,44 @@
+import type { CallInput, CallName, CallResult } from '@/domain/calls';
+import type { Page } from '@/domain/calls/define';
+import { cacheKey } from '@/lib/cacheKey';
+import { useServices } from '../useServices';
+import { useCachedRead, type ReadOptions } from './useCachedRead';
+
+type PagedCall = {
+  [Name in CallName]: CallResult<Name> extends Page<unknown> ? Name : never;
+}[CallName];
+type RowOf<Name extends PagedCall> = CallResult<Name> extends Page<infer Row> ? Row : never;
+
+/** Reads a callable. Of one that pages, it reads the first page. */
+export function useCall<Name extends CallName>(
+  name: Name,
+  input: CallInput<Name>,
+  options?: ReadOptions,
+) {
+  const { call } = useServices();
+  const { data, error, copyFromMs, refresh } = useCachedRead(
+    { key: cacheKey.call(name, input), fetchPage: () => call(name, input) },
+    options,
+  );
+  return { data: data?.[0], error, copyFromMs, refresh };
+}
+
+/** Reads a callable that pages by cursor. `data` is the rows so far, and `head` the first page whole. */
+export function usePagedCall<Name extends PagedCall>(
+  name: Name,
+  input: CallInput<Name>,
+  options?: ReadOptions,
+) {
+  const { call } = useServices();
+  const pageOf = (result: unknown) => result as Page<RowOf<Name>>;
+  const reading = useCachedRead<CallResult<Name>, string>(
+    {
+      key: cacheKey.call(name, { ...input, cursor: null }),
+      fetchPage: (cursor) => call(name, { ...input, cursor }),
+      nextOf: (result) => pageOf(result).next,
+    },
+    options,
+  );
+  const pages = reading.data;
+  return { ...reading, data: pages?.flatMap((result) => pageOf(result).rows), head: pages?.[0] };
+}

@@ -1,0 +1,81 @@
+import { cacheKey } from '@/lib/cacheKey';
+import type { Services } from '@/services';
+import { isCacheAbandoned, useCacheStore } from '@/stores/cache';
+import { useConnectionStore } from '@/stores/connection';
+import { NO_SESSION, useSessionStore } from '@/stores/session';
+import { listenIntoCache } from '../live/listenIntoCache';
+import { restoreLock, watchAbsence } from './appLock';
+import { persistCopy, restoreCopy } from './persistCopy';
+import { forgetReads, openFromCopy, takeDealer, takePreferences, takeUser } from './transitions';
+
+type Stop = () => void;
+
+const stopAll = (stops: Stop[]) => stops.splice(0).forEach((stop) => stop());
+
+function watchConnection({ device, database }: Services): Stop[] {
+  return [
+    device.watchNetwork((hasNetwork) => useConnectionStore.setState({ hasNetwork })),
+    device.watchForeground((inForeground) => useConnectionStore.setState({ inForeground })),
+    useConnectionStore.subscribe((now, before) => {
+      const hasReturned = now.inForeground && !before.inForeground;
+      if (hasReturned && isCacheAbandoned(Date.now())) {
+        useSessionStore.setState({ ...NO_SESSION, phase: 'opening' });
+        forgetReads(useCacheStore.getState().ownerId);
+      }
+      if (now.hasNetwork && (hasReturned || !before.hasNetwork)) void database.reconnect();
+    }),
+  ];
+}
+
+/** Follows the dealer's own two documents, so that a change of rights shows at once. */
+function watchDealer(services: Services): Stop[] {
+  const { database } = services;
+  const listeners: Stop[] = [];
+  let watched: number | null = null;
+
+  function follow() {
+    const { ownerId: uid, generation } = useCacheStore.getState();
+    const { hasNetwork, inForeground } = useConnectionStore.getState();
+    const wanted = uid && hasNetwork && inForeground ? generation : null;
+    if (wanted === watched) return;
+    watched = wanted;
+    stopAll(listeners);
+    if (!uid || wanted === null) return;
+    listeners.push(
+      listenIntoCache(
+        cacheKey.record('preferences', uid),
+        database.watchRecord('preferences', uid),
+        null,
+        takePreferences,
+      ),
+      listenIntoCache(
+        cacheKey.record('dealers', uid),
+        database.watchRecord('dealers', uid),
+        null,
+        (dealer) => takeDealer(services, dealer),
+      ),
+    );
+  }
+
+  follow();
+  return [
+    useCacheStore.subscribe(follow),
+    useConnectionStore.subscribe(follow),
+    () => stopAll(listeners),
+  ];
+}
+
+/** Everything that runs for as long as the app does. */
+export function runSession(services: Services): Stop {
+  const stops = [...watchConnection(services), persistCopy(services), watchAbsence(services)];
+  void services.phone.hideFromSwitcher();
+  void Promise.allSettled([restoreCopy(services), restoreLock(services)]).then(() => {
+    if (stops.length === 0) return;
+    openFromCopy();
+    stops.push(
+      ...watchDealer(services),
+      services.auth.watchUser((uid) => takeUser(services, uid)),
+    );
+  });
+  return () => stopAll(stops);
+}

@@ -1,0 +1,16 @@
+import { createContext, use } from 'react';
+import { isAdmin } from '@/domain/access';
+import type { Dealer } from '@/domain/records/people';
+import { useSessionStore } from '@/stores/session';
+
+export const DealerContext = createContext<Dealer | null>(null);
+
+export function useDealer(): Dealer {
+  const dealer = use(DealerContext);
+  if (!dealer) throw new Error('This screen needs a signed-in dealer.');
+  return dealer;
+}
+
+export const useIsAdmin = (): boolean => isAdmin(useDealer());
+
+export const usePreferences = () => useSessionStore((session) => session.preferences);

@@ -1,0 +1,33 @@
+export const status = {
+  asOf: 'Figures as of {{time}}',
+  subtitle: 'The book at a glance',
+  accountType: 'Account type',
+  period: 'Period for settled P/L',
+  allOfficesIn: 'All offices, shown in {{currency}}',
+  accounts_one: '{{count}} account',
+  accounts_other: '{{count}} accounts',
+  positions_one: '{{count}} position',
+  positions_other: '{{count}} positions',
+  byAccount: 'See by account',
+  offices: 'Offices',
+  freshness: { current: 'Current', stale: 'Stale', partial: 'Partial', copy: 'Saved copy' },
+  held_one: '{{count}} trading event is held and not booked, so these figures may be off.',
+  held_other: '{{count}} trading events are held and not booked, so these figures may be off.',
+  firstOffice: {
+    title: 'No offices yet',
+    body: 'Groups, clients and accounts all belong to an office.',
+    action: 'Create your first office',
+  },
+  noOffice: {
+    title: 'You have no office yet',
+    body: 'Ask an administrator to assign you to one. It will appear here at once.',
+  },
+  breakdown: {
+    title: '{{figure}} by account',
+    total: 'Total',
+    rounding: 'Rounding',
+    empty: 'No accounts here',
+    emptyHint: 'No account matches these filters.',
+    addAccount: 'Open an account',
+  },
+} as const;

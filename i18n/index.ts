@@ -1,0 +1,52 @@
+// Hermes has no Intl.PluralRules, which i18next needs for `_one` and `_other`.
+import 'intl-pluralrules';
+import { createInstance } from 'i18next';
+import { account } from './en/account';
+import { common } from './en/common';
+import { controls } from './en/controls';
+import { directory } from './en/directory';
+import { log } from './en/log';
+import { posting } from './en/posting';
+import { problems } from './en/problems';
+import { quotes } from './en/quotes';
+import { reports } from './en/reports';
+import { risk } from './en/risk';
+import { session } from './en/session';
+import { settings } from './en/settings';
+import { status } from './en/status';
+import { terms } from './en/terms';
+
+const translation = {
+  account,
+  common,
+  controls,
+  directory,
+  log,
+  posting,
+  problems,
+  quotes,
+  reports,
+  risk,
+  session,
+  settings,
+  status,
+  terms,
+};
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof translation };
+  }
+}
+
+const i18n = createInstance();
+void i18n.init({
+  lng: 'en',
+  resources: { en: { translation } },
+  initAsync: false,
+  showSupportNotice: false,
+  // React Native draws text as text. Whatever builds HTML escapes for itself.
+  interpolation: { escapeValue: false },
+});
+
+export const { t } = i18n;

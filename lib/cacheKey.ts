@@ -1,0 +1,19 @@
+import { hashKey } from '@tanstack/react-query';
+import type { CallName } from '@/domain/calls';
+import type { CollectionName } from '@/domain/records/collections';
+import type { Selection } from './selection';
+
+const SEARCH = 'search';
+
+/** Every key of the query cache and of the offline copy. */
+export const cacheKey = {
+  call: (name: CallName, input: unknown) => hashKey(['call', name, input]),
+  record: (from: CollectionName, id: string) => hashKey(['record', from, id]),
+  live: <Name extends CollectionName>(selection: Selection<Name>) => hashKey(['live', selection]),
+  pages: <Name extends CollectionName>(selection: Selection<Name>, search: string) =>
+    hashKey(search ? [SEARCH, selection, search] : ['pages', selection]),
+  clock: () => hashKey(['clock']),
+};
+
+/** What was typed into a search may be an ID number. */
+export const isSearchKey = (key: string): boolean => key.startsWith(`["${SEARCH}"`);

@@ -1,0 +1,36 @@
+import {
+  fieldProblemSchema,
+  Refusal,
+  type RefusalDetails,
+  type RefusalReason,
+} from '@/domain/refusal';
+import { t } from '@/i18n';
+import { moneyLabel, namesLabel } from './format';
+
+/** It is certain that nothing happened. The message is already in a dealer's words. */
+export class NotSent extends Error {}
+
+export const isRefused = (error: unknown, ...reasons: RefusalReason[]): boolean =>
+  error instanceof Refusal && reasons.includes(error.details.reason);
+
+export function refusalMessage({ reason, available, missing }: RefusalDetails): string {
+  const sentences = [
+    t(`problems.refusal.${reason}`),
+    available &&
+      t('problems.available', { amount: moneyLabel(available.amount, available.currency) }),
+    missing?.length && t('problems.missing', { names: namesLabel(missing) }),
+  ];
+  return sentences.filter(Boolean).join(' ');
+}
+
+export const readFailureMessage = (error: unknown): string =>
+  error instanceof Refusal ? refusalMessage(error.details) : t('problems.unreachable');
+
+/** A write with no answer may have happened, so it is never called failed. */
+export function writeFailureMessage(error: unknown): string {
+  if (error instanceof NotSent) return error.message;
+  return error instanceof Refusal ? refusalMessage(error.details) : t('problems.unanswered');
+}
+
+export const fieldMessage = (problem: string | undefined): string =>
+  t(`problems.field.${fieldProblemSchema.parse(problem)}`);

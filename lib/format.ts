@@ -1,0 +1,62 @@
+import { format } from 'date-fns/format';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import { isToday } from 'date-fns/isToday';
+import { parseISO } from 'date-fns/parseISO';
+import type { Tone } from '@/constants/palette';
+import type { Day, Instant } from '@/domain/time';
+import { t } from '@/i18n';
+
+const NAMES_SHOWN = 6;
+
+const signOf = (plain: string) => (!/[1-9]/.test(plain) ? 0 : plain.startsWith('-') ? -1 : 1);
+
+/** Groups a plain decimal's digits. It works on the text, so no figure passes through a float. */
+export function numberLabel(plain: string | number | null, { signed = false } = {}): string {
+  if (plain === null) return t('common.notAvailable');
+  const text = String(plain);
+  const [whole = '', fraction] = text.replace('-', '').split('.');
+  const sign = { [-1]: '−', 0: '', 1: signed ? '+' : '' }[signOf(text)];
+  return `${sign}${whole.replace(/\B(?=(\d{3})+$)/g, ',')}${fraction ? `.${fraction}` : ''}`;
+}
+
+export const moneyLabel = (
+  plain: string | null,
+  currency: string,
+  options?: { signed?: boolean },
+): string =>
+  plain === null ? numberLabel(null) : `${numberLabel(plain, options)}\u00a0${currency}`;
+
+export const toneOfSign = (plain: string): Tone =>
+  (({ [-1]: 'down', 0: 'plain', 1: 'up' }) as const)[signOf(plain)];
+
+export const dayLabel = (day: Day): string => format(parseISO(day), 'd MMM yyyy');
+
+export const instantLabel = (time: Instant): string =>
+  format(parseISO(time), 'd MMM yyyy, HH:mm:ss');
+
+/** On the phone's own clock face, with the date only when it is not today's. */
+export function timeLabel(time: Instant): string {
+  const date = parseISO(time);
+  return format(date, isToday(date) ? 'HH:mm:ss' : 'd MMM, HH:mm');
+}
+
+export const ageLabel = (sinceMs: number, nowMs: number): string =>
+  formatDistanceStrict(sinceMs, Math.max(nowMs, sinceMs));
+
+export function namesLabel(all: readonly string[]): string {
+  const names = all.slice(0, NAMES_SHOWN).join(', ');
+  return all.length > NAMES_SHOWN
+    ? t('terms.andMore', { names, count: all.length - NAMES_SHOWN })
+    : names;
+}
+
+/** Keeps a right-to-left name from reordering the figures beside it. */
+const isolate = (text: string) => (/[\u0590-\u08ff]/.test(text) ? `\u2068${text}\u2069` : text);
+
+export const dotted = (...parts: (string | number | false | null | undefined)[]): string =>
+  parts.flatMap((part) => (part || part === 0 ? isolate(String(part)) : [])).join(' · ');
+
+export const MOST_COUNTED = 99;
+
+export const countLabel = (count: number): string =>
+  count > MOST_COUNTED ? `${MOST_COUNTED}+` : String(count);

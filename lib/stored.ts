@@ -1,0 +1,28 @@
+import { z } from 'zod';
+
+/** The version of what the app keeps on the phone. */
+export const PHONE_FORMAT_VERSION = 1;
+
+export const STORAGE_KEYS = {
+  installed: (secureKey: string) => `offdesk.installed.${secureKey}`,
+  copy: 'offdesk.copy',
+  lock: 'offdesk.lock',
+  sentPostings: (dealerId: string) => `offdesk.sent.${dealerId}`,
+};
+
+const versioned = z.looseObject({ version: z.literal(PHONE_FORMAT_VERSION) });
+
+export const writeStored = (content: object): string =>
+  JSON.stringify({ version: PHONE_FORMAT_VERSION, ...content });
+
+/** Null where the text is missing, damaged or of another version. */
+export function readStored<Content>(
+  text: string | null,
+  schema: z.ZodType<Content>,
+): Content | null {
+  try {
+    return schema.parse(versioned.parse(JSON.parse(text ?? '')));
+  } catch {
+    return null;
+  }
+}

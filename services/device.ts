@@ -1,0 +1,39 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import NetInfo from '@react-native-community/netinfo';
+import { setStringAsync } from 'expo-clipboard';
+import { randomUUID } from 'expo-crypto';
+import * as Haptics from 'expo-haptics';
+import { AppState, Linking } from 'react-native';
+import type { TextStore } from './firebase/sessionVault';
+
+const FEELS = {
+  tap: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light),
+  success: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
+  error: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error),
+};
+
+/** What phones and browsers both have. */
+export function createDevice() {
+  // NetInfo would poll a Google address, which must not decide whether a dealer can post.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  const storage: TextStore = AsyncStorage;
+
+  return {
+    storage,
+    newId: (): string => randomUUID(),
+    /** False where the clipboard did not take it. */
+    copyText: (text: string) => setStringAsync(text),
+    dial: async (phone: string): Promise<void> => Linking.openURL(`tel:${phone}`),
+    feel: (kind: keyof typeof FEELS) => void FEELS[kind]().catch(() => {}),
+
+    watchNetwork: (onChange: (hasNetwork: boolean) => void) =>
+      NetInfo.addEventListener(({ isConnected }) => onChange(isConnected !== false)),
+
+    watchForeground(onChange: (inForeground: boolean) => void) {
+      const subscription = AppState.addEventListener('change', (state) =>
+        onChange(state !== 'background'),
+      );
+      return () => subscription.remove();
+    },
+  };
+}

@@ -1,0 +1,45 @@
+import { FirebaseError } from 'firebase/app';
+import {
+  onIdTokenChanged,
+  sendPasswordResetEmail,
+  signInWithEmailAndPassword,
+  signOut,
+  type Auth,
+} from 'firebase/auth';
+
+export type AuthFailure =
+  'wrong-credentials' | 'no-network' | 'too-many-attempts' | 'suspended' | 'unexpected';
+
+const FAILURES: Record<string, AuthFailure> = {
+  'auth/invalid-credential': 'wrong-credentials',
+  'auth/wrong-password': 'wrong-credentials',
+  'auth/user-not-found': 'wrong-credentials',
+  'auth/invalid-email': 'wrong-credentials',
+  'auth/network-request-failed': 'no-network',
+  'auth/too-many-requests': 'too-many-attempts',
+  'auth/user-disabled': 'suspended',
+};
+
+export const authFailureOf = (error: unknown): AuthFailure =>
+  (error instanceof FirebaseError && FAILURES[error.code]) || 'unexpected';
+
+const failureOrNull = (request: Promise<unknown>) => request.then(() => null, authFailureOf);
+
+export const createAuthService = (auth: Auth) => ({
+  watchUser: (onUser: (uid: string | null) => void) =>
+    onIdTokenChanged(auth, (user) => onUser(user?.uid ?? null)),
+
+  signIn: (email: string, password: string) =>
+    failureOrNull(signInWithEmailAndPassword(auth, email, password)),
+
+  signOut: () => signOut(auth),
+
+  /** Fetches the dealer's new claims. Offline it can wait for the hourly refresh. */
+  refreshToken: () => failureOrNull(auth.currentUser?.getIdToken(true) ?? Promise.resolve()),
+
+  /** Also the invitation. An unknown or suspended address looks like a success. */
+  async sendPasswordLink(email: string) {
+    const failure = await failureOrNull(sendPasswordResetEmail(auth, email));
+    return failure === 'wrong-credentials' || failure === 'suspended' ? null : failure;
+  },
+});

@@ -1,0 +1,69 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import * as LocalAuthentication from 'expo-local-authentication';
+import { printToFileAsync } from 'expo-print';
+import * as ScreenCapture from 'expo-screen-capture';
+import * as SecureStore from 'expo-secure-store';
+import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+import type { TextStore } from './firebase/sessionVault';
+
+/** What only a phone has. */
+export interface Phone {
+  /** Whether it has biometrics or a passcode. */
+  canLock: () => Promise<boolean>;
+  unlock: (prompt: string) => Promise<boolean>;
+  hideFromSwitcher: () => Promise<void>;
+  shareCsv: (fileName: string, csv: string) => Promise<void>;
+  sharePdf: (fileName: string, html: string) => Promise<void>;
+  /** Deletes the files that were made for sharing. */
+  forgetShared: () => void;
+}
+
+const THIS_DEVICE_ONLY = { keychainAccessible: SecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY };
+
+export const secureStorage: TextStore = {
+  getItem: (key) => SecureStore.getItemAsync(key, THIS_DEVICE_ONLY),
+  setItem: (key, value) => SecureStore.setItemAsync(key, value, THIS_DEVICE_ONLY),
+  removeItem: (key) => SecureStore.deleteItemAsync(key, THIS_DEVICE_ONLY),
+};
+
+const sharedFolder = () => new Directory(Paths.cache, 'shared');
+
+function forgetShared(): void {
+  const folder = sharedFolder();
+  if (folder.exists) folder.delete();
+}
+
+function freshFile(name: string): File {
+  forgetShared();
+  sharedFolder().create();
+  return new File(sharedFolder(), name);
+}
+
+export const phone: Phone = {
+  canLock: async () =>
+    (await LocalAuthentication.getEnrolledLevelAsync()) !== LocalAuthentication.SecurityLevel.NONE,
+
+  unlock: async (promptMessage) =>
+    (await LocalAuthentication.authenticateAsync({ promptMessage })).success,
+
+  // Android blanks an app in the switcher only by the flag that also stops screenshots.
+  hideFromSwitcher: () =>
+    Platform.OS === 'ios'
+      ? ScreenCapture.enableAppSwitcherProtectionAsync(1)
+      : ScreenCapture.preventScreenCaptureAsync(),
+
+  async shareCsv(fileName, csv) {
+    const file = freshFile(fileName);
+    file.write(csv);
+    await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
+  },
+
+  async sharePdf(fileName, html) {
+    const file = freshFile(fileName);
+    new File((await printToFileAsync({ html })).uri).move(file);
+    await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
+  },
+
+  forgetShared,
+};
