@@ -1,0 +1,1 @@
+export { FloatingTabs as default } from '@/components/navigation/FloatingTabs';

@@ -1,0 +1,78 @@
+import { router } from 'expo-router';
+import { PAGE_SIZE } from '@/domain/limits';
+import type { Account } from '@/domain/records/directory';
+import { useLiveList } from '@/hooks/live/useLive';
+import { t } from '@/i18n';
+import { dotted, timeLabel } from '@/lib/format';
+import { ApprovalRow } from '../approvals/ApprovalRow';
+import { Unloaded } from '../common/Loaded';
+import { DeliveryRow, MoneyRow } from '../transaction/MoneyRow';
+import { Section } from '../ui/Section';
+import { Text } from '../ui/Text';
+
+const RECENT = 10;
+
+interface Props {
+  account: Account;
+}
+
+/** Requests for approval, and postings that its trading server has not accepted. */
+export function WaitingOnAccount({ account: { id: accountId, officeId, source } }: Props) {
+  const approvals =
+    useLiveList({
+      from: 'approvals',
+      where: { officeId, accountId, state: 'pending' },
+      limit: PAGE_SIZE,
+    }).data ?? [];
+  const deliveries =
+    useLiveList(
+      {
+        from: 'deliveries',
+        where: { officeId, accountId },
+        anyOf: { state: ['waiting', 'blocked', 'rejected'] },
+        limit: PAGE_SIZE,
+      },
+      { enabled: source !== null },
+    ).data ?? [];
+  if (approvals.length + deliveries.length === 0) return null;
+  return (
+    <Section title={t('account.waiting')}>
+      {approvals.map((approval) => (
+        <ApprovalRow key={approval.id} approval={approval} />
+      ))}
+      {deliveries.map((delivery) => (
+        <DeliveryRow key={delivery.id} delivery={delivery} />
+      ))}
+    </Section>
+  );
+}
+
+export function RecentTransactions({ account: { id: accountId, officeId } }: Props) {
+  const reading = useLiveList({
+    from: 'moneyTransactions',
+    where: { officeId, accountId },
+    orderBy: [['accountSeq', 'desc']],
+    limit: RECENT,
+  });
+  const openStatement = () => router.push(`/report/account-statement?accountId=${accountId}`);
+  return (
+    <Section
+      title={t('account.recent')}
+      action={{ label: t('account.statement'), onPress: openStatement }}
+    >
+      {!reading.data && <Unloaded reading={reading} shape="row" />}
+      {reading.data?.length === 0 && (
+        <Text variant="caption" tone="muted">
+          {t('account.noTransactions')}
+        </Text>
+      )}
+      {reading.data?.map((transaction) => (
+        <MoneyRow
+          key={transaction.id}
+          money={transaction}
+          lines={[dotted(timeLabel(transaction.createdAt), transaction.comment)]}
+        />
+      ))}
+    </Section>
+  );
+}

@@ -1,0 +1,92 @@
+import { router } from 'expo-router';
+import type { Account } from '@/domain/records/directory';
+import { useValuedAccount } from '@/hooks/live/account';
+import { useLiveRecord } from '@/hooks/live/useLive';
+import { t } from '@/i18n';
+import { readFailureMessage } from '@/lib/failures';
+import { dotted } from '@/lib/format';
+import { differenceLabel } from '@/lib/linkLabels';
+import { HistoryLink } from '../audit/HistoryLink';
+import { Caveats } from '../common/Caveats';
+import { DetailScreen } from '../common/DetailScreen';
+import { UnknownNotices } from '../posting/UnknownNotices';
+import { Facts } from '../ui/Facts';
+import { Notice } from '../ui/Notice';
+import { Section } from '../ui/Section';
+import { RecentTransactions, WaitingOnAccount } from './AccountActivity';
+import { AccountHero } from './AccountHero';
+import { NewestPositions } from './Positions';
+
+function Warnings({ account }: { account: Account }) {
+  return (
+    <>
+      <UnknownNotices accountId={account.id} />
+      {account.status === 'disabled' && <Notice text={t('problems.refusal.account-disabled')} />}
+      {account.heldEvents > 0 && <Notice text={t('account.held', { count: account.heldEvents })} />}
+      {account.mismatch && (
+        <Notice
+          text={t('account.mismatch', {
+            difference: differenceLabel(account.mismatch, account.currency),
+          })}
+        />
+      )}
+    </>
+  );
+}
+
+function Details({ account }: { account: Account }) {
+  const group = useLiveRecord('groups', account.groupId).data;
+  const office = useLiveRecord('offices', account.officeId).data;
+  return (
+    <Section title={t('account.details')}>
+      <Facts
+        facts={[
+          {
+            label: t('terms.client'),
+            value: account.clientName,
+            onPress: () => router.push(`/clients/${account.clientId}`),
+          },
+          {
+            label: t('terms.group'),
+            value: group && dotted(group.name, `1:${group.leverage}`),
+            onPress: () => router.push(`/groups/${account.groupId}`),
+          },
+          {
+            label: t('terms.office'),
+            value: office && dotted(office.code, office.name),
+            onPress: () => router.push(`/offices/${account.officeId}`),
+          },
+          { label: t('terms.tradingServer'), value: account.source ?? t('account.none') },
+          { label: t('terms.login'), value: account.login },
+        ]}
+      />
+      <HistoryLink subjectId={account.id} />
+    </Section>
+  );
+}
+
+export function AccountView({ id }: { id: string }) {
+  const reading = useValuedAccount(id);
+  const number = reading.data?.account.number;
+  return (
+    <DetailScreen
+      title={number ? t('terms.accountNumber', { number: String(number) }) : t('terms.account')}
+      reading={reading}
+      edit={{ label: t('account.edit'), href: `/accounts/${id}/edit` }}
+    >
+      {(valued) => (
+        <>
+          {reading.error && <Notice tone="down" text={readFailureMessage(reading.error)} />}
+          <Warnings account={valued.account} />
+          <Caveats missing={valued.situation.missing} stale={valued.situation.stale} />
+          <AccountHero valued={valued} />
+          {valued.account.source === null && <Notice tone="muted" text={t('account.noServer')} />}
+          <WaitingOnAccount account={valued.account} />
+          <NewestPositions valued={valued} />
+          <RecentTransactions account={valued.account} />
+          <Details account={valued.account} />
+        </>
+      )}
+    </DetailScreen>
+  );
+}

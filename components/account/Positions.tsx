@@ -1,0 +1,83 @@
+import { router } from 'expo-router';
+import type { ValuedPosition } from '@/domain/valuation/position';
+import type { ValuedAccount } from '@/hooks/live/account';
+import { usePagedCall } from '@/hooks/queries/useCall';
+import { t } from '@/i18n';
+import { dotted, numberLabel, timeLabel } from '@/lib/format';
+import { ListBody } from '../common/ListBody';
+import { PushedScreen } from '../common/Screen';
+import { EntryRow } from '../ui/EntryRow';
+import { Section } from '../ui/Section';
+import { Text } from '../ui/Text';
+
+const SHOWN_IN_DETAIL = 5;
+
+function PositionRow({ position }: { position: ValuedPosition }) {
+  const { side, volume, symbol } = position;
+  return (
+    <EntryRow
+      icon={side === 'buy' ? 'trending-up' : 'trending-down'}
+      tone={side === 'buy' ? 'accent' : 'second'}
+      title={t('account.position', { side: t(`terms.side.${side}`), volume, symbol })}
+      lines={[
+        t('account.prices', {
+          open: numberLabel(position.openPrice),
+          current: numberLabel(position.currentPrice),
+        }),
+      ]}
+      figure={{ value: position.floatingPl, signed: true }}
+      note={position.currency}
+      onPress={() => router.push(`/trades/${position.id}`)}
+    />
+  );
+}
+
+export function NewestPositions({
+  valued: { account, positions, valuedAt },
+}: {
+  valued: ValuedAccount;
+}) {
+  const seeAll = {
+    label: t('common.seeAll'),
+    onPress: () => router.push(`/accounts/${account.id}/positions`),
+  };
+  return (
+    <Section
+      title={t('terms.figure.openPositions')}
+      action={account.openPositions > SHOWN_IN_DETAIL ? seeAll : undefined}
+    >
+      <Text variant="caption" tone="muted">
+        {account.hasPositions
+          ? dotted(
+              t('account.open', { count: account.openPositions }),
+              valuedAt && t('status.asOf', { time: timeLabel(valuedAt) }),
+            )
+          : t('account.noPositions')}
+      </Text>
+      {positions.slice(0, SHOWN_IN_DETAIL).map((position) => (
+        <PositionRow key={position.id} position={position} />
+      ))}
+    </Section>
+  );
+}
+
+export function PositionsView({ accountId }: { accountId: string }) {
+  const reading = usePagedCall('valueAccount', { id: accountId });
+  return (
+    <PushedScreen title={t('terms.figure.openPositions')}>
+      <ListBody
+        reading={reading}
+        header={
+          reading.head && (
+            <Text variant="caption" tone="muted">
+              {t('status.asOf', { time: timeLabel(reading.head.asOf) })}
+            </Text>
+          )
+        }
+        keyOf={({ id }) => id}
+        renderRow={(position) => <PositionRow position={position} />}
+        empty={{ icon: 'layers', title: t('account.noPositions') }}
+      />
+    </PushedScreen>
+  );
+}

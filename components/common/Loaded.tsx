@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import type { Reading } from '@/hooks/reading';
+import { useIsOnline } from '@/hooks/useConnection';
+import { useNow } from '@/hooks/useNow';
+import { t } from '@/i18n';
+import { readFailureMessage } from '@/lib/failures';
+import { ageLabel } from '@/lib/format';
+import { EmptyState } from '../ui/EmptyState';
+import { Notice } from '../ui/Notice';
+import { Reveal } from '../ui/Reveal';
+import { Shimmer, type ShimmerShape } from '../ui/Shimmer';
+
+interface Props<Data> {
+  reading: Reading<Data>;
+  shape?: ShimmerShape;
+}
+
+function AgeNotice({ sinceMs }: { sinceMs: number }) {
+  const age = ageLabel(sinceMs, useNow(5000));
+  return <Notice icon="clock" text={t('common.connection.copyAge', { age })} />;
+}
+
+/** Marks what is shown from the last copy with its age. */
+export function CopyAge({ reading }: Props<unknown>) {
+  return reading.copyFromMs === null ? null : <AgeNotice sinceMs={reading.copyFromMs} />;
+}
+
+/** Why there is nothing to show yet. */
+export function Unloaded({ reading: { error, refresh }, shape }: Props<unknown>) {
+  const isOnline = useIsOnline();
+  if (!isOnline)
+    return (
+      <EmptyState
+        icon="wifi-off"
+        title={t('common.connection.noCopy')}
+        body={t('common.connection.noCopyHint')}
+      />
+    );
+  if (!error) return <Shimmer shape={shape} />;
+  return (
+    <EmptyState
+      icon="alert-circle"
+      title={t('common.loadFailed')}
+      body={readFailureMessage(error)}
+      action={refresh && { kind: 'outline', label: t('common.retry'), onPress: refresh }}
+    />
+  );
+}
+
+/** Draws a reading's data, or its state: loading, failed, offline or gone. */
+export function Loaded<Data>({
+  reading,
+  shape = 'hero',
+  children,
+}: Props<Data> & { children: (data: NonNullable<Data>) => ReactNode }) {
+  if (reading.data === undefined) return <Unloaded reading={reading} shape={shape} />;
+  if (reading.data === null)
+    return <EmptyState icon="slash" title={t('common.gone')} body={t('common.goneHint')} />;
+  return (
+    <Reveal>
+      <CopyAge reading={reading} />
+      {children(reading.data)}
+    </Reveal>
+  );
+}

@@ -1,0 +1,93 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { GUTTER, SPACE, TOUCH_TARGET } from '@/constants/layout';
+import { t } from '@/i18n';
+import { IconButton } from '../ui/IconButton';
+import { Page } from '../ui/Page';
+import { Column, Row } from '../ui/Stack';
+import { Text } from '../ui/Text';
+
+interface Props {
+  title: string;
+  /** Icon buttons, opposite the title. */
+  actions?: ReactNode;
+  /** Search and filters, which stay in view above the body. */
+  toolbar?: ReactNode;
+  /** A `ScrollBody`, a `ListBody` or another body that fills the rest. */
+  children: ReactNode;
+}
+
+function Toolbar({ children }: { children: ReactNode }) {
+  return children ? <Column style={styles.toolbar}>{children}</Column> : null;
+}
+
+export function TabScreen({
+  title,
+  subtitle,
+  actions,
+  toolbar,
+  children,
+}: Props & { subtitle: string }) {
+  return (
+    <Page>
+      <Row style={styles.header}>
+        <Column grow gap="none">
+          <Text role="heading" variant="title" maxFontSizeMultiplier={1.3}>
+            {title}
+          </Text>
+          <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.3}>
+            {subtitle}
+          </Text>
+        </Column>
+        {actions}
+        <IconButton
+          look="large"
+          icon="settings"
+          label={t('common.settings')}
+          onPress={() => router.push('/settings')}
+        />
+      </Row>
+      <Toolbar>{toolbar}</Toolbar>
+      {children}
+    </Page>
+  );
+}
+
+export const goBack = () => (router.canGoBack() ? router.back() : router.replace('/'));
+
+export function PushedScreen({
+  title,
+  actions,
+  toolbar,
+  onBack = goBack,
+  children,
+}: Props & { onBack?: () => void }) {
+  return (
+    <Page>
+      <Row style={styles.header}>
+        <IconButton icon="chevron-left" label={t('common.back')} onPress={onBack} />
+        <Column grow>
+          <Text
+            role="heading"
+            variant="subheading"
+            align="center"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.3}
+          >
+            {title}
+          </Text>
+        </Column>
+        <Row style={styles.actions}>{actions}</Row>
+      </Row>
+      <Toolbar>{toolbar}</Toolbar>
+      {children}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: GUTTER, paddingVertical: SPACE.row },
+  actions: { minWidth: TOUCH_TARGET },
+  toolbar: { paddingHorizontal: GUTTER, paddingBottom: SPACE.sm },
+});

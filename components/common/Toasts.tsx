@@ -1,0 +1,70 @@
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+import { RADIUS, SPACE } from '@/constants/layout';
+import { MOTION } from '@/constants/motion';
+import type { Tone } from '@/constants/palette';
+import { keysOf, recordOf } from '@/domain/lists';
+import type { Announcement } from '@/hooks/useAnnounce';
+import { paletteStyles } from '@/hooks/usePalette';
+import { Icon, type IconName } from '../ui/Icon';
+import { Column, Row } from '../ui/Stack';
+import { Text } from '../ui/Text';
+
+const LOOKS: Record<Announcement, { icon: IconName; tone: Tone }> = {
+  success: { icon: 'check-circle', tone: 'up' },
+  waiting: { icon: 'clock', tone: 'warning' },
+  error: { icon: 'alert-circle', tone: 'down' },
+};
+
+function Message({
+  kind,
+  text1,
+  text2,
+  isVisible,
+}: ToastConfigParams<unknown> & { kind: Announcement }) {
+  const { icon, tone } = LOOKS[kind];
+  return (
+    <Row gap="row" testID="toast" aria-hidden={!isVisible} style={useStyles().toast}>
+      <Icon name={icon} size={22} tone={tone} />
+      <Column grow gap="none">
+        <Text variant="row" tone={tone}>
+          {text1}
+        </Text>
+        {Boolean(text2) && (
+          <Text variant="caption" tone="muted">
+            {text2}
+          </Text>
+        )}
+      </Column>
+    </Row>
+  );
+}
+
+const RENDERERS = recordOf(
+  keysOf(LOOKS),
+  (kind) =>
+    function render(toast: ToastConfigParams<unknown>) {
+      return <Message {...toast} kind={kind} />;
+    },
+);
+
+export function Toasts() {
+  return (
+    <Toast
+      config={RENDERERS}
+      topOffset={useSafeAreaInsets().top + SPACE.sm}
+      visibilityTime={MOTION.toastMs}
+    />
+  );
+}
+
+const useStyles = paletteStyles((palette) => ({
+  toast: {
+    width: '90%',
+    padding: SPACE.row,
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+    borderColor: palette.border.strong,
+    backgroundColor: palette.card,
+  },
+}));

@@ -1,0 +1,15 @@
+import type { Tone } from '@/constants/palette';
+import type { LogType } from '@/domain/records/history';
+import type { IconName } from '../ui/Icon';
+
+/** Each kind of entry has one icon and one colour, wherever it is shown. */
+export const ENTRY_LOOKS: Record<LogType, { icon: IconName; tone: Tone }> = {
+  deposit: { icon: 'arrow-down-left', tone: 'up' },
+  withdrawal: { icon: 'arrow-up-right', tone: 'down' },
+  adjustment: { icon: 'sliders', tone: 'warning' },
+  credit_in: { icon: 'plus-circle', tone: 'second' },
+  credit_out: { icon: 'minus-circle', tone: 'second' },
+  reversal: { icon: 'rotate-ccw', tone: 'warning' },
+  position_open: { icon: 'log-in', tone: 'accent' },
+  position_close: { icon: 'log-out', tone: 'muted' },
+};

@@ -1,0 +1,106 @@
+import { router } from 'expo-router';
+import type { Breakdown, BreakdownRow } from '@/domain/calls/status';
+import { decimal, sumDecimals } from '@/domain/decimal';
+import { amountText } from '@/domain/money';
+import type { FigureName } from '@/domain/status/totals';
+import { useBreakdown } from '@/hooks/queries/status';
+import { t } from '@/i18n';
+import { dotted, moneyLabel, timeLabel } from '@/lib/format';
+import { Caveats } from '../common/Caveats';
+import { ListBody } from '../common/ListBody';
+import { PushedScreen } from '../common/Screen';
+import { Badge } from '../ui/Badge';
+import { EntryRow } from '../ui/EntryRow';
+import { Hero } from '../ui/Hero';
+import { StatusFilters } from './StatusFilters';
+import { isGainOrLoss, isPartialTotal, totalFigure } from './totalFigure';
+
+interface Props {
+  figure: FigureName;
+}
+
+function AccountShare({
+  row,
+  figure,
+  currency,
+}: Props & { row: BreakdownRow; currency: string | undefined }) {
+  const signed = isGainOrLoss(figure);
+  const isMoney = figure !== 'openPositions';
+  const own =
+    isMoney &&
+    row.currency !== currency &&
+    row[figure] !== null &&
+    moneyLabel(row[figure], row.currency, { signed });
+  return (
+    <EntryRow
+      title={row.clientName}
+      lines={[
+        dotted(
+          row.number,
+          row.type === 'demo' && t('terms.accountType.demo'),
+          row.status === 'disabled' && t('terms.accountStatus.disabled'),
+        ),
+      ]}
+      figure={{ value: row.value, unit: isMoney ? currency : undefined, signed }}
+      note={dotted(own, row.partial && row.value !== null && t('common.partial'))}
+      onPress={() => router.push(`/accounts/${row.accountId}`)}
+    />
+  );
+}
+
+function Rounding({ head, rows, figure }: Props & { head: Breakdown; rows: BreakdownRow[] }) {
+  const gap = decimal(head.totals[figure]).minus(
+    sumDecimals(rows.map(({ value }) => String(value ?? 0))),
+  );
+  if (gap.eq(0)) return null;
+  return (
+    <EntryRow
+      title={t('status.breakdown.rounding')}
+      figure={{ value: amountText(gap, head.currency), unit: head.currency }}
+    />
+  );
+}
+
+export function BreakdownView({ figure }: Props) {
+  const reading = useBreakdown(figure);
+  const { head, data: rows = [] } = reading;
+  const header = (
+    <>
+      <StatusFilters withPeriod={figure === 'settledPl'} />
+      {head && <Caveats missing={head.totals.missing} stale={head.totals.stale} />}
+      {head && (
+        <Hero
+          label={t('status.breakdown.total')}
+          figure={totalFigure(head.totals, figure)}
+          badge={
+            isPartialTotal(head.totals, figure) && (
+              <Badge tone="warning" label={t('common.partial')} />
+            )
+          }
+          caption={t('status.asOf', { time: timeLabel(head.asOf) })}
+        />
+      )}
+    </>
+  );
+  return (
+    <PushedScreen title={t('status.breakdown.title', { figure: t(`terms.figure.${figure}`) })}>
+      <ListBody
+        reading={reading}
+        header={header}
+        keyOf={(row) => row.accountId}
+        renderRow={(row) => <AccountShare row={row} figure={figure} currency={head?.currency} />}
+        footer={head && <Rounding head={head} rows={rows} figure={figure} />}
+        empty={{
+          icon: 'credit-card',
+          title: t('status.breakdown.empty'),
+          body: t('status.breakdown.emptyHint'),
+          action: {
+            writes: true,
+            label: t('status.breakdown.addAccount'),
+            onPress: () => router.push('/accounts/new'),
+          },
+        }}
+      />
+    </PushedScreen>
+  );
+}

@@ -1,0 +1,64 @@
+import { router } from 'expo-router';
+import type { Status } from '@/domain/calls/status';
+import { useStatus } from '@/hooks/queries/status';
+import { useIsAdmin } from '@/hooks/session/useDealer';
+import { t } from '@/i18n';
+import { timeLabel } from '@/lib/format';
+import { InboxButton } from '../approvals/InboxButton';
+import { Caveats } from '../common/Caveats';
+import { Loaded } from '../common/Loaded';
+import { TabScreen } from '../common/Screen';
+import { ScrollBody } from '../common/ScrollBody';
+import { UnknownNotices } from '../posting/UnknownNotices';
+import { Notice } from '../ui/Notice';
+import { NoOffices } from './NoOffices';
+import { OfficeRows } from './OfficeRows';
+import { StatusFilters } from './StatusFilters';
+import { StatusTotals } from './StatusTotals';
+
+function Book({ status, isCopy }: { status: Status; isCopy: boolean }) {
+  const isAdmin = useIsAdmin();
+  return (
+    <>
+      {status.heldEvents > 0 && (
+        <Notice
+          text={t('status.held', { count: status.heldEvents })}
+          onPress={isAdmin ? () => router.push('/health/held') : undefined}
+        />
+      )}
+      <Caveats missing={status.missing} stale={status.stale} />
+      <StatusTotals status={status} isCopy={isCopy} />
+      <OfficeRows offices={status.offices} />
+    </>
+  );
+}
+
+export function StatusView() {
+  const reading = useStatus();
+  const hasNoOffice = reading.data?.offices.length === 0;
+  return (
+    <TabScreen
+      title={t('common.tabs.index')}
+      subtitle={
+        reading.data && !hasNoOffice
+          ? t('status.asOf', { time: timeLabel(reading.data.asOf) })
+          : t('status.subtitle')
+      }
+      actions={<InboxButton />}
+    >
+      <ScrollBody onRefresh={reading.refresh}>
+        <UnknownNotices />
+        {!hasNoOffice && <StatusFilters withPeriod />}
+        <Loaded reading={reading}>
+          {(status) =>
+            hasNoOffice ? (
+              <NoOffices />
+            ) : (
+              <Book status={status} isCopy={reading.copyFromMs !== null} />
+            )
+          }
+        </Loaded>
+      </ScrollBody>
+    </TabScreen>
+  );
+}

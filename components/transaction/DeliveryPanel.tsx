@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import type { Delivery } from '@/domain/records/controls';
+import { useCommand } from '@/hooks/mutations/useCommand';
+import { useIsAdmin } from '@/hooks/session/useDealer';
+import { useAnnounce } from '@/hooks/useAnnounce';
+import { t } from '@/i18n';
+import { DELIVERY_TONES, deliveryLabel } from '@/lib/linkLabels';
+import { ConfirmSheet } from '../common/ConfirmSheet';
+import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
+import { Section } from '../ui/Section';
+
+/** Where a posting stands with the trading system, and what an administrator can do about it. */
+export function DeliveryPanel({ delivery }: { delivery: Delivery }) {
+  const { id, state, source } = delivery;
+  const canAct = useIsAdmin() && (state === 'waiting' || state === 'rejected');
+  const announce = useAnnounce();
+  const commands = {
+    resend: useCommand('resendPosting'),
+    byHand: useCommand('markPostingEntered'),
+  };
+  const [asked, setAsked] = useState<keyof typeof commands | null>(null);
+
+  async function carryOut(action: keyof typeof commands) {
+    await commands[action]({ id });
+    setAsked(null);
+    announce(
+      'success',
+      t(action === 'resend' ? 'posting.detail.resent' : 'posting.delivery.byHand'),
+    );
+  }
+
+  return (
+    <Section title={t('terms.tradingSystem')}>
+      <Notice
+        tone={source === null ? 'muted' : DELIVERY_TONES[state]}
+        text={deliveryLabel(delivery)}
+      />
+      {canAct && source !== null && (
+        <Button
+          writes
+          compact
+          kind="outline"
+          label={t('posting.detail.resend')}
+          onPress={() => setAsked('resend')}
+        />
+      )}
+      {canAct && (
+        <Button
+          writes
+          compact
+          kind="outline"
+          label={t('posting.detail.byHand')}
+          onPress={() => setAsked('byHand')}
+        />
+      )}
+      {asked && (
+        <ConfirmSheet
+          title={t(`posting.detail.${asked}`)}
+          body={t(`posting.detail.${asked}Body`)}
+          confirm={{ label: t('posting.confirm'), onPress: () => carryOut(asked) }}
+          onClose={() => setAsked(null)}
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,49 @@
+import { router } from 'expo-router';
+import { netMinor } from '@/domain/ledger/funds';
+import { minorText } from '@/domain/money';
+import type { Delivery } from '@/domain/records/controls';
+import type { Funds } from '@/domain/records/directory';
+import type { MoneyTransaction } from '@/domain/records/history';
+import { t } from '@/i18n';
+import { dotted, timeLabel } from '@/lib/format';
+import { deliveryLabel } from '@/lib/linkLabels';
+import { ENTRY_LOOKS } from '../common/entryLooks';
+import { EntryRow } from '../ui/EntryRow';
+import type { FigureProps } from '../ui/Figure';
+
+export const changeFigure = (change: Funds, currency: string): FigureProps => ({
+  value: minorText(netMinor(change), currency),
+  unit: currency,
+  signed: true,
+});
+
+interface Props {
+  money: Pick<MoneyTransaction, 'id' | 'type' | 'change' | 'currency'>;
+  lines: string[];
+}
+
+export function MoneyRow({ money: { id, type, change, currency }, lines }: Props) {
+  const { unit, ...figure } = changeFigure(change, currency);
+  return (
+    <EntryRow
+      {...ENTRY_LOOKS[type]}
+      title={t(`terms.entry.${type}`)}
+      lines={lines}
+      figure={figure}
+      note={unit}
+      onPress={() => router.push(`/transactions/${id}`)}
+    />
+  );
+}
+
+export function DeliveryRow({ delivery }: { delivery: Delivery }) {
+  return (
+    <MoneyRow
+      money={delivery}
+      lines={[
+        dotted(delivery.accountNumber, timeLabel(delivery.createdAt)),
+        deliveryLabel(delivery),
+      ]}
+    />
+  );
+}

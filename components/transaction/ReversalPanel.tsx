@@ -1,0 +1,73 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { reversalTerms } from '@/domain/ledger/orders';
+import { LIMITS } from '@/domain/limits';
+import type { MoneyTransaction } from '@/domain/records/history';
+import { useValuedAccount } from '@/hooks/live/account';
+import { useCommand } from '@/hooks/mutations/useCommand';
+import { useOutcomeToast } from '@/hooks/postings/useOutcomeToast';
+import { t } from '@/i18n';
+import { OrderSheet } from '../posting/OrderSheet';
+import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
+import { Section } from '../ui/Section';
+import { TextField } from '../ui/TextField';
+
+interface Props {
+  original: MoneyTransaction;
+  reversalId: string | undefined;
+}
+
+export function ReversalPanel({ original, reversalId }: Props) {
+  const valued = useValuedAccount(original.accountId).data;
+  const reverse = useCommand('reverseTransaction');
+  const tellOutcome = useOutcomeToast();
+  const [comment, setComment] = useState('');
+  const [isAsking, setAsking] = useState(false);
+  const terms = reversalTerms(original, comment.trim());
+
+  return (
+    <Section title={t('terms.entry.reversal')}>
+      {reversalId ? (
+        <Notice
+          tone="muted"
+          icon="rotate-ccw"
+          text={t('problems.refusal.already-reversed')}
+          onPress={() => router.push(`/transactions/${reversalId}`)}
+        />
+      ) : (
+        <>
+          <TextField
+            label={t('posting.detail.reason')}
+            placeholder={t('posting.optional')}
+            maxLength={LIMITS.commentLength}
+            value={comment}
+            onChangeText={setComment}
+          />
+          <Button
+            writes
+            kind="danger"
+            label={t('posting.detail.reverse')}
+            disabled={!valued}
+            onPress={() => setAsking(true)}
+          />
+        </>
+      )}
+      {isAsking && valued && (
+        <OrderSheet
+          valued={valued}
+          terms={terms}
+          onClose={() => setAsking(false)}
+          onConfirm={async (acknowledgeRisk) => {
+            tellOutcome(
+              await reverse({ id: original.id, comment, acknowledgeRisk }),
+              terms,
+              valued.account,
+            );
+            setAsking(false);
+          }}
+        />
+      )}
+    </Section>
+  );
+}

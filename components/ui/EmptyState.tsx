@@ -1,0 +1,36 @@
+import { StyleSheet } from 'react-native';
+import { SPACE } from '@/constants/layout';
+import { Button, type ButtonProps } from './Button';
+import { Icon, type IconName } from './Icon';
+import { Column } from './Stack';
+import { Text } from './Text';
+
+export interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  body?: string;
+  action?: ButtonProps;
+}
+
+export function EmptyState({ icon, title, body, action }: EmptyStateProps) {
+  return (
+    <Column gap="lg" style={styles.empty}>
+      <Column align="center">
+        <Icon name={icon} size={40} tone="muted" />
+        <Text variant="heading" align="center">
+          {title}
+        </Text>
+        {body !== undefined && (
+          <Text variant="caption" tone="muted" align="center">
+            {body}
+          </Text>
+        )}
+      </Column>
+      {action && <Button {...action} />}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  empty: { paddingVertical: SPACE.xxl, paddingHorizontal: SPACE.lg },
+});

@@ -1,0 +1,54 @@
+import { StyleSheet } from 'react-native';
+import { SPACE } from '@/constants/layout';
+import { Badge, type BadgeProps } from './Badge';
+import { Card } from './Card';
+import { Icon, type IconName } from './Icon';
+import { Column, Row } from './Stack';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  badges?: BadgeProps[];
+  subtitle?: string;
+  facts?: { icon: IconName; text: string }[];
+  onPress?: () => unknown;
+}
+
+export function RecordRow({ title, badges = [], subtitle, facts = [], onPress }: Props) {
+  return (
+    <Card shape="row" onPress={onPress}>
+      <Row>
+        <Column grow gap="xs">
+          <Row wrap>
+            <Text variant="row" numberOfLines={2} style={styles.shrinks}>
+              {title}
+            </Text>
+            {badges.map((badge) => (
+              <Badge key={badge.label} {...badge} />
+            ))}
+          </Row>
+          {Boolean(subtitle) && (
+            <Text variant="chip" tone="accent" numberOfLines={2}>
+              {subtitle}
+            </Text>
+          )}
+          {facts.length > 0 && (
+            <Row wrap gap="xs" style={styles.facts}>
+              {facts.map(({ icon, text }) => (
+                <Row key={icon} gap="xs" style={styles.shrinks}>
+                  <Icon name={icon} size={12} tone="muted" />
+                  <Text variant="small" tone="muted" style={styles.shrinks}>
+                    {text}
+                  </Text>
+                </Row>
+              ))}
+            </Row>
+          )}
+        </Column>
+        {onPress && <Icon name="chevron-right" size={18} tone="muted" />}
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ shrinks: { flexShrink: 1 }, facts: { columnGap: SPACE.row } });

@@ -1,0 +1,24 @@
+import '@expo/metro-runtime';
+import { browserLocalPersistence, connectAuthEmulator } from 'firebase/auth';
+import { connectFirestoreEmulator } from 'firebase/firestore';
+import { connectFunctionsEmulator } from 'firebase/functions';
+import { Platform } from 'react-native';
+import { startApp } from '@/components/shell/startApp';
+import { createServices } from '@/services';
+import { openFirebase, securePersistence } from '@/services/firebase/open';
+import { phone, secureStorage } from '@/services/phone';
+import { HOST, PORTS, PROJECT_ID, REGION } from './settings';
+import { browserPhone } from './standIns/browserPhone';
+
+const host = process.env.EXPO_PUBLIC_EMULATOR_HOST ?? HOST;
+const inBrowser = Platform.OS === 'web';
+
+const firebase = openFirebase(
+  { firebase: { apiKey: 'dev', projectId: PROJECT_ID }, region: REGION },
+  inBrowser ? browserLocalPersistence : securePersistence(secureStorage),
+);
+connectAuthEmulator(firebase.auth, `http://${host}:${PORTS.auth}`, { disableWarnings: true });
+connectFirestoreEmulator(firebase.firestore, host, PORTS.firestore);
+connectFunctionsEmulator(firebase.functions, host, PORTS.functions);
+
+startApp(createServices(firebase, inBrowser ? browserPhone : phone));

@@ -1,0 +1,10 @@
+import { startApp, startUnconfigured } from '@/components/shell/startApp';
+import { createServices } from '@/services';
+import { readConfig } from '@/services/config';
+import { openFirebase, securePersistence } from '@/services/firebase/open';
+import { phone, secureStorage } from '@/services/phone';
+
+const config = readConfig();
+
+if ('missing' in config) startUnconfigured(config.missing);
+else startApp(createServices(openFirebase(config, securePersistence(secureStorage)), phone));
