@@ -1,0 +1,98 @@
+import AxeBuilder from '@axe-core/playwright';
+import { test as base, expect } from '@playwright/test';
+import { PROJECT_ID } from '@/dev/settings';
+import { openBrokerage } from './brokerage';
+
+/** The app as a dealer uses it. Screens beneath the top one stay in the page, so it looks past them. */
+function phoneOf(page) {
+  const onTop = (locator) => locator.and(page.locator(':visible:not([aria-hidden="true"] *)'));
+  const byRole = (role) => (name) => page.getByRole(role, { name, exact: true });
+  const phone = {
+    page,
+    button: byRole('button'),
+    radio: byRole('radio'),
+    checkbox: byRole('checkbox'),
+    heading: byRole('heading'),
+    field: (label) => onTop(page.getByLabel(label, { exact: true })),
+    text: (text) => onTop(page.getByText(text, { exact: true })),
+    /** A hero or a tile, by its label. */
+    figure: (label) => onTop(page.getByTestId(label)),
+    fact: (label) => onTop(page.getByTestId(`fact:${label}`)),
+    sheet: () => page.getByRole('dialog'),
+    tab: (name) => page.getByRole('tab', { name }),
+    tap: (name) => phone.button(name).click(),
+
+    async expectToast(text) {
+      await expect(page.getByTestId('toast').filter({ hasText: text })).toBeInViewport();
+    },
+    async submitSignIn({ email, password }) {
+      await phone.field('E-mail').fill(email);
+      await phone.field('Password').fill(password);
+      await phone.tap('Sign in');
+    },
+    async signIn(person, path = '/') {
+      await page.goto('/');
+      await phone.submitSignIn(person);
+      await expect(phone.heading('Status')).toBeVisible();
+      if (path !== '/') await page.goto(path);
+    },
+    /** From Account Detail as far as the confirmation sheet. */
+    async review(type, amount, comment = '') {
+      await phone.tap('New transaction');
+      await phone.radio(type).click();
+      await phone.field('Amount').fill(amount);
+      await phone.field('Comment').fill(comment);
+      await phone.tap('Review');
+    },
+    async post(type, amount, comment = '') {
+      await phone.review(type, amount, comment);
+      await phone.tap('Confirm');
+    },
+    /** As when another app comes to the front, and goes again. */
+    async setInBackground(isHidden) {
+      await page.evaluate(
+        (state) => {
+          Object.defineProperty(document, 'visibilityState', { value: state, configurable: true });
+          document.dispatchEvent(new Event('visibilitychange'));
+        },
+        isHidden ? 'hidden' : 'visible',
+      );
+    },
+    /** Polled, since text that is still fading in has too little contrast. */
+    async expectAccessible() {
+      const violations = async () => {
+        const result = await new AxeBuilder({ page })
+          .withTags(['wcag2a', 'wcag2aa', 'wcag21aa', 'wcag22aa'])
+          .exclude('[aria-hidden="true"]')
+          .analyze();
+        return result.violations.flatMap(({ id, nodes }) =>
+          nodes.map(({ html, failureSummary }) => `${id}: ${html} ${failureSummary}`),
+        );
+      };
+      await expect.poll(violations).toEqual([]);
+    },
+  };
+  return phone;
+}
+
+export const test = base.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+  brokerage: async ({}, provide) => {
+    const brokerage = await openBrokerage({ projectId: PROJECT_ID });
+    await provide(brokerage);
+    await brokerage.close();
+  },
+  phone: async ({ page }, provide) => {
+    const crashes = [];
+    page.on('pageerror', (error) => crashes.push(error.stack));
+    await provide(phoneOf(page));
+    expect(crashes).toEqual([]);
+  },
+  secondPhone: async ({ browser }, provide) => {
+    const context = await browser.newContext();
+    await provide(phoneOf(await context.newPage()));
+    await context.close();
+  },
+});
+
+export { expect };
