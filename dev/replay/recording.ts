@@ -26,7 +26,10 @@ function parseJson(text: string, number: number): unknown {
 }
 
 function parseLine(text: string, number: number): Line {
-  const { data: batch, error } = batchSchema.safeParse(parseJson(text, number));
+  const { data: batch, error } = batchSchema.safeParse(parseJson(text, number), {
+    error: (issue) =>
+      issue.format === 'datetime' ? 'expected a time such as 2027-01-07T09:30:00Z' : undefined,
+  });
   if (!batch) {
     const [issue] = error.issues;
     throw lineError(number, `${issue?.path.join('.') || 'batch'}: ${issue?.message}`);
