@@ -58,7 +58,7 @@ export const groupSchema = z.object({
 });
 
 /** A national number is read as the client's country's. The result is E.164. */
-export function internationalPhone(typed: string, country: string): string | null {
+function internationalPhone(typed: string, country: string): string | null {
   const phone = parsePhoneNumberFromString(
     typed.replace(/^00/, '+'),
     isSupportedCountry(country) ? country : undefined,
@@ -66,6 +66,17 @@ export function internationalPhone(typed: string, country: string): string | nul
   return phone?.isPossible() && !phone.ext ? phone.number : null;
 }
 
+const phoneInCountry = z
+  .object({
+    phone: field.line(40),
+    country: field.line(2).refine((code) => code in countries, problem('invalid')),
+  })
+  .transform(({ phone, country }, context) => ({
+    phone: internationalPhone(phone, country) ?? reject(context, 'phone', 'phone'),
+    country,
+  }));
+
+// Two halves, so that a fault in another field does not hide one in the phone number.
 export const clientSchema = z
   .object({
     ...saved,
@@ -73,14 +84,9 @@ export const clientSchema = z
     firstName: field.name,
     lastName: field.name,
     email: field.email,
-    phone: field.line(40),
-    country: field.line(2).refine((code) => code in countries, problem('invalid')),
     idNumber: field.line(40),
   })
-  .transform((client, context) => ({
-    ...client,
-    phone: internationalPhone(client.phone, client.country) ?? reject(context, 'phone', 'phone'),
-  }));
+  .and(phoneInCountry);
 
 export const newAccountSchema = z
   .object({
