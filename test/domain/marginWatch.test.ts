@@ -173,6 +173,17 @@ describe('the watch equals valuing every account', () => {
     expect(model.look().atRisk).toEqual(['0 near']);
   });
 
+  test('when only the rate of the margin’s currency moves', () => {
+    const model = riskModel(SPECS);
+    for (const symbol of ['EURGBP', 'EURUSD', 'GBPUSD']) model.quote(symbol, START[symbol]);
+    const id = model.addAccount(model.addGroup());
+    model.open(id, 'EURGBP', 'buy', '1', START.EURGBP);
+    model.fundTo(id, 180);
+    expect(model.look().store()).toBe(1);
+    model.quote('EURUSD', 1.33);
+    expect(model.look().atRisk).toEqual(['0 near']);
+  });
+
   test('when a price falls back through the checkpoint that an account was cleared beside', () => {
     const model = riskModel(SPECS);
     const group = model.addGroup();
