@@ -128,24 +128,24 @@ describe.concurrent('the approval limit', () => {
     });
   });
 
-  test.for(['5000.00', null])(
-    'holds until a change to %s is approved',
-    async (to, { brokerage }) => {
-      const { admin, second, office, account } = await guardedDesk(brokerage);
-      const saved = await admin.edit('offices', office, { name: 'Renamed', approvalAbove: to });
-      const request = { id: saved.approvalId };
-      expect(await brokerage.read('offices', office.id)).toMatchObject({
-        name: 'Renamed',
-        approvalAbove: '1000.00',
-      });
-      expect((await admin.post(account, 'deposit', '2000')).outcome).toBe('awaiting-approval');
-      expect(await reasonOf(decide(admin, request))).toBe('own-request');
+  test.for([
+    ['raising', '5000.00'],
+    ['clearing', null],
+  ])('holds until %s it is approved', async ([, to], { brokerage }) => {
+    const { admin, second, office, account } = await guardedDesk(brokerage);
+    const saved = await admin.edit('offices', office, { name: 'Renamed', approvalAbove: to });
+    const request = { id: saved.approvalId };
+    expect(await brokerage.read('offices', office.id)).toMatchObject({
+      name: 'Renamed',
+      approvalAbove: '1000.00',
+    });
+    expect((await admin.post(account, 'deposit', '2000')).outcome).toBe('awaiting-approval');
+    expect(await reasonOf(decide(admin, request))).toBe('own-request');
 
-      await decide(second, request);
-      expect((await brokerage.read('offices', office.id)).approvalAbove).toBe(to);
-      expect((await admin.post(account, 'deposit', '2000')).outcome).toBe('posted');
-    },
-  );
+    await decide(second, request);
+    expect((await brokerage.read('offices', office.id)).approvalAbove).toBe(to);
+    expect((await admin.post(account, 'deposit', '2000')).outcome).toBe('posted');
+  });
 
   test('is lowered at once, which voids an earlier raise', async ({ brokerage }) => {
     const { admin, second, office } = await guardedDesk(brokerage);
