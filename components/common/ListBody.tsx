@@ -19,7 +19,7 @@ interface Props<Row> extends Pick<
   reading: ListReading<Row>;
   keyOf: (row: Row) => string;
   renderRow: (row: Row) => ReactElement;
-  empty: EmptyStateProps;
+  empty?: EmptyStateProps;
   header?: ReactNode;
   /** Follows the last row of the last page. */
   footer?: ReactNode;
@@ -66,7 +66,11 @@ export function ListBody<Row>({
         </Column>
       }
       ListEmptyComponent={
-        !rows ? <Unloaded reading={reading} /> : hasMore ? null : <EmptyState {...empty} />
+        !rows ? (
+          <Unloaded reading={reading} />
+        ) : empty && !hasMore ? (
+          <EmptyState {...empty} />
+        ) : null
       }
       ListFooterComponent={
         <View style={styles.footer}>

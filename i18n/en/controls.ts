@@ -1,5 +1,7 @@
+import type { VerifiedFigure } from '@/domain/calls/verify';
 import type { AuditAction, AuditSubject } from '@/domain/records/controls';
 import type { HoldReason } from '@/domain/records/market';
+import { terms } from './terms';
 
 export const controls = {
   inbox: {
@@ -108,7 +110,7 @@ export const controls = {
     title: 'System health',
     sources: 'Trading servers',
     noSources: 'No trading server has connected yet.',
-    alive: 'Live',
+    alive: 'Connected',
     silent: 'Silent',
     heartbeat: 'Last heard {{time}}',
     sequence: 'Next event {{seq}}',
@@ -149,6 +151,23 @@ export const controls = {
     title: 'Verify books',
     about: 'Recomputes every balance and running total from history, while trading goes on.',
     progress: '{{done}} of {{total}} checked',
+    figure: {
+      ...terms.figure,
+      ...terms.entry,
+      funds: 'Balance and credit',
+      balanceLeftBehind: 'Balance left in a former group',
+      creditLeftBehind: 'Credit left in a former group',
+      accounts: 'Accounts',
+      positions: 'Positions',
+      lots: 'Lots',
+      units: 'Units',
+      cost: 'Cost',
+      movedBalance: 'Balance moved',
+      movedCredit: 'Credit moved',
+      moneyCount: 'Transactions',
+      tradeCount: 'Closed trades',
+    } satisfies Record<VerifiedFigure, string>,
+    start: 'Start the check',
     stop: 'Stop',
     stopped: 'Stopped before the end.',
     clean: 'The books agree with their history, as of {{time}}.',

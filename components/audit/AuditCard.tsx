@@ -1,0 +1,57 @@
+import type { Tone } from '@/constants/palette';
+import type { AuditAction, AuditEntry, AuditValue, FieldChange } from '@/domain/records/controls';
+import { t } from '@/i18n';
+import { dotted, instantLabel } from '@/lib/format';
+import { Badge } from '../ui/Badge';
+import { Card } from '../ui/Card';
+import { Column, Row } from '../ui/Stack';
+import { Text } from '../ui/Text';
+
+const TONES: Partial<Record<AuditAction, Tone>> = {
+  create: 'up',
+  approve: 'up',
+  delete: 'down',
+  decline: 'down',
+  dismiss: 'down',
+  request: 'warning',
+};
+
+function valueLabel(value: AuditValue): string {
+  if (typeof value === 'boolean') return t(value ? 'controls.audit.yes' : 'controls.audit.no');
+  return dotted([value].flat().join(', ')) || t('common.dash');
+}
+
+function Change({ field, before, after }: FieldChange) {
+  return (
+    <Text variant="caption" tone="muted">
+      {t(`controls.audit.field.${field}`, field)}:{' '}
+      <Text variant="caption">
+        {t('controls.audit.change', { before: valueLabel(before), after: valueLabel(after) })}
+      </Text>
+    </Text>
+  );
+}
+
+export function AuditCard({ entry }: { entry: AuditEntry }) {
+  return (
+    <Card shape="row">
+      <Row>
+        <Column grow>
+          <Text variant="row">
+            {dotted(t(`controls.audit.subject.${entry.subject}`), entry.label)}
+          </Text>
+        </Column>
+        <Badge label={t(`controls.audit.action.${entry.action}`)} tone={TONES[entry.action]} />
+      </Row>
+      <Text variant="small" tone="accent">
+        {dotted(entry.dealerEmail ?? t('controls.audit.operator'), instantLabel(entry.createdAt))}
+      </Text>
+      <Column gap="xs">
+        {entry.changes.map((change) => (
+          <Change key={change.field} {...change} />
+        ))}
+        {entry.comment !== '' && <Text variant="caption">“{entry.comment}”</Text>}
+      </Column>
+    </Card>
+  );
+}

@@ -1,0 +1,91 @@
+import { useState } from 'react';
+import type { Day } from '@/domain/time';
+import { useLiveList } from '@/hooks/live/useLive';
+import { usePagedList } from '@/hooks/queries/usePagedList';
+import { useServerClock } from '@/hooks/queries/useServerClock';
+import { t } from '@/i18n';
+import { dayLabel } from '@/lib/format';
+import type { Selection } from '@/lib/selection';
+import { ChoiceChip } from '../common/ChoiceChip';
+import { DayCalendar } from '../common/DayCalendar';
+import { ListBody } from '../common/ListBody';
+import { PushedScreen } from '../common/Screen';
+import { Button } from '../ui/Button';
+import { Chip, ChipLine } from '../ui/Chip';
+import { Sheet } from '../ui/Sheet';
+import { AuditCard } from './AuditCard';
+
+function AuditList({ where }: Pick<Selection<'auditEntries'>, 'where'>) {
+  return (
+    <ListBody
+      reading={usePagedList({ from: 'auditEntries', where, orderBy: [['createdAt', 'desc']] })}
+      keyOf={({ id }) => id}
+      renderRow={(entry) => <AuditCard entry={entry} />}
+      empty={{
+        icon: 'book-open',
+        title: t('controls.audit.empty'),
+        body: t('controls.audit.emptyHint'),
+      }}
+    />
+  );
+}
+
+function DayChip({ day, onChange }: { day: Day | undefined; onChange: (day?: Day) => void }) {
+  const today = useServerClock()?.today;
+  const [isOpen, setOpen] = useState(false);
+  const choose = (chosen?: Day) => {
+    setOpen(false);
+    onChange(chosen);
+  };
+  return (
+    <>
+      <Chip
+        role="button"
+        icon="calendar"
+        label={day ? dayLabel(day) : t('controls.audit.anyDay')}
+        selected={day !== undefined}
+        onPress={() => setOpen(true)}
+      />
+      {isOpen && today && (
+        <Sheet title={t('controls.audit.day')} onClose={() => setOpen(false)}>
+          <DayCalendar range={day ? { from: day, to: day } : null} today={today} onPick={choose} />
+          <Button kind="link" label={t('controls.audit.anyDay')} onPress={() => choose()} />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+export function AuditView() {
+  const [dealerId, setDealerId] = useState<string>();
+  const [day, setDay] = useState<Day>();
+  const dealers = useLiveList({ from: 'dealers', orderBy: [['email', 'asc']] }).data ?? [];
+  const options = [
+    { value: undefined, label: t('controls.audit.anyDealer') },
+    ...dealers.map(({ id, email }) => ({ value: id, label: email })),
+  ];
+  const filters = (
+    <ChipLine>
+      <ChoiceChip
+        title={t('terms.dealer')}
+        options={options}
+        value={dealerId}
+        onChange={setDealerId}
+      />
+      <DayChip day={day} onChange={setDay} />
+    </ChipLine>
+  );
+  return (
+    <PushedScreen title={t('controls.audit.title')} toolbar={filters}>
+      <AuditList where={{ dealerId, day }} />
+    </PushedScreen>
+  );
+}
+
+export function HistoryView({ subjectId }: { subjectId: string }) {
+  return (
+    <PushedScreen title={t('controls.audit.history')}>
+      <AuditList where={{ subjectId }} />
+    </PushedScreen>
+  );
+}

@@ -1,0 +1,82 @@
+import { router } from 'expo-router';
+import type { Difference, Verification } from '@/domain/calls/verify';
+import { useVerification } from '@/hooks/mutations/health';
+import { readingOf } from '@/hooks/reading';
+import { t } from '@/i18n';
+import { readFailureMessage } from '@/lib/failures';
+import { dayLabel, dotted, numberLabel, timeLabel } from '@/lib/format';
+import { ListBody } from '../common/ListBody';
+import { PushedScreen } from '../common/Screen';
+import { Button } from '../ui/Button';
+import { EntryRow } from '../ui/EntryRow';
+import { Notice } from '../ui/Notice';
+import { ProgressBar } from '../ui/ProgressBar';
+import { Column } from '../ui/Stack';
+import { Text } from '../ui/Text';
+
+function FindingRow({ subject, figure, day, leg, currency, stored, recomputed }: Difference) {
+  const title =
+    subject.kind === 'account'
+      ? t('terms.accountNumber', { number: String(subject.number ?? subject.id) })
+      : dotted(subject.officeCode, subject.name, t(`terms.accountType.${subject.accountType}`));
+  return (
+    <EntryRow
+      icon="alert-circle"
+      tone="down"
+      title={title}
+      lines={[
+        dotted(
+          t(`controls.verify.figure.${figure}`),
+          day && dayLabel(day),
+          leg && `${t(`terms.side.${leg.side}`)} ${leg.symbol}`,
+          currency,
+        ),
+        t('controls.verify.values', {
+          stored: numberLabel(stored),
+          recomputed: numberLabel(recomputed),
+        }),
+      ]}
+      onPress={() => router.push(`/${subject.kind}s/${subject.id}`)}
+    />
+  );
+}
+
+function Verdict({ rows, unlisted, next, asOf }: Verification) {
+  if (next) return <Notice text={t('controls.verify.stopped')} />;
+  if (rows.length === 0)
+    return <Notice tone="up" text={t('controls.verify.clean', { time: timeLabel(asOf) })} />;
+  return (
+    <Notice tone="down" text={t('controls.verify.differs', { count: rows.length + unlisted })} />
+  );
+}
+
+export function VerifyView() {
+  const { start, stop, isBusy, error, progress } = useVerification();
+  const { done = 0, total = 0 } = progress ?? {};
+  const label = progress
+    ? t('controls.verify.progress', { done: numberLabel(done), total: numberLabel(total) })
+    : t('common.loading');
+  const header = (
+    <Column gap="md">
+      <Text tone="muted">{t('controls.verify.about')}</Text>
+      {isBusy ? (
+        <Button kind="outline" label={t('controls.verify.stop')} onPress={stop} />
+      ) : (
+        <Button writes label={t('controls.verify.start')} onPress={start} />
+      )}
+      {(isBusy || progress) && <ProgressBar label={label} done={done} total={total} />}
+      {error && <Notice tone="down" text={readFailureMessage(error)} />}
+      {progress && !isBusy && <Verdict {...progress} />}
+    </Column>
+  );
+  return (
+    <PushedScreen title={t('controls.verify.title')}>
+      <ListBody
+        reading={readingOf(progress?.rows ?? [])}
+        header={header}
+        keyOf={(finding) => JSON.stringify(finding)}
+        renderRow={(finding) => <FindingRow {...finding} />}
+      />
+    </PushedScreen>
+  );
+}
