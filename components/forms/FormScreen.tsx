@@ -15,10 +15,12 @@ interface Props {
   submit: Partial<ButtonProps> & Pick<ButtonProps, 'onPress'>;
   /** Offered when someone else has changed the record. */
   onReload?: () => unknown;
+  /** Follows the button. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
-export function FormScreen({ title, form, submit, onReload, children }: Props) {
+export function FormScreen({ title, form, submit, onReload, footer, children }: Props) {
   const isOnline = useIsOnline();
   const mustReload = onReload && isRefused(form.failure, 'changed-by-someone-else');
   return (
@@ -32,6 +34,7 @@ export function FormScreen({ title, form, submit, onReload, children }: Props) {
         ) : (
           <Button writes label={t('common.save')} busy={form.isBusy} {...submit} />
         )}
+        {footer}
       </ScrollBody>
       <LeaveGuard active={form.hasUnsavedChanges} />
     </PushedScreen>
