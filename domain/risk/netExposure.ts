@@ -1,4 +1,4 @@
-import { decimal, roundTo, sumDecimals, ZERO, type Decimal } from '../decimal';
+import { decimal, roundTo, sumDecimals, type Decimal } from '../decimal';
 import { groupBy } from '../lists';
 import { amountText } from '../money';
 import type { Side } from '../records/history';
@@ -45,10 +45,8 @@ export interface ExposureFigures {
 export interface ExposureTotals {
   symbols: number;
   /** The symbols' net values added up without their signs. */
-  openValue: string;
-  floatingPl: string;
-  /** What the totals hold beyond the sum of their printed rows. */
-  rounding: { openValue: string; floatingPl: string };
+  openValue: string | null;
+  floatingPl: string | null;
   missing: string[];
   stale: string[];
 }
@@ -103,6 +101,10 @@ export function exposuresOf(
 export const bySize = ({ netValue: a }: Exposure, { netValue: b }: Exposure): number =>
   Number(isPartial(a)) - Number(isPartial(b)) || b.known.abs().cmp(a.known.abs());
 
+/** A figure of which no part is known is "n/a", never 0. */
+const knownText = (figure: Valued, currency: string) =>
+  isPartial(figure) && figure.known.eq(0) ? null : amountText(figure.known, currency);
+
 function sideFigures({ legs, symbol }: Exposure, side: Side, market: Market): SideFigures {
   const leg = legs.find((candidate) => candidate.side === side);
   const spec = market.spec(symbol);
@@ -118,33 +120,27 @@ export function exposureFigures(
   market: Market,
 ): ExposureFigures {
   const { symbol, legs, netValue, floatingPl } = exposure;
-  const text = (figure: Valued) =>
-    isPartial(figure) && figure.known.eq(ZERO) ? null : amountText(figure.known, currency);
   return {
     symbol,
     bought: sideFigures(exposure, 'buy', market),
     sold: sideFigures(exposure, 'sell', market),
     netLots: netOf(legs, 'lots').toFixed(),
     openPositions: countPositions(legs),
-    netValue: text(netValue),
-    floatingPl: text(floatingPl),
+    netValue: knownText(netValue, currency),
+    floatingPl: knownText(floatingPl, currency),
     partial: isPartial(floatingPl),
   };
 }
 
 export function exposureTotals(exposures: readonly Exposure[], currency: string): ExposureTotals {
-  const addUp = (amounts: Decimal[]) => {
-    const total = amountText(sumDecimals(amounts), currency);
-    const printed = sumDecimals(amounts.map((amount) => amountText(amount, currency)));
-    return { total, rounding: amountText(decimal(total).minus(printed), currency) };
-  };
-  const openValue = addUp(exposures.map(({ netValue }) => netValue.known.abs()));
-  const floating = addUp(exposures.map(({ floatingPl }) => floatingPl.known));
+  const openValue = sumValued(
+    exposures.map(({ netValue }) => ({ ...netValue, known: netValue.known.abs() })),
+  );
+  const floatingPl = sumValued(exposures.map((exposure) => exposure.floatingPl));
   return {
     symbols: exposures.length,
-    openValue: openValue.total,
-    floatingPl: floating.total,
-    rounding: { openValue: openValue.rounding, floatingPl: floating.rounding },
-    ...caveatsOf(exposures.flatMap(({ netValue, floatingPl }) => [netValue, floatingPl])),
+    openValue: knownText(openValue, currency),
+    floatingPl: knownText(floatingPl, currency),
+    ...caveatsOf([openValue, floatingPl]),
   };
 }

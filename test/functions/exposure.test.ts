@@ -76,7 +76,7 @@ test('a symbol’s holders come largest first and add up to its exposure', async
   });
 });
 
-test('exposure is paged, and says what rounding its rows leave over', async ({ brokerage }) => {
+test('exposure is paged, and its totals are rounded once', async ({ brokerage }) => {
   const { admin, feed } = brokerage;
   const { account } = await brokerage.desk();
   const names = Array.from({ length: 26 }, (_, index) => `SHARE${index + 10}`);
@@ -89,5 +89,5 @@ test('exposure is paged, and says what rounding its rows leave over', async ({ b
   const second = await admin.call('getExposure', { cursor: first.next });
   expect([...first.rows, ...second.rows].map(({ symbol }) => symbol)).toEqual(names);
   expect(second.next).toBeUndefined();
-  expect(second.totals).toMatchObject({ floatingPl: '0.10', rounding: { floatingPl: '0.10' } });
+  expect(second.totals).toMatchObject({ floatingPl: '0.10' });
 });

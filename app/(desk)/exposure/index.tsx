@@ -1,0 +1,5 @@
+import { NetExposureView } from '@/components/risk/NetExposureView';
+
+export default function ExposureRoute() {
+  return <NetExposureView />;
+}

@@ -1,0 +1,5 @@
+import { MarginWatchView } from '@/components/risk/MarginWatchView';
+
+export default function MarginWatchRoute() {
+  return <MarginWatchView />;
+}

@@ -1,0 +1,88 @@
+import { router } from 'expo-router';
+import { useSymbolHolders } from '@/hooks/queries/risk';
+import { t } from '@/i18n';
+import { dotted, timeLabel } from '@/lib/format';
+import { Caveats } from '../common/Caveats';
+import { ListBody } from '../common/ListBody';
+import { PushedScreen } from '../common/Screen';
+import { StatusFilters } from '../status/StatusFilters';
+import { Badge } from '../ui/Badge';
+import { Hero } from '../ui/Hero';
+import { Section } from '../ui/Section';
+import { Column } from '../ui/Stack';
+import { accountLine } from './accountLine';
+import { LEAN_TONES, leanOf } from './lots';
+import { NetFacts } from './NetFacts';
+import { NetRow } from './NetRow';
+import { RoundingRow } from './RoundingRow';
+
+export function HoldersView({ symbol }: { symbol: string }) {
+  const reading = useSymbolHolders(symbol);
+  const { head, data: rows = [] } = reading;
+  const header = (
+    <>
+      <StatusFilters />
+      {head?.exposure && (
+        <>
+          <Caveats missing={head.missing} stale={head.stale} />
+          <Hero
+            label={t('risk.exposure.netValue')}
+            figure={{ value: head.exposure.netValue, unit: head.currency }}
+            badge={
+              <Badge
+                tone={LEAN_TONES[leanOf(head.exposure)]}
+                label={t(`risk.exposure.clients.${leanOf(head.exposure)}`)}
+              />
+            }
+            caption={dotted(
+              t('status.accounts', { count: head.holders }),
+              t('status.asOf', { time: timeLabel(head.asOf) }),
+            )}
+          />
+          <NetFacts exposure={head.exposure} currency={head.currency} />
+          <Section title={t('risk.exposure.holders')} />
+        </>
+      )}
+    </>
+  );
+  const footer = head?.exposure && (
+    <Column>
+      <RoundingRow
+        of={t('risk.exposure.netValue')}
+        total={head.exposure.netValue}
+        printed={rows.map(({ netValue }) => netValue)}
+        currency={head.currency}
+      />
+      <RoundingRow
+        of={t('terms.figure.floatingPl')}
+        total={head.exposure.floatingPl}
+        printed={rows.map(({ floatingPl }) => floatingPl)}
+        currency={head.currency}
+      />
+    </Column>
+  );
+  return (
+    <PushedScreen title={t('risk.exposure.titleOf', { symbol })}>
+      <ListBody
+        reading={reading}
+        header={header}
+        footer={footer}
+        keyOf={(row) => row.accountId}
+        renderRow={(row) => (
+          <NetRow
+            title={row.clientName}
+            line={accountLine(row)}
+            exposure={row}
+            head={head}
+            onPress={() => router.push(`/accounts/${row.accountId}`)}
+          />
+        )}
+        empty={{
+          icon: 'bar-chart-2',
+          title: t('risk.exposure.notHeld', { symbol }),
+          body: t('risk.exposure.notHeldHint'),
+        }}
+      />
+    </PushedScreen>
+  );
+}

@@ -1,0 +1,40 @@
+import { router } from 'expo-router';
+import { useMarginCounts } from '@/hooks/queries/risk';
+import { t } from '@/i18n';
+import { timeLabel } from '@/lib/format';
+import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { RecordRow } from '../ui/RecordRow';
+import { Section } from '../ui/Section';
+import { Row } from '../ui/Stack';
+import { Text } from '../ui/Text';
+import { StateCounts } from './StateCounts';
+
+/** Status's way into the risk screens, with how many accounts need a look. */
+export function RiskSummary() {
+  const { data: watch, error, copyFromMs } = useMarginCounts();
+  const caveat = watch
+    ? copyFromMs !== null && t('risk.watch.countsFrom', { time: timeLabel(watch.asOf) })
+    : error !== null && t('risk.watch.countsFailed');
+  return (
+    <Section title={t('risk.title')}>
+      <Card shape="row" onPress={() => router.push('/margin-watch')}>
+        <Row justify="space-between">
+          <Text variant="row">{t('risk.watch.title')}</Text>
+          <Icon name="chevron-right" size={18} tone="muted" />
+        </Row>
+        <StateCounts counts={watch?.counts} />
+        {caveat !== false && (
+          <Text variant="small" tone="warning">
+            {caveat}
+          </Text>
+        )}
+      </Card>
+      <RecordRow
+        title={t('risk.exposure.title')}
+        facts={[{ icon: 'bar-chart-2', text: t('risk.exposure.hint') }]}
+        onPress={() => router.push('/exposure')}
+      />
+    </Section>
+  );
+}
