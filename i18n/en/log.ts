@@ -1,1 +1,25 @@
-export const log = {} as const;
+export const log = {
+  subtitle: 'Money and trades, live',
+  pause: 'Pause',
+  resume: 'Resume',
+  paused: 'Paused',
+  arrivals: '{{number}} new',
+  allTypes: 'All types',
+  empty: 'No activity yet',
+  emptyHint: 'Transactions and trades appear here as they happen.',
+  filteredHint: 'Nothing matches these filters.',
+  clearFilters: 'Clear filters',
+  deal: '{{side}} {{volume}} {{symbol}} at {{price}}',
+  trade: {
+    status: { open: 'Open position', closed: 'Closed position' },
+    side: 'Side',
+    volume: 'Lots',
+    openPrice: 'Open price',
+    currentPrice: 'Current price',
+    closePrice: 'Close price',
+    openedAt: 'Opened',
+    closedAt: 'Closed',
+    ticket: 'Ticket',
+    title: 'Trade',
+  },
+} as const;

@@ -1,0 +1,1 @@
+export { QuotesView as default } from '@/components/quotes/QuotesView';

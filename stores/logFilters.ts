@@ -1,0 +1,15 @@
+import { create } from 'zustand';
+import type { LogType } from '@/domain/records/history';
+
+/** An empty list filters nothing. */
+interface LogFilters {
+  types: LogType[];
+  officeIds: string[];
+}
+
+export const useLogFiltersStore = create<LogFilters>(() => ({ types: [], officeIds: [] }));
+
+export const setLogFilters = (changes: Partial<LogFilters>): void =>
+  useLogFiltersStore.setState(changes);
+
+export const resetLogFilters = (): void => setLogFilters(useLogFiltersStore.getInitialState());
