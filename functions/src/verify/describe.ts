@@ -7,9 +7,12 @@ import type { Reader } from '../store/Reader';
 import { IS_MONEY, SECTIONS } from './figures';
 import type { Discrepancy } from './sweep';
 
-export interface Owner {
+const LISTED_PER_SUBJECT = 20;
+
+interface Owner {
   subject: VerifiedSubject;
   currency: string | null;
+  isGone: boolean;
 }
 
 async function findAccount(reader: Reader, id: string): Promise<Owner> {
@@ -20,6 +23,7 @@ async function findAccount(reader: Reader, id: string): Promise<Owner> {
   return {
     subject: { kind: 'account', id, number: account?.number ?? row?.accountNumber ?? null },
     currency: (account ?? row)?.currency ?? null,
+    isGone: !account,
   };
 }
 
@@ -36,17 +40,9 @@ async function findBook(reader: Reader, bookId: string): Promise<Owner> {
       accountType: type === 'demo' ? 'demo' : 'live',
     },
     currency: group?.currency ?? null,
+    isGone: false,
   };
 }
-
-/** Each owner with its discrepancies, running figures first. */
-export const byOwner = (reader: Reader, discrepancies: Discrepancy[]) =>
-  Promise.all(
-    [...groupBy(discrepancies, ({ spot }) => spot[0])].map(async ([id, own]) => ({
-      owner: await (own[0].ownerField === 'accountId' ? findAccount : findBook)(reader, id),
-      discrepancies: own.sort((a, b) => b.spot[1] - a.spot[1]),
-    })),
-  );
 
 /** Never rounds: a fraction of a cent that was typed in by hand is the very thing to show. */
 function figureText(value: Decimal, currency: string | null): string {
@@ -55,7 +51,7 @@ function figureText(value: Decimal, currency: string | null): string {
   return value.times(`1e-${decimals}`).toFixed(fitsDecimals(value, 0) ? decimals : undefined);
 }
 
-export function describe(owner: Owner, discrepancy: Discrepancy): Difference {
+function describe(owner: Owner, discrepancy: Discrepancy): Difference {
   const { spot, share, name, stored, recomputed } = discrepancy;
   const [, section, part] = spot;
   const currency = IS_MONEY[name] ? owner.currency : null;
@@ -68,4 +64,29 @@ export function describe(owner: Owner, discrepancy: Discrepancy): Difference {
     stored: figureText(stored, currency),
     recomputed: figureText(recomputed, currency),
   };
+}
+
+/** What is wrong with one account or book. */
+export interface Finding {
+  ownerId: string;
+  subject: VerifiedSubject;
+  discrepancies: Discrepancy[];
+  /** The first few as people read them, running figures before legs and days. */
+  listed: Difference[];
+  isCorrectable: boolean;
+}
+
+export function findingsOf(reader: Reader, discrepancies: Discrepancy[]): Promise<Finding[]> {
+  const findings = [...groupBy(discrepancies, ({ spot }) => spot[0])].map(async ([id, own]) => {
+    const owner = await (own[0].ownerField === 'accountId' ? findAccount : findBook)(reader, id);
+    own.sort((a, b) => b.spot[1] - a.spot[1]);
+    return {
+      ownerId: id,
+      subject: owner.subject,
+      discrepancies: own,
+      listed: own.slice(0, LISTED_PER_SUBJECT).map((one) => describe(owner, one)),
+      isCorrectable: !owner.isGone || own.some(({ spot }) => spot[1] === SECTIONS.days),
+    };
+  });
+  return Promise.all(findings);
 }

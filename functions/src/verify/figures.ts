@@ -11,8 +11,10 @@ import { unpackLegs, type Leg, type PackedLegs } from '@/domain/valuation/legs';
 /** An owner's figures are checked in this order. Running ones come last: every row adds to them. */
 export const SECTIONS = { days: 0, legs: 1, members: 2, running: 3 } as const;
 
+export const documentId = z.string().regex(/^[a-z0-9][\w-]{0,127}$/i);
+
 /** A spot in the books. The owner is an account or a book; the part is a day, a symbol or ''. */
-export const spotSchema = z.tuple([z.string().max(128), z.int().min(0).max(3), z.string().max(64)]);
+export const spotSchema = z.tuple([documentId, z.int().min(0).max(3), z.string().max(64)]);
 export type Spot = [owner: string, section: number, part: string];
 
 export const compareSpots = (a: Spot, b: Spot): number =>
@@ -49,6 +51,9 @@ export const IS_MONEY: Record<VerifiedFigure, boolean> = {
   units: false,
   cost: false,
 };
+
+export const isLeftBehind = ({ name }: Pick<Figure, 'name'>): boolean =>
+  name === 'balanceLeftBehind' || name === 'creditLeftBehind';
 
 /** An edit by hand can leave anything in a field. What is no number counts as nothing. */
 export const storedNumber = (value: unknown): Decimal =>
@@ -108,7 +113,7 @@ export const legFigures = (owner: string, leg: Leg): Figure[] =>
     value: decimal(leg[name]),
   }));
 
-export const keyOf = ({ spot, share, name }: Omit<Figure, 'value'>): string =>
+const keyOf = ({ spot, share, name }: Omit<Figure, 'value'>): string =>
   [...spot, share, name].join('\n');
 
 export function sumFigures(figures: Figure[]): Map<string, Figure> {

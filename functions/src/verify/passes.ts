@@ -81,6 +81,15 @@ const moneyStreams = (figuresOf: (effect: Effect, spot: Spot) => Figure[]): Stre
     },
     { partField: 'closedDay', status: 'closed' },
   ),
+  stream(
+    'accountMoves',
+    ['bookId', 'day', 'change'],
+    ({ bookId, change }, spot) => {
+      const flows = { movedBalance: change.balanceMinor, movedCredit: change.creditMinor };
+      return figuresOf({ bookId, writer: 'desk', change, flows }, spot);
+    },
+    { partField: 'day' },
+  ),
 ];
 
 const openPositions = (alsoOf: (owner: string) => Figure[] = () => []): Stream =>

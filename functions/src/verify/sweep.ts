@@ -12,18 +12,18 @@ import type { Reader } from '../store/Reader';
 import {
   compareSpots,
   decimalText,
+  documentId,
   IS_MONEY,
+  isLeftBehind,
   spotSchema,
   sumFigures,
   type Figure,
   type Spot,
 } from './figures';
+import { ROWS_PER_STREAM } from './pageSize';
 import { PASSES, type OwnerField, type Stream } from './passes';
 
-/** The most documents that a page reads of each stream. */
-export const ROWS_PER_STREAM = 2500;
-
-const bookmarkSchema = z.object({ spot: spotSchema, id: z.string().regex(/^(?!__)[\w-]{1,128}$/) });
+const bookmarkSchema = z.object({ spot: spotSchema, id: documentId });
 type Bookmark = z.infer<typeof bookmarkSchema>;
 
 export const sweepPlaceSchema = z.object({
@@ -152,8 +152,8 @@ export async function sweep(reader: Reader, place: SweepPlace) {
   const isAhead = ({ spot }: Figure) => end !== undefined && compareSpots(spot, end) >= 0;
   const isBehind = ({ spot }: Figure) => place.from !== null && compareSpots(spot, place.from) < 0;
   const bookOfAccount = new Map<unknown, unknown>(stored.map(({ data }) => [data.id, data.bookId]));
-  const isInOwnBook = ({ spot, share, name }: Figure) =>
-    name.endsWith('LeftBehind') && bookOfAccount.get(spot[0]) === share;
+  const isInOwnBook = (figure: Figure) =>
+    isLeftBehind(figure) && bookOfAccount.get(figure.spot[0]) === figure.share;
 
   const discrepancies = [...new Map([...held, ...recomputed])]
     .filter(([, figure]) => !isAhead(figure) && !isBehind(figure) && !isInOwnBook(figure))

@@ -2,11 +2,9 @@ import { z } from 'zod';
 import type { CallContext, Handler } from '../calls/context';
 import { Reader } from '../store/Reader';
 import { readPage } from '../store/snapshot';
-import { byOwner, describe } from './describe';
+import { findingsOf } from './describe';
 import { PASSES } from './passes';
 import { START, sweep, sweepPlaceSchema } from './sweep';
-
-const LISTED_PER_SUBJECT = 20;
 
 const placeSchema = sweepPlaceSchema.extend({ total: z.int().min(0) });
 
@@ -29,9 +27,7 @@ export const verifyBooks: Handler<'verifyBooks'> = (context, { cursor }) =>
       place?.total ?? countRows(context),
       sweep(reader, place ?? START),
     ]);
-    const rows = (await byOwner(reader, discrepancies)).flatMap(({ owner, discrepancies: own }) =>
-      own.slice(0, LISTED_PER_SUBJECT).map((discrepancy) => describe(owner, discrepancy)),
-    );
+    const rows = (await findingsOf(reader, discrepancies)).flatMap(({ listed }) => listed);
     return {
       asOf: reader.now,
       done: next?.done ?? total,

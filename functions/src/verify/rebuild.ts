@@ -1,0 +1,103 @@
+import type { Difference, VerifiedSubject } from '@/domain/calls/verify';
+import { isPresent } from '@/domain/lists';
+import { Refusal } from '@/domain/refusal';
+import { audit } from '../audit';
+import type { Server } from '../server';
+import { Reader } from '../store/Reader';
+import { readSnapshot } from '../store/snapshot';
+import { Work } from '../store/Work';
+import { bringAlong, correctAccount, correctBook } from './correct';
+import { findingsOf, type Finding } from './describe';
+import { isLeftBehind } from './figures';
+import { START, sweep, type SweepPlace } from './sweep';
+
+/** A correction can need another, as when an account moves between the check and its correction. */
+const MOST_ROUNDS = 3;
+
+export const labelOf = (subject: VerifiedSubject): string =>
+  subject.kind === 'account'
+    ? String(subject.number ?? subject.id)
+    : `${subject.officeCode} ${subject.name} (${subject.accountType})`;
+
+export const figureLabelOf = ({ day, leg, figure }: Difference): string =>
+  [day, leg?.symbol, leg?.side, figure].filter(isPresent).join(' ');
+
+function auditCorrection(work: Work, { subject, listed }: Finding): void {
+  const side = (name: 'stored' | 'recomputed') =>
+    Object.fromEntries(listed.map((difference) => [figureLabelOf(difference), difference[name]]));
+  audit(work, null, {
+    subject: 'totals',
+    subjectId: subject.id,
+    label: labelOf(subject),
+    officeId: null,
+    action: 'rebuild',
+    before: side('stored'),
+    after: side('recomputed'),
+  });
+}
+
+/** A check of the books as they stand, and the only way to write what follows from it. */
+async function startRound(server: Server) {
+  const counter = await new Reader(server).collection('counters').doc('rebuilds').get();
+  let corrections = counter.data()?.corrections ?? 0;
+
+  async function* findings() {
+    for (let place: SweepPlace | null = START; place;) {
+      const from: SweepPlace = place;
+      const page = await readSnapshot({ ...server, readTime: counter.readTime }, async (reader) => {
+        const { discrepancies, next } = await sweep(reader, from);
+        return { found: await findingsOf(reader, discrepancies), next };
+      });
+      yield* page.found;
+      place = page.next;
+    }
+  }
+
+  /** Two rebuilds at once would each add the same correction, so the later one stops. */
+  async function write(body: (work: Work) => Promise<void>) {
+    await Work.run(server, async (work) => {
+      const latest = await work.get('counters', 'rebuilds');
+      if ((latest?.corrections ?? 0) !== corrections) throw new Refusal('changed-by-someone-else');
+      work.put('counters', 'rebuilds', { corrections: corrections + 1 });
+      await body(work);
+    });
+    corrections += 1;
+  }
+
+  async function correct(finding: Finding) {
+    const { ownerId, subject, discrepancies } = finding;
+    await write(async (work) => {
+      if (subject.kind === 'account') await correctAccount(work, subject, discrepancies);
+      else await correctBook(work, ownerId, discrepancies);
+      auditCorrection(work, finding);
+    });
+    const leftBehind = discrepancies.filter(isLeftBehind);
+    if (leftBehind.length > 0) await write((work) => bringAlong(work, ownerId, leftBehind));
+  }
+
+  return { findings, correct };
+}
+
+/**
+ * Brings every balance and total in line with history, while trading goes on, and checks again.
+ * Gives what is still wrong, such as money in the history of an account that is gone.
+ */
+export async function rebuildTotals(
+  server: Server,
+  onCorrected: (differences: Difference[]) => unknown = () => {},
+): Promise<Difference[]> {
+  for (let count = 0; ; count += 1) {
+    const round = await startRound(server);
+    const remaining: Difference[] = [];
+    let hasCorrected = false;
+    for await (const finding of round.findings()) {
+      if (count === MOST_ROUNDS || !finding.isCorrectable) remaining.push(...finding.listed);
+      else {
+        await round.correct(finding);
+        await onCorrected(finding.listed);
+        hasCorrected = true;
+      }
+    }
+    if (!hasCorrected) return remaining;
+  }
+}
