@@ -5,6 +5,7 @@ import { HOST, PORTS } from '@/dev/settings';
 import { connectServer } from '@/dev/stack/server';
 import { runCall } from '@/functions/src/calls/runCall';
 import { makeFirstAdmin } from '@/functions/src/directory/dealers';
+import { recordIndexUsage } from '../indexes/usage';
 import { tradingServer } from './tradingServer';
 
 const SAVES = {
@@ -69,12 +70,12 @@ export async function openBrokerage({
     server,
     admin,
     read,
+    /** Filters here and not in the query, so that a test's own look asks for no index. */
     async list(collection, where = {}) {
-      const query = Object.entries(where).reduce(
-        (q, [field, value]) => q.where(field, '==', value),
-        server.db.collection(collection),
-      );
-      return (await query.get()).docs.map((document) => document.data());
+      const { docs } = await server.db.collection(collection).get();
+      const matches = (document) =>
+        Object.entries(where).every(([field, value]) => document.get(field) === value);
+      return docs.filter(matches).map((document) => document.data());
     },
     /** Sets the clock that writes use. Status and reports keep the database's own. */
     setClock(time) {
@@ -140,6 +141,7 @@ export async function openBrokerage({
     feed: tradingServer(server, 'live-1'),
     otherFeed: (source, defaults = {}) => tradingServer(server, source, defaults),
     async close() {
+      await recordIndexUsage(projectId);
       await deleteApp(app);
     },
   };
