@@ -26,13 +26,22 @@ service cloud.firestore {
       return isDealer() && officeId in me().officeIds;
     }
 
+    // A dealer may learn that a record is gone, or its deletion would look like a loss of rights.
     function seesRecord() {
-      return isAdmin() || seesOffice(resource.data.officeId);
+      return isAdmin()
+        || (request.method == 'get' && resource == null && isDealer())
+        || seesOffice(resource.data.officeId);
     }
 
     // Prices go by claims alone, which halves their reads.
     function seesPrices() {
       return request.auth != null && request.auth.token.get('role', '') in ['dealer', 'admin'];
+    }
+
+    // Rules have no loops. Only a list of strings comes back from text unchanged.
+    function areSymbols(names) {
+      let text = names.join('\n');
+      return text.split('\n') == names && text.matches('.{1,32}(\n.{1,32})*');
     }
 
     function arePreferences(data) {
@@ -44,9 +53,7 @@ service cloud.firestore {
         && data.get('theme', 'dark') in ['dark', 'light', 'system']
         && favourites is list
         && favourites.size() <= 200
-        && favourites.join('').size() <= 200 * 32
-        // Only a list of strings comes back from text unchanged.
-        && (favourites.size() == 0 || favourites.join('\n').split('\n') == favourites);
+        && (favourites.size() == 0 || areSymbols(favourites));
     }
 
     match /preferences/{uid} {

@@ -1,0 +1,101 @@
+// Who may do what with the things of one office. Whatever is not granted here must be refused.
+
+export const PEOPLE = [
+  'signed out',
+  'signed in but no dealer',
+  'suspended with a live token',
+  're-enabled with the old token',
+  "another office's dealer",
+  "another office's dealer whose token still says administrator",
+  "the office's dealer",
+  'administrator',
+];
+
+const from = (least) => PEOPLE.slice(PEOPLE.indexOf(least));
+
+export const NOBODY = [];
+export const ADMINS = from('administrator');
+export const OFFICE = from("the office's dealer");
+const DEALERS = from("another office's dealer");
+/** Prices go by the token alone, until it expires. */
+const TOKEN_HOLDERS = from('suspended with a live token');
+/** The document, or the request, is this dealer's own. */
+const OWNER = ["the office's dealer"];
+
+/** `listOffice` is a query for the office's documents, and `listAll` one with no filter. */
+const row = (get, listOffice, listAll, write = NOBODY) => ({ get, listOffice, listAll, write });
+
+const OF_AN_OFFICE = row(OFFICE, OFFICE, ADMINS);
+const PRICES = row(TOKEN_HOLDERS, TOKEN_HOLDERS, TOKEN_HOLDERS);
+const SERVER_ONLY = row(NOBODY, NOBODY, NOBODY);
+
+export const COLLECTIONS = {
+  preferences: row(OWNER, NOBODY, NOBODY, OWNER),
+  dealers: row([...OWNER, ...ADMINS], ADMINS, ADMINS),
+  offices: OF_AN_OFFICE,
+  groups: OF_AN_OFFICE,
+  clients: OF_AN_OFFICE,
+  accounts: OF_AN_OFFICE,
+  moneyTransactions: OF_AN_OFFICE,
+  positions: OF_AN_OFFICE,
+  logEvents: OF_AN_OFFICE,
+  deliveries: OF_AN_OFFICE,
+  approvals: OF_AN_OFFICE,
+  auditEntries: OF_AN_OFFICE,
+  quotes: PRICES,
+  quoteCloses: PRICES,
+  market: PRICES,
+  sources: row(DEALERS, DEALERS, DEALERS),
+  heldEvents: row(ADMINS, ADMINS, ADMINS),
+  accountMoves: SERVER_ONLY,
+  deskTotals: SERVER_ONLY,
+  feedTotals: SERVER_ONLY,
+  bookMonths: SERVER_ONLY,
+  accountMonths: SERVER_ONLY,
+  marginOdometers: SERVER_ONLY,
+  postingKeys: SERVER_ONLY,
+  uniqueKeys: SERVER_ONLY,
+  creations: SERVER_ONLY,
+  counters: SERVER_ONLY,
+  meta: SERVER_ONLY,
+};
+
+/** What follows a colon tells apart the uses of one callable. */
+export const CALLABLES = {
+  'saveOffice: create': ADMINS,
+  'saveOffice: edit': ADMINS,
+  'saveGroup: create': ADMINS,
+  'saveGroup: edit': OFFICE,
+  'saveClient: create': OFFICE,
+  'saveClient: edit': OFFICE,
+  createAccount: OFFICE,
+  saveAccount: OFFICE,
+  deleteClient: OFFICE,
+  deleteAccount: OFFICE,
+  'saveDealer: invite': ADMINS,
+  'saveDealer: edit': ADMINS,
+  postMoneyTransaction: OFFICE,
+  'postMoneyTransaction: book only': ADMINS,
+  resolvePosting: DEALERS,
+  reverseTransaction: ADMINS,
+  decideApproval: ADMINS,
+  withdrawApproval: OWNER,
+  resendPosting: ADMINS,
+  markPostingEntered: ADMINS,
+  retryHeldEvents: ADMINS,
+  dismissHeldEvent: ADMINS,
+  verifyBooks: ADMINS,
+  getServerTime: DEALERS,
+  getStatus: OFFICE,
+  getBreakdown: OFFICE,
+  valueAccount: OFFICE,
+  getMarginWatch: OFFICE,
+  getExposure: OFFICE,
+  getSymbolHolders: OFFICE,
+  'runReport: account-statement': OFFICE,
+  'runReport: transactions': OFFICE,
+  'runReport: office-summary': OFFICE,
+  'runReport: open-positions': OFFICE,
+};
+
+export const callableOf = (use) => use.split(':')[0];

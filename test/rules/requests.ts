@@ -1,0 +1,65 @@
+import { randomUUID } from 'node:crypto';
+
+/** For each use of a callable, a fresh request about one office that succeeds for the right person. */
+export function requestsAbout(brokerage, { office, group, client, account, dealer }) {
+  const { read, feed } = brokerage;
+  const unique = () => randomUUID().slice(0, 8);
+  const copyOf = async (collection, { id }, changes = {}) => ({
+    ...(await read(collection, id)),
+    id: randomUUID(),
+    updatedAt: null,
+    ...changes,
+  });
+  const idOf = async (made) => ({ id: (await made).id });
+  const posted = () => idOf(dealer.post(account, 'deposit', '1'));
+  const awaitingApproval = () => idOf(dealer.post(account, 'deposit', '10001'));
+  const posting = () => ({
+    accountId: account.id,
+    type: 'adjustment',
+    amount: '1',
+    comment: 'Fee refund',
+    idempotencyKey: unique(),
+  });
+  const scope = { officeId: office.id, groupId: group.id };
+
+  return {
+    'saveOffice: create': () => copyOf('offices', office, { code: unique().toUpperCase() }),
+    'saveOffice: edit': () => read('offices', office.id),
+    'saveGroup: create': () => copyOf('groups', group),
+    'saveGroup: edit': () => read('groups', group.id),
+    'saveClient: create': () => copyOf('clients', client, { email: `${unique()}@example.com` }),
+    'saveClient: edit': () => read('clients', client.id),
+    createAccount: () => copyOf('accounts', account, { login: null }),
+    saveAccount: () => read('accounts', account.id),
+    deleteClient: () => idOf(brokerage.client(office)),
+    deleteAccount: () => idOf(brokerage.account(group)),
+    'saveDealer: invite': () => copyOf('dealers', dealer, { email: `${unique()}@example.com` }),
+    'saveDealer: edit': () => read('dealers', dealer.id),
+    postMoneyTransaction: posting,
+    'postMoneyTransaction: book only': () => ({ ...posting(), bookOnly: true }),
+    resolvePosting: () => ({ idempotencyKey: unique() }),
+    reverseTransaction: async () => ({ ...(await posted()), acknowledgeRisk: true }),
+    decideApproval: async () => ({ ...(await awaitingApproval()), approve: true }),
+    withdrawApproval: awaitingApproval,
+    resendPosting: posted,
+    markPostingEntered: posted,
+    retryHeldEvents: () => ({ source: feed.source }),
+    async dismissHeldEvent() {
+      const position = await feed.open(account, { symbol: 'UNLISTED' });
+      const [{ id }] = await brokerage.list('heldEvents', { 'event.position': position });
+      return { id, comment: 'A test trade' };
+    },
+    verifyBooks: () => ({}),
+    getServerTime: () => ({}),
+    getStatus: () => scope,
+    getBreakdown: () => ({ ...scope, figure: 'balance' }),
+    valueAccount: () => ({ id: account.id }),
+    getMarginWatch: () => scope,
+    getExposure: () => scope,
+    getSymbolHolders: () => ({ ...scope, symbol: 'EURUSD' }),
+    'runReport: account-statement': () => ({ report: 'account-statement', accountId: account.id }),
+    'runReport: transactions': () => ({ ...scope, report: 'transactions' }),
+    'runReport: office-summary': () => ({ ...scope, report: 'office-summary' }),
+    'runReport: open-positions': () => ({ ...scope, report: 'open-positions' }),
+  };
+}

@@ -1,0 +1,37 @@
+import { requireKnownFormat } from '@/functions/src/store/format';
+
+/** An office with one of everything that an office can have, all made through the real handlers. */
+export async function furnishOffice(brokerage, code, lastName) {
+  const { admin, feed } = brokerage;
+  const desk = await brokerage.desk({
+    office: { code, name: `${code} office`, approvalAbove: '10000' },
+    client: { lastName },
+    account: { source: feed.source, login: `${code}-1` },
+  });
+  const { office, account } = desk;
+  const dealer = await brokerage.dealer([office]);
+  await brokerage.server.db.doc(`preferences/${dealer.id}`).set({ defaultOfficeId: office.id });
+
+  const deposit = await dealer.post(account, 'deposit', '5000', { idempotencyKey: 'first' });
+  await dealer.post(account, 'deposit', '20000', { idempotencyKey: 'large' });
+  const bonus = await dealer.post(account, 'credit_in', '75');
+  await admin.call('reverseTransaction', { id: bonus.id });
+  await feed.events({ kind: 'ack', posting: deposit.id, accepted: true });
+  await feed.close(await feed.open(account, { volume: '1.5' }), '12.34', { volume: '0.5' });
+  await feed.open(account, { symbol: 'UNLISTED' });
+
+  const group = await brokerage.group(office, { name: `${code} premium` });
+  await admin.edit('accounts', account, { groupId: group.id });
+  return { ...desk, group, dealer };
+}
+
+/** One office and two administrators, with a document in every collection. */
+export async function furnish(brokerage) {
+  await requireKnownFormat(brokerage.server);
+  await brokerage.dealer([], { role: 'admin' });
+  await brokerage.feed.symbols('EURUSD');
+  await brokerage.feed.quote({ EURUSD: ['1.10500', '1.10512'] });
+  const home = await furnishOffice(brokerage, 'LDN', 'Lovelace');
+  await brokerage.admin.call('getMarginWatch');
+  return home;
+}
