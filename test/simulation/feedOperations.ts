@@ -1,0 +1,96 @@
+import { cfd } from '../support/symbols';
+import { post, reverse } from './moneyOperations';
+import { moveAccount } from './recordOperations';
+
+const anyAccount = ({ dice, accounts }) => dice.pick(accounts);
+
+const open = (branch) => branch.system.open(anyAccount(branch), branch.dice.pick(branch.symbols));
+
+/** The connector comes back with an old checkpoint, and sends again what was applied. */
+function restartConnector(branch) {
+  branch.nextSeq = Math.max(1, branch.nextSeq - branch.dice.between(1, 300));
+  return branch.sync();
+}
+
+function leaveGap(branch) {
+  for (let count = 0; count < 3; count++) open(branch);
+  const events = branch.system.journal.slice(branch.nextSeq - 1).slice(0, 100);
+  return branch.sync({ events: events.toSpliced(branch.dice.below(events.length - 1), 1) }, null);
+}
+
+/** A batch of more than one transaction, of which the server finishes only the first. */
+export async function failInMidBatch(branch) {
+  for (let count = 0; count < 110; count++) branch.system.moveMoney(anyAccount(branch));
+  const afterCommit = branch.dice.oneIn(2);
+  await branch.sync({}, { transaction: afterCommit ? 2 : 3, afterCommit });
+  const { nextSeq } = await branch.brokerage.read('sources', branch.setting.source);
+  if (nextSeq > branch.nextSeq && nextSeq <= branch.system.journal.length)
+    branch.note('batch: applied in part');
+}
+
+async function retryHeld(branch, afterSeq = null) {
+  const { admins, source } = branch.setting;
+  const { result } = await branch.insist(admins[0], 'retryHeldEvents', { source, afterSeq });
+  if (result.next) await retryHeld(branch, result.next);
+}
+
+/** Its events are held until the symbol is announced and an administrator retries them. */
+export async function tradeUnannouncedSymbol(branch) {
+  const symbol = `${branch.setting.source}.${branch.system.journal.length}`;
+  branch.system.open(anyAccount(branch), symbol);
+  branch.system.close({ inPart: true });
+  await branch.sync({}, null);
+  while ((await branch.sync({ symbols: [cfd(symbol, 'USD')] })) === null);
+  await retryHeld(branch);
+}
+
+export async function reviewRejections(branch) {
+  const { admins, source } = branch.setting;
+  const rejected = await branch.brokerage.list('deliveries', { source, state: 'rejected' });
+  const inOrder = rejected.sort(
+    (a, b) => a.accountNumber - b.accountNumber || a.accountSeq - b.accountSeq,
+  );
+  for (const { id, type, accountNumber, change } of inOrder) {
+    const way = branch.isCalm ? 'resend' : branch.dice.pick(['resend', 'reverse', 'enter by hand']);
+    if (way === 'reverse' && type !== 'reversal') await reverse(branch, id);
+    else if (way === 'enter by hand') {
+      const typedIn = { balance: BigInt(change.balanceMinor), credit: BigInt(change.creditMinor) };
+      branch.system.applyOnce(id, accountNumber, typedIn);
+      await branch.insist(admins[0], 'markPostingEntered', { id });
+    } else await branch.insist(admins[0], 'resendPosting', { id });
+  }
+}
+
+/** The old connector's last request is still running when the new one sends the same. */
+function raceConnectors(branch) {
+  open(branch);
+  return Promise.all([branch.sync(), branch.sync()]);
+}
+
+function raceOnOneAccount(branch) {
+  const account = anyAccount(branch);
+  branch.system.open(account, 'EURUSD');
+  branch.system.close({ inPart: true });
+  return Promise.all([branch.sync(), moveAccount(branch, account), post(branch, { account })]);
+}
+
+/** A look writes to the accounts of every office, while the other offices book on them. */
+async function movePriceAndWatchMargins({ brokerage, dice, symbols }) {
+  await brokerage.feed.quote({ [dice.pick(symbols)]: `1.${dice.between(100, 140)}` });
+  await brokerage.admin.call('getMarginWatch', { accountType: 'all', countsOnly: true });
+}
+
+export const FEED_RACES = [raceConnectors, raceOnOneAccount];
+
+export const FEED_OPERATIONS = [
+  [24, open],
+  [24, ({ system }) => system.close({ inPart: false })],
+  [10, ({ system }) => system.close({ inPart: true })],
+  [8, (branch) => branch.system.moveMoney(anyAccount(branch))],
+  [3, (branch) => branch.system.reportBalance(anyAccount(branch))],
+  [4, (branch) => branch.sync()],
+  [1, restartConnector],
+  [1, leaveGap],
+  [1, movePriceAndWatchMargins],
+  [1, reviewRejections],
+];

@@ -1,0 +1,146 @@
+import assert from 'node:assert/strict';
+import { marginStateOf } from '@/domain/valuation/standing';
+import { dump } from '../support/dump';
+import { cfd } from '../support/symbols';
+import { differencesIn } from '../support/verify';
+import { Branch } from './Branch';
+import { diceOf } from './dice';
+import * as feed from './feedOperations';
+import { MONEY_OPERATIONS, MONEY_RACES, post } from './moneyOperations';
+import { attachAccounts, createAccount, RECORD_OPERATIONS } from './recordOperations';
+
+/** Far from UTC, with a half hour and summer time, so that a wrong cut of the day shows. */
+export const TIME_ZONE = 'Australia/Adelaide';
+const SPAN_MS = 40 * 86_400_000;
+const MOST_SETTLING_ROUNDS = 50;
+
+const BRANCHES = [
+  { currency: 'USD', decimals: 2, type: 'live' },
+  { currency: 'JPY', decimals: 0, type: 'live' },
+  { currency: 'KWD', decimals: 3, type: 'live' },
+  { currency: 'EUR', decimals: 2, type: 'demo' },
+];
+
+async function openBranch(brokerage, admins, { currency, ...kind }, dice, note) {
+  const office = await brokerage.office({ baseCurrency: currency, approvalAbove: '20000' });
+  const setting = {
+    ...kind,
+    source: `${kind.type}-${currency}`,
+    admins,
+    office,
+    groups: await Promise.all(['A', 'B', 'C'].map((name) => brokerage.group(office, { name }))),
+    client: await brokerage.client(office),
+    dealer: await brokerage.dealer([office]),
+  };
+  const branch = new Branch(brokerage, dice, setting, note);
+  branch.clockMs = Date.now() - SPAN_MS;
+  const { source } = setting;
+  for (const link of [{ source }, { source, login: '501' }, {}])
+    branch.accounts.push(await createAccount(branch, link));
+  return branch;
+}
+
+/** Plays each of these in turn. Branches start at different ones, so a short run meets all. */
+function inTurn(operations, first) {
+  let turn = first;
+  return (branch) => operations[turn++ % operations.length](branch);
+}
+
+async function play(branch, index, count, halfway) {
+  // On the emulator a race stalls for seconds, so there is one in a hundred operations.
+  const shares = [
+    ...MONEY_OPERATIONS,
+    ...RECORD_OPERATIONS,
+    ...feed.FEED_OPERATIONS,
+    [1, inTurn([feed.failInMidBatch, feed.tradeUnannouncedSymbol], index)],
+    [1, inTurn([...MONEY_RACES, ...feed.FEED_RACES], 2 * index)],
+  ];
+  for (const account of branch.accounts) await post(branch, { account, type: 'deposit' });
+  let deck = [];
+  for (let played = 0; played < count; played++) {
+    if (deck.length === 0)
+      deck = branch.dice.shuffle(
+        shares.flatMap(([share, operation]) => Array(share).fill(operation)),
+      );
+    branch.clockMs += Math.floor(SPAN_MS / count);
+    await deck.pop()(branch);
+    if (index === 0 && played === Math.floor(count / 2)) await halfway();
+  }
+}
+
+/** The network heals, and both sides finish what is on its way. */
+async function settle(branch) {
+  branch.isCalm = true;
+  await attachAccounts(branch);
+  const isDrained = async () =>
+    (await branch.sync()) === 0 && branch.nextSeq > branch.system.journal.length;
+  for (let round = 0, quiet = 0; quiet < 2; round++) {
+    if (round === MOST_SETTLING_ROUNDS) throw new Error(`${branch.setting.source} never settles`);
+    await feed.reviewRejections(branch);
+    quiet = (await isDrained()) ? quiet + 1 : 0;
+  }
+  for (const account of branch.accounts) branch.system.reportBalance(account);
+  await branch.sync();
+}
+
+async function checkMarginWatch({ admin, list }) {
+  const valued = { call: 0, near: 0, unknown: 0 };
+  for (const { id } of await list('accounts')) {
+    const state = marginStateOf((await admin.call('valueAccount', { id })).situation);
+    if (state !== 'safe') valued[state] += 1;
+  }
+  const { counts } = await admin.call('getMarginWatch', { accountType: 'all', countsOnly: true });
+  assert.deepEqual(counts, valued);
+}
+
+/**
+ * Runs four offices at once through the real handlers. The seed fixes every choice; who wins a
+ * race is up to the database. Gives what is stored, and what dealers and trading servers know.
+ */
+export async function simulate(brokerage, { seed, operations }) {
+  const happened = {};
+  const note = (what) => (happened[what] = (happened[what] ?? 0) + 1);
+  await brokerage.feed.symbols(
+    'EURUSD',
+    'GBPUSD',
+    'USDJPY',
+    'USDKWD',
+    cfd('XAUUSD', 'USD', { contractSize: 100 }),
+  );
+  await brokerage.feed.quote({
+    EURUSD: '1.1',
+    GBPUSD: '1.1',
+    XAUUSD: '1.1',
+    USDJPY: '150',
+    USDKWD: '0.307',
+  });
+  const admins = [brokerage.admin, await brokerage.dealer([], { role: 'admin' })];
+  const branches = [];
+  for (const kind of BRANCHES)
+    branches.push(
+      await openBranch(brokerage, admins, kind, diceOf(`${seed}:${kind.currency}`), note),
+    );
+
+  const differences = [];
+  const verify = async () => differences.push(...(await differencesIn(brokerage)));
+  await Promise.all(
+    branches.map(async (branch, index) => {
+      await play(branch, index, Math.floor((operations + index) / branches.length), verify);
+      await settle(branch);
+    }),
+  );
+  await verify();
+  await checkMarginWatch(brokerage);
+
+  const witnessed = {
+    timeZone: brokerage.server.timeZone,
+    posted: new Map(branches.flatMap(({ posted }) => [...posted])),
+    servers: branches.map(({ setting: { source }, system: { funds, positions, booked } }) => ({
+      source,
+      funds,
+      positions,
+      booked,
+    })),
+  };
+  return { stored: await dump(brokerage.server.db), witnessed, differences, happened };
+}
