@@ -1,0 +1,120 @@
+import { readFileSync } from 'node:fs';
+import { describe, expect } from 'vitest';
+import { FORMAT_VERSION } from '@/domain/records/collections';
+import { runCall } from '@/functions/src/calls/runCall';
+import { requireKnownFormat } from '@/functions/src/store/format';
+import { dump } from '../support/dump';
+import { reasonOf, test as base } from '../support/serverTest';
+import { differencesIn } from '../support/verify';
+
+const fixture = JSON.parse(readFileSync('test/formats/server-v1.json', 'utf8'));
+const rowsOf = (collection) => Object.values(fixture[collection]);
+const [account] = rowsOf('accounts');
+const ITS_DAY = { from: '2025-03-03', to: '2025-03-03' };
+
+const eachDocument = (database, act) => {
+  for (const [collection, documents] of Object.entries(database))
+    for (const [id, data] of Object.entries(documents)) act(`${collection}/${id}`, data);
+};
+
+const test = base.extend({
+  people: async ({ brokerage: { server } }, provide) => {
+    const [wipe, fill] = [server.db.batch(), server.db.batch()];
+    eachDocument(await dump(server.db), (path) => wipe.delete(server.db.doc(path)));
+    eachDocument(fixture, (path, data) => fill.set(server.db.doc(path), data));
+    await wipe.commit();
+    await fill.commit();
+    await requireKnownFormat(server);
+
+    const [admin, dealer] = ['admin', 'dealer'].map((role) => {
+      const caller = {
+        uid: rowsOf('dealers').find((one) => one.role === role).id,
+        signedInAtSec: 0,
+      };
+      return { call: (name, input = {}) => runCall(server, name, caller, input) };
+    });
+    await provide({ admin, dealer });
+  },
+});
+
+const posting = (type, amount, idempotencyKey) => ({
+  accountId: account.id,
+  type,
+  amount,
+  idempotencyKey,
+  acknowledgeRisk: true,
+});
+
+describe('data of format 1', () => {
+  test('gives its Status, statement and margin watch, and verifies', async ({ people }) => {
+    const { dealer } = people;
+    expect(await dealer.call('getStatus', ITS_DAY)).toMatchObject({
+      balance: '5012.34',
+      credit: '0.00',
+      floatingPl: '500.00',
+      settledPl: '12.34',
+      equity: '5512.34',
+      openPositions: 1,
+      heldEvents: 1,
+    });
+    const statement = await dealer.call('runReport', {
+      report: 'account-statement',
+      accountId: account.id,
+      ...ITS_DAY,
+    });
+    expect(statement.totals).toMatchObject({ openingBalance: '0.00', closingBalance: '5012.34' });
+    expect(statement.rows).toHaveLength(4);
+    expect((await dealer.call('getMarginWatch')).rows).toEqual([]);
+    expect(await differencesIn(people)).toEqual([]);
+  });
+
+  test('still knows what was done once', async ({ people: { admin, dealer } }) => {
+    const [deposit, bonus] = ['deposit', 'credit_in'].map((type) =>
+      rowsOf('moneyTransactions').find((row) => row.type === type),
+    );
+    expect(await dealer.call('postMoneyTransaction', posting('deposit', '5000', 'first'))).toEqual({
+      outcome: 'posted',
+      id: deposit.id,
+      balance: '5000.00',
+      credit: '0.00',
+    });
+    expect(await reasonOf(admin.call('reverseTransaction', bonus))).toBe('already-reversed');
+
+    const client = { ...rowsOf('clients')[0], updatedAt: null };
+    expect(await dealer.call('saveClient', client)).toMatchObject({ updatedAt: client.createdAt });
+    expect(await reasonOf(dealer.call('saveClient', { ...client, id: account.id }))).toBe(
+      'email-taken',
+    );
+  });
+
+  test('takes further postings, approvals, trades and prices', async ({ brokerage, people }) => {
+    const { admin, dealer } = people;
+    const { feed } = brokerage;
+    await feed.quote({ EURUSD: '1.05' });
+    expect((await dealer.call('getMarginWatch')).rows).toMatchObject([{ state: 'call' }]);
+
+    await admin.call('decideApproval', { id: rowsOf('approvals')[0].id, approve: true });
+    await dealer.call('postMoneyTransaction', posting('withdrawal', '12.34', 'further'));
+    const { nextSeq: seq } = rowsOf('sources')[0];
+    await feed.close(rowsOf('positions')[0].ticket, '-5000', { seq });
+    await feed.open({}, { seq: seq + 1, position: '8001', login: account.login, price: '1.04' });
+
+    expect(await dealer.call('getStatus')).toMatchObject({
+      balance: '20000.00',
+      floatingPl: '1000.00',
+      openPositions: 1,
+    });
+    const { postings } = (await feed.send({ wantPostings: true })).body;
+    expect(postings.map(({ type }) => type)).toEqual(['credit_in', 'deposit', 'withdrawal']);
+    expect(await differencesIn(people)).toEqual([]);
+  });
+});
+
+test('a database of another format is refused, and left as it is', async ({ brokerage }) => {
+  const other = { version: FORMAT_VERSION + 1 };
+  await brokerage.server.db.doc('meta/format').set(other);
+  await expect(requireKnownFormat(brokerage.server)).rejects.toThrow(
+    `The database has format ${other.version}, and this release reads ${FORMAT_VERSION}.`,
+  );
+  expect(await brokerage.read('meta', 'format')).toEqual(other);
+});
