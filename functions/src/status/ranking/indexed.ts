@@ -1,11 +1,13 @@
+import type { WhereFilterOp } from 'firebase-admin/firestore';
 import { z } from 'zod';
-import { decimal, ZERO } from '@/domain/decimal';
+import { decimal, ONE, ZERO } from '@/domain/decimal';
 import { PAGE_SIZE, QUERY_COMBINATIONS } from '@/domain/limits';
 import { chunk, groupBy } from '@/domain/lists';
 import { fromMinor } from '@/domain/money';
 import type { Account } from '@/domain/records/directory';
 import { mustExist } from '@/domain/refusal';
-import type { Book } from '@/domain/status/scope';
+import { convertFromBook, type Book } from '@/domain/status/scope';
+import { isPartial } from '@/domain/valuation/valued';
 import { bookIdsOf } from '../scope';
 import { rank, type Ranked, type Ranking } from './ranked';
 
@@ -15,6 +17,12 @@ type IndexPlace = z.infer<typeof indexPlaceSchema>;
 
 export interface IndexedRank extends Ranked {
   place: IndexPlace;
+}
+
+interface Lane {
+  books: Book[];
+  /** How its accounts' stored value compares with 0. */
+  signs: WhereFilterOp[];
 }
 
 // For the accounts that a scan leaves out: which they are, their order, and whether the figure is 0.
@@ -30,26 +38,36 @@ const PLANS = {
 export const indexHoldsOnlyZeros = ({ figure }: Ranking): boolean => PLANS[figure].isZero;
 
 /** Books that convert alike keep their order when converted, so one query can rank them together. */
-export function lanesOf({ scope, figure }: Ranking): Book[][] {
+export function lanesOf({ scope, figure, market }: Ranking): Lane[] {
   const alike = groupBy(scope.books, ({ group, office }) =>
     figure === 'openPositions' || PLANS[figure].isZero
       ? ''
       : `${group.currency}/${office.baseCurrency}`,
   );
-  return [...alike.values()].flatMap((books) => chunk(books, QUERY_COMBINATIONS));
+  return [...alike].flatMap(([conversion, all]) => {
+    // With no rate, 0 is still 0 and all else is n/a, so the index's order no longer holds.
+    const hasNoRate = conversion && isPartial(convertFromBook(ONE, all[0], scope.currency, market));
+    const parts: Lane['signs'][] = hasNoRate ? [['>'], ['>=', '<='], ['<']] : [[]];
+    return chunk(all, QUERY_COMBINATIONS).flatMap((books) =>
+      parts.map((signs) => ({ books, signs })),
+    );
+  });
 }
 
 /** More than a page of a lane's accounts, unless it ends first. */
 export async function rankByIndex(
   ranking: Ranking,
-  books: Book[],
+  { books, signs }: Lane,
   after: IndexPlace | null,
   scanned: ReadonlySet<string>,
 ): Promise<IndexedRank[]> {
   const { reader, figure } = ranking;
   const { field, idleOnly, isZero } = PLANS[figure];
   const book = mustExist(books[0]);
-  const inLane = reader.collection('accounts').where('bookId', 'in', bookIdsOf({ books }));
+  const inLane = signs.reduce(
+    (query, sign) => query.where(field, sign, 0),
+    reader.collection('accounts').where('bookId', 'in', bookIdsOf({ books })),
+  );
   const ordered = (idleOnly ? inLane.where('hasPositions', '==', false) : inLane)
     .orderBy(field, 'desc')
     .orderBy('number');

@@ -19,12 +19,12 @@ export async function rankPage(ranking: Ranking, start: RankingPlace | null) {
   const zerosCanWait = indexHoldsOnlyZeros(ranking) && allScanned[offset + PAGE_SIZE]?.value?.gt(0);
 
   const lanes = await Promise.all(
-    lanesOf(ranking).map(async (books, index) => {
+    lanesOf(ranking).map(async (lane, index) => {
       const place = start?.lanes[index] ?? null;
       const queue =
         place === 'ended' || zerosCanWait
           ? []
-          : await rankByIndex(ranking, books, place, scannedIds);
+          : await rankByIndex(ranking, lane, place, scannedIds);
       return { place, queue };
     }),
   );
