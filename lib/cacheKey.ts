@@ -12,6 +12,8 @@ export const cacheKey = {
   live: <Name extends CollectionName>(selection: Selection<Name>) => hashKey(['live', selection]),
   pages: <Name extends CollectionName>(selection: Selection<Name>, search: string) =>
     hashKey(search ? [SEARCH, selection, search] : ['pages', selection]),
+  quotes: () => hashKey(['quotes']),
+  positionValue: (id: string, volume: string) => hashKey(['positionValue', id, volume]),
   clock: () => hashKey(['clock']),
 };
 

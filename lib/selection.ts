@@ -14,7 +14,7 @@ export type Place = (string | number)[];
 export interface Selection<Name extends CollectionName> {
   from: Name;
   /** An undefined value filters nothing. */
-  where?: { [Key in Field<Name>]?: Scalar };
+  where?: { [Key in Field<Name> | 'id']?: Scalar };
   /** Any number of values; none selects nothing. */
   anyOf?: { [Key in Field<Name>]?: readonly string[] };
   /** Rows that hold any of these search tokens. */

@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants/layout';
 import type { ListReading } from '@/hooks/reading';
@@ -12,10 +12,8 @@ import { Column } from '../ui/Stack';
 import { CopyAge, Unloaded } from './Loaded';
 import { useBodyScroll } from './ScrollBody';
 
-interface Props<Row> extends Pick<
-  FlashListProps<Row>,
-  'maintainVisibleContentPosition' | 'onViewableItemsChanged'
-> {
+interface Props<Row> extends Pick<FlashListProps<Row>, 'onScroll'> {
+  ref?: Ref<FlashListRef<Row>>;
   reading: ListReading<Row>;
   keyOf: (row: Row) => string;
   renderRow: (row: Row) => ReactElement;
@@ -60,7 +58,7 @@ export function ListBody<Row>({
       onEndReached={canGrow ? loadMore : undefined}
       ItemSeparatorComponent={Gap}
       ListHeaderComponent={
-        <Column style={(Boolean(header) || copyFromMs !== null) && styles.header}>
+        <Column gap="row" style={(Boolean(header) || copyFromMs !== null) && styles.header}>
           <CopyAge reading={reading} />
           {header}
         </Column>

@@ -60,6 +60,8 @@ export function Toasts() {
 
 const useStyles = paletteStyles((palette) => ({
   toast: {
+    // It covers the back button, which must still take a tap.
+    pointerEvents: 'none',
     width: '90%',
     padding: SPACE.row,
     borderRadius: RADIUS.control,

@@ -1,7 +1,5 @@
 import { router } from 'expo-router';
-import type { Breakdown, BreakdownRow } from '@/domain/calls/status';
-import { decimal, sumDecimals } from '@/domain/decimal';
-import { amountText } from '@/domain/money';
+import type { BreakdownRow } from '@/domain/calls/status';
 import type { FigureName } from '@/domain/status/totals';
 import { useBreakdown } from '@/hooks/queries/status';
 import { t } from '@/i18n';
@@ -9,6 +7,8 @@ import { dotted, moneyLabel, timeLabel } from '@/lib/format';
 import { Caveats } from '../common/Caveats';
 import { ListBody } from '../common/ListBody';
 import { PushedScreen } from '../common/Screen';
+import { accountLine } from '../risk/accountLine';
+import { RoundingRow } from '../risk/RoundingRow';
 import { Badge } from '../ui/Badge';
 import { EntryRow } from '../ui/EntryRow';
 import { Hero } from '../ui/Hero';
@@ -34,29 +34,10 @@ function AccountShare({
   return (
     <EntryRow
       title={row.clientName}
-      lines={[
-        dotted(
-          row.number,
-          row.type === 'demo' && t('terms.accountType.demo'),
-          row.status === 'disabled' && t('terms.accountStatus.disabled'),
-        ),
-      ]}
+      lines={[accountLine(row)]}
       figure={{ value: row.value, unit: isMoney ? currency : undefined, signed }}
       note={dotted(own, row.partial && row.value !== null && t('common.partial'))}
       onPress={() => router.push(`/accounts/${row.accountId}`)}
-    />
-  );
-}
-
-function Rounding({ head, rows, figure }: Props & { head: Breakdown; rows: BreakdownRow[] }) {
-  const gap = decimal(head.totals[figure]).minus(
-    sumDecimals(rows.map(({ value }) => String(value ?? 0))),
-  );
-  if (gap.eq(0)) return null;
-  return (
-    <EntryRow
-      title={t('status.breakdown.rounding')}
-      figure={{ value: amountText(gap, head.currency), unit: head.currency }}
     />
   );
 }
@@ -89,7 +70,16 @@ export function BreakdownView({ figure }: Props) {
         header={header}
         keyOf={(row) => row.accountId}
         renderRow={(row) => <AccountShare row={row} figure={figure} currency={head?.currency} />}
-        footer={head && <Rounding head={head} rows={rows} figure={figure} />}
+        footer={
+          head && (
+            <RoundingRow
+              of={t(`terms.figure.${figure}`)}
+              total={String(head.totals[figure])}
+              printed={rows.map(({ value }) => String(value ?? 0))}
+              currency={head.currency}
+            />
+          )
+        }
         empty={{
           icon: 'credit-card',
           title: t('status.breakdown.empty'),

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { Status } from '@/domain/calls/status';
+import { refreshAllInView } from '@/hooks/queries/queryClient';
 import { useStatus } from '@/hooks/queries/status';
 import { useIsAdmin } from '@/hooks/session/useDealer';
 import { t } from '@/i18n';
@@ -10,6 +11,7 @@ import { Loaded } from '../common/Loaded';
 import { TabScreen } from '../common/Screen';
 import { ScrollBody } from '../common/ScrollBody';
 import { UnknownNotices } from '../posting/UnknownNotices';
+import { RiskSummary } from '../risk/RiskSummary';
 import { Notice } from '../ui/Notice';
 import { NoOffices } from './NoOffices';
 import { OfficeRows } from './OfficeRows';
@@ -28,6 +30,7 @@ function Book({ status, isCopy }: { status: Status; isCopy: boolean }) {
       )}
       <Caveats missing={status.missing} stale={status.stale} />
       <StatusTotals status={status} isCopy={isCopy} />
+      <RiskSummary />
       <OfficeRows offices={status.offices} />
     </>
   );
@@ -46,7 +49,7 @@ export function StatusView() {
       }
       actions={<InboxButton />}
     >
-      <ScrollBody onRefresh={reading.refresh}>
+      <ScrollBody onRefresh={refreshAllInView}>
         <UnknownNotices />
         {!hasNoOffice && <StatusFilters withPeriod />}
         <Loaded reading={reading}>

@@ -44,8 +44,12 @@ const callable = (name: CallName) =>
 const ingestTrading = onRequest(
   { ...ORDINARY, secrets: [feedSecret] },
   async (request, response) => {
-    const reply = await receiveBatch(await openServer(), request, feedSecret.value());
-    response.status(reply.status).json(reply.body);
+    try {
+      const reply = await receiveBatch(await openServer(), request, feedSecret.value());
+      response.status(reply.status).json(reply.body);
+    } catch (error) {
+      response.status(500).json({ error: toHttpsError(error).message });
+    }
   },
 );
 

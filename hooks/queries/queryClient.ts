@@ -13,3 +13,5 @@ export const queryClient = new QueryClient({
     mutations: { networkMode: 'always', retry: false },
   },
 });
+
+export const refreshAllInView = () => queryClient.refetchQueries({ type: 'active' });

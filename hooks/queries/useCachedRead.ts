@@ -12,6 +12,8 @@ export interface ReadOptions {
   enabled?: boolean;
   /** Reads again this often while in view. */
   everyMs?: number;
+  /** History never changes, so it is not read again on coming back into view. */
+  isFinal?: boolean;
 }
 
 interface Source<Page, Cursor> {
@@ -25,7 +27,7 @@ const isWithdrawn = (error: unknown) => isRefused(error, 'not-allowed', 'not-fou
 /** The one cached read. Its data is the pages loaded so far; the first is kept for offline use. */
 export function useCachedRead<Page, Cursor = never>(
   { key, fetchPage, nextOf }: Source<Page, Cursor>,
-  { enabled = true, everyMs }: ReadOptions = {},
+  { enabled = true, everyMs, isFinal = false }: ReadOptions = {},
 ): Required<ListReading<Page>> {
   const generation = useCacheStore((cache) => cache.generation);
   const hasNetwork = useConnectionStore((connection) => connection.hasNetwork);
@@ -37,6 +39,7 @@ export function useCachedRead<Page, Cursor = never>(
   const query = useInfiniteQuery({
     queryKey: [key, generation],
     enabled: isActive,
+    staleTime: isFinal ? Infinity : 0,
     initialPageParam: null as Cursor | null,
     getNextPageParam: (page: Page) => nextOf?.(page),
     refetchInterval: ({ state }) =>

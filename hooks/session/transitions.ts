@@ -6,6 +6,7 @@ import { resetCache, useCacheStore } from '@/stores/cache';
 import { dropDraft, useDraftStore } from '@/stores/draft';
 import { resetFilters, setFilters } from '@/stores/filters';
 import { useLockStore } from '@/stores/lock';
+import { resetLogFilters } from '@/stores/logFilters';
 import { NO_SESSION, useSessionStore, type SessionEnd } from '@/stores/session';
 import { dealerSchema } from '@/domain/schemas/directory';
 import { queryClient } from '../queries/queryClient';
@@ -15,6 +16,7 @@ export function forgetReads(ownerId: string | null): void {
   resetCache(ownerId);
   queryClient.clear();
   resetFilters();
+  resetLogFilters();
 }
 
 export function takePreferences(stored: Partial<Preferences> | null): void {
