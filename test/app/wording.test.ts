@@ -1,0 +1,50 @@
+import { FirebaseError } from 'firebase/app';
+import { expect, test } from 'vitest';
+import { Refusal } from '@/domain/refusal';
+import { writeFailureMessage } from '@/lib/failures';
+import { numberLabel } from '@/lib/format';
+import { postingFormSchema } from '@/lib/postingForm';
+import { authFailureOf } from '@/services/firebase/auth';
+
+test.each([
+  ['90071992547409.93', false, '90,071,992,547,409.93'],
+  ['-1234.567', false, '−1,234.567'],
+  ['1.10512', false, '1.10512'],
+  ['500', true, '+500'],
+  ['-0.00', true, '0.00'],
+  [null, true, 'n/a'],
+])('%s is shown exactly', (plain, signed, label) =>
+  expect(numberLabel(plain, { signed })).toBe(label),
+);
+
+test.each([
+  ['invalid-credential', 'wrong-credentials'],
+  ['wrong-password', 'wrong-credentials'],
+  ['user-not-found', 'wrong-credentials'],
+  ['invalid-email', 'wrong-credentials'],
+  ['network-request-failed', 'no-network'],
+  ['too-many-requests', 'too-many-attempts'],
+  ['user-disabled', 'suspended'],
+  ['internal-error', 'unexpected'],
+])('auth/%s is told as %s', (code, failure) =>
+  expect(authFailureOf(new FirebaseError(`auth/${code}`, ''))).toBe(failure),
+);
+
+test('a write with no answer is never called failed', () => {
+  expect(writeFailureMessage(new FirebaseError('functions/internal', 'internal [0]'))).toMatch(
+    /may or may not/,
+  );
+  expect(writeFailureMessage(new Refusal('already-reversed'))).toBe('Already reversed');
+});
+
+test.each([
+  ['adjustment', '20', true, '-20'],
+  ['adjustment', '−20', true, '-20'],
+  ['adjustment', '−20', false, '-20'],
+  ['adjustment', '12,50', false, '12.5'],
+  ['deposit', '20', true, '20'],
+])('a typed %s of %s, with the − control %s, is %s', (type, amount, subtracts, sent) => {
+  expect(
+    postingFormSchema.parse({ type, amount, subtracts, comment: 'Why', bookOnly: false }).amount,
+  ).toBe(sent);
+});
