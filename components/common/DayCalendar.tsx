@@ -1,10 +1,12 @@
 import { Calendar } from 'react-native-calendars';
-import { RADIUS, TOUCH_TARGET } from '@/constants/layout';
+import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/layout';
 import { tintOf } from '@/constants/palette';
 import type { Day, DayRange } from '@/domain/time';
-import { paletteStyles, usePalette } from '@/hooks/usePalette';
+import { paletteStyles } from '@/hooks/usePalette';
+import { t } from '@/i18n';
 import { dayLabel } from '@/lib/format';
-import { Icon } from '../ui/Icon';
+import { IconButton } from '../ui/IconButton';
+import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
@@ -38,27 +40,74 @@ function DayCell({ day, range, today, onPick }: Props & { day: Day }) {
   );
 }
 
+const STEPS = {
+  previousYear: ['chevrons-left', -12],
+  previousMonth: ['chevron-left', -1],
+  nextMonth: ['chevron-right', 1],
+  nextYear: ['chevrons-right', 12],
+} as const;
+
+interface HeadProps {
+  month: { toString: (format: string) => string };
+  addMonth: (count: number) => void;
+}
+
+/** The calendar's own head has unlabelled arrows, and none for a year. */
+function MonthHead({ month, addMonth }: HeadProps) {
+  const arrow = (name: keyof typeof STEPS) => (
+    <IconButton
+      look="bare"
+      tone="accent"
+      icon={STEPS[name][0]}
+      label={t(`reports.range.${name}`)}
+      onPress={() => addMonth(STEPS[name][1])}
+    />
+  );
+  return (
+    <Column gap="none">
+      <Row gap="none">
+        {arrow('previousYear')}
+        {arrow('previousMonth')}
+        <Column grow>
+          <Text variant="value" align="center" maxFontSizeMultiplier={1.3}>
+            {month.toString('MMMM yyyy')}
+          </Text>
+        </Column>
+        {arrow('nextMonth')}
+        {arrow('nextYear')}
+      </Row>
+      <Row gap="none" aria-hidden style={useStyles().weekdays}>
+        {t('reports.range.weekdays')
+          .split(' ')
+          .map((weekday) => (
+            <Column key={weekday} grow>
+              <Text variant="tab" tone="muted" align="center" maxFontSizeMultiplier={1.3}>
+                {weekday}
+              </Text>
+            </Column>
+          ))}
+      </Row>
+    </Column>
+  );
+}
+
 export function DayCalendar(props: Props) {
-  const palette = usePalette();
   return (
     <Calendar
-      key={palette.scheme}
       current={props.range?.to ?? props.today}
       firstDay={1}
       hideExtraDays
-      renderArrow={(direction) => <Icon name={`chevron-${direction}`} tone="accent" />}
+      customHeader={MonthHead}
       dayComponent={({ date }) => date && <DayCell {...props} day={date.dateString} />}
-      theme={{
-        calendarBackground: 'transparent',
-        monthTextColor: palette.ink.plain,
-        textMonthFontWeight: '700',
-        textSectionTitleColor: palette.ink.muted,
-      }}
+      style={useStyles().calendar}
+      theme={{ calendarBackground: 'transparent', weekVerticalMargin: 1 }}
     />
   );
 }
 
 const useStyles = paletteStyles((palette) => ({
+  calendar: { paddingLeft: 0, paddingRight: 0 },
+  weekdays: { paddingVertical: SPACE.xs },
   day: {
     width: '100%',
     height: TOUCH_TARGET,

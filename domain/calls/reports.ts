@@ -1,10 +1,14 @@
 import { z } from 'zod';
 import type { Account } from '../records/directory';
-import type { SummaryRow, SummaryTotals } from '../reports/officeSummary';
-import type { PositionRow, PositionTotals } from '../reports/openPositions';
-import type { StatementRow, StatementTotals } from '../reports/statement';
+import type { SUMMARY_COLUMNS, SummaryRow, SummaryTotals } from '../reports/officeSummary';
+import type { POSITION_COLUMNS, PositionRow, PositionTotals } from '../reports/openPositions';
+import type { STATEMENT_COLUMNS, StatementRow, StatementTotals } from '../reports/statement';
 import { REPORT_LIMITS, REPORTS, type ReportName, type ZonedTime } from '../reports/terms';
-import type { TransactionRow, TransactionTotals } from '../reports/transactions';
+import type {
+  TRANSACTION_COLUMNS,
+  TransactionRow,
+  TransactionTotals,
+} from '../reports/transactions';
 import { cursor, id, optional } from '../schemas/fields';
 import { scopeSchema, type AccountTypeChoice } from '../schemas/scope';
 import type { DayRange } from '../time';
@@ -22,30 +26,34 @@ export interface ReportHeading extends DayRange {
   heldEvents: number;
 }
 
-interface Table<Row, Totals> extends Page<Row> {
-  columns: readonly (keyof Row)[];
+interface Table<Row, Columns extends readonly (keyof Row)[], Totals> extends Page<Row> {
+  columns: Columns;
   /** This and `totals` cover all pages. */
   rowCount: number;
   totals: Totals;
 }
 
 export interface ReportTables {
-  'account-statement': Table<StatementRow, StatementTotals>;
-  transactions: Table<TransactionRow, TransactionTotals>;
-  'office-summary': Table<SummaryRow, SummaryTotals>;
-  'open-positions': Table<PositionRow, PositionTotals>;
+  'account-statement': Table<StatementRow, typeof STATEMENT_COLUMNS, StatementTotals>;
+  transactions: Table<TransactionRow, typeof TRANSACTION_COLUMNS, TransactionTotals>;
+  'office-summary': Table<SummaryRow, typeof SUMMARY_COLUMNS, SummaryTotals>;
+  'open-positions': Table<PositionRow, typeof POSITION_COLUMNS, PositionTotals>;
 }
 
 export type Report<Name extends ReportName = ReportName> = {
   [Each in Name]: { report: Each } & ReportHeading & ReportTables[Each];
 }[Name];
 
+export const reportQuerySchema = scopeSchema.extend({
+  report: z.enum(REPORTS),
+  accountId: optional(id),
+});
+export type ReportQuery = z.output<typeof reportQuerySchema>;
+
 export const reportCalls = {
   runReport: call(
     'dealer',
-    scopeSchema.extend({
-      report: z.enum(REPORTS),
-      accountId: optional(id),
+    reportQuerySchema.extend({
       cursor,
       pageSize: optional(z.int().min(1).max(REPORT_LIMITS.largestPage)),
     }),

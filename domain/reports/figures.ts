@@ -1,7 +1,7 @@
 import { decimal, sumDecimals } from '../decimal';
 import { changeOfFlows, sumFlows } from '../ledger/flows';
 import { addFunds, subtractFunds } from '../ledger/funds';
-import { isPresent, keysOf, recordOf } from '../lists';
+import { keysOf, recordOf } from '../lists';
 import { amountText } from '../money';
 import type { Funds } from '../records/directory';
 import type { MonthOfDays } from '../records/totals';
@@ -72,12 +72,10 @@ export function printTotals<Name extends string>(
 export const printKnown = (figure: Valued, currency: string): string | null =>
   isPartial(figure) && figure.known.eq(0) ? null : amountText(figure.known, currency);
 
+type Printed = string | number | null | undefined;
+
 /** What printed figures lack to reach their printed total. Undefined where they add up. */
-export function roundingOf(
-  total: string | null,
-  printed: readonly (string | null)[],
-  currency: string,
-): string | undefined {
-  const rest = decimal(total ?? 0).minus(sumDecimals(printed.filter(isPresent)));
+export function roundingOf(total: Printed, printed: readonly Printed[], currency: string) {
+  const rest = decimal(total ?? 0).minus(sumDecimals(printed.map((part) => decimal(part ?? 0))));
   return total === null || rest.eq(0) ? undefined : amountText(rest, currency);
 }

@@ -1,0 +1,1 @@
+export { ReportsView as default } from '@/components/reports/ReportsView';

@@ -1,0 +1,56 @@
+import type { Account } from '@/domain/records/directory';
+import { useAccountChoices } from '@/hooks/queries/reports';
+import { useDebounced } from '@/hooks/useDebounced';
+import { t } from '@/i18n';
+import { dotted } from '@/lib/format';
+import { PickerField, PickerList } from '../forms/PickerField';
+
+export type ChosenAccount = Pick<Account, 'id' | 'number' | 'clientName'>;
+
+interface Props {
+  value: ChosenAccount | null;
+  onChange: (account: ChosenAccount) => void;
+  error?: string;
+}
+
+const labelOf = (account: ChosenAccount) => dotted(account.number, account.clientName);
+
+function Accounts({ search, value, onChange }: Props & { search: string }) {
+  return (
+    <PickerList
+      reading={useAccountChoices(useDebounced(search))}
+      value={value?.id ?? null}
+      onPick={onChange}
+      optionOf={(account) => ({
+        value: account.id,
+        label: labelOf(account),
+        detail: dotted(
+          account.currency,
+          t(`terms.accountType.${account.type}`),
+          account.status === 'disabled' && t('terms.accountStatus.disabled'),
+        ),
+      })}
+    />
+  );
+}
+
+export function AccountField({ value, onChange, error }: Props) {
+  return (
+    <PickerField
+      label={t('terms.account')}
+      chosen={value ? labelOf(value) : undefined}
+      error={error}
+    >
+      {({ search, close }) => (
+        <Accounts
+          search={search}
+          value={value}
+          onChange={(account) => {
+            close();
+            onChange(account);
+          }}
+        />
+      )}
+    </PickerField>
+  );
+}

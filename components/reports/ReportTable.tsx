@@ -1,0 +1,100 @@
+import { FlashList } from '@shopify/flash-list';
+import { useWindowDimensions, View } from 'react-native';
+import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
+import { GUTTER, RADIUS, SPACE } from '@/constants/layout';
+import { MAX_FONT_SCALE } from '@/constants/typeScale';
+import { Refusal } from '@/domain/refusal';
+import type { ReportReading } from '@/hooks/queries/reports';
+import { useIsOnline } from '@/hooks/useConnection';
+import { paletteStyles } from '@/hooks/usePalette';
+import { t } from '@/i18n';
+import { readFailureMessage } from '@/lib/failures';
+import type { Table } from '@/lib/reports/layout';
+import { contentWidth } from '@/lib/reports/widths';
+import { useBodyScroll } from '../common/ScrollBody';
+import { Notice } from '../ui/Notice';
+import { Shimmer } from '../ui/Shimmer';
+import { CELL_PADDING, HeadLine, Pinned, TableLine, type Grid } from './TableLines';
+
+const PINNED_WIDTH = { normal: 128, largestShare: 0.5 };
+
+interface Props {
+  table: Table;
+  reading: ReportReading;
+}
+
+function MoreRows({ reading: { error, loadMore, refresh } }: Pick<Props, 'reading'>) {
+  if (!useIsOnline()) return <Notice icon="wifi-off" text={t('reports.moreWhenOnline')} />;
+  if (!error) return <Shimmer shape="row" />;
+  // A refused cursor will not work later, so the report starts afresh.
+  const retry = error instanceof Refusal ? refresh : loadMore;
+  return <Notice tone="down" text={readFailureMessage(error)} onPress={retry} />;
+}
+
+/** Scrolls both ways. The head stands outside the list, and the first column rides with the view. */
+export function ReportTable({ table, reading }: Props) {
+  const styles = useStyles();
+  const { refreshControl } = useBodyScroll(reading.refresh);
+  const screen = useWindowDimensions();
+  const scrollX = useSharedValue(0);
+  const onScroll = useAnimatedScrollHandler(({ contentOffset }) => scrollX.set(contentOffset.x));
+
+  const viewWidth = screen.width - 2 * GUTTER - 2;
+  const scale = Math.min(screen.fontScale, MAX_FONT_SCALE);
+  const grid: Grid = {
+    table,
+    scrollX,
+    pinnedWidth: Math.min(PINNED_WIDTH.normal * scale, viewWidth * PINNED_WIDTH.largestShare),
+    widths: table.columns.map((key) => contentWidth(table, key) * scale + 2 * CELL_PADDING),
+  };
+  const width = grid.widths.reduce((sum, each) => sum + each, grid.pinnedWidth + CELL_PADDING);
+
+  return (
+    <View style={styles.card}>
+      <Animated.ScrollView
+        horizontal
+        testID="report-columns"
+        tabIndex={0}
+        bounces={false}
+        overScrollMode="never"
+        onScroll={onScroll}
+        scrollEventThrottle={1}
+      >
+        <View style={{ width: Math.max(width, viewWidth) }}>
+          <HeadLine grid={grid} />
+          <FlashList
+            testID="report-rows"
+            tabIndex={0}
+            nestedScrollEnabled
+            data={table.lines}
+            renderItem={({ item }) => <TableLine line={item} grid={grid} />}
+            maintainVisibleContentPosition={{ disabled: true }}
+            refreshControl={refreshControl}
+            onEndReached={reading.hasMore && !reading.error ? reading.loadMore : undefined}
+            onEndReachedThreshold={1}
+            ListFooterComponent={
+              reading.hasMore ? (
+                <Pinned scrollX={scrollX} style={[styles.more, { width: viewWidth }]}>
+                  <MoreRows reading={reading} />
+                </Pinned>
+              ) : null
+            }
+          />
+        </View>
+      </Animated.ScrollView>
+    </View>
+  );
+}
+
+const useStyles = paletteStyles((palette) => ({
+  card: {
+    flex: 1,
+    marginHorizontal: GUTTER,
+    borderRadius: RADIUS.row,
+    borderWidth: 1,
+    borderColor: palette.border.faint,
+    backgroundColor: palette.card,
+    overflow: 'hidden',
+  },
+  more: { padding: SPACE.sm },
+}));

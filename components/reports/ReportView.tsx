@@ -1,0 +1,113 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import type { ReportQuery } from '@/domain/calls/reports';
+import { Refusal } from '@/domain/refusal';
+import { useReport } from '@/hooks/queries/reports';
+import { useReportExport } from '@/hooks/useReportExport';
+import { t } from '@/i18n';
+import { fieldMessage } from '@/lib/failures';
+import { rangeLabel, takesRange } from '@/lib/reports/labels';
+import { Unloaded } from '../common/Loaded';
+import { PushedScreen } from '../common/Screen';
+import { ScrollBody } from '../common/ScrollBody';
+import { Chip } from '../ui/Chip';
+import { EmptyState } from '../ui/EmptyState';
+import { IconButton } from '../ui/IconButton';
+import { Segments } from '../ui/Segments';
+import { Column, Row } from '../ui/Stack';
+import { ExportSheet } from './ExportSheet';
+import { choiceLabel, DEFAULT_RANGE, RangeSheet, type RangeChoice } from './RangePicker';
+import { PARTS, ReportBody, type Part } from './ReportBody';
+
+function rangeAsked({ period, from, to }: ReportQuery): RangeChoice {
+  if (from && to) return { from, to };
+  return period ? { period } : DEFAULT_RANGE;
+}
+
+const isBackwards = (error: Error | null) =>
+  error instanceof Refusal && error.details.fields?.to === 'backwards-range';
+
+export function ReportView({ asked }: { asked: ReportQuery }) {
+  const [range, setRange] = useState(rangeAsked(asked));
+  const [isPicking, setPicking] = useState(false);
+  const [part, setPart] = useState<Part>('rows');
+  const query = { ...asked, period: null, from: null, to: null, ...range };
+  const reading = useReport(query);
+  const exporter = useReportExport(query, reading.refresh);
+  const { data: report, firstPage } = reading;
+
+  const shownRange = report ? rangeLabel(report) : choiceLabel(range);
+  const changeRange = takesRange(asked.report)
+    ? {
+        kind: 'outline' as const,
+        label: t('reports.range.change'),
+        onPress: () => setPicking(true),
+      }
+    : undefined;
+  const shareButton = (format: 'csv' | 'pdf') => (
+    <IconButton
+      icon={format === 'csv' ? 'share' : 'file-text'}
+      label={t(`reports.share.${format}`)}
+      disabled={!firstPage}
+      onPress={() => firstPage && exporter.start(format, firstPage)}
+    />
+  );
+
+  return (
+    <PushedScreen
+      title={t(`reports.name.${asked.report}`)}
+      actions={
+        <>
+          {asked.report === 'account-statement' && shareButton('pdf')}
+          {shareButton('csv')}
+        </>
+      }
+      toolbar={
+        <Row wrap>
+          {changeRange && (
+            <Chip
+              role="button"
+              icon="calendar"
+              label={shownRange}
+              aria-label={`${t('reports.range.title')}: ${shownRange}`}
+              onPress={changeRange.onPress}
+            />
+          )}
+          <Column style={styles.parts}>
+            <Segments
+              label={t('reports.views')}
+              options={PARTS[asked.report].map((value) => ({
+                value,
+                label: t(`reports.view.${value}`),
+              }))}
+              value={part}
+              onChange={setPart}
+            />
+          </Column>
+        </Row>
+      }
+    >
+      {report ? (
+        <ReportBody report={report} reading={reading} part={part} changeRange={changeRange} />
+      ) : (
+        <ScrollBody>
+          {isBackwards(reading.error) ? (
+            <EmptyState
+              icon="calendar"
+              title={fieldMessage('backwards-range')}
+              action={changeRange}
+            />
+          ) : (
+            <Unloaded reading={reading} />
+          )}
+        </ScrollBody>
+      )}
+      {isPicking && (
+        <RangeSheet value={range} onChange={setRange} onClose={() => setPicking(false)} />
+      )}
+      {exporter.stage && <ExportSheet stage={exporter.stage} onClose={exporter.cancel} />}
+    </PushedScreen>
+  );
+}
+
+const styles = StyleSheet.create({ parts: { flexGrow: 1, maxWidth: '100%' } });

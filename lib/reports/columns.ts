@@ -1,0 +1,83 @@
+import type { LogType, Side } from '@/domain/records/history';
+import { t } from '@/i18n';
+
+/** Every column of every report, and what it holds. A `gain` is money that shows its sign. */
+const KINDS = {
+  time: 'time',
+  openedAt: 'time',
+  type: 'text',
+  countsAs: 'text',
+  side: 'text',
+  currency: 'text',
+  comment: 'text',
+  accountNumber: 'text',
+  dealer: 'text',
+  approver: 'text',
+  ticket: 'text',
+  symbol: 'text',
+  office: 'text',
+  group: 'text',
+  id: 'reference',
+  reversesId: 'reference',
+  reversedById: 'reference',
+  volume: 'number',
+  buyLots: 'number',
+  sellLots: 'number',
+  openPrice: 'number',
+  closePrice: 'number',
+  currentPrice: 'number',
+  openPositions: 'number',
+  accounts: 'number',
+  balance: 'money',
+  credit: 'money',
+  equity: 'money',
+  openingBalance: 'money',
+  deposit: 'money',
+  withdrawal: 'money',
+  adjustment: 'money',
+  movedBalance: 'money',
+  balanceRounding: 'money',
+  closingBalance: 'money',
+  openingCredit: 'money',
+  credit_in: 'money',
+  credit_out: 'money',
+  movedCredit: 'money',
+  creditRounding: 'money',
+  closingCredit: 'money',
+  amount: 'gain',
+  settledPl: 'gain',
+  floatingPl: 'gain',
+  value: 'gain',
+  netDeposits: 'gain',
+} as const;
+
+export type ColumnKey = keyof typeof KINDS;
+
+/** A cell that is absent is blank, and one that is null is "n/a". */
+export type Cells = Partial<Record<ColumnKey, string | number | null>> & {
+  type?: LogType;
+  countsAs?: LogType;
+  side?: Side;
+  currency?: string;
+  accountId?: string;
+};
+
+export const kindOf = (key: ColumnKey) => KINDS[key];
+
+export const isMoney = (key: ColumnKey): boolean => ['money', 'gain'].includes(KINDS[key]);
+
+export const isFigure = (key: ColumnKey): boolean => isMoney(key) || KINDS[key] === 'number';
+
+/** `currency` is that of the report's totals. */
+export const columnLabel = (key: ColumnKey, currency = ''): string =>
+  t(`reports.column.${key}`, { currency });
+
+/** A cell in full, with codes put into words and figures left plain. */
+export function cellText(cells: Cells, key: ColumnKey): string {
+  const value = cells[key];
+  if (value === null) return t('common.notAvailable');
+  if (value === undefined) return key === 'dealer' && cells.type ? t('terms.tradingSystem') : '';
+  if ((key === 'type' || key === 'countsAs') && cells[key]) return t(`terms.entry.${cells[key]}`);
+  if (key === 'side' && cells.side) return t(`terms.side.${cells.side}`);
+  return KINDS[key] === 'time' ? String(value).slice(0, 19).replace('T', ' ') : String(value);
+}

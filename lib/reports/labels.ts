@@ -1,0 +1,72 @@
+import type { Report } from '@/domain/calls/reports';
+import type { ReportName, ZonedTime } from '@/domain/reports/terms';
+import type { DayRange } from '@/domain/time';
+import { t } from '@/i18n';
+import { dayLabel, dotted, numberLabel } from '../format';
+import { cellText, kindOf, type Cells, type ColumnKey } from './columns';
+
+export const takesRange = (report: ReportName): boolean => report !== 'open-positions';
+
+/** Reads the brokerage's clock off the text. A Date would move it into the phone's zone. */
+const clockLabel = (time: ZonedTime, { seconds = true } = {}) =>
+  `${dayLabel(time.slice(0, 10))}, ${time.slice(11, seconds ? 19 : 16)}`;
+
+export function rangeLabel({ from, to }: DayRange): string {
+  if (from === to) return dayLabel(to);
+  return `${dayLabel(from).replace(` ${to.slice(0, 4)}`, '')} – ${dayLabel(to)}`;
+}
+
+export const rowsLabel = (count: number): string =>
+  t('reports.rows', { count, number: numberLabel(count) });
+
+/** A cell for reading: a time loses its seconds, and a reference keeps its first eight characters. */
+export function cellLabel(cells: Cells, key: ColumnKey): string {
+  const text = cellText(cells, key);
+  if (text && kindOf(key) === 'time') return clockLabel(text, { seconds: false });
+  return kindOf(key) === 'reference' ? text.slice(0, 8) : text;
+}
+
+/** A report's scope, currency, time zone and instant, in two lines. */
+export function headingLines(report: Report): [string, string] {
+  const { account, accountType, offices, group, totals, timeZone, asOf } = report;
+  const scope = account
+    ? dotted(
+        account.number,
+        account.clientName,
+        t(`terms.accountType.${accountType}`),
+        account.status === 'disabled' && t('terms.accountStatus.disabled'),
+      )
+    : dotted(
+        offices.length === 1 ? offices[0]?.code : t('terms.allOffices'),
+        group ?? t('terms.allGroups'),
+        t(`reports.heading.accounts.${accountType}`),
+      );
+  const instant = t('reports.heading.asOfTime', { time: clockLabel(asOf) });
+  return [scope, dotted(totals.currency, timeZone, instant)];
+}
+
+/** The same as labels and values, for what leaves the phone. */
+export function headingFacts(report: Report): [string, string][] {
+  const { account, accountType, offices, group, totals, timeZone, asOf } = report;
+  const facts = [
+    [t('terms.client'), account?.clientName],
+    [t('terms.account'), account?.number],
+    [t('terms.login'), account?.login],
+    [t('terms.office'), !account && offices.map(({ code }) => code).join(', ')],
+    [t('terms.group'), !account && (group ?? t('terms.allGroups'))],
+    [t('status.accountType'), t(`terms.accountType.${accountType}`)],
+    [t('terms.currency'), totals.currency],
+    [t('reports.range.title'), takesRange(report.report) && rangeLabel(report)],
+    [t('reports.heading.timeZone'), timeZone],
+    [t('reports.heading.asOf'), clockLabel(asOf)],
+  ] as const;
+  return facts.filter(([, value]) => value).map(([label, value]) => [label, String(value)]);
+}
+
+/** Holds no free text, so that it is a safe name on any system. */
+export function fileNameOf(report: Report, extension: string): string {
+  const { account, offices, from, to, asOf } = report;
+  const subject = account?.number ?? (offices.length === 1 && offices[0]?.code);
+  const days = takesRange(report.report) ? [from, to] : [asOf.slice(0, 10)];
+  return `${[report.report, subject, ...days].filter(Boolean).join('_')}.${extension}`;
+}

@@ -1,0 +1,158 @@
+import type { Report } from '@/domain/calls/reports';
+import { recordOf } from '@/domain/lists';
+import { POSTING_TYPES } from '@/domain/records/history';
+import { BALANCE_STEPS, CREDIT_STEPS, SUMMARY_FIGURES } from '@/domain/reports/officeSummary';
+import { t } from '@/i18n';
+import type { Cells } from './columns';
+import {
+  closeWith,
+  filledColumns,
+  knownOf,
+  totalsOf,
+  type Layout,
+  type Line,
+  type Sums,
+} from './layout';
+
+const BALANCE = [...BALANCE_STEPS, 'balanceRounding', 'closingBalance'] as const;
+const CREDIT = [...CREDIT_STEPS, 'creditRounding', 'closingCredit'] as const;
+const NOW = ['floatingPl', 'equity'] as const;
+const MOVEMENT = ['openingBalance', 'deposit', 'withdrawal', 'settledPl'] as const;
+
+const fundsSections = (totals: Cells) => [
+  { title: t('terms.figure.balance'), totals: totalsOf(totals, BALANCE) },
+  { title: t('terms.figure.credit'), totals: totalsOf(totals, CREDIT) },
+];
+
+function statement({ rows, totals }: Report<'account-statement'>): Layout {
+  const { currency } = totals;
+  const fundsAt = (end: 'opening' | 'closing'): Line => ({
+    label: t(`reports.column.${end}Balance`),
+    cells: { balance: totals[`${end}Balance`], credit: totals[`${end}Credit`], currency },
+  });
+  const lines = [fundsAt('opening'), ...rows.map((cells) => ({ cells })), fundsAt('closing')];
+  const trade = ['symbol', 'side', 'volume', 'openPrice', 'closePrice', 'ticket'] as const;
+  const details = filledColumns([...trade, 'comment', 'id', 'reversesId'], lines);
+  return {
+    table: {
+      pinned: ['type', 'time'],
+      columns: ['amount', 'balance', 'credit', ...details],
+      lines,
+      currency,
+      mixesCurrencies: false,
+    },
+    headline: totalsOf(totals, [...MOVEMENT, 'adjustment', 'closingBalance']),
+    sections: fundsSections(totals),
+  };
+}
+
+function transactions({ rows, totals }: Report<'transactions'>): Layout {
+  const { currency, byCurrency } = totals;
+  const lines = rows.map((cells) => ({ cells }));
+  const details = filledColumns(['comment', 'approver', 'id', 'reversesId', 'reversedById'], lines);
+  const headline = totalsOf(totals, POSTING_TYPES);
+  const isConverted = byCurrency.some((own) => own.currency !== currency);
+  return {
+    table: {
+      pinned: ['accountNumber', 'time'],
+      columns: ['amount', 'type', 'dealer', ...details],
+      lines,
+      currency,
+      mixesCurrencies: true,
+    },
+    headline,
+    sections: [
+      { title: t('reports.totalsIn', { currency }), totals: headline },
+      ...(isConverted ? byCurrency : []).map((own) => ({
+        title: t('reports.inCurrency', { currency: own.currency }),
+        totals: totalsOf(own, POSTING_TYPES),
+      })),
+    ],
+  };
+}
+
+function officeSummary({ rows, totals }: Report<'office-summary'>): Layout {
+  const { currency, byOffice } = totals;
+  const figures = [...BALANCE, ...CREDIT, ...NOW];
+  // Lines in different currencies are not meant to add up.
+  const close = (label: string, sums: Sums & { currency: string }, parts: Cells[]) => {
+    const isAlike = parts.every((part) => part.currency === sums.currency);
+    const line = { label, cells: sums, partial: sums.partial };
+    return closeWith(line, parts, isAlike ? figures : [], sums.currency);
+  };
+
+  const lines = byOffice.flatMap((office) => {
+    const groups = rows.filter(({ officeId }) => officeId === office.officeId);
+    return [
+      ...groups.map((cells) => ({ cells, partial: cells.partial })),
+      ...close(t('reports.totalOf', { name: office.office }), office, groups),
+    ];
+  });
+  if (byOffice.length > 1) {
+    const known = recordOf(SUMMARY_FIGURES, (key) => knownOf(totals, key));
+    lines.push(...close(t('reports.total'), { ...totals, ...known }, byOffice));
+  }
+  return {
+    table: {
+      pinned: ['group', 'office'],
+      columns: filledColumns(['accounts', ...figures], lines),
+      lines,
+      currency,
+      mixesCurrencies: true,
+    },
+    headline: totalsOf(totals, [...MOVEMENT, 'closingBalance', 'equity']),
+    sections: [
+      ...fundsSections(totals),
+      { title: t('reports.asOfNow'), totals: totalsOf(totals, ['accounts', ...NOW]) },
+    ],
+  };
+}
+
+function openPositions({ rows, rowCount, totals }: Report<'open-positions'>): Layout {
+  const { currency, openPositions: count } = totals;
+  const partialIf = (isPartial: boolean) => (isPartial ? ['value'] : []);
+  const total = {
+    label: t('reports.total'),
+    cells: { value: knownOf(totals, 'floatingPl'), openPositions: count, currency },
+    partial: partialIf(totals.partial.length > 0),
+  };
+  const close = (parts: Cells[]) => closeWith(total, parts, ['value'], currency);
+  const symbols = totals.bySymbol.map(({ floatingPl: value, partial, ...cells }) => ({
+    cells: { ...cells, value, currency },
+    partial: partialIf(partial),
+  }));
+
+  const prices = ['side', 'volume', 'openPrice', 'currentPrice'] as const;
+  return {
+    table: {
+      pinned: ['symbol', 'accountNumber'],
+      columns: ['value', ...prices, 'floatingPl', 'ticket', 'openedAt'],
+      lines: [...rows.map((cells) => ({ cells })), ...(rows.length < rowCount ? [] : close(rows))],
+      currency,
+      mixesCurrencies: true,
+    },
+    headline: totalsOf(totals, ['openPositions', 'floatingPl']),
+    sections: [],
+    bySymbol: {
+      pinned: ['symbol'],
+      columns: ['value', 'openPositions', 'buyLots', 'sellLots'],
+      lines: [...symbols, ...close(symbols.map(({ cells }) => cells))],
+      currency,
+      mixesCurrencies: false,
+    },
+  };
+}
+
+/** `report.rows` are the rows read so far. */
+export function layoutOf(report: Report): Layout {
+  switch (report.report) {
+    case 'account-statement':
+      return statement(report);
+    case 'transactions':
+      return transactions(report);
+    case 'office-summary':
+      return officeSummary(report);
+    case 'open-positions':
+      return openPositions(report);
+  }
+}
