@@ -203,7 +203,7 @@ describe.concurrent('what locks', () => {
         0,
       ],
     ]) {
-      expect(await admin.call('getStatus', { groupId })).toMatchObject(figures);
+      expect(await admin.call('getStatus', { groupId, from: '2024-01-01' })).toMatchObject(figures);
       expect(await brokerage.list('positions', { groupId })).toMatchObject([{ status }]);
       expect(await brokerage.list('moneyTransactions', { groupId })).toHaveLength(transactions);
     }

@@ -80,7 +80,7 @@ describe.concurrent('trading events', () => {
     });
     await feed.close(ticket, '10');
     expect(reasonsOf(await feed.close(ticket, '10'))).toEqual(['unknown-position']);
-    expect(await admin.call('getStatus')).toMatchObject({
+    expect(await admin.call('getStatus', { from: '2024-01-01' })).toMatchObject({
       equity: '5002.23',
       settledPl: '2.23',
       openPositions: 0,
