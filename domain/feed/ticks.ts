@@ -3,7 +3,7 @@ import type { Price, Quote, QuoteCloses } from '../records/market';
 import type { Tick } from '../schemas/feed';
 import type { Day, Instant } from '../time';
 
-const CLOSE_INTERVAL_MS = 5 * 60_000;
+export const CLOSE_INTERVAL_MS = 5 * 60_000;
 
 export const closeStartMs = (time: Instant): number =>
   Math.floor(Date.parse(time) / CLOSE_INTERVAL_MS) * CLOSE_INTERVAL_MS;
