@@ -1,1 +1,24 @@
-export const settings = {} as const;
+export const settings = {
+  administration: 'Administration',
+  needsConnection: 'Changing this needs a connection.',
+  defaultOffice: 'Default office',
+  defaultOfficeHint: 'Status opens on it, and totals for all offices are shown in its currency.',
+  refresh: 'Refresh interval',
+  refreshHint: 'How often Status and account figures reload. Quotes and the log are always live.',
+  seconds: '{{count}} s',
+  theme: 'Theme',
+  themes: { dark: 'Dark', light: 'Light', system: 'System' },
+  phone: 'This phone',
+  lock: 'App lock',
+  lockHint:
+    'Asks for this phone’s biometrics or passcode at launch, and after {{count}} minutes away.',
+  lockUnavailable: 'Set a passcode on this phone to lock Offdesk while you are away.',
+  lockNotSaved: 'The phone could not store this setting. Try again.',
+  brokerage: 'Brokerage',
+  yourOffices: 'Your offices',
+  timeZone: 'Time zone',
+  timeZoneHint: 'Days in Status and in reports are cut in this zone.',
+  team: { title: 'Team', detail: 'Invite dealers, assign offices, suspend' },
+  audit: { title: 'Audit trail', detail: 'Who changed what, and when' },
+  health: { title: 'System health', detail: 'Trading servers, held events, the books' },
+} as const;

@@ -1,0 +1,1 @@
+export { DirectoryView as default } from '@/components/directory/DirectoryView';

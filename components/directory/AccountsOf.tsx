@@ -1,0 +1,26 @@
+import { router } from 'expo-router';
+import { useDirectoryList } from '@/hooks/directory/lists';
+import { t } from '@/i18n';
+import { RelatedRows } from './RelatedRows';
+import { AccountRow } from './rows';
+
+interface Props {
+  officeId: string;
+  owner: { clientId: string } | { groupId: string };
+}
+
+export function AccountsOf({ officeId, owner }: Props) {
+  return (
+    <RelatedRows
+      title={t('directory.accounts.title')}
+      none={t('directory.accounts.none')}
+      reading={useDirectoryList('accounts', { officeId, ...owner })}
+      add={{
+        label: t('directory.accounts.add'),
+        onPress: () => router.push({ pathname: '/accounts/new', params: owner }),
+      }}
+    >
+      {(account) => <AccountRow record={account} />}
+    </RelatedRows>
+  );
+}

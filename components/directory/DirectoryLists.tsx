@@ -1,0 +1,64 @@
+import type { ComponentType } from 'react';
+import type { Collections } from '@/domain/records/collections';
+import type { Office } from '@/domain/records/directory';
+import { useDirectoryList } from '@/hooks/directory/lists';
+import { useLiveList } from '@/hooks/live/useLive';
+import type { Reading } from '@/hooks/reading';
+import { useIsAdmin } from '@/hooks/session/useDealer';
+import type { PagedList } from '@/lib/directoryLists';
+import { matching } from '@/lib/matching';
+import { ListBody } from '../common/ListBody';
+import { NO_MATCHES, promptToCreate } from './emptyStates';
+import { AccountRow, ClientRow, GroupRow, OfficeRow, type RowProps } from './rows';
+
+interface Props {
+  offices: Reading<Office[]>;
+  search: string;
+}
+
+const ROWS: { [Name in PagedList]: ComponentType<RowProps<Collections[Name]>> } = {
+  groups: GroupRow,
+  clients: ClientRow,
+  accounts: AccountRow,
+};
+
+export function OfficeList({ offices, search }: Props) {
+  const data = offices.data && matching(offices.data, search, ({ code, name }) => [code, name]);
+  return (
+    <ListBody
+      reading={{ ...offices, data }}
+      keyOf={({ id }) => id}
+      renderRow={(office) => <OfficeRow record={office} />}
+      empty={NO_MATCHES}
+    />
+  );
+}
+
+/** What to create next. An account needs a group and a client first. */
+function useNextStep(list: PagedList, isEmpty: boolean): PagedList {
+  const options = { enabled: isEmpty && list === 'accounts' };
+  const groups = useLiveList({ from: 'groups', limit: 1 }, options).data;
+  const clients = useLiveList({ from: 'clients', limit: 1 }, options).data;
+  if (groups?.length === 0) return 'groups';
+  return clients?.length === 0 ? 'clients' : list;
+}
+
+export function RecordList<Name extends PagedList>({
+  list,
+  offices,
+  search,
+}: Props & { list: Name }) {
+  const isAdmin = useIsAdmin();
+  const reading = useDirectoryList(list, undefined, search);
+  const nextStep = useNextStep(list, search === '' && reading.data?.length === 0);
+  const ListRow: ComponentType<RowProps<Collections[Name]>> = ROWS[list];
+  const codes = new Map(offices.data?.map(({ id, code }) => [id, code]));
+  return (
+    <ListBody
+      reading={reading}
+      keyOf={({ id }) => id}
+      renderRow={(record) => <ListRow record={record} officeCode={codes.get(record.officeId)} />}
+      empty={search === '' ? promptToCreate(nextStep, isAdmin) : NO_MATCHES}
+    />
+  );
+}

@@ -1,0 +1,70 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useOffices } from '@/hooks/live/places';
+import { useIsAdmin } from '@/hooks/session/useDealer';
+import { useCanWrite } from '@/hooks/useConnection';
+import { useDebounced } from '@/hooks/useDebounced';
+import { t } from '@/i18n';
+import { DIRECTORY_LISTS, type DirectoryList } from '@/lib/directoryLists';
+import { TabScreen } from '../common/Screen';
+import { ScrollBody } from '../common/ScrollBody';
+import { NoOffices } from '../status/NoOffices';
+import { IconButton } from '../ui/IconButton';
+import { SearchField } from '../ui/SearchField';
+import { Segments } from '../ui/Segments';
+import { OfficeList, RecordList } from './DirectoryLists';
+import { mayCreate } from './emptyStates';
+
+const SEGMENTS = DIRECTORY_LISTS.map((value) => ({ value, label: t(`directory.${value}.title`) }));
+
+export function DirectoryView() {
+  const isAdmin = useIsAdmin();
+  const canWrite = useCanWrite();
+  const offices = useOffices();
+  const [list, setList] = useState<DirectoryList>(isAdmin ? 'offices' : 'clients');
+  const [typed, setTyped] = useState('');
+  const search = useDebounced(typed.trim());
+  const hasNoOffice = offices.data?.length === 0;
+  const toCreate = hasNoOffice ? 'offices' : list;
+
+  return (
+    <TabScreen
+      title={t('common.tabs.directory')}
+      subtitle={t('directory.subtitle')}
+      actions={
+        mayCreate(toCreate, isAdmin) && (
+          <IconButton
+            look="large"
+            icon="plus"
+            tone="accent"
+            label={t(`directory.${toCreate}.new`)}
+            disabled={!canWrite}
+            onPress={() => router.push(`/${toCreate}/new`)}
+          />
+        )
+      }
+      toolbar={
+        <>
+          <Segments
+            label={t('directory.lists')}
+            options={SEGMENTS}
+            value={list}
+            onChange={setList}
+          />
+          <SearchField label={t(`directory.${list}.search`)} value={typed} onChange={setTyped} />
+        </>
+      }
+    >
+      {hasNoOffice ? (
+        <ScrollBody>
+          <NoOffices />
+        </ScrollBody>
+      ) : list === 'offices' ? (
+        <OfficeList offices={offices} search={search} />
+      ) : (
+        // A new list for each search, so that it starts at the top.
+        <RecordList key={list + search} list={list} offices={offices} search={search} />
+      )}
+    </TabScreen>
+  );
+}

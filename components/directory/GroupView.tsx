@@ -1,0 +1,47 @@
+import { useOffice } from '@/hooks/directory/lists';
+import { useLiveRecord } from '@/hooks/live/useLive';
+import { t } from '@/i18n';
+import { leverageLabel } from '@/lib/directoryLabels';
+import { HistoryLink } from '../audit/HistoryLink';
+import { DetailScreen } from '../common/DetailScreen';
+import { Facts } from '../ui/Facts';
+import { Figure } from '../ui/Figure';
+import { AccountsOf } from './AccountsOf';
+import { LIST_ICONS } from './emptyStates';
+import { officeFact } from './officeFact';
+import { RecordHead } from './RecordHead';
+
+export function GroupView({ id }: { id: string }) {
+  const reading = useLiveRecord('groups', id);
+  const office = useOffice(reading.data?.officeId);
+  return (
+    <DetailScreen
+      title={t('terms.group')}
+      reading={reading}
+      edit={{ label: t('directory.groups.edit'), href: `/groups/${id}/edit` }}
+    >
+      {(group) => (
+        <>
+          <RecordHead icon={LIST_ICONS.groups} title={group.name} />
+          <Facts
+            facts={[
+              officeFact(office),
+              { label: t('terms.currency'), value: group.currency },
+              { label: t('directory.groups.leverage'), value: leverageLabel(group) },
+              {
+                label: t('directory.groups.marginCall'),
+                value: <Figure value={group.marginCallPct} unit="%" />,
+              },
+              {
+                label: t('directory.groups.hedging'),
+                value: t(`directory.groups.hedgingRule.${group.hedging}`),
+              },
+            ]}
+          />
+          <HistoryLink subjectId={id} />
+          <AccountsOf officeId={group.officeId} owner={{ groupId: id }} />
+        </>
+      )}
+    </DetailScreen>
+  );
+}

@@ -1,0 +1,97 @@
+import { router } from 'expo-router';
+import { PAGE_SIZE } from '@/domain/limits';
+import { useDirectoryList } from '@/hooks/directory/lists';
+import { useLiveList, useLiveRecord } from '@/hooks/live/useLive';
+import { useIsAdmin } from '@/hooks/session/useDealer';
+import { t } from '@/i18n';
+import { ApprovalRow } from '../approvals/ApprovalRow';
+import { HistoryLink } from '../audit/HistoryLink';
+import { DetailScreen } from '../common/DetailScreen';
+import { Facts } from '../ui/Facts';
+import { Figure } from '../ui/Figure';
+import { Section } from '../ui/Section';
+import { LIST_ICONS } from './emptyStates';
+import { RecordHead } from './RecordHead';
+import { RelatedRows } from './RelatedRows';
+import { ClientRow, GroupRow } from './rows';
+
+function WaitingLimits({ officeId }: { officeId: string }) {
+  const requests = useLiveList({
+    from: 'approvals',
+    where: { officeId, accountId: null, state: 'pending' },
+    limit: PAGE_SIZE,
+  }).data;
+  if (!requests?.length) return null;
+  return (
+    <Section title={t('directory.offices.waiting')}>
+      {requests.map((approval) => (
+        <ApprovalRow key={approval.id} approval={approval} />
+      ))}
+    </Section>
+  );
+}
+
+function Members({ officeId }: { officeId: string }) {
+  const isAdmin = useIsAdmin();
+  const add = (list: 'groups' | 'clients') => ({
+    label: t(`directory.${list}.add`),
+    onPress: () => router.push(`/${list}/new?officeId=${officeId}`),
+  });
+  return (
+    <>
+      <RelatedRows
+        title={t('directory.groups.title')}
+        none={t('directory.groups.none')}
+        reading={useDirectoryList('groups', { officeId })}
+        add={isAdmin ? add('groups') : undefined}
+      >
+        {(group) => <GroupRow record={group} />}
+      </RelatedRows>
+      <RelatedRows
+        title={t('directory.clients.title')}
+        none={t('directory.clients.none')}
+        reading={useDirectoryList('clients', { officeId })}
+        add={add('clients')}
+      >
+        {(client) => <ClientRow record={client} />}
+      </RelatedRows>
+    </>
+  );
+}
+
+export function OfficeView({ id }: { id: string }) {
+  const isAdmin = useIsAdmin();
+  return (
+    <DetailScreen
+      title={t('terms.office')}
+      reading={useLiveRecord('offices', id)}
+      edit={
+        isAdmin ? { label: t('directory.offices.edit'), href: `/offices/${id}/edit` } : undefined
+      }
+    >
+      {({ name, code, baseCurrency, approvalAbove }) => (
+        <>
+          <RecordHead icon={LIST_ICONS.offices} title={name} badges={[{ label: code }]} />
+          <Facts
+            facts={[
+              { label: t('directory.offices.baseCurrency'), value: baseCurrency },
+              {
+                label: t('directory.offices.approvalAbove'),
+                value: (
+                  <Figure
+                    value={approvalAbove}
+                    unit={baseCurrency}
+                    blank={t('directory.offices.noLimit')}
+                  />
+                ),
+              },
+            ]}
+          />
+          <HistoryLink subjectId={id} />
+          <WaitingLimits officeId={id} />
+          <Members officeId={id} />
+        </>
+      )}
+    </DetailScreen>
+  );
+}

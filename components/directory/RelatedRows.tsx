@@ -1,0 +1,52 @@
+import { Fragment, type ReactNode } from 'react';
+import type { ListReading } from '@/hooks/reading';
+import { useIsOnline } from '@/hooks/useConnection';
+import { t } from '@/i18n';
+import { readFailureMessage } from '@/lib/failures';
+import { Unloaded } from '../common/Loaded';
+import { Button, type ButtonProps } from '../ui/Button';
+import { Notice } from '../ui/Notice';
+import { Section } from '../ui/Section';
+import { Text } from '../ui/Text';
+
+interface Props<Row> {
+  title: string;
+  add?: ButtonProps;
+  reading: ListReading<Row>;
+  none: string;
+  children: (row: Row) => ReactNode;
+}
+
+/** A section that lists what belongs to a record, a page at a time. */
+export function RelatedRows<Row extends { id: string }>({
+  title,
+  add,
+  reading,
+  none,
+  children,
+}: Props<Row>) {
+  const { data: rows, error, refresh, hasMore, loadMore } = reading;
+  const isOnline = useIsOnline();
+  return (
+    <Section title={title} action={add && { ...add, writes: true }}>
+      {!rows && <Unloaded reading={reading} shape="row" />}
+      {rows?.length === 0 && (
+        <Text variant="caption" tone="muted">
+          {none}
+        </Text>
+      )}
+      {rows?.map((row) => (
+        <Fragment key={row.id}>{children(row)}</Fragment>
+      ))}
+      {rows && error && <Notice tone="down" text={readFailureMessage(error)} onPress={refresh} />}
+      {hasMore && loadMore && (
+        <Button
+          kind="link"
+          label={t('directory.showMore')}
+          disabled={!isOnline}
+          onPress={loadMore}
+        />
+      )}
+    </Section>
+  );
+}

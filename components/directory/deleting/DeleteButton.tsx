@@ -1,0 +1,62 @@
+import { useState, type ReactNode } from 'react';
+import { useCommand } from '@/hooks/mutations/useCommand';
+import { useAnnounce } from '@/hooks/useAnnounce';
+import { t } from '@/i18n';
+import { isRefused } from '@/lib/failures';
+import { ConfirmSheet } from '../../common/ConfirmSheet';
+import { Button } from '../../ui/Button';
+
+const COMMANDS = { clients: 'deleteClient', accounts: 'deleteAccount' } as const;
+
+interface Props {
+  from: keyof typeof COMMANDS;
+  id: string;
+  name: string;
+  /** As far as the phone can tell. The server has the last word. */
+  looksDeletable: boolean;
+  onDeleted: () => void;
+  /** The sheet that explains a refusal. */
+  children: (close: () => void) => ReactNode;
+}
+
+export function DeleteButton({ from, id, name, looksDeletable, onDeleted, children }: Props) {
+  const send = useCommand(COMMANDS[from]);
+  const announce = useAnnounce();
+  const [sheet, setSheet] = useState<'confirm' | 'refused' | null>(null);
+  const close = () => setSheet(null);
+
+  function finish() {
+    close();
+    announce('success', t(`directory.${from}.deleted`), name);
+    onDeleted();
+  }
+
+  const remove = () =>
+    send({ id }).then(finish, (error: unknown) => {
+      // Already gone, as it is after an answer that was lost.
+      if (isRefused(error, 'not-found')) return finish();
+      if (isRefused(error, 'client-has-accounts', 'account-not-empty')) return setSheet('refused');
+      return Promise.reject(error);
+    });
+
+  return (
+    <>
+      <Button
+        writes
+        compact
+        kind="danger"
+        label={t(`directory.${from}.delete`)}
+        onPress={() => setSheet(looksDeletable ? 'confirm' : 'refused')}
+      />
+      {sheet === 'confirm' && (
+        <ConfirmSheet
+          title={t('directory.deleteTitle', { name })}
+          body={t(`directory.${from}.deleteBody`)}
+          confirm={{ kind: 'danger', label: t('directory.delete'), onPress: remove }}
+          onClose={close}
+        />
+      )}
+      {sheet === 'refused' && children(close)}
+    </>
+  );
+}

@@ -1,0 +1,35 @@
+import { router } from 'expo-router';
+import { t } from '@/i18n';
+import type { DirectoryList, PagedList } from '@/lib/directoryLists';
+import type { EmptyStateProps } from '../ui/EmptyState';
+import type { IconName } from '../ui/Icon';
+
+export const LIST_ICONS: Record<DirectoryList, IconName> = {
+  offices: 'briefcase',
+  groups: 'layers',
+  clients: 'user',
+  accounts: 'credit-card',
+};
+
+export const NO_MATCHES: EmptyStateProps = {
+  icon: 'search',
+  title: t('common.noMatches'),
+  body: t('common.noMatchesHint'),
+};
+
+export const mayCreate = (list: DirectoryList, isAdmin: boolean) =>
+  isAdmin || list === 'clients' || list === 'accounts';
+
+export function promptToCreate(
+  list: PagedList,
+  isAdmin: boolean,
+  onPress = () => router.push(`/${list}/new`),
+): EmptyStateProps {
+  const head = { icon: LIST_ICONS[list], title: t(`directory.${list}.none`) };
+  if (!mayCreate(list, isAdmin)) return { ...head, body: t('directory.groups.askAdmin') };
+  return {
+    ...head,
+    body: t(`directory.${list}.noneHint`),
+    action: { writes: true, label: t(`directory.${list}.add`), onPress },
+  };
+}

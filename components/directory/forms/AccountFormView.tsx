@@ -1,0 +1,103 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import type { Saved } from '@/domain/calls/directory';
+import { lockedAccountFields } from '@/domain/locks';
+import { ACCOUNT_STATUSES } from '@/domain/records/directory';
+import { useRecordForm } from '@/hooks/directory/useRecordForm';
+import { useCommand } from '@/hooks/mutations/useCommand';
+import { useAnnounce } from '@/hooks/useAnnounce';
+import { t } from '@/i18n';
+import { accountForm } from '@/lib/forms/account';
+import { FormScreen } from '../../forms/FormScreen';
+import { FormSegments } from '../../forms/FormSegments';
+import { DeleteAccount } from '../deleting/DeleteAccount';
+import { OwnerFields, ServerFields } from './AccountFields';
+import { AttachSheet, UnsentPostings } from './Attaching';
+import { RecordLoader, type Opened } from './RecordLoader';
+
+interface Start {
+  clientId?: string;
+  groupId?: string;
+}
+
+const STATUS_OPTIONS = ACCOUNT_STATUSES.map((value) => ({
+  value,
+  label: t(`terms.accountStatus.${value}`),
+}));
+
+function AccountForm({ title, record, start }: Opened<'accounts'> & { start?: Start }) {
+  const announce = useAnnounce();
+  const create = useCommand('createAccount');
+  const edit = useCommand('saveAccount');
+  const form = useRecordForm({
+    from: 'accounts',
+    kind: accountForm,
+    record,
+    start,
+    send: ({ updatedAt, status, ...account }): Promise<Saved & { number?: number }> =>
+      updatedAt ? edit({ ...account, updatedAt, status }) : create(account),
+    onSaved: ({ number }) =>
+      announce(
+        'success',
+        number
+          ? t('directory.accounts.opened', { number: String(number) })
+          : t('directory.accounts.saved'),
+      ),
+  });
+  const [isConfirming, setConfirming] = useState(false);
+  const { control, values } = form;
+  const locked = record && lockedAccountFields(record);
+  const lockOf = (name: NonNullable<typeof locked>[number]) =>
+    form.lockedBecause(locked, name, t('directory.accounts.locked'));
+  const attachesWithHistory = record?.source === null && record.lastSeq > 0 && values.source !== '';
+
+  return (
+    <FormScreen
+      title={title}
+      form={form}
+      submit={{
+        onPress: () => form.submit(attachesWithHistory ? () => setConfirming(true) : form.save),
+      }}
+      onReload={form.reload}
+      footer={
+        record && (
+          <DeleteAccount
+            account={record}
+            onDeleted={() => form.leave(() => router.dismissTo('/directory'))}
+          />
+        )
+      }
+    >
+      <OwnerFields control={control} lockOf={lockOf} account={record} />
+      <ServerFields control={control} lockOf={lockOf} />
+      {attachesWithHistory && (
+        <UnsentPostings key={record.lastSeq} account={record} source={values.source} />
+      )}
+      {record && (
+        <FormSegments
+          control={control}
+          name="status"
+          label={t('directory.accounts.status')}
+          hint={t('directory.accounts.statusHint')}
+          options={STATUS_OPTIONS}
+        />
+      )}
+      {record && isConfirming && (
+        <AttachSheet
+          account={record}
+          source={values.source}
+          onConfirm={() => form.submit(form.save).then(() => setConfirming(false))}
+          onClose={() => setConfirming(false)}
+        />
+      )}
+    </FormScreen>
+  );
+}
+
+export function AccountFormView({ id, start }: { id?: string; start?: Start }) {
+  return (
+    <RecordLoader from="accounts" id={id}>
+      {(opened) => <AccountForm {...opened} start={start} />}
+    </RecordLoader>
+  );
+}

@@ -1,0 +1,68 @@
+import { lockedClientFields } from '@/domain/locks';
+import { fullName } from '@/domain/records/directory';
+import { useLikelyOffice } from '@/hooks/directory/lists';
+import { useRecordForm } from '@/hooks/directory/useRecordForm';
+import { useCommand } from '@/hooks/mutations/useCommand';
+import { useAnnounce } from '@/hooks/useAnnounce';
+import { t } from '@/i18n';
+import { COUNTRY_CHOICES } from '@/lib/forms/choices';
+import { clientForm } from '@/lib/forms/client';
+import { FormScreen } from '../../forms/FormScreen';
+import { FormText } from '../../forms/FormText';
+import { FormChoice, FormOffice } from './ChoicePicker';
+import { RecordLoader, type Opened } from './RecordLoader';
+
+function ClientForm({ title, record, officeId }: Opened<'clients'> & { officeId?: string }) {
+  const announce = useAnnounce();
+  const send = useCommand('saveClient');
+  const form = useRecordForm({
+    from: 'clients',
+    kind: clientForm,
+    record,
+    start: { officeId: useLikelyOffice(officeId)?.id },
+    send,
+    onSaved: (_, client) => announce('success', t('directory.clients.saved'), fullName(client)),
+  });
+  const { control } = form;
+  // Autofill would offer the dealer's own details.
+  const text = (name: 'firstName' | 'lastName' | 'email' | 'phone' | 'idNumber') =>
+    ({ control, name, label: t(`directory.clients.${name}`), autoComplete: 'off' }) as const;
+
+  return (
+    <FormScreen
+      title={title}
+      form={form}
+      submit={{ onPress: () => form.submit(form.save) }}
+      onReload={form.reload}
+    >
+      <FormText {...text('firstName')} autoCapitalize="words" />
+      <FormText {...text('lastName')} autoCapitalize="words" />
+      <FormText {...text('email')} autoCapitalize="none" inputMode="email" />
+      <FormChoice
+        control={control}
+        name="country"
+        label={t('directory.clients.country')}
+        choices={COUNTRY_CHOICES}
+      />
+      <FormText {...text('phone')} hint={t('directory.clients.phoneHint')} inputMode="tel" />
+      <FormText {...text('idNumber')} autoCapitalize="characters" />
+      <FormOffice
+        control={control}
+        name="officeId"
+        lockedBecause={form.lockedBecause(
+          record && lockedClientFields(record),
+          'officeId',
+          t('directory.clients.officeLocked'),
+        )}
+      />
+    </FormScreen>
+  );
+}
+
+export function ClientFormView({ id, officeId }: { id?: string; officeId?: string }) {
+  return (
+    <RecordLoader from="clients" id={id}>
+      {(opened) => <ClientForm {...opened} officeId={officeId} />}
+    </RecordLoader>
+  );
+}

@@ -1,0 +1,93 @@
+import { lockedGroupFields } from '@/domain/locks';
+import { HEDGING_RULES } from '@/domain/records/directory';
+import { useLikelyOffice } from '@/hooks/directory/lists';
+import { useRecordForm } from '@/hooks/directory/useRecordForm';
+import { useCommand } from '@/hooks/mutations/useCommand';
+import { useAnnounce } from '@/hooks/useAnnounce';
+import { t } from '@/i18n';
+import { CURRENCY_CHOICES } from '@/lib/forms/choices';
+import { groupForm } from '@/lib/forms/group';
+import { FormScreen } from '../../forms/FormScreen';
+import { FormSegments } from '../../forms/FormSegments';
+import { FormText } from '../../forms/FormText';
+import { FormChoice, FormOffice } from './ChoicePicker';
+import { RecordLoader, type Opened } from './RecordLoader';
+
+const HEDGING_OPTIONS = HEDGING_RULES.map((value) => ({
+  value,
+  label: t(`directory.groups.hedgingRule.${value}`),
+}));
+
+function GroupForm({ title, record, officeId }: Opened<'groups'> & { officeId?: string }) {
+  const announce = useAnnounce();
+  const office = useLikelyOffice(officeId);
+  const send = useCommand('saveGroup');
+  const form = useRecordForm({
+    from: 'groups',
+    kind: groupForm,
+    record,
+    start: { officeId: office?.id, currency: office?.baseCurrency },
+    send,
+    onSaved: (_, { name }) => announce('success', t('directory.groups.saved'), name),
+  });
+  const { control } = form;
+  const locked = record && lockedGroupFields(record);
+
+  return (
+    <FormScreen
+      title={title}
+      form={form}
+      submit={{ onPress: () => form.submit(form.save) }}
+      onReload={form.reload}
+    >
+      <FormText
+        control={control}
+        name="name"
+        label={t('directory.groups.name')}
+        autoCapitalize="words"
+      />
+      <FormOffice
+        control={control}
+        name="officeId"
+        lockedBecause={form.lockedBecause(locked, 'officeId', t('directory.groups.officeLocked'))}
+      />
+      <FormChoice
+        control={control}
+        name="currency"
+        label={t('terms.currency')}
+        hint={t('directory.groups.currencyHint')}
+        choices={CURRENCY_CHOICES}
+        lockedBecause={form.lockedBecause(locked, 'currency', t('directory.groups.currencyLocked'))}
+      />
+      <FormText
+        control={control}
+        name="leverage"
+        label={t('directory.groups.leverage')}
+        hint={t('directory.groups.leverageHint')}
+        inputMode="numeric"
+      />
+      <FormText
+        control={control}
+        name="marginCallPct"
+        label={t('directory.groups.marginCallPct')}
+        hint={t('directory.groups.marginCallHint')}
+        inputMode="decimal"
+      />
+      <FormSegments
+        control={control}
+        name="hedging"
+        label={t('directory.groups.hedging')}
+        hint={t('directory.groups.hedgingHint')}
+        options={HEDGING_OPTIONS}
+      />
+    </FormScreen>
+  );
+}
+
+export function GroupFormView({ id, officeId }: { id?: string; officeId?: string }) {
+  return (
+    <RecordLoader from="groups" id={id}>
+      {(opened) => <GroupForm {...opened} officeId={officeId} />}
+    </RecordLoader>
+  );
+}

@@ -1,0 +1,91 @@
+import { lockedOfficeFields } from '@/domain/locks';
+import { useRecordForm } from '@/hooks/directory/useRecordForm';
+import { useCommand } from '@/hooks/mutations/useCommand';
+import { useAnnounce } from '@/hooks/useAnnounce';
+import { t } from '@/i18n';
+import { dotted } from '@/lib/format';
+import { CURRENCY_CHOICES } from '@/lib/forms/choices';
+import { officeForm } from '@/lib/forms/office';
+import { awaitAnswer } from '@/stores/awaited';
+import { FormScreen } from '../../forms/FormScreen';
+import { FormText } from '../../forms/FormText';
+import { Text } from '../../ui/Text';
+import { FormChoice } from './ChoicePicker';
+import { RecordLoader, type Opened } from './RecordLoader';
+
+function OfficeForm({ title, record }: Opened<'offices'>) {
+  const announce = useAnnounce();
+  const send = useCommand('saveOffice');
+  const form = useRecordForm({
+    from: 'offices',
+    kind: officeForm,
+    record,
+    send,
+    onSaved({ approvalId }, { code, name }) {
+      if (!approvalId) return announce('success', t('directory.offices.saved'), dotted(code, name));
+      awaitAnswer({ from: 'approvals', id: approvalId });
+      announce(
+        'waiting',
+        t('directory.offices.limitWaits'),
+        t('directory.offices.limitWaitsDetail'),
+      );
+    },
+  });
+  const { control } = form;
+
+  return (
+    <FormScreen
+      title={title}
+      form={form}
+      submit={{ onPress: () => form.submit(form.save) }}
+      onReload={form.reload}
+    >
+      <FormText
+        control={control}
+        name="name"
+        label={t('directory.offices.name')}
+        autoCapitalize="words"
+      />
+      <FormText
+        control={control}
+        name="code"
+        label={t('directory.offices.code')}
+        hint={t('directory.offices.codeHint')}
+        autoCapitalize="characters"
+      />
+      <FormChoice
+        control={control}
+        name="baseCurrency"
+        label={t('directory.offices.baseCurrency')}
+        hint={t('directory.offices.baseCurrencyHint')}
+        choices={CURRENCY_CHOICES}
+        lockedBecause={form.lockedBecause(
+          record && lockedOfficeFields(record),
+          'baseCurrency',
+          t('directory.offices.baseCurrencyLocked'),
+        )}
+      />
+      <FormText
+        control={control}
+        name="approvalAbove"
+        label={t('directory.offices.approvalAbove')}
+        hint={t('directory.offices.approvalHint')}
+        placeholder={t('directory.offices.noLimit')}
+        inputMode="decimal"
+        trailing={
+          <Text variant="chip" tone="muted">
+            {form.values.baseCurrency}
+          </Text>
+        }
+      />
+    </FormScreen>
+  );
+}
+
+export function OfficeFormView({ id }: { id?: string }) {
+  return (
+    <RecordLoader from="offices" id={id}>
+      {(opened) => <OfficeForm {...opened} />}
+    </RecordLoader>
+  );
+}

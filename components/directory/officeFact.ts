@@ -1,0 +1,11 @@
+import { router } from 'expo-router';
+import type { Office } from '@/domain/records/directory';
+import { t } from '@/i18n';
+import { officeLabel } from '@/lib/directoryLabels';
+import type { Fact } from '../ui/Facts';
+
+export const officeFact = (office: Office | undefined): Fact => ({
+  label: t('terms.office'),
+  value: office && officeLabel(office),
+  onPress: office && (() => router.push(`/offices/${office.id}`)),
+});

@@ -1,0 +1,97 @@
+import { router } from 'expo-router';
+import { minorText } from '@/domain/money';
+import {
+  fullName,
+  type Account,
+  type Client,
+  type Group,
+  type Office,
+} from '@/domain/records/directory';
+import { t } from '@/i18n';
+import { leverageLabel, phoneLabel } from '@/lib/directoryLabels';
+import { dotted, moneyLabel, namesLabel } from '@/lib/format';
+import { Badge } from '../ui/Badge';
+import { EntryRow } from '../ui/EntryRow';
+import { RecordRow } from '../ui/RecordRow';
+import { Row } from '../ui/Stack';
+
+export interface RowProps<Record> {
+  record: Record;
+  /** Left out where every row is of one office. */
+  officeCode?: string;
+}
+
+const officeBadges = (code?: string) => (code ? [{ label: code, tone: 'muted' as const }] : []);
+
+export function OfficeRow({ record: office }: RowProps<Office>) {
+  const { approvalAbove, baseCurrency } = office;
+  const amount = approvalAbove && moneyLabel(approvalAbove, baseCurrency);
+  return (
+    <RecordRow
+      title={office.name}
+      badges={[{ label: office.code }]}
+      subtitle={baseCurrency}
+      facts={
+        amount
+          ? [{ icon: 'user-check', text: t('directory.offices.approvalFact', { amount }) }]
+          : []
+      }
+      onPress={() => router.push(`/offices/${office.id}`)}
+    />
+  );
+}
+
+export function GroupRow({ record: group, officeCode }: RowProps<Group>) {
+  return (
+    <RecordRow
+      title={group.name}
+      badges={officeBadges(officeCode)}
+      subtitle={dotted(group.currency, leverageLabel(group))}
+      facts={[
+        {
+          icon: 'bell',
+          text: t('directory.groups.marginCallFact', { level: group.marginCallPct }),
+        },
+      ]}
+      onPress={() => router.push(`/groups/${group.id}`)}
+    />
+  );
+}
+
+export const accountNumbersLabel = ({ accounts }: Client) =>
+  namesLabel(accounts.map(({ number }) => String(number)));
+
+export function ClientRow({ record: client, officeCode }: RowProps<Client>) {
+  return (
+    <RecordRow
+      title={fullName(client)}
+      badges={officeBadges(officeCode)}
+      subtitle={accountNumbersLabel(client)}
+      facts={[
+        { icon: 'phone', text: phoneLabel(client.phone) },
+        { icon: 'mail', text: client.email },
+      ]}
+      onPress={() => router.push(`/clients/${client.id}`)}
+    />
+  );
+}
+
+export function AccountRow({ record: account, officeCode }: RowProps<Account>) {
+  const { type, status, currency } = account;
+  return (
+    <EntryRow
+      title={String(account.number)}
+      lines={[account.clientName, dotted(officeCode, account.source, account.login)]}
+      figure={{ value: minorText(account.balanceMinor, currency) }}
+      note={currency}
+      onPress={() => router.push(`/accounts/${account.id}`)}
+    >
+      {(type === 'demo' || status === 'disabled') && (
+        <Row gap="xs" wrap>
+          {type === 'demo' && <Badge label={t('terms.accountType.demo')} tone="second" />}
+          {status === 'disabled' && <Badge label={t('terms.accountStatus.disabled')} tone="down" />}
+        </Row>
+      )}
+    </EntryRow>
+  );
+}

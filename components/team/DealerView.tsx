@@ -1,0 +1,46 @@
+import { isAdmin } from '@/domain/access';
+import { useOffices } from '@/hooks/live/places';
+import { useLiveRecord } from '@/hooks/live/useLive';
+import { useDealer } from '@/hooks/session/useDealer';
+import { t } from '@/i18n';
+import { instantLabel } from '@/lib/format';
+import { HistoryLink } from '../audit/HistoryLink';
+import { DetailScreen } from '../common/DetailScreen';
+import { RecordHead } from '../directory/RecordHead';
+import { Facts } from '../ui/Facts';
+import { Notice } from '../ui/Notice';
+import { DealerAccess } from './DealerAccess';
+import { reachOf, roleBadge, standingBadges } from './dealerLooks';
+
+export function DealerView({ id }: { id: string }) {
+  const viewer = useDealer();
+  const offices = useOffices().data;
+  return (
+    <DetailScreen
+      title={t('terms.dealer')}
+      reading={useLiveRecord('dealers', id)}
+      edit={{ label: t('directory.dealers.edit'), href: `/dealers/${id}/edit` }}
+    >
+      {(dealer) => (
+        <>
+          <RecordHead
+            icon="user"
+            title={dealer.email}
+            badges={[roleBadge(dealer), ...standingBadges(dealer, viewer)]}
+          />
+          {!isAdmin(dealer) && dealer.officeIds.length === 0 && (
+            <Notice text={t('directory.dealers.noOfficeHint')} />
+          )}
+          <Facts
+            facts={[
+              { label: t('directory.offices.title'), value: reachOf(dealer, offices).join(', ') },
+              { label: t('directory.dealers.added'), value: instantLabel(dealer.createdAt) },
+            ]}
+          />
+          <HistoryLink subjectId={id} />
+          <DealerAccess dealer={dealer} />
+        </>
+      )}
+    </DetailScreen>
+  );
+}

@@ -1,0 +1,59 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import type { Dealer } from '@/domain/records/people';
+import { useOffices } from '@/hooks/live/places';
+import { useLiveList } from '@/hooks/live/useLive';
+import { useDealer } from '@/hooks/session/useDealer';
+import { useCanWrite } from '@/hooks/useConnection';
+import { t } from '@/i18n';
+import { namesLabel } from '@/lib/format';
+import { matching } from '@/lib/matching';
+import { ListBody } from '../common/ListBody';
+import { PushedScreen } from '../common/Screen';
+import { NO_MATCHES } from '../directory/emptyStates';
+import { IconButton } from '../ui/IconButton';
+import { RecordRow } from '../ui/RecordRow';
+import { SearchField } from '../ui/SearchField';
+import { reachOf, standingBadges } from './dealerLooks';
+
+export function TeamView() {
+  const viewer = useDealer();
+  const canWrite = useCanWrite();
+  const offices = useOffices().data;
+  const team = useLiveList({ from: 'dealers', orderBy: [['email', 'asc']] });
+  const [search, setSearch] = useState('');
+  const namesOf = (dealer: Dealer) => [dealer.email, ...reachOf(dealer, offices)];
+
+  return (
+    <PushedScreen
+      title={t('directory.dealers.title')}
+      actions={
+        <IconButton
+          icon="user-plus"
+          tone="accent"
+          label={t('directory.dealers.new')}
+          disabled={!canWrite}
+          onPress={() => router.push('/dealers/new')}
+        />
+      }
+      toolbar={
+        <SearchField label={t('directory.dealers.search')} value={search} onChange={setSearch} />
+      }
+    >
+      <ListBody
+        reading={{ ...team, data: team.data && matching(team.data, search, namesOf) }}
+        keyOf={({ id }) => id}
+        empty={NO_MATCHES}
+        renderRow={(dealer) => (
+          <RecordRow
+            title={dealer.email}
+            badges={standingBadges(dealer, viewer)}
+            subtitle={t(`terms.role.${dealer.role}`)}
+            facts={[{ icon: 'briefcase', text: namesLabel(reachOf(dealer, offices)) }]}
+            onPress={() => router.push(`/dealers/${dealer.id}`)}
+          />
+        )}
+      />
+    </PushedScreen>
+  );
+}

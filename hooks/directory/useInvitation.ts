@@ -1,0 +1,14 @@
+import { t } from '@/i18n';
+import { useAnnounce } from '../useAnnounce';
+import { useServices } from '../useServices';
+
+/** Gives a function that mails a dealer the link to set their password, and tells whether it went. */
+export function useInvitation() {
+  const { auth } = useServices();
+  const announce = useAnnounce();
+  return async (email: string): Promise<boolean> => {
+    const wasSent = (await auth.sendPasswordLink(email)) === null;
+    if (wasSent) announce('success', t('directory.dealers.invited'), email);
+    return wasSent;
+  };
+}

@@ -1,0 +1,14 @@
+import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
+import type { Account, Group, Office } from '@/domain/records/directory';
+import { t } from '@/i18n';
+import { dotted } from './format';
+
+export const officeLabel = ({ code, name }: Office): string => dotted(code, name);
+
+export const leverageLabel = ({ leverage }: Group): string => `1:${leverage}`;
+
+export const accountLabel = ({ number }: Account): string =>
+  t('terms.accountNumber', { number: String(number) });
+
+export const phoneLabel = (phone: string): string =>
+  parsePhoneNumberFromString(phone)?.formatInternational() ?? phone;

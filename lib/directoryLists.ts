@@ -1,0 +1,16 @@
+import type { Selection } from './selection';
+
+export const DIRECTORY_LISTS = ['offices', 'groups', 'clients', 'accounts'] as const;
+export type DirectoryList = (typeof DIRECTORY_LISTS)[number];
+
+/** Offices are not read in pages: every filter and row needs them all already. */
+export type PagedList = Exclude<DirectoryList, 'offices'>;
+
+/** What has a form. */
+export type RecordName = DirectoryList | 'dealers';
+
+/** Groups by name, clients by last name, accounts by number. */
+export const inDirectoryOrder = <Name extends PagedList>(
+  from: Name,
+  where?: Selection<Name>['where'],
+) => ({ from, where, orderBy: [['sortKey', 'asc']] }) as Selection<Name>;

@@ -1,0 +1,30 @@
+import { z } from 'zod';
+import type { Account } from '@/domain/records/directory';
+import { accountSchema, newAccountSchema } from '@/domain/schemas/directory';
+import { optional } from '@/domain/schemas/fields';
+import { blankAsNull, stampOf, type Start } from './recordForm';
+
+const createdOrEdited = newAccountSchema.safeExtend({
+  updatedAt: optional(accountSchema.shape.updatedAt),
+  status: accountSchema.shape.status,
+});
+
+export const accountForm = {
+  schema: z
+    .object({ ...createdOrEdited.shape, source: blankAsNull, login: blankAsNull })
+    .transform((account): z.input<typeof createdOrEdited> => account)
+    .pipe(createdOrEdited),
+
+  valuesOf: (account: Start<Account>) => ({
+    ...stampOf(account),
+    clientId: account.clientId ?? '',
+    groupId: account.groupId ?? '',
+    type: account.type ?? 'live',
+    status: account.status ?? 'active',
+    source: account.source ?? '',
+    login: account.login ?? '',
+  }),
+};
+
+export type AccountValues = z.input<typeof accountForm.schema>;
+export type AccountInput = z.output<typeof accountForm.schema>;
