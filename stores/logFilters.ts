@@ -2,7 +2,7 @@ import { create } from 'zustand';
 import type { LogType } from '@/domain/records/history';
 
 /** An empty list filters nothing. */
-interface LogFilters {
+export interface LogFilters {
   types: LogType[];
   officeIds: string[];
 }

@@ -2,7 +2,7 @@ import { LOG_TYPES } from '@/domain/records/history';
 import { useLogFilters } from '@/hooks/live/log';
 import { useOffices } from '@/hooks/live/places';
 import { t } from '@/i18n';
-import { setLogFilters } from '@/stores/logFilters';
+import type { LogFilters } from '@/stores/logFilters';
 import { Chip, ChipLine } from '../ui/Chip';
 import type { Option } from '../ui/Segments';
 
@@ -36,7 +36,7 @@ function AnyOfChips<Value extends string>({ allLabel, options, chosen, onChange 
   );
 }
 
-export function LogChips() {
+export function LogChips({ onChange }: { onChange: (changes: Partial<LogFilters>) => void }) {
   const filters = useLogFilters();
   const offices = useOffices().data ?? [];
   return (
@@ -45,14 +45,14 @@ export function LogChips() {
         allLabel={t('log.allTypes')}
         options={LOG_TYPES.map((value) => ({ value, label: t(`terms.entry.${value}`) }))}
         chosen={filters.types}
-        onChange={(types) => setLogFilters({ types })}
+        onChange={(types) => onChange({ types })}
       />
       {offices.length > 1 && (
         <AnyOfChips
           allLabel={t('terms.allOffices')}
           options={offices.map(({ id, code }) => ({ value: id, label: code }))}
           chosen={filters.officeIds}
-          onChange={(officeIds) => setLogFilters({ officeIds })}
+          onChange={(officeIds) => onChange({ officeIds })}
         />
       )}
     </>

@@ -9,7 +9,6 @@ import Animated, {
 import { RADIUS, SPACE } from '@/constants/layout';
 import { MOTION } from '@/constants/motion';
 import { withAlpha } from '@/constants/palette';
-import type { TextVariant } from '@/constants/typeScale';
 import { decimal } from '@/domain/decimal';
 import { paletteStyles } from '@/hooks/usePalette';
 import { Figure } from '../ui/Figure';
@@ -21,7 +20,7 @@ interface Props {
   symbol: string;
   price: string;
   isStale: boolean;
-  variant?: TextVariant;
+  large?: boolean;
 }
 
 /** Which way the price last went. A recycled cell gets another symbol's price, which is no move. */
@@ -37,7 +36,7 @@ function useLastMove(symbol: string, price: string) {
 }
 
 /** Flashes green or red at a tick, and keeps an arrow for which way it went. */
-export function PriceCell({ symbol, price, isStale, variant }: Props) {
+export function PriceCell({ symbol, price, isStale, large = false }: Props) {
   const styles = useStyles();
   const move = useLastMove(symbol, price);
   const glow = useSharedValue(0);
@@ -57,7 +56,11 @@ export function PriceCell({ symbol, price, isStale, variant }: Props) {
           <Icon name={`arrow-${move}`} size={12} tone={isStale ? 'muted' : move} />
         </>
       )}
-      <Figure value={price} variant={variant} tone={isStale ? 'muted' : 'plain'} />
+      <Figure
+        value={price}
+        variant={large ? 'title' : 'value'}
+        tone={isStale ? 'muted' : 'plain'}
+      />
     </View>
   );
 }

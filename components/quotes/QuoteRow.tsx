@@ -45,7 +45,7 @@ function Priced({ quote, clockOffsetMs }: { quote: Quote; clockOffsetMs: number 
         <Figure variant="small" value={changePct} unit="%" signed />
         {isStale && <Badge tone="warning" label={t('quotes.stale')} />}
         <Text variant="small" tone="muted" align="right" style={[styles.end, styles.digits]}>
-          {dotted(t('quotes.spreadOf', { spread: numberLabel(spread) }), timeLabel(updatedAt))}
+          {dotted(t('quotes.spread', { spread: numberLabel(spread) }), timeLabel(updatedAt))}
         </Text>
       </Row>
     </>

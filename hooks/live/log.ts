@@ -1,9 +1,25 @@
+import { useEffect, useState } from 'react';
 import { seesOffice } from '@/domain/access';
 import { PAGE_SIZE } from '@/domain/limits';
-import type { Selection } from '@/lib/selection';
+import type { LogEvent } from '@/domain/records/history';
+import { cacheKey } from '@/lib/cacheKey';
+import { MOST_COUNTED } from '@/lib/format';
+import { placeOf, withinOffices, type Selection } from '@/lib/selection';
+import { forget } from '@/stores/cache';
 import { useLogFiltersStore } from '@/stores/logFilters';
+import { usePagedList } from '../queries/usePagedList';
+import type { ListReading } from '../reading';
 import { useDealer } from '../session/useDealer';
+import { useIsOnline } from '../useConnection';
 import { useLiveList } from './useLive';
+
+type LogSelection = Selection<'logEvents'>;
+
+/** The first page, as it stood when the list stopped following the server. */
+interface Frozen {
+  key: string;
+  rows: LogEvent[];
+}
 
 /** The chosen chips, less any office that the dealer has since lost. */
 export function useLogFilters() {
@@ -12,10 +28,10 @@ export function useLogFilters() {
   return { types, officeIds: officeIds.filter((id) => seesOffice(dealer, id)) };
 }
 
-function useLogSelection(): Selection<'logEvents'> {
+function useLogSelection(): LogSelection {
   const { types, officeIds } = useLogFilters();
   const orAny = (values: string[]) => (values.length > 0 ? values : undefined);
-  return {
+  const selection: LogSelection = {
     from: 'logEvents',
     anyOf: { officeId: orAny(officeIds), type: orAny(types) },
     orderBy: [
@@ -23,8 +39,76 @@ function useLogSelection(): Selection<'logEvents'> {
       ['ordinal', 'desc'],
     ],
   };
+  return withinOffices(selection, useDealer());
 }
 
-export function useLog() {
-  return useLiveList({ ...useLogSelection(), limit: PAGE_SIZE });
+/** Where older entries start. Undefined where the first page is the whole log. */
+function endOf(frozen: Frozen | null, selection: LogSelection) {
+  const last = frozen?.rows[PAGE_SIZE - 1];
+  return last && placeOf(last, selection);
+}
+
+/** What hangs on a frozen page is never asked for again, and would crowd the offline copy. */
+function useForgotten(key: string) {
+  useEffect(() => () => forget(key), [key]);
+}
+
+/**
+ * Counts what the frozen page lacks, from its oldest row up: an entry can be committed after a newer
+ * one. Past the most that is shown, it stops listening.
+ */
+function useArrivals(selection: LogSelection, frozen: Frozen | null) {
+  const [overflowed, setOverflowed] = useState<Frozen | null>(null);
+  const since = {
+    ...selection,
+    before: endOf(frozen, selection),
+    limit: PAGE_SIZE + MOST_COUNTED + 1,
+  };
+  const isFull = frozen !== null && overflowed === frozen;
+  const { data = [] } = useLiveList(since, { enabled: frozen !== null && !isFull });
+  useForgotten(frozen ? cacheKey.live(since) : '');
+
+  const shown = new Set(frozen?.rows.map(({ id }) => id));
+  const count = data.filter(({ id }) => !shown.has(id)).length;
+  if (count > MOST_COUNTED) setOverflowed(frozen);
+  return isFull ? MOST_COUNTED + 1 : count;
+}
+
+function useOlder(selection: LogSelection, frozen: Frozen | null, isWanted: boolean) {
+  const older = { ...selection, after: endOf(frozen, selection) };
+  const exists = older.after !== undefined;
+  const reading = usePagedList(older, { enabled: exists && isWanted, isFinal: true });
+  useForgotten(cacheKey.pages(older, ''));
+  return { ...reading, hasMore: reading.data ? reading.hasMore : exists };
+}
+
+/**
+ * The newest page, live. Paused or scrolled down it stands still, so that nothing moves under the
+ * dealer's eye and older pages join it with no gap.
+ */
+export function useLog({ isPaused, isScrolled }: { isPaused: boolean; isScrolled: boolean }) {
+  const selection = useLogSelection();
+  const key = cacheKey.live(selection);
+  const isOnline = useIsOnline();
+  const isHeld = isPaused || isScrolled;
+
+  const [kept, setKept] = useState<Frozen | null>(null);
+  const frozen = isHeld && kept?.key === key ? kept : null;
+  // Offline it reads nothing, and gives the copy's age.
+  const newest = useLiveList({ ...selection, limit: PAGE_SIZE }, { enabled: !frozen || !isOnline });
+  if (kept !== frozen) setKept(null);
+  else if (isHeld && !frozen && newest.data && (newest.isConfirmed || !isOnline))
+    setKept({ key, rows: newest.data });
+
+  const arrivals = useArrivals(selection, frozen);
+  const older = useOlder(selection, frozen, isScrolled);
+  const reading: ListReading<LogEvent> = frozen
+    ? {
+        ...older,
+        data: [...frozen.rows, ...(older.data ?? [])],
+        copyFromMs: newest.copyFromMs,
+        refresh: undefined,
+      }
+    : newest;
+  return { reading, arrivals };
 }

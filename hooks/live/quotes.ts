@@ -8,7 +8,7 @@ import { createStallReporter, useConnectionStore } from '@/stores/connection';
 import { useIsInView } from '../useConnection';
 import { useServices } from '../useServices';
 
-const KEY = cacheKey.live({ from: 'quotes' });
+const KEY = cacheKey.quotes();
 const MOST_KEPT = 500;
 
 /**

@@ -1,0 +1,6 @@
+import { SymbolView } from '@/components/quotes/SymbolView';
+import { useSymbolParam } from '@/hooks/useSymbolParam';
+
+export default function SymbolRoute() {
+  return <SymbolView symbol={useSymbolParam()} />;
+}

@@ -1,0 +1,42 @@
+import type { Position } from '@/domain/records/history';
+import { unpackTable, type Price } from '@/domain/records/market';
+import type { SymbolSpec } from '@/domain/schemas/feed';
+import { instantOf } from '@/domain/time';
+import { floatingPlOf } from '@/domain/valuation/floating';
+import { legOf } from '@/domain/valuation/legs';
+import { Market } from '@/domain/valuation/Market';
+import { valuePosition } from '@/domain/valuation/position';
+import { cacheKey } from '@/lib/cacheKey';
+import { usePreferences } from '../session/useDealer';
+import { useServices } from '../useServices';
+import { useCachedRead } from './useCachedRead';
+import { useServerClock } from './useServerClock';
+
+/** An open position at the latest prices, valued again at the refresh interval. */
+export function useValuedPosition(position: Position) {
+  const { database } = useServices();
+  const { refreshSeconds } = usePreferences();
+  const clock = useServerClock();
+
+  async function read<Row>(id: 'symbols' | 'prices') {
+    const [table] = await database.fetch({ from: 'market', where: { id } });
+    return unpackTable<Row>(table);
+  }
+
+  async function fetchPage() {
+    const [symbols, prices] = await Promise.all([
+      read<SymbolSpec>('symbols'),
+      read<Price>('prices'),
+    ]);
+    const nowMs = Date.now() + (clock?.offsetMs ?? 0);
+    const market = new Market(symbols, prices, nowMs);
+    const { missing, stale } = floatingPlOf([legOf(position)], position.currency, market);
+    return { ...valuePosition(position, market), missing, stale, valuedAt: instantOf(nowMs) };
+  }
+
+  const { data, ...reading } = useCachedRead(
+    { key: cacheKey.positionValue(position.id, position.volume), fetchPage },
+    { enabled: clock !== undefined, everyMs: refreshSeconds * 1000 },
+  );
+  return { ...reading, data: data?.[0] };
+}
