@@ -27,6 +27,9 @@ export const secureStorage: TextStore = {
   removeItem: (key) => SecureStore.deleteItemAsync(key, THIS_DEVICE_ONLY),
 };
 
+// In points. iOS ignores the page's own margins, and would print US Letter.
+const A4 = { width: 595, height: 842, margins: { top: 40, right: 40, bottom: 40, left: 40 } };
+
 const sharedFolder = () => new Directory(Paths.cache, 'shared');
 
 function forgetShared(): void {
@@ -61,7 +64,7 @@ export const phone: Phone = {
 
   async sharePdf(fileName, html) {
     const file = freshFile(fileName);
-    new File((await printToFileAsync({ html })).uri).move(file);
+    new File((await printToFileAsync({ html, ...A4 })).uri).move(file);
     await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
   },
 

@@ -4,7 +4,7 @@ import { PROJECT_ID } from '@/dev/settings';
 import { openBrokerage } from './brokerage';
 
 /** The app as a dealer uses it. Screens beneath the top one stay in the page, so it looks past them. */
-function phoneOf(page) {
+export function phoneOf(page) {
   const onTop = (locator) => locator.and(page.locator(':visible:not([aria-hidden="true"] *)'));
   const byRole = (role) => (name) => page.getByRole(role, { name, exact: true });
   const phone = {
