@@ -5,7 +5,9 @@
 const EQUALITY_ONLY = [
   'approvals: accountId, officeId, state',
   'dealers: active, role',
+  'deliveries: accountId, officeId, state',
   'deliveries: accountId, state',
+  'moneyTransactions: officeId, reversesId',
   'positions: accountId, status',
 ];
 

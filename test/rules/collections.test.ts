@@ -115,6 +115,16 @@ test.for(officeCollections)(
   },
 );
 
+test('a dealer with the most offices reads them all in one query', async () => {
+  const { brokerage } = world;
+  const desks = [world.home];
+  while (desks.length < LIMITS.officesPerDealer) desks.push({ office: await brokerage.office() });
+  const { id } = await brokerage.dealer(desks.map(({ office }) => office));
+  const db = environment.authenticatedContext(id).firestore();
+  for (const name of officeCollections)
+    expect((await getDocs(ofOffices(db, name, desks))).empty, name).toBe(false);
+});
+
 test('a dealer can tell a deleted record from a forbidden one', async () => {
   const db = databases["the office's dealer"];
   for (const name of officeCollections.filter((one) => one !== 'offices'))

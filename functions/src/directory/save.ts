@@ -1,5 +1,6 @@
 import { requireOffice } from '@/domain/access';
 import type { Saved } from '@/domain/calls/directory';
+import { ascending, isPresent } from '@/domain/lists';
 import type { Collections } from '@/domain/records/collections';
 import type { AuditSubject } from '@/domain/records/controls';
 import type { Editable } from '@/domain/records/directory';
@@ -93,6 +94,14 @@ interface Save<Name extends RecordName, Extra> {
   ) => Promise<{ content: Content<Name> } & Extra>;
 }
 
+/** It is stored, so it must not change when a schema reorders its fields or gains an optional one. */
+const digestOf = (input: object) =>
+  derivedId(
+    Object.entries(input)
+      .filter(([, value]) => isPresent(value))
+      .sort(([a], [b]) => ascending(a, b)),
+  );
+
 /** The one save path: rights, then a retried create or the `updatedAt` check, then the write. */
 export function saveRecord<Name extends RecordName, Extra extends object = object>(
   context: CallContext,
@@ -103,7 +112,7 @@ export function saveRecord<Name extends RecordName, Extra extends object = objec
   type Result = Saved & Omit<Extra, 'content'>;
   const { id } = input;
   const creationId = `${kind.collection}_${id}`;
-  const inputDigest = derivedId(input);
+  const inputDigest = digestOf(input);
 
   return Work.run(context, async (work) => {
     const [before, creation] = await Promise.all([
