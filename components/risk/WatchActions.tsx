@@ -46,7 +46,7 @@ export function WatchActions({ row }: { row: WatchRow }) {
           onPress={() => ring(phone)}
         />
       </Row>
-      {isAboveLimit && (
+      {isAboveLimit && row.status === 'active' && (
         <Text variant="small" tone="muted">
           {t('risk.watch.aboveLimit', { amount })}
         </Text>

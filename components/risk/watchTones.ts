@@ -4,5 +4,5 @@ import type { WatchState } from '@/domain/risk/watch';
 export const WATCH_TONES: Record<WatchState, Tone> = {
   call: 'down',
   near: 'warning',
-  unknown: 'second',
+  unknown: 'plain',
 };

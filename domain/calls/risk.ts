@@ -19,7 +19,7 @@ export interface MarginWatch extends Page<WatchRow> {
   asOf: Instant;
   /** Of all pages. */
   counts: WatchCounts;
-  missing: string[];
+  /** Old quotes that any account in the scope is valued from, listed or not. */
   stale: string[];
 }
 
@@ -48,7 +48,7 @@ export interface HoldersPage extends Page<HolderRow> {
 const symbol = documentName(32);
 
 export const riskCalls = {
-  /** `countsOnly` leaves out the rows, and spares their reads. */
+  /** `countsOnly` leaves `rows` and `stale` empty, and spares their reads. */
   getMarginWatch: call(
     'dealer',
     scopeSchema.extend({ countsOnly: flag, cursor }),

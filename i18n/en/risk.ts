@@ -3,6 +3,8 @@ export const risk = {
   watch: {
     title: 'Margin watch',
     count: { call: 'In call', near: 'Near call', unknown: 'Unknown' },
+    alert_one: '{{count}} account is in margin call.',
+    alert_other: '{{count}} accounts are in margin call.',
     countsFailed: 'The counts could not be loaded.',
     countsFrom: 'Last counted at {{time}}.',
     order: 'Worst first',

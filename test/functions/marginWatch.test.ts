@@ -118,9 +118,19 @@ test('an account that can no longer be valued is listed as unknown', async ({ br
   await brokerage.feed.symbols(cfd('EURUSD', 'ZAR'));
   expect(await brokerage.admin.call('getMarginWatch')).toMatchObject({
     counts: { call: 0, near: 0, unknown: 1 },
-    missing: ['USD', 'ZAR'],
-    rows: [{ state: 'unknown', equity: null, depositToEndCall: null }],
+    rows: [{ state: 'unknown', missing: ['USD', 'ZAR'], equity: null, depositToEndCall: null }],
   });
+});
+
+test('an empty list still names the stale prices that it rests on', async ({ brokerage }) => {
+  const { admin, feed } = brokerage;
+  const { account } = await brokerage.desk();
+  await admin.post(account, 'deposit', '5000');
+  await feed.symbols('EURUSD', 'GBPUSD');
+  await feed.quote({ EURUSD: '1.1', GBPUSD: '1.25' }, new Date(Date.now() - 60_000).toISOString());
+  await feed.open(account);
+  await admin.call('getMarginWatch');
+  expect(await admin.call('getMarginWatch')).toMatchObject({ rows: [], stale: ['EURUSD'] });
 });
 
 test('the watch keeps to its scope and to the dealer’s offices', async ({ brokerage }) => {

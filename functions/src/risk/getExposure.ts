@@ -1,10 +1,10 @@
 import { ascending } from '@/domain/lists';
 import { bySize, exposureFigures, exposuresOf, exposureTotals } from '@/domain/risk/netExposure';
-import { unpackLegs } from '@/domain/valuation/legs';
 import type { Handler } from '../calls/context';
 import { readScope } from '../status/scope';
 import { readMarket } from '../store/market';
 import { readPage } from '../store/snapshot';
+import { readHoldings } from './holdings';
 import { offsetSchema, pageOf } from './pageOf';
 
 /** From the running totals: one document a book, and no account or position. */
@@ -14,12 +14,11 @@ export const getExposure: Handler<'getExposure'> = (context, request) =>
       readScope(reader, context.dealer, request),
       readMarket(reader),
     ]);
-    const holdings = books.map(async (book) => {
-      const totals = await reader.get('feedTotals', book.id);
-      const legs = totals ? unpackLegs(totals.legs) : [];
-      return { book, legs: legs.filter(({ symbol }) => symbol === (request.symbol ?? symbol)) };
-    });
-    const exposures = exposuresOf(await Promise.all(holdings), currency, market).sort(
+    const holdings = (await readHoldings(reader, books)).map(({ book, legs }) => ({
+      book,
+      legs: legs.filter(({ symbol }) => symbol === (request.symbol ?? symbol)),
+    }));
+    const exposures = exposuresOf(holdings, currency, market).sort(
       (a, b) => bySize(a, b) || ascending(a.symbol, b.symbol),
     );
 

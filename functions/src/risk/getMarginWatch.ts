@@ -1,5 +1,4 @@
 import type { WatchRow } from '@/domain/calls/risk';
-import { unique } from '@/domain/lists';
 import {
   countsOf,
   depositToEndCall,
@@ -8,13 +7,17 @@ import {
   type WatchState,
 } from '@/domain/risk/watch';
 import type { Scope } from '@/domain/status/scope';
+import { floatingPlOf } from '@/domain/valuation/floating';
+import { usedMarginOf } from '@/domain/valuation/margin';
 import type { Market } from '@/domain/valuation/Market';
+import { caveatsOf } from '@/domain/valuation/valued';
 import type { Handler } from '../calls/context';
 import { withAccountFigures } from '../status/accountRows';
 import { readScope } from '../status/scope';
 import { readMarket } from '../store/market';
 import type { Reader } from '../store/Reader';
 import { readPage } from '../store/snapshot';
+import { readHoldings } from './holdings';
 import { lookAtScope } from './look';
 import { offsetSchema, pageOf } from './pageOf';
 import { keepUp } from './upkeep';
@@ -38,6 +41,15 @@ async function readRows(
   return Promise.all(rows);
 }
 
+/** Of the safe accounts too: on a dead feed, an empty list must not pass for good news. */
+async function readStale(reader: Reader, scope: Scope, market: Market): Promise<string[]> {
+  const figures = (await readHoldings(reader, scope.books)).flatMap(({ book, legs }) => [
+    floatingPlOf(legs, book.group.currency, market),
+    usedMarginOf(legs, book.group, market),
+  ]);
+  return caveatsOf(figures).stale;
+}
+
 export const getMarginWatch: Handler<'getMarginWatch'> = async (context, request) => {
   const { cursor, countsOnly } = request;
   const { watch, looks } = await readPage(context, cursor, offsetSchema, async (reader, paging) => {
@@ -45,20 +57,14 @@ export const getMarginWatch: Handler<'getMarginWatch'> = async (context, request
       readScope(reader, context.dealer, request),
       readMarket(reader),
     ]);
-    const looks = await lookAtScope(reader, scope, market);
+    const [looks, stale] = await Promise.all([
+      lookAtScope(reader, scope, market),
+      countsOnly ? [] : readStale(reader, scope, market),
+    ]);
     const atRisk = worstFirst(looks.flatMap(({ assessments }) => assessments));
     const page = pageOf(countsOnly ? [] : atRisk, paging);
-    const namesOf = (caveat: 'missing' | 'stale') =>
-      unique(atRisk.flatMap(({ standing }) => standing[caveat])).sort();
-
-    const watch = {
-      ...page,
-      rows: await readRows(reader, scope, market, page.rows),
-      asOf: reader.now,
-      counts: countsOf(atRisk),
-      missing: namesOf('missing'),
-      stale: namesOf('stale'),
-    };
+    const rows = await readRows(reader, scope, market, page.rows);
+    const watch = { ...page, rows, asOf: reader.now, counts: countsOf(atRisk), stale };
     return { watch, looks };
   });
   if (cursor === null) await keepUp(context, looks);
