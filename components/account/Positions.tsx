@@ -18,7 +18,11 @@ function PositionRow({ position }: { position: ValuedPosition }) {
     <EntryRow
       icon={side === 'buy' ? 'trending-up' : 'trending-down'}
       tone={side === 'buy' ? 'accent' : 'second'}
-      title={t('account.position', { side: t(`terms.side.${side}`), volume, symbol })}
+      title={t('account.position', {
+        side: t(`terms.side.${side}`),
+        volume: numberLabel(volume),
+        symbol,
+      })}
       lines={[
         t('account.prices', {
           open: numberLabel(position.openPrice),

@@ -58,19 +58,18 @@ export function phoneOf(page) {
         isHidden ? 'hidden' : 'visible',
       );
     },
-    /** Polled, since text that is still fading in has too little contrast. */
-    async expectAccessible() {
-      const violations = async () => {
-        const result = await new AxeBuilder({ page })
-          .withTags(['wcag2a', 'wcag2aa', 'wcag21aa', 'wcag22aa'])
-          .exclude('[aria-hidden="true"]')
-          .analyze();
-        return result.violations.flatMap(({ id, nodes }) =>
-          nodes.map(({ html, failureSummary }) => `${id}: ${html} ${failureSummary}`),
-        );
-      };
-      await expect.poll(violations).toEqual([]);
+    async violations() {
+      const { violations } = await new AxeBuilder({ page })
+        .withTags(['wcag2a', 'wcag2aa', 'wcag21aa', 'wcag22aa'])
+        .exclude('[aria-hidden="true"]')
+        .setLegacyMode()
+        .analyze();
+      return violations.flatMap(({ id, nodes }) =>
+        nodes.map(({ html, failureSummary }) => `${id}: ${html} ${failureSummary}`),
+      );
     },
+    /** Polled, since text that is still fading in has too little contrast. */
+    expectAccessible: () => expect.poll(phone.violations).toEqual([]),
   };
   return phone;
 }
