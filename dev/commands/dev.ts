@@ -59,6 +59,6 @@ runCommand(async (ending) => {
   // Last, so that an open port tells a script that all is ready.
   await forwardPort(HOST, APP_PORT, METRO_PORT);
   announce(empty, lanHost);
-  openAtPhoneSize(APP_URL);
+  openAtPhoneSize(APP_URL, ending);
   return stopped;
 });

@@ -48,6 +48,13 @@ runCommand(async () => {
   const { server } = connectServer();
   const readSources = (names: string[]) =>
     new Reader(server).getAll('sources', names.map(sourceIdOf));
+  const readSourceOf = async (number: number) => {
+    const reader = new Reader(server);
+    const [account] = await reader.list(
+      reader.collection('accounts').where('number', '==', number),
+    );
+    return account?.source ?? null;
+  };
   if (options.speed) console.log(`Playing at ${options.speed} times real speed. Ctrl-C stops it.`);
-  console.log(summaryOf(await play(lines, { send, readSources }, options)));
+  console.log(summaryOf(await play(lines, { send, readSources, readSourceOf }, options)));
 });

@@ -1,6 +1,6 @@
 import { unique } from '@/domain/lists';
 import type { Source } from '@/domain/records/market';
-import type { Hold } from '@/domain/schemas/feed';
+import type { Batch, Hold } from '@/domain/schemas/feed';
 import { PlainError } from '../stack/command';
 import type { Send } from '../trading/Connector';
 import { bookTo } from './batches';
@@ -12,6 +12,8 @@ interface Stack {
   send: Send;
   /** Those of these sources that the feed has heard from. */
   readSources: (names: string[]) => Promise<Pick<Source, 'name' | 'nextSeq' | 'droppedTicks'>[]>;
+  /** The trading server that an account is on, if any. */
+  readSourceOf: (account: number) => Promise<string | null>;
 }
 
 interface Options {
@@ -32,6 +34,19 @@ export interface Outcome {
 const total = <Item>(items: Item[], countOf: (item: Item) => number) =>
   items.reduce((sum, item) => sum + countOf(item), 0);
 
+/** Such a replay would book nothing, and use up the event numbers that a second try needs. */
+async function refuseForeignAccount(batches: Batch[], stack: Stack): Promise<void> {
+  const events = batches.flatMap((batch) => batch.events);
+  const [account, ...others] = unique(
+    events.flatMap((event) => ('account' in event ? event.account : [])),
+  );
+  const owner = account && others.length === 0 && (await stack.readSourceOf(account));
+  if (owner && batches.every(({ source }) => source !== owner))
+    throw new PlainError(
+      `Account ${account} takes events only from "${owner}": name an account on no trading server with --account. Nothing was sent.`,
+    );
+}
+
 export async function play(
   lines: Line[],
   stack: Stack,
@@ -43,6 +58,7 @@ export async function play(
   const batches = withoutRepeats(lines, nextSeqOf).map((batch) =>
     account ? bookTo(batch, account) : batch,
   );
+  await refuseForeignAccount(batches, stack);
 
   const held: Hold[] = [];
   for await (const batch of speed ? paced(batches, speed, clock) : atOnce(batches, clock)) {

@@ -18,7 +18,7 @@ function isWanted(): boolean {
 }
 
 /** With a profile of its own, since a Chromium that is already running would ignore the size. */
-export function openAtPhoneSize(url: string): void {
+export function openAtPhoneSize(url: string, ending: AbortSignal): void {
   if (!isWanted()) return;
   const chromium = findChromium();
   if (!chromium) {
@@ -35,7 +35,9 @@ export function openAtPhoneSize(url: string): void {
     '--no-default-browser-check',
     '--disable-background-networking',
   ];
-  const giveUp = () => console.error('Chromium did not start: open the address yourself.');
+  const giveUp = () => {
+    if (!ending.aborted) console.error('Chromium did not start: open the address yourself.');
+  };
   startChild(chromium, args, { stdio: 'ignore' }).exitCode.then(
     (code) => code !== 0 && giveUp(),
     giveUp,

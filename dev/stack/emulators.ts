@@ -29,7 +29,8 @@ export async function startEmulators(
   await prepareFunctions();
 
   const args = ['emulators:start', '--only', 'auth,firestore,functions', '--project', PROJECT_ID];
-  const env = { ...process.env, FUNCTIONS_DISCOVERY_TIMEOUT: '120' };
+  // The CLI asks npm for newer versions as it starts, which stalls with no internet.
+  const env = { ...process.env, FUNCTIONS_DISCOVERY_TIMEOUT: '120', npm_config_offline: 'true' };
   const service = { name: 'The emulators', log: 'emulators.log' };
   const { child, stopped } = startService(service, 'firebase', [...args, '--config', config], {
     env,

@@ -29,8 +29,8 @@ export function startMetro(publicHost: string) {
   ];
   const { stopped } = startService(
     { name: 'Expo', log: LOG },
-    // Metro listens on "localhost", which must then mean 127.0.0.1.
     process.execPath,
+    // Metro listens on "localhost", which must then mean 127.0.0.1.
     ['--dns-result-order=ipv4first', ...args],
     {
       cwd: path.join(ROOT, 'dev'),

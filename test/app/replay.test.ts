@@ -39,6 +39,7 @@ function listen(batches, { nextSeq = 1, ...options }: Record<string, number> = {
         return { status: 200, body: { nextSeq, held: [] } };
       },
       readSources: async () => [{ name: 'tape', nextSeq, droppedTicks: 0 }],
+      readSourceOf: async (account) => ({ 100001: 'tape', 100002: 'other' })[account] ?? null,
     },
     { ...options, clock: { nowMs: () => nowMs, sleep: async (ms) => (nowMs += ms) } },
   );
@@ -163,4 +164,10 @@ test('--speed sends each batch when it is due, stamped with that moment', async 
     [1.25, [1.05, 1.1]],
     [3, [3]],
   ]);
+});
+
+test("a recording aimed wholly at another server's account is refused", async () => {
+  const replay = listen([{ events: [deposit(1)] }], { account: 100002 });
+  await expect(replay).rejects.toThrow('Account 100002 takes events only from "other"');
+  expect(replay.sent).toEqual([]);
 });

@@ -27,6 +27,7 @@ test('a replay tells what was dropped and held, and a second one books nothing',
   const stack = {
     send: sendDirectly(brokerage.server),
     readSources: () => brokerage.list('sources'),
+    readSourceOf: async () => account.source,
   };
   const replay = async () =>
     summaryOf(await play(parseRecording(RECORDING), stack, { account: account.number }));
