@@ -11,6 +11,7 @@ import { Loaded } from '../common/Loaded';
 import { TabScreen } from '../common/Screen';
 import { ScrollBody } from '../common/ScrollBody';
 import { UnknownNotices } from '../posting/UnknownNotices';
+import { MarginCallNotice } from '../risk/MarginCallNotice';
 import { RiskSummary } from '../risk/RiskSummary';
 import { Notice } from '../ui/Notice';
 import { NoOffices } from './NoOffices';
@@ -22,6 +23,7 @@ function Book({ status, isCopy }: { status: Status; isCopy: boolean }) {
   const isAdmin = useIsAdmin();
   return (
     <>
+      <MarginCallNotice />
       {status.heldEvents > 0 && (
         <Notice
           text={t('status.held', { count: status.heldEvents })}
