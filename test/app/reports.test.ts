@@ -1,0 +1,124 @@
+import fc from 'fast-check';
+import Papa from 'papaparse';
+import { expect, test } from 'vitest';
+import { officeSummary, SUMMARY_COLUMNS } from '@/domain/reports/officeSummary';
+import { POSITION_COLUMNS, positionRow, positionTotals } from '@/domain/reports/openPositions';
+import { TRANSACTION_COLUMNS, transactionTotals } from '@/domain/reports/transactions';
+import { legOf } from '@/domain/valuation/legs';
+import { Market } from '@/domain/valuation/Market';
+import { barsOf } from '@/lib/reports/bars';
+import { csvOf } from '@/lib/reports/csv';
+import { cellLabel, rangeLabel } from '@/lib/reports/labels';
+import { forex } from '../support/symbols';
+
+const TIME = '2026-03-29T02:30:00.000+09:00';
+const range = { from: '2026-03-29', to: '2026-03-29' };
+const office = { id: 'o', code: 'NYC', name: 'New York', baseCurrency: 'USD' };
+const tick = { symbol: 'EURUSD', bid: '1.105', ask: '1.105', updatedAt: TIME };
+const market = new Market([forex('EURUSD')], [tick], Date.parse(TIME));
+
+const bookOf = (name, currency) => ({ id: name, office, group: { id: name, name, currency } });
+const scopeOf = (books) => ({ offices: [office], books, currency: 'USD', range });
+const deposited = [{ days: { [range.to]: { deposit: 100, moneyCount: 1 } } }];
+/** It gains half a cent, which prints as a whole one. */
+const position = {
+  ...{ symbol: 'EURUSD', side: 'buy', volume: '1', contractSize: 1, openPrice: '1.1' },
+  ...{ accountNumber: 100001, currency: 'USD', openedAt: TIME },
+};
+
+function exported(report, columns, { rows, totals }) {
+  const heading = { ...range, asOf: TIME, timeZone: 'Asia/Tokyo', accountType: 'live' };
+  const table = { report, columns, rows, totals, rowCount: rows.length };
+  const csv = csvOf({ ...heading, offices: [office], ...table });
+  const { data, errors } = Papa.parse(csv, { header: true, newline: '\r\n' });
+  expect(errors).toEqual([]);
+  return data;
+}
+
+function exportedTransactions(currencies, rows = []) {
+  const scope = scopeOf(currencies.map((currency) => bookOf(currency, currency)));
+  const totals = transactionTotals(scope, () => deposited, market);
+  return exported('transactions', TRANSACTION_COLUMNS, { rows, totals });
+}
+
+const withComment = (comment) =>
+  exportedTransactions(['USD'], [{ time: TIME, type: 'withdrawal', amount: '-5.00', comment }])[0];
+
+test('any comment comes back from the CSV as it was', () => {
+  const unit = fc.oneof(fc.constantFrom(...',"\n\r\t;\'='), fc.string({ unit: 'grapheme' }));
+  fc.assert(
+    fc.property(fc.string({ unit }), (text) => withComment(`x${text}`).Comment === `x${text}`),
+    { seed: 12 },
+  );
+});
+
+test.each(['=1+1', '+44 20', '-5', '@SUM(A1)', '\t=1', ' =1', '＝1', '=1\n2'])(
+  'the comment %j stays text, beside an amount that stays a number',
+  (comment) => {
+    expect(withComment(comment)).toMatchObject({ Comment: `'${comment}`, Amount: '-5.00' });
+  },
+);
+
+test('times keep the brokerage’s clock, whatever the phone’s zone', () => {
+  expect(withComment('').Time).toBe('2026-03-29 02:30:00');
+  expect(cellLabel({ time: TIME }, 'time')).toBe('29 Mar 2026, 02:30');
+  expect(rangeLabel({ from: '2025-12-31', to: '2026-01-02' })).toBe('31 Dec 2025 – 2 Jan 2026');
+});
+
+test('a total that lacks a rate is partial or n/a, and the CSV says why', () => {
+  const amounts = (lines) => Object.fromEntries(lines.map(({ Time, Amount }) => [Time, Amount]));
+  expect(amounts(exportedTransactions(['EUR', 'JPY']))).toMatchObject({
+    'Totals in USD: Deposits (partial)': '1.11',
+    'EUR accounts: Deposits': '1.00',
+    'JPY accounts: Deposits': '100',
+  });
+
+  const lines = exportedTransactions(['JPY']);
+  expect(amounts(lines)['Totals in USD: Deposits']).toBe('n/a');
+  expect(lines.at(-1).Account).toMatch(/^No price or rate for JPY, USD/);
+});
+
+test('positions that miss their total get a Rounding row', () => {
+  const book = bookOf('Standard', 'USD');
+  const row = positionRow(position, book, 'USD', market, String);
+  const totals = positionTotals([{ book, legs: [position, position].map(legOf) }], 'USD', market);
+  const lines = exported('open-positions', POSITION_COLUMNS, { rows: [row, row], totals });
+
+  expect(lines.slice(0, 5).map((line) => [line.Account, line['P/L in USD']])).toEqual([
+    ['100001', '0.01'],
+    ['100001', '0.01'],
+    ['Rounding', '-0.01'],
+    ['Total', '0.01'],
+    ['EURUSD total', '0.01'],
+  ]);
+});
+
+test('groups get a Rounding row only where they share their office’s currency', () => {
+  function summarise(currency) {
+    const books = [bookOf('=A', 'USD'), bookOf('B', currency)];
+    const held = { balanceMinor: 100, creditMinor: 0, accounts: 1, legs: [legOf(position)] };
+    const histories = books.map((book) => ({ book, ...held, months: deposited }));
+    const table = officeSummary(scopeOf(books), histories, market);
+    return exported('office-summary', SUMMARY_COLUMNS, table)
+      .filter((line) => line.Currency)
+      .map((line) => [line.Office, line.Group, line['Equity now'], line.Currency].join(' '));
+  }
+  expect(summarise('USD')).toEqual([
+    "NYC '=A 1.01 USD",
+    'NYC B 1.01 USD',
+    'Rounding  -0.01 USD',
+    'NYC total  2.01 USD',
+  ]);
+  expect(summarise('EUR').slice(1)).toEqual(['NYC B 1.00 EUR', 'NYC total  2.12 USD']);
+});
+
+test('the chart’s bars rise and fall from zero, each at its own day', () => {
+  const points = [
+    { day: '2026-03-01', value: '30.00' },
+    { day: '2026-03-02', value: null },
+    { day: '2026-03-04', value: '-10.00' },
+  ];
+  const bars = barsOf(points, { from: '2026-03-01', to: '2026-03-04' }, 80, 42);
+  expect(bars).toMatchObject({ gains: 'M3 31v-30h14v30z', losses: 'M63 31v10h14v-10z' });
+  expect(bars.dayNear(55)).toBe('2026-03-04');
+});
