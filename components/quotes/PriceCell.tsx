@@ -74,7 +74,7 @@ const useStyles = paletteStyles((palette) => ({
     paddingHorizontal: SPACE.xs,
     paddingVertical: 1,
   },
-  flash: { position: 'absolute', inset: 0, borderRadius: RADIUS.xs },
+  flash: { position: 'absolute', inset: 0, marginHorizontal: 1, borderRadius: RADIUS.xs },
   up: { backgroundColor: withAlpha(palette.tone.up, 0.35) },
   down: { backgroundColor: withAlpha(palette.tone.down, 0.35) },
 }));

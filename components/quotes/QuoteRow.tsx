@@ -126,7 +126,7 @@ const useStyles = paletteStyles((palette) => ({
   // A row is as high with a badge as without, or with no price, so that the list never shifts.
   body: { flex: 1, minHeight: 52, justifyContent: 'center', paddingVertical: SPACE.xs },
   facts: { minHeight: 22, paddingRight: SPACE.xs },
-  name: { flexGrow: 1, flexShrink: 1 },
+  name: { flexGrow: 1, maxWidth: '100%' },
   end: { marginLeft: 'auto', maxWidth: '100%' },
   digits: { fontVariant: ['tabular-nums'] },
 }));
