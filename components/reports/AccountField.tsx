@@ -1,5 +1,5 @@
 import type { Account } from '@/domain/records/directory';
-import { useAccountChoices } from '@/hooks/queries/reports';
+import { useDirectoryList } from '@/hooks/directory/lists';
 import { useDebounced } from '@/hooks/useDebounced';
 import { t } from '@/i18n';
 import { dotted } from '@/lib/format';
@@ -18,7 +18,7 @@ const labelOf = (account: ChosenAccount) => dotted(account.number, account.clien
 function Accounts({ search, value, onChange }: Props & { search: string }) {
   return (
     <PickerList
-      reading={useAccountChoices(useDebounced(search))}
+      reading={useDirectoryList('accounts', undefined, useDebounced(search))}
       value={value?.id ?? null}
       onPick={onChange}
       optionOf={(account) => ({

@@ -1,6 +1,5 @@
 import type { Report, ReportQuery } from '@/domain/calls/reports';
 import { usePagedCall } from './useCall';
-import { usePagedList } from './usePagedList';
 
 /** A report with the rows that have been read so far. */
 export function useReport(query: ReportQuery) {
@@ -9,6 +8,3 @@ export function useReport(query: ReportQuery) {
 }
 
 export type ReportReading = ReturnType<typeof useReport>;
-
-export const useAccountChoices = (search: string) =>
-  usePagedList({ from: 'accounts', orderBy: [['sortKey', 'asc']] }, { search });

@@ -1,4 +1,5 @@
-import type { LogType, Side } from '@/domain/records/history';
+import { recordOf } from '@/domain/lists';
+import { LOG_TYPES, SIDES, type LogType, type Side } from '@/domain/records/history';
 import { t } from '@/i18n';
 
 /** Every column of every report, and what it holds. A `gain` is money that shows its sign. */
@@ -72,12 +73,17 @@ export const isFigure = (key: ColumnKey): boolean => isMoney(key) || KINDS[key] 
 export const columnLabel = (key: ColumnKey, currency = ''): string =>
   t(`reports.column.${key}`, { currency });
 
+// Looked up once, since an export words them on each of its rows.
+const ENTRY_WORDS = recordOf(LOG_TYPES, (type) => t(`terms.entry.${type}`));
+const SIDE_WORDS = recordOf(SIDES, (side) => t(`terms.side.${side}`));
+const NO_DEALER = t('terms.tradingSystem');
+
 /** A cell in full, with codes put into words and figures left plain. */
 export function cellText(cells: Cells, key: ColumnKey): string {
   const value = cells[key];
   if (value === null) return t('common.notAvailable');
-  if (value === undefined) return key === 'dealer' && cells.type ? t('terms.tradingSystem') : '';
-  if ((key === 'type' || key === 'countsAs') && cells[key]) return t(`terms.entry.${cells[key]}`);
-  if (key === 'side' && cells.side) return t(`terms.side.${cells.side}`);
+  if (value === undefined) return key === 'dealer' && cells.type ? NO_DEALER : '';
+  if ((key === 'type' || key === 'countsAs') && cells[key]) return ENTRY_WORDS[cells[key]];
+  if (key === 'side' && cells.side) return SIDE_WORDS[cells.side];
   return KINDS[key] === 'time' ? String(value).slice(0, 19).replace('T', ' ') : String(value);
 }
