@@ -67,8 +67,10 @@ export function useReportExport(query: ReportQuery, reload: () => unknown) {
     });
   }
 
-  const deliverPdf = (report: Report) =>
-    handOver(phone.sharePdf(fileNameOf(report, 'pdf'), statementPage(report)));
+  function deliverPdf(report: Report) {
+    announce('waiting', t('reports.share.printing'));
+    return handOver(phone.sharePdf(fileNameOf(report, 'pdf'), statementPage(report)));
+  }
 
   function explain(error: unknown) {
     const hasExpired = isRefused(error, 'cursor-expired');

@@ -5,15 +5,13 @@ import { t } from '@/i18n';
 import { dotted } from '@/lib/format';
 import { PickerField, PickerList } from '../forms/PickerField';
 
-export type ChosenAccount = Pick<Account, 'id' | 'number' | 'clientName'>;
-
 interface Props {
-  value: ChosenAccount | null;
-  onChange: (account: ChosenAccount) => void;
+  value: Account | null;
+  onChange: (account: Account) => void;
   error?: string;
 }
 
-const labelOf = (account: ChosenAccount) => dotted(account.number, account.clientName);
+const labelOf = (account: Account) => dotted(account.number, account.clientName);
 
 function Accounts({ search, value, onChange }: Props & { search: string }) {
   return (

@@ -1,6 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import { useWindowDimensions, View } from 'react-native';
-import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedScrollHandler,
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
 import { GUTTER, RADIUS, SPACE } from '@/constants/layout';
 import { MAX_FONT_SCALE } from '@/constants/typeScale';
 import { Refusal } from '@/domain/refusal';
@@ -12,11 +16,12 @@ import { readFailureMessage } from '@/lib/failures';
 import type { Table } from '@/lib/reports/layout';
 import { contentWidth } from '@/lib/reports/widths';
 import { useBodyScroll } from '../common/ScrollBody';
+import { Icon } from '../ui/Icon';
 import { Notice } from '../ui/Notice';
 import { Shimmer } from '../ui/Shimmer';
 import { CELL_PADDING, HeadLine, Pinned, TableLine, type Grid } from './TableLines';
 
-const PINNED_WIDTH = { normal: 128, largestShare: 0.5 };
+const PINNED_WIDTH = { least: 104, most: 128, largestShare: 0.5 };
 
 interface Props {
   table: Table;
@@ -41,13 +46,17 @@ export function ReportTable({ table, reading }: Props) {
 
   const viewWidth = screen.width - 2 * GUTTER - 2;
   const scale = Math.min(screen.fontScale, MAX_FONT_SCALE);
+  const pinnedNeeds = table.pinned.map((key) => (key ? contentWidth(table, key) : 0));
+  const pinnedWidth = Math.min(PINNED_WIDTH.most, Math.max(PINNED_WIDTH.least, ...pinnedNeeds));
   const grid: Grid = {
     table,
     scrollX,
-    pinnedWidth: Math.min(PINNED_WIDTH.normal * scale, viewWidth * PINNED_WIDTH.largestShare),
+    pinnedWidth: Math.min(pinnedWidth * scale, viewWidth * PINNED_WIDTH.largestShare),
     widths: table.columns.map((key) => contentWidth(table, key) * scale + 2 * CELL_PADDING),
   };
   const width = grid.widths.reduce((sum, each) => sum + each, grid.pinnedWidth + CELL_PADDING);
+  const hiddenWidth = width - viewWidth - 2 * CELL_PADDING;
+  const untilEnd = useAnimatedStyle(() => ({ opacity: scrollX.get() < hiddenWidth ? 1 : 0 }));
 
   return (
     <View style={styles.card}>
@@ -82,6 +91,9 @@ export function ReportTable({ table, reading }: Props) {
           />
         </View>
       </Animated.ScrollView>
+      <Animated.View style={[styles.moreColumns, untilEnd]}>
+        <Icon name="chevron-right" size={14} tone="accent" />
+      </Animated.View>
     </View>
   );
 }
@@ -97,4 +109,12 @@ const useStyles = paletteStyles((palette) => ({
     overflow: 'hidden',
   },
   more: { padding: SPACE.sm },
+  moreColumns: {
+    position: 'absolute',
+    top: SPACE.sm,
+    right: 0,
+    paddingRight: 2,
+    backgroundColor: palette.selected,
+    pointerEvents: 'none',
+  },
 }));

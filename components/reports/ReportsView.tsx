@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { seesOffice } from '@/domain/access';
+import type { Account } from '@/domain/records/directory';
 import type { ReportName } from '@/domain/reports/terms';
 import type { AccountTypeChoice } from '@/domain/schemas/scope';
 import { useOffices } from '@/hooks/live/places';
@@ -14,24 +15,30 @@ import { NoOffices } from '../status/NoOffices';
 import { Button } from '../ui/Button';
 import { ChipLine } from '../ui/Chip';
 import { Field } from '../ui/Field';
-import { AccountField, type ChosenAccount } from './AccountField';
+import { AccountField } from './AccountField';
 import { DEFAULT_RANGE, RangeField, type RangeChoice } from './RangePicker';
 import { ReportChoice } from './ReportChoice';
 
-/** Starts on the dealer's default office, and lets go of an office that they lose. */
-function usePlace() {
+interface Place {
+  officeId: string | null;
+  groupId: string | null;
+}
+
+/** A choice that is let go once the dealer no longer sees its office. */
+function useOwnChoice<Choice extends Pick<Place, 'officeId'>>(untilChosen?: Choice) {
   const dealer = useDealer();
-  const { defaultOfficeId } = usePreferences();
-  const [chosen, setPlace] = useState<{ officeId: string | null; groupId: string | null }>();
-  const place = chosen ?? { officeId: defaultOfficeId, groupId: null };
-  const isLost = place.officeId !== null && !seesOffice(dealer, place.officeId);
-  return [isLost ? { officeId: null, groupId: null } : place, setPlace] as const;
+  const [chosen, choose] = useState<Choice>();
+  const choice = chosen ?? untilChosen;
+  const isSeen = choice && (choice.officeId === null || seesOffice(dealer, choice.officeId));
+  return [isSeen ? choice : null, choose] as const;
 }
 
 function ReportForm() {
   const [report, setReport] = useState<ReportName>('account-statement');
-  const [account, setAccount] = useState<ChosenAccount | null>(null);
-  const [{ officeId, groupId }, setPlace] = usePlace();
+  const [account, setAccount] = useOwnChoice<Account>();
+  const { defaultOfficeId } = usePreferences();
+  const [place, setPlace] = useOwnChoice<Place>({ officeId: defaultOfficeId, groupId: null });
+  const { officeId, groupId } = place ?? { officeId: null, groupId: null };
   const [accountType, setAccountType] = useState<AccountTypeChoice>('live');
   const [range, setRange] = useState<RangeChoice>(DEFAULT_RANGE);
   const [wasTried, setTried] = useState(false);

@@ -37,7 +37,7 @@ export function TotalsBar({ totals, currency, rowCount }: Props) {
           {rowsLabel(rowCount)}
         </Text>
       </Row>
-      <Row wrap align="flex-start" gap="none" style={styles.totals}>
+      <Row wrap align="flex-start" gap="none">
         {totals.map(({ label, figure: { value, signed } }) => (
           <Column
             key={label}
@@ -65,7 +65,6 @@ const useStyles = paletteStyles((palette) => ({
     marginHorizontal: GUTTER,
     borderRadius: RADIUS.row,
   },
-  content: { padding: SPACE.row, gap: SPACE.sm },
-  totals: { rowGap: SPACE.sm },
-  total: { paddingRight: SPACE.xs },
+  content: { padding: SPACE.row },
+  total: { paddingTop: 6, paddingRight: SPACE.xs },
 }));

@@ -119,6 +119,7 @@ export const reports = {
   share: {
     csv: 'Share',
     pdf: 'Statement as PDF',
+    printing: 'Making the PDF',
     copied: 'Copied as CSV',
     copiedDetail: '{{rows}} and the totals are on the clipboard.',
     reading: 'Preparing the export',

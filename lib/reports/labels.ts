@@ -1,6 +1,6 @@
 import type { Report } from '@/domain/calls/reports';
 import type { ReportName, ZonedTime } from '@/domain/reports/terms';
-import type { DayRange } from '@/domain/time';
+import { monthOf, type DayRange } from '@/domain/time';
 import { t } from '@/i18n';
 import { dayLabel, dotted, numberLabel } from '../format';
 import { cellText, kindOf, type Cells, type ColumnKey } from './columns';
@@ -13,7 +13,11 @@ const clockLabel = (time: ZonedTime, { seconds = true } = {}) =>
 
 export function rangeLabel({ from, to }: DayRange): string {
   if (from === to) return dayLabel(to);
-  return `${dayLabel(from).replace(` ${to.slice(0, 4)}`, '')} – ${dayLabel(to)}`;
+  const start =
+    monthOf(from) === monthOf(to)
+      ? Number(from.slice(-2))
+      : dayLabel(from).replace(` ${to.slice(0, 4)}`, '');
+  return `${start} – ${dayLabel(to)}`;
 }
 
 export const rowsLabel = (count: number): string =>

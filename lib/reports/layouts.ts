@@ -24,13 +24,14 @@ const fundsSections = (totals: Cells) => [
   { title: t('terms.figure.credit'), totals: totalsOf(totals, CREDIT) },
 ];
 
-function statement({ rows, totals }: Report<'account-statement'>): Layout {
+function statement({ rows, rowCount, totals }: Report<'account-statement'>): Layout {
   const { currency } = totals;
   const fundsAt = (end: 'opening' | 'closing'): Line => ({
     label: t(`reports.column.${end}Balance`),
     cells: { balance: totals[`${end}Balance`], credit: totals[`${end}Credit`], currency },
   });
-  const lines = [fundsAt('opening'), ...rows.map((cells) => ({ cells })), fundsAt('closing')];
+  const lines = [fundsAt('opening'), ...rows.map((cells) => ({ cells }))];
+  if (rows.length >= rowCount) lines.push(fundsAt('closing'));
   const trade = ['symbol', 'side', 'volume', 'openPrice', 'closePrice', 'ticket'] as const;
   const details = filledColumns([...trade, 'comment', 'id', 'reversesId'], lines);
   return {

@@ -10,13 +10,14 @@ import { markup } from './markup';
 const FIGURES = ['amount', 'balance', 'credit'] as const;
 
 const STYLE = markup`
-  @page { margin: 14mm; }
+  @page { margin: 14mm; @bottom-right { content: counter(page) ' / ' counter(pages); font: 7pt sans-serif; color: #475569; } }
   body { margin: 0; font: 8.5pt/1.35 -apple-system, Roboto, Helvetica, Arial, sans-serif; color: #111827; }
   header { display: flex; justify-content: space-between; align-items: baseline; gap: 24pt; padding-bottom: 8pt; border-bottom: 2pt solid #2563eb; }
   h1 { margin: 0; font-size: 19pt; white-space: nowrap; }
   h2 { margin: 16pt 0 4pt; font-size: 10.5pt; break-after: avoid; }
   .issuer { font-size: 11pt; font-weight: 700; text-align: right; }
   dl { display: grid; grid-template-columns: repeat(4, 1fr); gap: 8pt 12pt; margin: 12pt 0 0; }
+  dl > :first-child { grid-column: span 2; }
   dt, th { font-size: 7pt; font-weight: 700; letter-spacing: 0.06em; text-transform: uppercase; color: #475569; }
   dd { margin: 0; font-size: 9.5pt; font-weight: 600; }
   .totals { display: grid; grid-template-columns: 1fr 1fr; gap: 24pt; }

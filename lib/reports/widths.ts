@@ -15,16 +15,20 @@ const WIDEST_TEXT = 240;
 export const showsUnit = (table: Table, key: ColumnKey): boolean =>
   table.mixesCurrencies && isMoney(key) && key !== 'value';
 
+/** With a character to spare. Points and commas are half as wide as the rest. */
+const widthOf = (text: string) =>
+  ((text.length + text.replace(/[.,]/g, '').length) / 2 + 1) * CHARACTER;
+
 /** The room that a column's content needs, in points at the normal text size. */
 export function contentWidth(table: Table, key: ColumnKey): number {
-  const lengthIn = (cells: Cells) => String(cells[key] ?? '').length;
+  const lengthIn = (cells: Cells) => String(cells[key] ?? '').replace(/^-/, '').length;
   const longest = table.lines.reduce<Cells>(
     (found, { cells }) => (lengthIn(cells) >= lengthIn(found) ? cells : found),
     {},
   );
   const content = isFigure(key)
-    ? numberLabel(longest[key] ?? null, { signed: true }).length * CHARACTER
-    : Math.min(WIDEST_TEXT, (cellLabel(longest, key).length + 1) * CHARACTER);
+    ? widthOf(numberLabel(longest[key] ?? null, { signed: true }))
+    : Math.min(WIDEST_TEXT, widthOf(cellLabel(longest, key)));
   const head = columnLabel(key, table.currency).length * HEAD_CHARACTER;
   return Math.ceil(Math.max(head, content + (showsUnit(table, key) ? UNIT : 0)));
 }

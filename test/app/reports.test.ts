@@ -9,6 +9,7 @@ import { Market } from '@/domain/valuation/Market';
 import { barsOf } from '@/lib/reports/bars';
 import { csvOf } from '@/lib/reports/csv';
 import { cellLabel, rangeLabel } from '@/lib/reports/labels';
+import { layoutOf } from '@/lib/reports/layouts';
 import { forex } from '../support/symbols';
 
 const TIME = '2026-03-29T02:30:00.000+09:00';
@@ -76,6 +77,12 @@ test('a total that lacks a rate is partial or n/a, and the CSV says why', () => 
   const lines = exportedTransactions(['JPY']);
   expect(amounts(lines)['Totals in USD: Deposits']).toBe('n/a');
   expect(lines.at(-1).Account).toMatch(/^No price or rate for JPY, USD/);
+});
+
+test('a statement’s table closes only after its last row', () => {
+  const report = { report: 'account-statement', rows: [{ type: 'deposit' }], totals: {} };
+  const lastLabel = (rowCount) => layoutOf({ ...report, rowCount }).table.lines.at(-1).label;
+  expect([2, 1].map(lastLabel)).toEqual([undefined, 'Closing balance']);
 });
 
 test('positions that miss their total get a Rounding row', () => {
