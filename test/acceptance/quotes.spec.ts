@@ -1,7 +1,7 @@
 import { LIMITS } from '@/domain/limits';
 import { instantOf } from '@/domain/time';
 import { expect, test } from '../support/browserTest';
-import { listShares, rowsRenderedByTick, spyOnRenders } from '../support/quoteRows';
+import { listShares, openQuotesWithSpy, rowsRenderedByTick } from '../support/quoteRows';
 import { cfd } from '../support/symbols';
 import { wiretap } from '../support/wiretap';
 
@@ -138,14 +138,12 @@ test('of 500 symbols only those in view are read, and a tick redraws one row', a
 }) => {
   const wire = await wiretap(page);
   const heard = () => wire.listeners('quotes');
-  await spyOnRenders(page);
   await page.setViewportSize({ width: 360, height: 740 });
-  await phone.signIn(brokerage.admin, '/quotes');
+  await openQuotesWithSpy(phone, brokerage.admin);
   await listShares(brokerage.feed, 500);
   await expect(rowOf(page, 'AA010')).toContainText('110.00');
   const eighth = await rowOf(page, 'AA007').boundingBox();
   expect(eighth.y + eighth.height).toBeLessThan((await page.getByRole('tablist').boundingBox()).y);
-  await rowsRenderedByTick(page, brokerage.feed, 'AA002', '99.50');
   expect(await rowsRenderedByTick(page, brokerage.feed, 'AA003', '99.25')).toEqual(['quote:AA003']);
 
   await rowOf(page, 'AA003').hover();

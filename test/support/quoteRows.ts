@@ -2,6 +2,8 @@ import path from 'node:path';
 import { expect } from '@playwright/test';
 import { cfd } from './symbols';
 
+const REST_MS = 400;
+
 /** Lists and prices the shares `AA000` and up, which sort before every real symbol. */
 export async function listShares(feed, count) {
   const names = Array.from({ length: count }, (_, index) => `AA${String(index).padStart(3, '0')}`);
@@ -10,13 +12,29 @@ export async function listShares(feed, count) {
   return names;
 }
 
-export const spyOnRenders = (page) =>
-  page.addInitScript({ path: path.join(__dirname, 'renderSpy.js') });
+/** Waits for the server's clock too, whose arrival redraws every row. */
+export async function openQuotesWithSpy({ page, signIn }, person) {
+  await page.addInitScript({ path: path.join(__dirname, 'renderSpy.js') });
+  await signIn(person);
+  await page.goto('/quotes', { waitUntil: 'commit' });
+  await page.waitForResponse('**/getServerTime');
+}
 
-/** Moves one symbol's price, and names the rows that React rendered again until it showed. */
+async function rowsRenderedUntilRest(page) {
+  const rows = new Set();
+  let latest;
+  do {
+    await page.waitForTimeout(REST_MS);
+    latest = await page.evaluate('renderedRows.splice(0)');
+    for (const row of latest) rows.add(row);
+  } while (latest.length > 0);
+  return [...rows];
+}
+
+/** On a list at rest, moves one price and names the rows that React renders until it rests again. */
 export async function rowsRenderedByTick(page, feed, symbol, price) {
-  await page.evaluate('renderedRows.clear()');
+  await rowsRenderedUntilRest(page);
   await feed.quote({ [symbol]: price });
   await expect(page.getByTestId(`quote:${symbol}`)).toContainText(price);
-  return page.evaluate('[...renderedRows]');
+  return rowsRenderedUntilRest(page);
 }

@@ -10,13 +10,13 @@ function elementOf(fiber) {
 function visit(fiber) {
   if (fiber.flags & PERFORMED_WORK) {
     const row = elementOf(fiber)?.closest('[data-testid^="quote:"]');
-    if (row) window.renderedRows.add(row.dataset.testid);
+    if (row) window.renderedRows.push(row.dataset.testid);
   }
   if (fiber.child === fiber.alternate?.child) return;
   for (let child = fiber.child; child; child = child.sibling) visit(child);
 }
 
-window.renderedRows = new Set();
+window.renderedRows = [];
 window.__REACT_DEVTOOLS_GLOBAL_HOOK__ = {
   supportsFiber: true,
   inject: () => 1,
