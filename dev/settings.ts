@@ -1,4 +1,4 @@
-import firebaseConfig from '@/firebase.json';
+import firebaseConfig from '../firebase.json';
 
 /** Firebase treats a `demo-` project as emulators only, and reaches no real service for it. */
 export const PROJECT_ID = 'demo-offdesk';
