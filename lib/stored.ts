@@ -7,6 +7,7 @@ export const STORAGE_KEYS = {
   installed: (secureKey: string) => `offdesk.installed.${secureKey}`,
   copy: 'offdesk.copy',
   lock: 'offdesk.lock',
+  signingOut: 'offdesk.signingOut',
   sentPostings: (dealerId: string) => `offdesk.sent.${dealerId}`,
 };
 

@@ -30,6 +30,8 @@ export function createDevice() {
       NetInfo.addEventListener(({ isConnected }) => onChange(isConnected !== false)),
 
     watchForeground(onChange: (inForeground: boolean) => void) {
+      // Android can rebuild the screens in a running app, and nobody listens in between.
+      onChange(AppState.currentState !== 'background');
       const subscription = AppState.addEventListener('change', (state) =>
         onChange(state !== 'background'),
       );

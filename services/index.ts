@@ -5,13 +5,16 @@ import { createDatabase } from './firebase/database';
 import type { Firebase } from './firebase/open';
 import type { Phone } from './phone';
 
-export const createServices = (firebase: Firebase, phone: Phone) => ({
-  auth: createAuthService(firebase.auth),
-  database: createDatabase(firebase.firestore),
-  call: createCaller(firebase.functions),
-  device: createDevice(),
-  phone,
-});
+export function createServices(firebase: Firebase, phone: Phone) {
+  const device = createDevice();
+  return {
+    auth: createAuthService(firebase.auth, device.storage),
+    database: createDatabase(firebase.firestore),
+    call: createCaller(firebase.functions),
+    device,
+    phone,
+  };
+}
 
 /** Everything outside the app. The entry point builds it and hands it in. */
 export type Services = ReturnType<typeof createServices>;

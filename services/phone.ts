@@ -19,7 +19,8 @@ export interface Phone {
   forgetShared: () => void;
 }
 
-const THIS_DEVICE_ONLY = { keychainAccessible: SecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY };
+// The phone may be locked as the app starts, and Firebase takes a keychain it cannot use for no session.
+const THIS_DEVICE_ONLY = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export const secureStorage: TextStore = {
   getItem: (key) => SecureStore.getItemAsync(key, THIS_DEVICE_ONLY),
@@ -50,11 +51,14 @@ export const phone: Phone = {
   unlock: async (promptMessage) =>
     (await LocalAuthentication.authenticateAsync({ promptMessage })).success,
 
-  // Android blanks an app in the switcher only by the flag that also stops screenshots.
+  // Android blanks an app in the switcher only by the flag that also stops screenshots. A rebuilt
+  // activity has lost the flag, and the library sets it again only after it was lifted.
   hideFromSwitcher: () =>
     Platform.OS === 'ios'
       ? ScreenCapture.enableAppSwitcherProtectionAsync(1)
-      : ScreenCapture.preventScreenCaptureAsync(),
+      : ScreenCapture.allowScreenCaptureAsync().then(() =>
+          ScreenCapture.preventScreenCaptureAsync(),
+        ),
 
   async shareCsv(fileName, csv) {
     const file = freshFile(fileName);

@@ -16,6 +16,9 @@ export const sentPostingSchema = z.object({
 
 export type Settlement = Resolution | { outcome: 'refused'; refusal: RefusalDetails };
 
+export const hasGoneThrough = (posting: SentPosting | undefined): boolean =>
+  ['posted', 'awaiting-approval'].includes(posting?.settlement?.outcome ?? '');
+
 export interface SentPosting extends z.infer<typeof sentPostingSchema> {
   /** Its own request is still waiting for an answer. */
   isInFlight?: boolean;

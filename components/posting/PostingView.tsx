@@ -12,6 +12,7 @@ import { t } from '@/i18n';
 import { isRefused } from '@/lib/failures';
 import { dotted } from '@/lib/format';
 import { postingFormSchema, type PostingFormValues } from '@/lib/postingForm';
+import { hasGoneThrough } from '@/stores/sentPostings';
 import { FormLoader } from '../forms/FormLoader';
 import { FormScreen } from '../forms/FormScreen';
 import { RecordRow } from '../ui/RecordRow';
@@ -49,7 +50,7 @@ function PostingForm({
 
   const returnToAccount = () => form.leave(() => router.dismissTo(`/accounts/${account.id}`));
   // What is typed here has gone through after all, and must not be left one tap from going again.
-  const hasArrived = ['posted', 'awaiting-approval'].includes(earlier?.settlement?.outcome ?? '');
+  const hasArrived = hasGoneThrough(earlier);
   const onArrived = useLatestCallback(returnToAccount);
   useEffect(() => {
     if (hasArrived) onArrived();

@@ -21,7 +21,12 @@ export function LockGate({ children }: { children: ReactNode }) {
 
   return (
     <>
-      <View aria-hidden={isLocked} style={[styles.desk, isLocked && styles.hidden]}>
+      {/* Flattened, it would come and go with the lock, and move every native screen each time. */}
+      <View
+        collapsable={false}
+        aria-hidden={isLocked}
+        style={[styles.desk, isLocked && styles.hidden]}
+      >
         {children}
       </View>
       {isLocked && (

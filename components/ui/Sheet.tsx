@@ -3,7 +3,7 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import {
   BackHandler,
   Keyboard,
@@ -15,6 +15,7 @@ import {
 } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
 import { RADIUS, SPACE } from '@/constants/layout';
 import { MOTION } from '@/constants/motion';
 import { paletteStyles } from '@/hooks/usePalette';
@@ -44,6 +45,16 @@ function Scrim({ animatedIndex, onPress }: BottomSheetBackdropProps & { onPress:
 }
 
 /**
+ * The library leaves an unmounted sheet on the screen if it had yet to slide in, or if a finger
+ * stops it sliding out. Nothing could close it then, so its container takes it away.
+ */
+function createContainer() {
+  const useIsGone = create(() => false);
+  const Container = ({ children }: { children?: ReactNode }) => (useIsGone() ? null : children);
+  return { Container, remove: () => useIsGone.setState(true) };
+}
+
+/**
  * Open for as long as it is mounted: `{isOpen && <Sheet … />}`. Each opening is a new modal, since
  * one that is dismissed while not showing never opens again. Android's keyboard would cover an
  * input, so put none in it.
@@ -53,15 +64,21 @@ export function Sheet({ title, onClose, closable = true, children }: Props) {
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const modal = useRef<BottomSheetModal>(null);
+  const [{ Container, remove }] = useState(createContainer);
+  const removal = useRef<ReturnType<typeof setTimeout>>(undefined);
   // It slides out after it was unmounted, and must not then close the sheet that replaced it.
   const close = () => {
     if (closable && modal.current) onClose();
   };
 
   useEffect(() => {
+    clearTimeout(removal.current);
     Keyboard.dismiss();
     modal.current?.present();
-  }, []);
+    return () => {
+      removal.current = setTimeout(remove, 2 * MOTION.sheetMs);
+    };
+  }, [remove]);
 
   useEffect(() => {
     if (Platform.OS !== 'android') return;
@@ -84,6 +101,7 @@ export function Sheet({ title, onClose, closable = true, children }: Props) {
       maxDynamicContentSize={height - insets.top - SPACE.lg}
       animationConfigs={{ duration: MOTION.sheetMs }}
       backdropComponent={(backdrop) => <Scrim {...backdrop} onPress={close} />}
+      containerComponent={Container}
       backgroundComponent={Surface}
       handleComponent={Handle}
     >

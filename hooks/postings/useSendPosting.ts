@@ -6,6 +6,8 @@ import type { Account } from '@/domain/records/directory';
 import { Refusal } from '@/domain/refusal';
 import { t } from '@/i18n';
 import { NotSent } from '@/lib/failures';
+import { useConnectionStore } from '@/stores/connection';
+import { useLockStore } from '@/stores/lock';
 import { amendSentPosting, useSentPostingsStore } from '@/stores/sentPostings';
 import { useCommand } from '../mutations/useCommand';
 import { useDealer } from '../session/useDealer';
@@ -42,7 +44,10 @@ export function useSendPosting({ id: accountId, number: accountNumber, currency 
     );
     // If the session ended meanwhile, nobody is here to be told, so it is settled at the next sign-in.
     const isAwaited = useSentPostingsStore.getState().postings.includes(sent);
-    if (!answer || !isAwaited) {
+    // Out of sight a toast would be missed, and the app may be closed before it is seen again.
+    const isInSight =
+      useConnectionStore.getState().inForeground && !useLockStore.getState().isLocked;
+    if (!answer || !isAwaited || !isInSight) {
       amendSentPosting(idempotencyKey, { isInFlight: false });
       return 'unknown';
     }

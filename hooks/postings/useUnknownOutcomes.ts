@@ -2,7 +2,13 @@ import { useEffect } from 'react';
 import { Refusal } from '@/domain/refusal';
 import { backoffMs } from '@/lib/backoff';
 import { isRefused } from '@/lib/failures';
-import { amendSentPosting, useSentPostingsStore, type Settlement } from '@/stores/sentPostings';
+import { dropDraft, useDraftStore } from '@/stores/draft';
+import {
+  amendSentPosting,
+  hasGoneThrough,
+  useSentPostingsStore,
+  type Settlement,
+} from '@/stores/sentPostings';
 import { queryClient } from '../queries/queryClient';
 import { useDealer } from '../session/useDealer';
 import { useCanWrite } from '../useConnection';
@@ -61,8 +67,14 @@ export function useUnknownOutcomes() {
     [services, canAsk, unsettledKey],
   );
 
-  return {
-    settled: postings?.find(({ settlement }) => settlement),
-    acknowledge: (key: string) => void strikeSent(services, dealerId, key),
-  };
+  function acknowledge(key: string) {
+    const told = postings?.find(({ idempotencyKey }) => idempotencyKey === key);
+    // After a new sign-in its form may still be loading, and would open ready to post it again.
+    const isItsDraft =
+      useDraftStore.getState().draft?.pathname === `/accounts/${told?.accountId}/post`;
+    if (isItsDraft && hasGoneThrough(told)) dropDraft();
+    void strikeSent(services, dealerId, key);
+  }
+
+  return { settled: postings?.find(({ settlement }) => settlement), acknowledge };
 }

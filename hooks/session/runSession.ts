@@ -14,8 +14,6 @@ const stopAll = (stops: Stop[]) => stops.splice(0).forEach((stop) => stop());
 
 function watchConnection({ device, database }: Services): Stop[] {
   return [
-    device.watchNetwork((hasNetwork) => useConnectionStore.setState({ hasNetwork })),
-    device.watchForeground((inForeground) => useConnectionStore.setState({ inForeground })),
     useConnectionStore.subscribe((now, before) => {
       const hasReturned = now.inForeground && !before.inForeground;
       if (hasReturned && isCacheAbandoned(Date.now())) {
@@ -24,6 +22,8 @@ function watchConnection({ device, database }: Services): Stop[] {
       }
       if (now.hasNetwork && (hasReturned || !before.hasNetwork)) void database.reconnect();
     }),
+    device.watchNetwork((hasNetwork) => useConnectionStore.setState({ hasNetwork })),
+    device.watchForeground((inForeground) => useConnectionStore.setState({ inForeground })),
   ];
 }
 

@@ -6,6 +6,8 @@ import {
   signOut,
   type Auth,
 } from 'firebase/auth';
+import { STORAGE_KEYS } from '@/lib/stored';
+import type { TextStore } from './sessionVault';
 
 export type AuthFailure =
   'wrong-credentials' | 'no-network' | 'too-many-attempts' | 'suspended' | 'unexpected';
@@ -25,21 +27,34 @@ export const authFailureOf = (error: unknown): AuthFailure =>
 
 const failureOrNull = (request: Promise<unknown>) => request.then(() => null, authFailureOf);
 
-export const createAuthService = (auth: Auth) => ({
-  watchUser: (onUser: (uid: string | null) => void) =>
-    onIdTokenChanged(auth, (user) => onUser(user?.uid ?? null)),
+export function createAuthService(auth: Auth, storage: TextStore) {
+  // On a stalled connection Firebase holds a sign-out for up to a minute after launch. The note on
+  // the phone has it finished at the next launch, and nobody is reported until it is.
+  async function leave() {
+    await failureOrNull(storage.setItem(STORAGE_KEYS.signingOut, 'yes'));
+    await signOut(auth);
+    await failureOrNull(storage.removeItem(STORAGE_KEYS.signingOut));
+  }
+  let leaving = failureOrNull(
+    storage.getItem(STORAGE_KEYS.signingOut).then((note) => (note ? leave() : undefined)),
+  );
 
-  signIn: (email: string, password: string) =>
-    failureOrNull(signInWithEmailAndPassword(auth, email, password)),
+  return {
+    watchUser: (onUser: (uid: string | null) => void) =>
+      onIdTokenChanged(auth, () => void leaving.then(() => onUser(auth.currentUser?.uid ?? null))),
 
-  signOut: () => signOut(auth),
+    signIn: (email: string, password: string) =>
+      failureOrNull(signInWithEmailAndPassword(auth, email, password)),
 
-  /** Fetches the dealer's new claims. Offline it can wait for the hourly refresh. */
-  refreshToken: () => failureOrNull(auth.currentUser?.getIdToken(true) ?? Promise.resolve()),
+    signOut: () => (leaving = failureOrNull(leave())),
 
-  /** Also the invitation. An unknown or suspended address looks like a success. */
-  async sendPasswordLink(email: string) {
-    const failure = await failureOrNull(sendPasswordResetEmail(auth, email));
-    return failure === 'wrong-credentials' || failure === 'suspended' ? null : failure;
-  },
-});
+    /** Fetches the dealer's new claims. Offline it can wait for the hourly refresh. */
+    refreshToken: () => failureOrNull(auth.currentUser?.getIdToken(true) ?? Promise.resolve()),
+
+    /** Also the invitation. An unknown or suspended address looks like a success. */
+    async sendPasswordLink(email: string) {
+      const failure = await failureOrNull(sendPasswordResetEmail(auth, email));
+      return failure === 'wrong-credentials' || failure === 'suspended' ? null : failure;
+    },
+  };
+}
