@@ -7,6 +7,7 @@ import { useOutcomeToast } from '@/hooks/postings/useOutcomeToast';
 import { useDealer, useIsAdmin } from '@/hooks/session/useDealer';
 import { t } from '@/i18n';
 import { ConfirmSheet } from '../common/ConfirmSheet';
+import { LeaveGuard } from '../navigation/LeaveGuard';
 import { OrderSheet } from '../posting/OrderSheet';
 import { Button } from '../ui/Button';
 import { TextField } from '../ui/TextField';
@@ -88,6 +89,7 @@ export function ApprovalActions({ approval }: { approval: Approval }) {
           />
         </>
       )}
+      <LeaveGuard active={isPending && comment !== ''} />
       {asked && sheetFor(asked)}
     </>
   );

@@ -7,6 +7,7 @@ import { useValuedAccount } from '@/hooks/live/account';
 import { useCommand } from '@/hooks/mutations/useCommand';
 import { useOutcomeToast } from '@/hooks/postings/useOutcomeToast';
 import { t } from '@/i18n';
+import { LeaveGuard } from '../navigation/LeaveGuard';
 import { OrderSheet } from '../posting/OrderSheet';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
@@ -53,6 +54,7 @@ export function ReversalPanel({ original, reversalId }: Props) {
           />
         </>
       )}
+      <LeaveGuard active={comment !== '' && !reversalId} />
       {isAsking && valued && (
         <OrderSheet
           valued={valued}
@@ -64,6 +66,7 @@ export function ReversalPanel({ original, reversalId }: Props) {
               terms,
               valued.account,
             );
+            setComment('');
             setAsking(false);
           }}
         />

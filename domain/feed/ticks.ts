@@ -5,7 +5,7 @@ import type { Day, Instant } from '../time';
 
 export const CLOSE_INTERVAL_MS = 5 * 60_000;
 
-export const closeStartMs = (time: Instant): number =>
+const closeStartMs = (time: Instant): number =>
   Math.floor(Date.parse(time) / CLOSE_INTERVAL_MS) * CLOSE_INTERVAL_MS;
 
 /** What a batch's ticks did to one symbol. */

@@ -19,7 +19,7 @@ export interface Decision {
   risks: Risk[];
 }
 
-export const lowersFunds = (change: Funds): boolean => netMinor(change) < 0;
+const lowersFunds = (change: Funds): boolean => netMinor(change) < 0;
 
 function shortfall(reason: RefusalReason, available: Decimal, currency: string): Refusal {
   const amount = amountText(available.gt(0) ? available : ZERO, currency, 'towardZero');

@@ -16,7 +16,6 @@ export const scopeSchema = z.object({
   from: optional(day),
   to: optional(day),
 });
-export type ScopeInput = z.input<typeof scopeSchema>;
 export type ScopeRequest = z.output<typeof scopeSchema>;
 
 /** `from` alone runs to today, and `to` alone is that one day. */
