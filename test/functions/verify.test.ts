@@ -93,6 +93,18 @@ test('an altered running total, leg and day total each name their group', async 
   ]);
 });
 
+test('a transaction altered by hand names its account and its group', async ({ brokerage }) => {
+  await tradedDesk(brokerage);
+  const [{ id }] = await brokerage.list('moneyTransactions', { type: 'deposit' });
+  await byHand(brokerage, 'moneyTransactions', id).update({ 'change.balanceMinor': 500.5 });
+
+  const balances = (await differencesIn(brokerage)).filter(({ figure }) => figure === 'balance');
+  expect(balances).toMatchObject([
+    { subject: { number: 100001 }, stored: '512.34', recomputed: '17.345' },
+    { subject: { name: 'Standard' }, stored: '500.00', recomputed: '5.005' },
+  ]);
+});
+
 test('pages report progress, and read one instant while trading goes on', async ({ brokerage }) => {
   const { account } = await longHistory(brokerage);
   const { pages, differences } = await verifyWhole(brokerage.admin, async () => {

@@ -1,6 +1,5 @@
 import type { DocumentData, Query } from 'firebase-admin/firestore';
 import type { Flows } from '@/domain/ledger/flows';
-import { netMinor } from '@/domain/ledger/funds';
 import type { CollectionName, Collections } from '@/domain/records/collections';
 import type { Funds } from '@/domain/records/directory';
 import type { MonthOfDays, Writer } from '@/domain/records/totals';
@@ -60,13 +59,16 @@ interface Effect {
   flows: Partial<Flows>;
 }
 
+/** Unguarded, so that a row which was spoilt by hand shows as a difference and stops no check. */
+const netOf = (change: Funds) => change.balanceMinor + change.creditMinor;
+
 /** Every row that moves money. */
 const moneyStreams = (figuresOf: (effect: Effect, spot: Spot) => Figure[]): Stream[] => [
   stream(
     'moneyTransactions',
     ['bookId', 'day', 'source', 'countsAs', 'change'],
     ({ bookId, source, countsAs, change }, spot) => {
-      const flows = { [countsAs]: netMinor(change), moneyCount: 1 };
+      const flows = { [countsAs]: netOf(change), moneyCount: 1 };
       return figuresOf({ bookId, writer: source === null ? 'desk' : 'feed', change, flows }, spot);
     },
     { partField: 'day' },
@@ -112,7 +114,7 @@ const BY_ACCOUNT: Pass = {
     ...moneyStreams(({ bookId, change, flows }, [id, , day]) => [
       ...dayFigures(id, bookId, day, flows),
       ...fundsFigures(id, '', change),
-      runningFigure(id, '', 'funds', netMinor(change)),
+      runningFigure(id, '', 'funds', netOf(change)),
       runningFigure(id, bookId, 'balanceLeftBehind', change.balanceMinor),
       runningFigure(id, bookId, 'creditLeftBehind', change.creditMinor),
     ]),

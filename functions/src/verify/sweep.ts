@@ -1,9 +1,4 @@
-import {
-  FieldPath,
-  type DocumentData,
-  type Query,
-  type QueryDocumentSnapshot,
-} from 'firebase-admin/firestore';
+import { FieldPath, type DocumentData, type Query } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { decimal, ZERO, type Decimal } from '@/domain/decimal';
 import { isPresent, keysOf } from '@/domain/lists';
@@ -62,11 +57,6 @@ interface Row extends Bookmark {
   figures: Figure[];
 }
 
-const WITH_ID = {
-  toFirestore: (data: DocumentData) => data,
-  fromFirestore: (document: QueryDocumentSnapshot) => ({ id: document.id, data: document.data() }),
-};
-
 function upTo(query: Query, stream: Stream, [owner, section, part]: Spot): Query {
   if (stream.section > section) return query.endBefore(owner);
   return stream.section === section && stream.partField
@@ -89,14 +79,15 @@ async function readStream(
   if (fromOwner) query = query.startAt(fromOwner);
   if (end) query = upTo(query, stream, end);
 
-  const documents = await reader.list(query.limit(ROWS_PER_STREAM).withConverter(WITH_ID));
-  return documents.map(({ id, data }) => {
+  const documents = await reader.snapshots(query.limit(ROWS_PER_STREAM));
+  return documents.map((document) => {
+    const data = document.data();
     const spot: Spot = [
       String(data[ownerField]),
       section,
       partField ? String(data[partField]) : '',
     ];
-    return { id, data, spot, figures: stream.figuresOf(data, spot) };
+    return { id: document.id, data, spot, figures: stream.figuresOf(data, spot) };
   });
 }
 
