@@ -9,6 +9,7 @@ import { openFirebase, securePersistence } from '@/services/firebase/open';
 import { phone, secureStorage } from '@/services/phone';
 import { HOST, PORTS, PROJECT_ID, REGION } from './settings';
 import { browserPhone } from './standIns/browserPhone';
+import './standIns/coveredScreens.css';
 
 const host = process.env.EXPO_PUBLIC_EMULATOR_HOST ?? HOST;
 const inBrowser = Platform.OS === 'web';

@@ -21,12 +21,14 @@ function valueLabel(value: AuditValue): string {
   return dotted([value].flat().join(', ')) || t('common.dash');
 }
 
-function Change({ field, before, after }: FieldChange) {
+function Change({ field, before, after, isNew }: FieldChange & { isNew: boolean }) {
   return (
     <Text variant="caption" tone="muted">
       {t(`controls.audit.field.${field}`, field)}:{' '}
       <Text variant="caption">
-        {t('controls.audit.change', { before: valueLabel(before), after: valueLabel(after) })}
+        {isNew
+          ? valueLabel(after)
+          : t('controls.audit.change', { before: valueLabel(before), after: valueLabel(after) })}
       </Text>
     </Text>
   );
@@ -48,7 +50,11 @@ export function AuditCard({ entry }: { entry: AuditEntry }) {
       </Text>
       <Column gap="xs">
         {entry.changes.map((change) => (
-          <Change key={change.field} {...change} />
+          <Change
+            key={change.field}
+            {...change}
+            isNew={change.before === null && entry.action !== 'edit'}
+          />
         ))}
         {entry.comment !== '' && <Text variant="caption">“{entry.comment}”</Text>}
       </Column>

@@ -51,6 +51,7 @@ export function ListBody<Row>({
       // By default a new first row would land above the view.
       maintainVisibleContentPosition={{ disabled: true }}
       {...list}
+      tabIndex={0}
       data={rows}
       keyExtractor={keyOf}
       renderItem={({ item }) => renderRow(item)}

@@ -75,5 +75,5 @@ const useStyles = paletteStyles((palette) => ({
   },
   divided: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: palette.border.faint },
   value: { marginLeft: 'auto', maxWidth: '100%' },
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, minWidth: 0 },
 }));

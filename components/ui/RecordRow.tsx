@@ -33,9 +33,9 @@ export function RecordRow({ title, badges = [], subtitle, facts = [], onPress }:
             </Text>
           )}
           {facts.length > 0 && (
-            <Row wrap gap="xs" style={styles.facts}>
+            <Row wrap gap="xs">
               {facts.map(({ icon, text }) => (
-                <Row key={icon} gap="xs" style={styles.shrinks}>
+                <Row key={icon} gap="xs" style={styles.fact}>
                   <Icon name={icon} size={12} tone="muted" />
                   <Text variant="small" tone="muted" style={styles.shrinks}>
                     {text}
@@ -51,4 +51,7 @@ export function RecordRow({ title, badges = [], subtitle, facts = [], onPress }:
   );
 }
 
-const styles = StyleSheet.create({ shrinks: { flexShrink: 1 }, facts: { columnGap: SPACE.row } });
+const styles = StyleSheet.create({
+  shrinks: { flexShrink: 1, minWidth: 0 },
+  fact: { flexShrink: 1, marginRight: SPACE.sm },
+});

@@ -22,6 +22,8 @@ interface Source<Page, Cursor> {
   nextOf?: (page: Page) => Cursor | undefined;
 }
 
+const STILL_UNANSWERED = new Error('The server has not answered yet.');
+
 const isWithdrawn = (error: unknown) => isRefused(error, 'not-allowed', 'not-found');
 
 /** The one cached read. Its data is the pages loaded so far; the first is kept for offline use. */
@@ -60,6 +62,9 @@ export function useCachedRead<Page, Cursor = never>(
       ),
   });
 
+  // TanStack clears the error at each new try, which would flicker between failed and loading.
+  const hasFailed = query.errorUpdatedAt > query.dataUpdatedAt;
+  const error = query.error ?? (hasFailed ? STILL_UNANSWERED : null);
   const pages =
     !enabled || isWithdrawn(query.error) ? undefined : (query.data?.pages ?? (copy && [copy.data]));
   const confirmedAtMs = copy?.savedAtMs ?? query.dataUpdatedAt;
@@ -67,11 +72,11 @@ export function useCachedRead<Page, Cursor = never>(
     query.isFetching &&
     !query.isFetchingNextPage &&
     nowMs - confirmedAtMs > UNMARKED_COPY_MS + (everyMs ?? 0);
-  const isCopy = !isOnline || isCatchingUp || (query.isError && !query.isFetchNextPageError);
+  const isCopy = !isOnline || isCatchingUp || (hasFailed && !query.isFetchNextPageError);
   const last = pages?.at(-1);
   return {
     data: pages,
-    error: query.error,
+    error,
     copyFromMs: pages && isCopy ? confirmedAtMs : null,
     refresh: async () => isActive && query.refetch(),
     hasMore: last !== undefined && nextOf?.(last) !== undefined,

@@ -8,7 +8,7 @@ export const controls = {
     title: 'Inbox',
     tabLabel: '{{label}}, {{count}} in the inbox',
     toDecide: 'For you to decide',
-    troubled: 'Not in the trading system',
+    troubled: 'Not accepted',
     mine: 'Your requests',
     empty: 'Nothing needs you',
     emptyHint:
