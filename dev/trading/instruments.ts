@@ -1,6 +1,6 @@
 import type { SymbolSpec } from '@/domain/schemas/feed';
 
-export interface Instrument {
+interface Instrument {
   spec: SymbolSpec;
   /** The price that it wanders around. */
   level: number;
