@@ -1,13 +1,15 @@
 import type { ComponentType } from 'react';
 import type { Collections } from '@/domain/records/collections';
 import type { Office } from '@/domain/records/directory';
-import { useDirectoryList } from '@/hooks/directory/lists';
+import { useDirectorySearch } from '@/hooks/directory/useDirectorySearch';
 import { useLiveList } from '@/hooks/live/useLive';
 import type { Reading } from '@/hooks/reading';
 import { useIsAdmin } from '@/hooks/session/useDealer';
+import { t } from '@/i18n';
 import type { PagedList } from '@/lib/directoryLists';
 import { matching } from '@/lib/matching';
 import { ListBody } from '../common/ListBody';
+import { Notice } from '../ui/Notice';
 import { NO_MATCHES, promptToCreate } from './emptyStates';
 import { AccountRow, ClientRow, GroupRow, OfficeRow, type RowProps } from './rows';
 
@@ -49,13 +51,14 @@ export function RecordList<Name extends PagedList>({
   search,
 }: Props & { list: Name }) {
   const isAdmin = useIsAdmin();
-  const reading = useDirectoryList(list, undefined, search);
+  const reading = useDirectorySearch(list, search);
   const nextStep = useNextStep(list, search === '' && reading.data?.length === 0);
   const ListRow: ComponentType<RowProps<Collections[Name]>> = ROWS[list];
   const codes = new Map(offices.data?.map(({ id, code }) => [id, code]));
   return (
     <ListBody
       reading={reading}
+      header={reading.isPartial && <Notice tone="muted" text={t('directory.partialSearch')} />}
       keyOf={({ id }) => id}
       renderRow={(record) => <ListRow record={record} officeCode={codes.get(record.officeId)} />}
       empty={search === '' ? promptToCreate(nextStep, isAdmin) : NO_MATCHES}

@@ -2,6 +2,7 @@ export const directory = {
   subtitle: 'Everyone on the book',
   lists: 'List',
   showMore: 'Show more',
+  partialSearch: 'Only the rows on this phone were searched. The book may have more.',
   offices: {
     title: 'Offices',
     search: 'Search by code or name',

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { Saved } from '@/domain/calls/directory';
 import { lockedAccountFields } from '@/domain/locks';
 import { ACCOUNT_STATUSES } from '@/domain/records/directory';
@@ -25,7 +25,12 @@ const STATUS_OPTIONS = ACCOUNT_STATUSES.map((value) => ({
   label: t(`terms.accountStatus.${value}`),
 }));
 
-function AccountForm({ title, record, start }: Opened<'accounts'> & { start?: Start }) {
+interface Props extends Opened<'accounts'> {
+  start?: Start;
+  onDeleted: () => void;
+}
+
+function AccountForm({ title, record, start, onDeleted }: Props) {
   const announce = useAnnounce();
   const create = useCommand('createAccount');
   const edit = useCommand('saveAccount');
@@ -59,14 +64,7 @@ function AccountForm({ title, record, start }: Opened<'accounts'> & { start?: St
         onPress: () => form.submit(attachesWithHistory ? () => setConfirming(true) : form.save),
       }}
       onReload={form.reload}
-      footer={
-        record && (
-          <DeleteAccount
-            account={record}
-            onDeleted={() => form.leave(() => router.dismissTo('/directory'))}
-          />
-        )
-      }
+      footer={record && <DeleteAccount account={record} onDeleted={onDeleted} />}
     >
       <OwnerFields control={control} lockOf={lockOf} account={record} />
       <ServerFields control={control} lockOf={lockOf} />
@@ -95,9 +93,17 @@ function AccountForm({ title, record, start }: Opened<'accounts'> & { start?: St
 }
 
 export function AccountFormView({ id, start }: { id?: string; start?: Start }) {
+  // Kept out here, since the form goes with its record, often before the deletion is answered.
+  const [isDeleted, setDeleted] = useState(false);
+  useEffect(() => {
+    if (isDeleted) router.dismissTo('/directory');
+  }, [isDeleted]);
+
   return (
     <RecordLoader from="accounts" id={id}>
-      {(opened) => <AccountForm {...opened} start={start} />}
+      {(opened) =>
+        !isDeleted && <AccountForm {...opened} start={start} onDeleted={() => setDeleted(true)} />
+      }
     </RecordLoader>
   );
 }
