@@ -1,37 +1,24 @@
 const UNTRANSPILED = [
   '(jest-)?react-native',
   '@react-native',
-  'expo',
-  '@expo',
+  '@?expo',
   '@react-navigation',
   '@?firebase',
   '@shopify/flash-list',
   '@gorhom',
 ];
 
-module.exports = {
-  testTimeout: 120_000,
-  projects: ['ios', 'android'].map((platform) => ({
+function projectFor(platform) {
+  const presets = [require.resolve('expo/internal/babel-preset')];
+  const babel = ['babel-jest', { presets, caller: { name: 'metro', bundler: 'metro', platform } }];
+  return {
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/test/native'],
     setupFiles: ['<rootDir>/test/native/nativeModules.ts'],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
-    transform: {
-      '\\.(m?[jt]sx?)$': [
-        'babel-jest',
-        {
-          presets: [require.resolve('expo/internal/babel-preset')],
-          caller: { name: 'metro', bundler: 'metro', platform },
-        },
-      ],
-      '\\.[jt]sx?$': [
-        'babel-jest',
-        {
-          presets: [require.resolve('expo/internal/babel-preset')],
-          caller: { name: 'metro', bundler: 'metro', platform },
-        },
-      ],
-    },
+    transform: { '\\.[jt]sx?$': babel, '\\.mjs$': babel },
     transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED.join('|')})`],
-  })),
-};
+  };
+}
+
+module.exports = { testTimeout: 120_000, projects: ['ios', 'android'].map(projectFor) };

@@ -66,7 +66,7 @@ test('an adjustment is posted from a keypad that has a comma and no minus', asyn
 
 test('a build with no configuration says what is missing', () => {
   render(
-    <SafeAreaProvider>
+    <SafeAreaProvider initialMetrics={{ insets: { top: 47, right: 0, bottom: 34, left: 0 } }}>
       <UnconfiguredView {...readConfig()} />
     </SafeAreaProvider>,
   );
