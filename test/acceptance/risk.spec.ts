@@ -79,4 +79,9 @@ test('exposure follows prices and filters, and a symbol opens its holders', asyn
   await phone.expectAccessible();
   await phone.tap(/100002.*Short 1 lot/);
   await expect(phone.figure('Floating P/L')).toContainText('−800.00 USD');
+
+  await phone.page.goto(`/symbols/${encodeURIComponent(symbol)}`);
+  await expect(phone.fact('Net value')).toContainText('222,000.00 USD');
+  await phone.tap('Accounts');
+  await expect(phone.heading('EUR/USD exposure')).toBeVisible();
 });
