@@ -13,6 +13,9 @@ export interface BookKey {
 
 export const bookIdOf = (groupId: string, type: AccountType): string => `${groupId}_${type}`;
 
+export const accountTypeOf = (bookId: string): AccountType =>
+  bookId.endsWith('_demo') ? 'demo' : 'live';
+
 export function bookKeyOf(account: Pick<Account, 'officeId' | 'groupId' | 'type'>): BookKey {
   const { officeId, groupId, type } = account;
   return { bookId: bookIdOf(groupId, type), officeId, groupId, accountType: type };
@@ -46,6 +49,7 @@ export interface BookMonth extends MonthOfDays {
 export interface AccountMonth extends MonthOfDays {
   accountId: string;
   accountNumber: number;
+  accountType: AccountType;
 }
 
 export const bookMonthId = ({ bookId, month, writer }: Omit<BookMonth, 'days'>): string =>

@@ -18,6 +18,8 @@ export interface Scope {
   /** In order of code. */
   offices: Office[];
   books: Book[];
+  /** No office or group of the brokerage is left out. */
+  isWhole: boolean;
   accountType: AccountTypeChoice;
   /** What the totals are shown in. */
   currency: string;

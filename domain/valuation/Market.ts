@@ -3,6 +3,7 @@ import { ascending } from '../lists';
 import type { Price } from '../records/market';
 import type { SymbolSpec } from '../schemas/feed';
 import { isStale } from '../time';
+import { quotient } from './quotient';
 import { exactly, mergeNames, unknown, type Valued } from './valued';
 
 export const PIVOT_CURRENCY = 'USD';
@@ -79,7 +80,7 @@ export class Market {
     if (!rate) return unknown(...mergeNames(figure.missing, [from, to]));
     const product = figure.known.times(rate.times);
     return {
-      known: rate.per.eq(ONE) ? product : product.div(rate.per),
+      known: rate.per.eq(ONE) ? product : quotient(product, rate.per),
       missing: figure.missing,
       stale: mergeNames(figure.stale, rate.stale),
     };

@@ -70,5 +70,19 @@ export function addLegs(legs: readonly Leg[], changes: readonly Leg[]): Leg[] {
     .filter((leg) => leg.positions !== 0);
 }
 
+/** `addLegs` on packed legs. A trade mostly changes one leg of many, and only that one is parsed. */
+export function addToPacked(packed: PackedLegs, changes: readonly Leg[]): PackedLegs {
+  const [change, another] = changes;
+  // Quotation marks in a symbol are escaped, so this text can only be the start of that leg.
+  const head = JSON.stringify({ symbol: change?.symbol, side: change?.side }).slice(0, -1);
+  const start = change && !another ? packed.indexOf(head) : -1;
+  if (start >= 0) {
+    const end = packed.indexOf('}', start + head.length) + 1;
+    const [leg] = addLegs(unpackLegs(`[${packed.slice(start, end)}]`), changes);
+    if (leg) return packed.slice(0, start) + JSON.stringify(leg) + packed.slice(end);
+  }
+  return packLegs(addLegs(unpackLegs(packed), changes));
+}
+
 export const countPositions = (legs: readonly Leg[]): number =>
   legs.reduce((count, leg) => count + leg.positions, 0);

@@ -6,6 +6,7 @@ import { floatingPlOf } from './floating';
 import { unpackLegs } from './legs';
 import { usedMarginOf, type MarginTerms } from './margin';
 import type { Market } from './Market';
+import { quotient } from './quotient';
 import { caveatsOf, isPartial, type Valued } from './valued';
 
 /** An account is near margin call at or below this many times its group's level. */
@@ -70,7 +71,7 @@ export function freeFundsOf({ balanceMinor, currency, usedMargin }: Standing): D
 export function marginLevelPctOf(standing: Standing): Decimal | null {
   const equity = equityOf(standing);
   const margin = decimal(standing.usedMargin ?? 0);
-  return equity === null || margin.eq(0) ? null : equity.times(100).div(margin);
+  return equity === null || margin.eq(0) ? null : quotient(equity.times(100), margin);
 }
 
 export function marginStateOf(standing: Standing): MarginState {

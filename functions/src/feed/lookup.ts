@@ -39,7 +39,9 @@ export async function findAccount(
   event: FeedEvent,
 ): Promise<Account | undefined> {
   const id = await findAccountId(work, source, event);
-  return id === undefined ? undefined : work.get('accounts', id);
+  if (id === undefined) return undefined;
+  await work.preloadAccount(id);
+  return work.get('accounts', id);
 }
 
 /** Loads what the events will ask for in three round trips, in place of three for each. */

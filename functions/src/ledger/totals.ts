@@ -3,7 +3,7 @@ import { addFunds, NO_FUNDS } from '@/domain/ledger/funds';
 import type { Account, Funds } from '@/domain/records/directory';
 import { accountMonthId, bookMonthId, type Writer } from '@/domain/records/totals';
 import { monthOf, type Day } from '@/domain/time';
-import { addLegs, packLegs, unpackLegs, type Leg } from '@/domain/valuation/legs';
+import { addToPacked, packLegs, type Leg } from '@/domain/valuation/legs';
 import type { Work } from '../store/Work';
 
 export function addToDeskTotals(work: Work, bookId: string, change: Funds, accounts = 0): void {
@@ -21,7 +21,7 @@ export async function addToFeedTotals(
   work.put('feedTotals', bookId, {
     bookId,
     ...addFunds(totals ?? NO_FUNDS, change),
-    legs: packLegs(addLegs(totals ? unpackLegs(totals.legs) : [], legs)),
+    legs: addToPacked(totals?.legs ?? packLegs([]), legs),
   });
 }
 
@@ -34,7 +34,12 @@ export function addToDayTotals(
 ): void {
   const key = { bookId: account.bookId, month: monthOf(day) };
   const ofBook = { ...key, writer };
-  const ofAccount = { ...key, accountId: account.id, accountNumber: account.number };
+  const ofAccount = {
+    ...key,
+    accountId: account.id,
+    accountNumber: account.number,
+    accountType: account.type,
+  };
   const deltas = { days: { [day]: flows } };
   work.increment('bookMonths', bookMonthId(ofBook), ofBook, deltas);
   work.increment('accountMonths', accountMonthId(ofAccount), ofAccount, deltas);

@@ -1,12 +1,31 @@
 import type { AccountRow } from '@/domain/calls/status';
 import { sumFlows } from '@/domain/ledger/flows';
 import { minorText } from '@/domain/money';
+import type { Account } from '@/domain/records/directory';
+import { accountMonthId } from '@/domain/records/totals';
 import type { Scope } from '@/domain/status/scope';
+import { monthOf, type DayRange } from '@/domain/time';
 import type { Market } from '@/domain/valuation/Market';
 import { figuresOf, standingOf } from '@/domain/valuation/standing';
 import type { Reader } from '../store/Reader';
 import { duringRange } from './books';
 import { bookIdsOf } from './scope';
+
+/** An account that was never edited has had one book, so its month is found with no query. */
+async function readMonths(reader: Reader, accounts: Account[], range: DayRange) {
+  const month = monthOf(range.from);
+  const needsQuery = ({ createdAt, updatedAt }: Account) =>
+    createdAt !== updatedAt || month !== monthOf(range.to);
+  const monthIds = accounts
+    .filter((account) => !needsQuery(account))
+    .map(({ id: accountId, bookId }) => accountMonthId({ accountId, bookId, month }));
+  const otherIds = accounts.filter(needsQuery).map(({ id }) => id);
+  const found = await Promise.all([
+    reader.getAll('accountMonths', monthIds),
+    reader.listIn(duringRange(reader.collection('accountMonths'), range), 'accountId', otherIds),
+  ]);
+  return found.flat();
+}
 
 /** Adds each account's own figures, in its own currency, to one page of rows. */
 export async function withAccountFigures<Row extends { accountId: string }>(
@@ -16,10 +35,7 @@ export async function withAccountFigures<Row extends { accountId: string }>(
   rows: Row[],
 ): Promise<(Row & AccountRow)[]> {
   const ids = rows.map(({ accountId }) => accountId);
-  const [months] = await Promise.all([
-    reader.listIn(duringRange(reader.collection('accountMonths'), scope.range), 'accountId', ids),
-    reader.getAll('accounts', ids),
-  ]);
+  const months = await readMonths(reader, await reader.getAll('accounts', ids), scope.range);
   const bookIds = new Set(bookIdsOf(scope));
 
   const filled = rows.map(async (row) => {

@@ -2,7 +2,7 @@ import type { Query } from 'firebase-admin/firestore';
 import { sumFlows } from '@/domain/ledger/flows';
 import { addFunds, NO_FUNDS } from '@/domain/ledger/funds';
 import { groupBy } from '@/domain/lists';
-import type { MonthOfDays } from '@/domain/records/totals';
+import { bookMonthId, type MonthOfDays } from '@/domain/records/totals';
 import type { Book, Scope } from '@/domain/status/scope';
 import { valueBook, type BookTotals } from '@/domain/status/totals';
 import { monthOf, type Day } from '@/domain/time';
@@ -33,16 +33,23 @@ export async function readBookTotals(reader: Reader, book: Book): Promise<BookTo
   };
 }
 
+/** One month's are asked for by id, so that they travel with the running totals. */
+function readFeedMonths(reader: Reader, scope: Scope) {
+  const month = monthOf(scope.range.from);
+  if (month === monthOf(scope.range.to)) {
+    const ids = bookIdsOf(scope).map((bookId) => bookMonthId({ bookId, month, writer: 'feed' }));
+    return reader.getAll('bookMonths', ids);
+  }
+  const ofFeed = reader.collection('bookMonths').where('writer', '==', 'feed');
+  return reader.listIn(duringRange(ofFeed, scope.range), 'bookId', bookIdsOf(scope));
+}
+
 /** Values a scope from its running totals: three documents a book, and no account or position. */
 export async function readValuedBooks(reader: Reader, scope: Scope) {
-  const feedMonths = duringRange(
-    reader.collection('bookMonths').where('writer', '==', 'feed'),
-    scope.range,
-  );
   const [market, totals, months] = await Promise.all([
     readMarket(reader),
     Promise.all(scope.books.map((book) => readBookTotals(reader, book))),
-    reader.listIn(feedMonths, 'bookId', bookIdsOf(scope)),
+    readFeedMonths(reader, scope),
   ]);
   const monthsByBook = groupBy(months, ({ bookId }) => bookId);
   const books = totals.map((ofBook) => {

@@ -1,6 +1,7 @@
 import { amountText } from '@/domain/money';
 import { totalsOf } from '@/domain/status/totals';
 import type { Handler } from '../calls/context';
+import { readMarket } from '../store/market';
 import { readPage } from '../store/snapshot';
 import { withAccountFigures } from './accountRows';
 import { readValuedBooks } from './books';
@@ -10,10 +11,15 @@ import { readScope } from './scope';
 export const getBreakdown: Handler<'getBreakdown'> = (context, request) =>
   readPage(context, request.cursor, rankingPlaceSchema, async (reader, { place, cursorAt }) => {
     const { figure } = request;
-    const scope = await readScope(reader, context.dealer, request);
+    const [scope, market] = await Promise.all([
+      readScope(reader, context.dealer, request),
+      readMarket(reader),
+    ]);
     const { currency } = scope;
-    const { books, market } = await readValuedBooks(reader, scope);
-    const { ranks, next } = await rankPage({ reader, scope, market, figure }, place);
+    const [{ books }, { ranks, next }] = await Promise.all([
+      readValuedBooks(reader, scope),
+      rankPage({ reader, scope, market, figure }, place),
+    ]);
 
     const rows = ranks.map(({ accountId, value, partial }) => ({
       accountId,

@@ -1,3 +1,4 @@
+import type { Query } from 'firebase-admin/firestore';
 import { isAdmin, requireOffice } from '@/domain/access';
 import { ascending } from '@/domain/lists';
 import type { Group, Office } from '@/domain/records/directory';
@@ -48,6 +49,7 @@ export async function readScope(
   return {
     offices,
     books: booksOf(offices, groups, accountType),
+    isWhole: isAdmin(dealer) && !request.officeId && !request.groupId,
     accountType,
     currency: home?.baseCurrency ?? PIVOT_CURRENCY,
     range: rangeOfScope(request, reader.today),
@@ -55,3 +57,15 @@ export async function readScope(
 }
 
 export const bookIdsOf = (scope: Pick<Scope, 'books'>): string[] => scope.books.map(({ id }) => id);
+
+/** The rows that lie in a scope's books. The whole brokerage's are one query, however many groups. */
+export function listInScope<Row extends { bookId: string }>(
+  reader: Reader,
+  scope: Scope,
+  rows: Query<Row>,
+  typeField: 'type' | 'accountType',
+): Promise<Row[]> {
+  const { isWhole, accountType } = scope;
+  if (!isWhole) return reader.listIn(rows, 'bookId', bookIdsOf(scope));
+  return reader.list(accountType === 'all' ? rows : rows.where(typeField, '==', accountType));
+}

@@ -3,6 +3,7 @@ import type {
   CollectionReference,
   DocumentData,
   Query,
+  ReadOptions,
   Transaction,
 } from 'firebase-admin/firestore';
 import { QUERY_COMBINATIONS } from '@/domain/limits';
@@ -11,20 +12,24 @@ import type { CollectionName, Collections } from '@/domain/records/collections';
 import { mustExist } from '@/domain/refusal';
 import { instantOf, type Day, type Instant } from '@/domain/time';
 import type { Server } from '../server';
+import { ACCOUNT_FIELDS } from './accountFields';
 
 /** Typed reads for one request. Documents asked for together travel together, and only once. */
 export class Reader {
-  private readonly loader: DataLoader<string, DocumentData | undefined>;
+  private readonly loader = this.loaderOf();
+  private readonly accountLoader = this.loaderOf({ fieldMask: ACCOUNT_FIELDS });
 
   constructor(
     readonly server: Server,
     protected readonly transaction?: Transaction,
     private fixedNowMs?: number,
-  ) {
-    this.loader = new DataLoader(async (paths) => {
-      const snapshots = await (transaction ?? server.db).getAll(
-        ...paths.map((path) => server.db.doc(path)),
-      );
+  ) {}
+
+  private loaderOf(options: ReadOptions = {}) {
+    return new DataLoader<string, DocumentData | undefined>(async (paths) => {
+      const { db } = this.server;
+      const refs = paths.map((path) => db.doc(path));
+      const snapshots = await (this.transaction ?? db).getAll(...refs, options);
       return snapshots.map((snapshot) => snapshot.data());
     });
   }
@@ -48,6 +53,15 @@ export class Reader {
 
   get<Name extends CollectionName>(name: Name, id: string) {
     return this.loader.load(`${name}/${id}`) as Promise<Collections[Name] | undefined>;
+  }
+
+  /**
+   * From here on, `get` gives the account without its search tokens, which are most of its bytes.
+   * Only for work that patches accounts and never puts one back whole.
+   */
+  async preloadAccount(id: string): Promise<void> {
+    const path = `accounts/${id}`;
+    this.loader.prime(path, await this.accountLoader.load(path));
   }
 
   /** Refuses with `not-found`. */

@@ -9,6 +9,7 @@ import type { Funds } from '@/domain/records/directory';
 import type { Side } from '@/domain/records/history';
 import {
   accountMonthId,
+  accountTypeOf,
   bookMonthId,
   type MonthOfDays,
   type Writer,
@@ -79,7 +80,7 @@ export async function correctAccount(
     const key = { accountId, accountNumber: number ?? 0, bookId, month };
     const id = accountMonthId(key);
     const days = correctedDays(await work.get('accountMonths', id), ofMonth);
-    work.put('accountMonths', id, { ...key, days });
+    work.put('accountMonths', id, { ...key, accountType: accountTypeOf(bookId), days });
   });
   await Promise.all(months);
   if (!account) return;

@@ -1,6 +1,6 @@
 import type { WhereFilterOp } from 'firebase-admin/firestore';
 import { z } from 'zod';
-import { decimal, ONE, ZERO } from '@/domain/decimal';
+import { decimal, withoutResidue, ZERO } from '@/domain/decimal';
 import { PAGE_SIZE, QUERY_COMBINATIONS } from '@/domain/limits';
 import { chunk, groupBy } from '@/domain/lists';
 import { fromMinor } from '@/domain/money';
@@ -35,18 +35,21 @@ const PLANS = {
   settledPl: { field: 'balanceMinor', idleOnly: false, isZero: true },
 } as const;
 
+const LARGEST_AMOUNT = decimal(Number.MAX_SAFE_INTEGER);
+
 export const indexHoldsOnlyZeros = ({ figure }: Ranking): boolean => PLANS[figure].isZero;
 
 /** Books that convert alike keep their order when converted, so one query can rank them together. */
 export function lanesOf({ scope, figure, market }: Ranking): Lane[] {
-  const alike = groupBy(scope.books, ({ group, office }) =>
+  const convert = (book: Book) => convertFromBook(LARGEST_AMOUNT, book, scope.currency, market);
+  const alike = groupBy(scope.books, (book) =>
     figure === 'openPositions' || PLANS[figure].isZero
       ? ''
-      : `${group.currency}/${office.baseCurrency}`,
+      : `${book.group.currency} ${withoutResidue(convert(book).known).toFixed()}`,
   );
   return [...alike].flatMap(([conversion, all]) => {
     // With no rate, 0 is still 0 and all else is n/a, so the index's order no longer holds.
-    const hasNoRate = conversion && isPartial(convertFromBook(ONE, all[0], scope.currency, market));
+    const hasNoRate = conversion && isPartial(convert(all[0]));
     const parts: Lane['signs'][] = hasNoRate ? [['>'], ['>=', '<='], ['<']] : [[]];
     return chunk(all, QUERY_COMBINATIONS).flatMap((books) =>
       parts.map((signs) => ({ books, signs })),

@@ -13,10 +13,9 @@ type RankingPlace = z.infer<typeof rankingPlaceSchema>;
 
 /** Merges the scanned ranking with each lane's index, and says where each one stopped. */
 export async function rankPage(ranking: Ranking, start: RankingPlace | null) {
-  const allScanned = await rankByScan(ranking);
-  const scannedIds = new Set(allScanned.map(({ accountId }) => accountId));
   let offset = start?.scanned ?? 0;
-  const zerosCanWait = indexHoldsOnlyZeros(ranking) && allScanned[offset + PAGE_SIZE]?.value?.gt(0);
+  const { leaders, scannedIds } = await rankByScan(ranking, offset + PAGE_SIZE + 1);
+  const zerosCanWait = indexHoldsOnlyZeros(ranking) && leaders[offset + PAGE_SIZE]?.value?.gt(0);
 
   const lanes = await Promise.all(
     lanesOf(ranking).map(async (lane, index) => {
@@ -29,7 +28,7 @@ export async function rankPage(ranking: Ranking, start: RankingPlace | null) {
     }),
   );
   const best = () =>
-    [allScanned[offset], ...lanes.map(({ queue }) => queue[0])].filter(isPresent).sort(byRank)[0];
+    [leaders[offset], ...lanes.map(({ queue }) => queue[0])].filter(isPresent).sort(byRank)[0];
 
   const ranks: Ranked[] = [];
   for (let head = best(); head && ranks.length < PAGE_SIZE; head = best()) {
