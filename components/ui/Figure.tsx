@@ -26,11 +26,11 @@ export interface FigureProps {
   fit?: boolean;
 }
 
-function fittedSize(label: string, unit: string, width: number): number {
+function fittedSize(label: string, unit: string, width: number, smallest: number): number {
   const separators = label.replace(/[^.,]/g, '').length;
   const labelEm = (label.length - separators) * EM.digit + separators * EM.separator;
   const unitEm = unit.length * EM.capital;
-  return Math.min(width / (labelEm + unitEm * UNIT_RATIO), (width - unitEm * SMALLEST) / labelEm);
+  return Math.min(width / (labelEm + unitEm * UNIT_RATIO), (width - unitEm * smallest) / labelEm);
 }
 
 /** Draws every figure: tabular digits, with its unit, and never cut short. */
@@ -46,13 +46,15 @@ export function Figure({
 }: FigureProps) {
   const [width, setWidth] = useState(0);
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  // With large text, a long figure gives up the enlargement before it breaks across lines.
+  const smallest = SMALLEST / fontScale;
 
   const number = value === null ? (blank ?? numberLabel(null)) : numberLabel(value, { signed });
   const label = unit === '%' && value !== null ? `${number}%` : number;
   const suffix = unit && unit !== '%' && value !== null ? ` ${unit}` : '';
   const natural = TYPE_SCALE[variant].fontSize;
   const fontSize = width
-    ? Math.max(SMALLEST, Math.min(natural, fittedSize(label, suffix, width / fontScale)))
+    ? Math.max(smallest, Math.min(natural, fittedSize(label, suffix, width / fontScale, smallest)))
     : natural;
   const ownTone = value === null ? 'muted' : signed ? toneOfSign(String(value)) : 'plain';
 
@@ -68,7 +70,7 @@ export function Figure({
         <Text
           variant="tab"
           tone="muted"
-          style={[styles.unit, { fontSize: Math.max(SMALLEST, fontSize * UNIT_RATIO) }]}
+          style={[styles.unit, { fontSize: Math.max(smallest, fontSize * UNIT_RATIO) }]}
         >
           {suffix}
         </Text>

@@ -16,7 +16,7 @@ export function Section({ title, action, children }: Props) {
   const styles = useStyles();
   return (
     <Column>
-      <Row style={styles.head}>
+      <Row wrap style={styles.head}>
         <Text role="heading" aria-level={2} variant="capitals" tone="muted" style={styles.title}>
           {title}
         </Text>

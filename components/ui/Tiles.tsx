@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '@/constants/palette';
 import { usePalette } from '@/hooks/usePalette';
+import { useTileWidth } from '@/hooks/useTileWidth';
 import { Card } from './Card';
 import { Figure, type FigureProps } from './Figure';
 import { Icon } from './Icon';
@@ -19,10 +20,17 @@ export interface Tile {
 /** Stat tiles, two to a line. */
 export function Tiles({ tiles }: { tiles: Tile[] }) {
   const palette = usePalette();
+  const flexBasis = useTileWidth();
   return (
     <Row wrap align="stretch">
       {tiles.map(({ label, figure, tone = 'accent', note, onPress }) => (
-        <Card key={label} shape="tile" onPress={onPress} style={styles.tile} testID={label}>
+        <Card
+          key={label}
+          shape="tile"
+          onPress={onPress}
+          style={[styles.tile, { flexBasis }]}
+          testID={label}
+        >
           <Row>
             <View style={[styles.dot, { backgroundColor: palette.tone[tone] }]} />
             <Column grow>
@@ -47,6 +55,6 @@ export function Tiles({ tiles }: { tiles: Tile[] }) {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, flexBasis: '45%' },
+  tile: { flexGrow: 1 },
   dot: { width: 8, height: 8, borderRadius: 4 },
 });
