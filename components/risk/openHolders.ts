@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
+import { symbolSegment } from '@/hooks/useSymbolParam';
 
-/** As a parameter, since a symbol's name may hold a slash. */
-export const openHolders = (symbol: string) =>
-  router.push({ pathname: '/exposure/[symbol]', params: { symbol } });
+export const openHolders = (symbol: string) => router.push(`/exposure/${symbolSegment(symbol)}`);

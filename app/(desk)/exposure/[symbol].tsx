@@ -1,7 +1,6 @@
-import { useLocalSearchParams } from 'expo-router';
 import { HoldersView } from '@/components/risk/HoldersView';
+import { useSymbolParam } from '@/hooks/useSymbolParam';
 
 export default function HoldersRoute() {
-  const { symbol } = useLocalSearchParams<{ symbol: string }>();
-  return <HoldersView symbol={symbol} />;
+  return <HoldersView symbol={useSymbolParam()} />;
 }
