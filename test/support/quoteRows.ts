@@ -1,4 +1,3 @@
-import path from 'node:path';
 import { expect } from '@playwright/test';
 import { cfd } from './symbols';
 
@@ -22,7 +21,7 @@ export async function listShares(feed, count) {
 
 /** Waits for the server's clock too, whose arrival redraws every row. */
 export async function openQuotesWithSpy({ page, signIn }, person) {
-  await page.addInitScript({ path: path.join(__dirname, 'renderSpy.js') });
+  await page.addInitScript({ path: require.resolve('./renderSpy.js') });
   await signIn(person);
   await page.goto('/quotes', { waitUntil: 'commit' });
   await page.waitForResponse('**/getServerTime');
