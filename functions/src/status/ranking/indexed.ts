@@ -1,11 +1,10 @@
-import type { WhereFilterOp } from 'firebase-admin/firestore';
+import type { Query, WhereFilterOp } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { decimal, withoutResidue, ZERO } from '@/domain/decimal';
 import { PAGE_SIZE, QUERY_COMBINATIONS } from '@/domain/limits';
-import { chunk, groupBy } from '@/domain/lists';
+import { chunk, groupBy, unique } from '@/domain/lists';
 import { fromMinor } from '@/domain/money';
 import type { Account } from '@/domain/records/directory';
-import { mustExist } from '@/domain/refusal';
 import { convertFromBook, type Book } from '@/domain/status/scope';
 import { isPartial } from '@/domain/valuation/valued';
 import { bookIdsOf } from '../scope';
@@ -20,7 +19,9 @@ export interface IndexedRank extends Ranked {
 }
 
 interface Lane {
-  books: Book[];
+  accounts: Query<Account>;
+  /** Any one of its books, since they convert alike. */
+  book: Book;
   /** How its accounts' stored value compares with 0. */
   signs: WhereFilterOp[];
 }
@@ -39,8 +40,23 @@ const LARGEST_AMOUNT = decimal(Number.MAX_SAFE_INTEGER);
 
 export const indexHoldsOnlyZeros = ({ figure }: Ranking): boolean => PLANS[figure].isZero;
 
+/** The whole brokerage's books in one currency are one query, however many groups there are. */
+function accountsOf({ reader, scope }: Ranking, books: Book[]): Query<Account>[] {
+  const accounts = reader.collection('accounts');
+  const currencies = unique(books.map(({ group }) => group.currency));
+  const inCurrencies = scope.books.filter(({ group }) => currencies.includes(group.currency));
+  if (!scope.isWhole || inCurrencies.length > books.length) {
+    return chunk(bookIdsOf({ books }), QUERY_COMBINATIONS).map((ids) =>
+      accounts.where('bookId', 'in', ids),
+    );
+  }
+  const ofTypes = accounts.where('type', 'in', unique(books.map(({ accountType }) => accountType)));
+  return currencies.map((currency) => ofTypes.where('currency', '==', currency));
+}
+
 /** Books that convert alike keep their order when converted, so one query can rank them together. */
-export function lanesOf({ scope, figure, market }: Ranking): Lane[] {
+export function lanesOf(ranking: Ranking): Lane[] {
+  const { scope, figure, market } = ranking;
   const convert = (book: Book) => convertFromBook(LARGEST_AMOUNT, book, scope.currency, market);
   const alike = groupBy(scope.books, (book) =>
     figure === 'openPositions' || PLANS[figure].isZero
@@ -51,8 +67,8 @@ export function lanesOf({ scope, figure, market }: Ranking): Lane[] {
     // With no rate, 0 is still 0 and all else is n/a, so the index's order no longer holds.
     const hasNoRate = conversion && isPartial(convert(all[0]));
     const parts: Lane['signs'][] = hasNoRate ? [['>'], ['>=', '<='], ['<']] : [[]];
-    return chunk(all, QUERY_COMBINATIONS).flatMap((books) =>
-      parts.map((signs) => ({ books, signs })),
+    return accountsOf(ranking, all).flatMap((accounts) =>
+      parts.map((signs) => ({ accounts, book: all[0], signs })),
     );
   });
 }
@@ -60,17 +76,13 @@ export function lanesOf({ scope, figure, market }: Ranking): Lane[] {
 /** More than a page of a lane's accounts, unless it ends first. */
 export async function rankByIndex(
   ranking: Ranking,
-  { books, signs }: Lane,
+  { accounts, book, signs }: Lane,
   after: IndexPlace | null,
   scanned: ReadonlySet<string>,
 ): Promise<IndexedRank[]> {
   const { reader, figure } = ranking;
   const { field, idleOnly, isZero } = PLANS[figure];
-  const book = mustExist(books[0]);
-  const inLane = signs.reduce(
-    (query, sign) => query.where(field, sign, 0),
-    reader.collection('accounts').where('bookId', 'in', bookIdsOf({ books })),
-  );
+  const inLane = signs.reduce((query, sign) => query.where(field, sign, 0), accounts);
   const ordered = (idleOnly ? inLane.where('hasPositions', '==', false) : inLane)
     .orderBy(field, 'desc')
     .orderBy('number');

@@ -14,19 +14,23 @@ type RankingPlace = z.infer<typeof rankingPlaceSchema>;
 /** Merges the scanned ranking with each lane's index, and says where each one stopped. */
 export async function rankPage(ranking: Ranking, start: RankingPlace | null) {
   let offset = start?.scanned ?? 0;
-  const { leaders, scannedIds } = await rankByScan(ranking, offset + PAGE_SIZE + 1);
-  const zerosCanWait = indexHoldsOnlyZeros(ranking) && leaders[offset + PAGE_SIZE]?.value?.gt(0);
+  const readLanes = (scannedIds: ReadonlySet<string>, canWait = false) =>
+    Promise.all(
+      lanesOf(ranking).map(async (lane, index) => {
+        const place = start?.lanes[index] ?? null;
+        const queue =
+          place === 'ended' || canWait ? [] : await rankByIndex(ranking, lane, place, scannedIds);
+        return { place, queue };
+      }),
+    );
 
-  const lanes = await Promise.all(
-    lanesOf(ranking).map(async (lane, index) => {
-      const place = start?.lanes[index] ?? null;
-      const queue =
-        place === 'ended' || zerosCanWait
-          ? []
-          : await rankByIndex(ranking, lane, place, scannedIds);
-      return { place, queue };
-    }),
-  );
+  // Lanes of zeros depend on what the scan finds. The others are read beside it.
+  const [{ leaders, scannedIds }, readBeside] = await Promise.all([
+    rankByScan(ranking, offset + PAGE_SIZE + 1),
+    indexHoldsOnlyZeros(ranking) ? null : readLanes(new Set()),
+  ]);
+  const zerosCanWait = !readBeside && leaders[offset + PAGE_SIZE]?.value?.gt(0);
+  const lanes = readBeside ?? (await readLanes(scannedIds, zerosCanWait));
   const best = () =>
     [leaders[offset], ...lanes.map(({ queue }) => queue[0])].filter(isPresent).sort(byRank)[0];
 
