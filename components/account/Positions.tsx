@@ -1,10 +1,12 @@
 import { router } from 'expo-router';
 import type { ValuedPosition } from '@/domain/valuation/position';
+import { figuresOf } from '@/domain/valuation/standing';
 import type { ValuedAccount } from '@/hooks/live/account';
 import { usePagedCall } from '@/hooks/queries/useCall';
 import { t } from '@/i18n';
 import { dotted, numberLabel, timeLabel } from '@/lib/format';
 import { ListBody } from '../common/ListBody';
+import { RoundingRow } from '../common/RoundingRow';
 import { PushedScreen } from '../common/Screen';
 import { EntryRow } from '../ui/EntryRow';
 import { Section } from '../ui/Section';
@@ -37,7 +39,7 @@ function PositionRow({ position }: { position: ValuedPosition }) {
 }
 
 export function NewestPositions({
-  valued: { account, positions, valuedAt },
+  valued: { account, situation, positions, valuedAt },
 }: {
   valued: ValuedAccount;
 }) {
@@ -61,6 +63,14 @@ export function NewestPositions({
       {positions.slice(0, SHOWN_IN_DETAIL).map((position) => (
         <PositionRow key={position.id} position={position} />
       ))}
+      {positions.length <= SHOWN_IN_DETAIL && (
+        <RoundingRow
+          of={t('terms.figure.floatingPl')}
+          total={figuresOf(situation).floatingPl}
+          printed={positions.map(({ floatingPl }) => floatingPl)}
+          currency={account.currency}
+        />
+      )}
     </Section>
   );
 }

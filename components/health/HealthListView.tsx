@@ -7,6 +7,7 @@ import { HEALTH_LISTS, type HealthListName } from '@/hooks/queries/health';
 import { usePagedList } from '@/hooks/queries/usePagedList';
 import { t } from '@/i18n';
 import { dotted, timeLabel } from '@/lib/format';
+import { asTyped } from '@/lib/forms/asTyped';
 import { differenceLabel } from '@/lib/linkLabels';
 import type { Selection } from '@/lib/selection';
 import { ListBody } from '../common/ListBody';
@@ -23,10 +24,9 @@ function DifferenceRow({
   account: Account;
 }) {
   if (!mismatch) return null;
+  const amount = asTyped(minorText(mismatch.balanceMinor, currency));
   const settle = () =>
-    router.push(
-      `/accounts/${id}/post?type=adjustment&bookOnly=true&amount=${minorText(mismatch.balanceMinor, currency)}`,
-    );
+    router.push(`/accounts/${id}/post?type=adjustment&bookOnly=true&amount=${amount}`);
   return (
     <EntryRow
       icon="git-pull-request"

@@ -4,6 +4,7 @@ import { t } from '@/i18n';
 import { dotted, timeLabel } from '@/lib/format';
 import { Caveats } from '../common/Caveats';
 import { ListBody } from '../common/ListBody';
+import { RoundingRow } from '../common/RoundingRow';
 import { PushedScreen } from '../common/Screen';
 import { StatusFilters } from '../status/StatusFilters';
 import { Badge } from '../ui/Badge';
@@ -14,7 +15,6 @@ import { accountLine } from './accountLine';
 import { LEAN_TONES, leanOf } from './lots';
 import { NetFacts } from './NetFacts';
 import { NetRow } from './NetRow';
-import { RoundingRow } from './RoundingRow';
 
 export function HoldersView({ symbol }: { symbol: string }) {
   const reading = useSymbolHolders(symbol);

@@ -3,6 +3,7 @@ import { t } from '@/i18n';
 import { dotted, timeLabel } from '@/lib/format';
 import { Caveats } from '../common/Caveats';
 import { ListBody } from '../common/ListBody';
+import { RoundingRow } from '../common/RoundingRow';
 import { PushedScreen } from '../common/Screen';
 import { StatusFilters } from '../status/StatusFilters';
 import { Badge } from '../ui/Badge';
@@ -13,7 +14,6 @@ import { Column } from '../ui/Stack';
 import { Line } from './Line';
 import { NetRow } from './NetRow';
 import { openHolders } from './openHolders';
-import { RoundingRow } from './RoundingRow';
 
 export function NetExposureView() {
   const reading = useExposure();

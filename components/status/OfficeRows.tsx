@@ -1,12 +1,15 @@
-import type { OfficeTotals } from '@/domain/calls/status';
+import type { Status } from '@/domain/calls/status';
 import { t } from '@/i18n';
 import { dotted } from '@/lib/format';
 import { setFilters } from '@/stores/filters';
+import { RoundingRow } from '../common/RoundingRow';
 import { EntryRow } from '../ui/EntryRow';
 import { Section } from '../ui/Section';
 import { isPartialTotal, totalFigure } from './totalFigure';
 
-export function OfficeRows({ offices }: { offices: OfficeTotals[] }) {
+export function OfficeRows({ status: { offices, equity, currency } }: { status: Status }) {
+  // Rows in different currencies are not meant to add up.
+  const isAlike = offices.every((office) => office.currency === currency);
   return (
     <Section title={t('status.offices')}>
       {offices.map((office) => (
@@ -32,6 +35,14 @@ export function OfficeRows({ offices }: { offices: OfficeTotals[] }) {
           }
         />
       ))}
+      {isAlike && (
+        <RoundingRow
+          of={t('terms.figure.equity')}
+          total={equity}
+          printed={offices.map((office) => office.equity)}
+          currency={currency}
+        />
+      )}
     </Section>
   );
 }

@@ -33,7 +33,7 @@ function Book({ status, isCopy }: { status: Status; isCopy: boolean }) {
       <Caveats missing={status.missing} stale={status.stale} />
       <StatusTotals status={status} isCopy={isCopy} />
       <RiskSummary />
-      <OfficeRows offices={status.offices} />
+      <OfficeRows status={status} />
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { decimal, roundTo, sumDecimals, type Decimal } from '../decimal';
 import { groupBy } from '../lists';
-import { amountText } from '../money';
 import type { Side } from '../records/history';
+import { printKnown } from '../reports/figures';
 import { convertFromBook, type Book } from '../status/scope';
 import { floatingPlOf } from '../valuation/floating';
 import { addLegs, countPositions, type Leg } from '../valuation/legs';
@@ -101,10 +101,6 @@ export function exposuresOf(
 export const bySize = ({ netValue: a }: Exposure, { netValue: b }: Exposure): number =>
   Number(isPartial(a)) - Number(isPartial(b)) || b.known.abs().cmp(a.known.abs());
 
-/** A figure of which no part is known is "n/a", never 0. */
-const knownText = (figure: Valued, currency: string) =>
-  isPartial(figure) && figure.known.eq(0) ? null : amountText(figure.known, currency);
-
 function sideFigures({ legs, symbol }: Exposure, side: Side, market: Market): SideFigures {
   const leg = legs.find((candidate) => candidate.side === side);
   const spec = market.spec(symbol);
@@ -126,8 +122,8 @@ export function exposureFigures(
     sold: sideFigures(exposure, 'sell', market),
     netLots: netOf(legs, 'lots').toFixed(),
     openPositions: countPositions(legs),
-    netValue: knownText(netValue, currency),
-    floatingPl: knownText(floatingPl, currency),
+    netValue: printKnown(netValue, currency),
+    floatingPl: printKnown(floatingPl, currency),
     partial: isPartial(floatingPl),
   };
 }
@@ -139,8 +135,8 @@ export function exposureTotals(exposures: readonly Exposure[], currency: string)
   const floatingPl = sumValued(exposures.map((exposure) => exposure.floatingPl));
   return {
     symbols: exposures.length,
-    openValue: knownText(openValue, currency),
-    floatingPl: knownText(floatingPl, currency),
+    openValue: printKnown(openValue, currency),
+    floatingPl: printKnown(floatingPl, currency),
     ...caveatsOf([openValue, floatingPl]),
   };
 }

@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
 import type { Report } from '@/domain/calls/reports';
+import { unique } from '@/domain/lists';
 import { t } from '@/i18n';
 import { cellText, columnLabel, isFigure, type ColumnKey } from './columns';
 import { headingFacts } from './labels';
@@ -44,12 +45,14 @@ function notesOf(report: Report): string[][] {
 /** A header row, every row, the totals, and what the report says of itself. All lines are as wide. */
 export function csvOf(report: Report): string {
   const layout = layoutOf(report);
-  const columns: readonly ColumnKey[] = report.columns;
+  const columns = unique<ColumnKey>([...report.columns, ...(layout.bySymbol?.columns ?? [])]);
 
   const fieldsOf = ({ label, cells, partial = [] }: Line) =>
     columns.map((key, index) => {
-      if (label && index === 0) {
-        return asText(partial.length > 0 ? t('reports.partly', { label }) : label);
+      const namesLine = label ? index === 0 : key === layout.table.pinned[0];
+      if (namesLine) {
+        const name = label ?? cellText(cells, key);
+        return asText(partial.length > 0 ? t('reports.partly', { label: name }) : name);
       }
       return isFigure(key) ? cellText(cells, key) : asText(cellText(cells, key));
     });

@@ -100,6 +100,32 @@ test('positions that miss their total get a Rounding row', () => {
   ]);
 });
 
+test('the positions’ CSV holds each symbol’s count and lots, as the screen does', () => {
+  const legs = [position, { ...position, side: 'sell', volume: '2.5' }].map(legOf);
+  const totals = positionTotals([{ book: bookOf('Standard', 'USD'), legs }], 'USD', market);
+  const lines = exported('open-positions', POSITION_COLUMNS, { rows: [], totals });
+
+  expect(lines.find((line) => line.Account === 'EURUSD total')).toMatchObject({
+    Positions: '2',
+    'Buy lots': '1',
+    'Sell lots': '2.5',
+  });
+});
+
+test('a group whose equity leaves out a part is marked in the CSV', () => {
+  const books = [bookOf('Priced', 'USD'), bookOf('Unpriced', 'USD')];
+  const histories = ['EURUSD', 'USDJPY'].map((symbol, index) => ({
+    ...{ book: books[index], balanceMinor: 100, creditMinor: 0, accounts: 1 },
+    ...{ legs: [legOf({ ...position, symbol })], months: deposited },
+  }));
+  const table = officeSummary(scopeOf(books), histories, market);
+
+  expect(exported('office-summary', SUMMARY_COLUMNS, table).slice(0, 2)).toMatchObject([
+    { Group: 'Priced', 'Equity now': '1.01' },
+    { Group: 'Unpriced (partial)', 'Equity now': '1.00' },
+  ]);
+});
+
 test('groups get a Rounding row only where they share their office’s currency', () => {
   function summarise(currency) {
     const books = [bookOf('=A', 'USD'), bookOf('B', currency)];

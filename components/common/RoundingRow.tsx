@@ -1,6 +1,4 @@
-import { decimal, sumDecimals } from '@/domain/decimal';
-import { isPresent } from '@/domain/lists';
-import { amountText } from '@/domain/money';
+import { roundingOf } from '@/domain/reports/figures';
 import { t } from '@/i18n';
 import { EntryRow } from '../ui/EntryRow';
 
@@ -14,13 +12,13 @@ interface Props {
 
 /** What a total holds beyond the sum of its printed rows, if anything. */
 export function RoundingRow({ of, total, printed, currency }: Props) {
-  const gap = decimal(total ?? 0).minus(sumDecimals(printed.filter(isPresent)));
-  if (gap.eq(0)) return null;
+  const gap = roundingOf(total, printed, currency);
+  if (gap === undefined) return null;
   return (
     <EntryRow
       title={t('status.breakdown.rounding')}
       lines={[of]}
-      figure={{ value: amountText(gap, currency), unit: currency }}
+      figure={{ value: gap, unit: currency }}
     />
   );
 }
