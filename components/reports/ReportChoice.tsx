@@ -2,6 +2,7 @@ import { RADIUS, SPACE } from '@/constants/layout';
 import { tintOf } from '@/constants/palette';
 import { REPORTS, type ReportName } from '@/domain/reports/terms';
 import { paletteStyles } from '@/hooks/usePalette';
+import { useTileWidth } from '@/hooks/useTileWidth';
 import { t } from '@/i18n';
 import { Icon, type IconName } from '../ui/Icon';
 import { Column, Row } from '../ui/Stack';
@@ -22,6 +23,7 @@ interface Props {
 
 export function ReportChoice({ value, onChange }: Props) {
   const styles = useStyles();
+  const flexBasis = useTileWidth();
   return (
     <Column>
       <Row role="radiogroup" aria-label={t('reports.report')} wrap align="stretch">
@@ -33,7 +35,7 @@ export function ReportChoice({ value, onChange }: Props) {
               role="radio"
               aria-checked={isChosen}
               onPress={() => onChange(report)}
-              style={[styles.tile, isChosen && styles.chosen]}
+              style={[styles.tile, { flexBasis }, isChosen && styles.chosen]}
             >
               <Icon name={ICONS[report]} tone={isChosen ? 'accent' : 'muted'} />
               <Column grow>
@@ -60,7 +62,6 @@ export function ReportChoice({ value, onChange }: Props) {
 const useStyles = paletteStyles((palette) => ({
   tile: {
     flexGrow: 1,
-    flexBasis: '45%',
     minHeight: 64,
     flexDirection: 'row',
     alignItems: 'center',

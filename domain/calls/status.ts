@@ -61,6 +61,6 @@ export const statusCalls = {
   ).returns<Breakdown>(),
   /** An account's valuation, with a page of its open positions at the same prices. */
   valueAccount: call('dealer', byId.extend({ cursor })).returns<
-    Page<ValuedPosition> & { situation: Situation; asOf: Instant }
+    Page<ValuedPosition> & Pick<Account, 'legs'> & { situation: Situation; asOf: Instant }
   >(),
 };

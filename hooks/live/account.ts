@@ -18,16 +18,15 @@ export interface ValuedAccount {
   valuedAt?: Instant;
 }
 
+function bookedPartOf({ balanceMinor, creditMinor, currency, status, heldEvents }: Account) {
+  return { balanceMinor, creditMinor, currency, status, heldEvents };
+}
+
 /** What the account's document tells by itself, which with no positions is everything. */
 function situationWithoutPrices(account: Account): Situation {
-  const { balanceMinor, creditMinor, currency, status, heldEvents } = account;
   const figure = account.hasPositions ? null : '0';
   return {
-    balanceMinor,
-    creditMinor,
-    currency,
-    status,
-    heldEvents,
+    ...bookedPartOf(account),
     floatingPl: figure,
     usedMargin: figure,
     marginCallPct: '0',
@@ -61,7 +60,12 @@ export function useValuedAccount(id: string | null): Reading<ValuedAccount | nul
   };
   if (!account) return { ...reading, data: account };
   if (valuation.data) {
-    const { situation, rows: positions, asOf: valuedAt } = valuation.data;
+    const { legs, rows: positions, asOf: valuedAt } = valuation.data;
+    // While the positions are the ones that were valued, a posting shows without waiting for a call.
+    const situation = {
+      ...valuation.data.situation,
+      ...(legs === account.legs && bookedPartOf(account)),
+    };
     return { ...reading, data: { account, situation, positions, valuedAt } };
   }
   const isBeingValued = account.hasPositions && isOnline && !valuation.error;

@@ -26,6 +26,7 @@ export const valueAccount: Handler<'valueAccount'> = (context, { id, cursor }) =
     const last = positions.length > PAGE_SIZE && positions[PAGE_SIZE - 1];
     return {
       situation,
+      legs: account.legs,
       asOf: reader.now,
       rows: positions.slice(0, PAGE_SIZE).map((position) => valuePosition(position, market)),
       ...(last && { next: cursorAt(last.accountSeq) }),
