@@ -8,14 +8,17 @@ service cloud.firestore {
       return get(/databases/$(database)/documents/dealers/$(request.auth.uid)).data;
     }
 
+    function hasSession(dealer) {
+      return dealer.active == true && request.auth.token.auth_time > dealer.sessionsEndedAtSec;
+    }
+
     function isDealer() {
-      return request.auth != null
-        && me().active == true
-        && request.auth.token.auth_time > me().sessionsEndedAtSec;
+      return request.auth != null && hasSession(me());
     }
 
     function isAdmin() {
-      return isDealer() && me().role == 'admin';
+      let dealer = me();
+      return hasSession(dealer) && dealer.role == 'admin';
     }
 
     function isSelf(uid) {
@@ -23,14 +26,17 @@ service cloud.firestore {
     }
 
     function seesOffice(officeId) {
-      return isDealer() && officeId in me().officeIds;
+      let dealer = me();
+      return hasSession(dealer) && (dealer.role == 'admin' || officeId in dealer.officeIds);
     }
 
     // A dealer may learn that a record is gone, or its deletion would look like a loss of rights.
     function seesRecord() {
-      return isAdmin()
-        || (request.method == 'get' && resource == null && isDealer())
-        || seesOffice(resource.data.officeId);
+      let dealer = me();
+      return hasSession(dealer)
+        && (dealer.role == 'admin'
+          || (request.method == 'get' && resource == null)
+          || resource.data.officeId in dealer.officeIds);
     }
 
     // Prices go by claims alone, which halves their reads.
@@ -67,7 +73,7 @@ service cloud.firestore {
     }
 
     match /offices/{officeId} {
-      allow read: if isAdmin() || seesOffice(officeId);
+      allow read: if seesOffice(officeId);
     }
 
     match /groups/{id} { allow read: if seesRecord(); }

@@ -21,3 +21,5 @@ export const TYPE_SCALE = {
 export type TextVariant = keyof typeof TYPE_SCALE;
 
 export const MAX_FONT_SCALE = 2;
+/** For headers and tables, which would otherwise leave no room for the figures. */
+export const DENSE_FONT_SCALE = 1.3;

@@ -4,6 +4,7 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 import { RADIUS, SPACE } from '@/constants/layout';
 import { MOTION } from '@/constants/motion';
 import { tintOf } from '@/constants/palette';
+import { DENSE_FONT_SCALE } from '@/constants/typeScale';
 import { useIsOnline } from '@/hooks/useConnection';
 import { paletteStyles } from '@/hooks/usePalette';
 import { t } from '@/i18n';
@@ -47,7 +48,7 @@ export function ConnectionPill({ children }: { children: ReactNode }) {
         >
           <Row style={[styles.pill, styles[tone]]}>
             <Icon name={tone === 'up' ? 'wifi' : 'wifi-off'} size={14} tone={tone} />
-            <Text variant="chip" tone={tone} maxFontSizeMultiplier={1.3}>
+            <Text variant="chip" tone={tone} maxFontSizeMultiplier={DENSE_FONT_SCALE}>
               {t(`common.connection.${state}`)}
             </Text>
           </Row>

@@ -1,6 +1,7 @@
 import { Calendar } from 'react-native-calendars';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/layout';
 import { tintOf } from '@/constants/palette';
+import { DENSE_FONT_SCALE } from '@/constants/typeScale';
 import type { Day, DayRange } from '@/domain/time';
 import { paletteStyles } from '@/hooks/usePalette';
 import { t } from '@/i18n';
@@ -31,7 +32,7 @@ function DayCell({ day, range, today, onPick }: Props & { day: Day }) {
     >
       <Text
         variant="value"
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={DENSE_FONT_SCALE}
         tone={isChosen || day === today ? 'accent' : 'plain'}
       >
         {Number(day.slice(-2))}
@@ -69,7 +70,7 @@ function MonthHead({ month, addMonth }: HeadProps) {
         {arrow('previousYear')}
         {arrow('previousMonth')}
         <Column grow>
-          <Text variant="value" align="center" maxFontSizeMultiplier={1.3}>
+          <Text variant="value" align="center" maxFontSizeMultiplier={DENSE_FONT_SCALE}>
             {month.toString('MMMM yyyy')}
           </Text>
         </Column>
@@ -81,7 +82,12 @@ function MonthHead({ month, addMonth }: HeadProps) {
           .split(' ')
           .map((weekday) => (
             <Column key={weekday} grow>
-              <Text variant="tab" tone="muted" align="center" maxFontSizeMultiplier={1.3}>
+              <Text
+                variant="tab"
+                tone="muted"
+                align="center"
+                maxFontSizeMultiplier={DENSE_FONT_SCALE}
+              >
                 {weekday}
               </Text>
             </Column>

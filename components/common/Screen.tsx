@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { GUTTER, SPACE, TOUCH_TARGET } from '@/constants/layout';
+import { DENSE_FONT_SCALE } from '@/constants/typeScale';
 import { t } from '@/i18n';
 import { IconButton } from '../ui/IconButton';
 import { Page } from '../ui/Page';
@@ -33,10 +34,10 @@ export function TabScreen({
     <Page>
       <Row style={styles.header}>
         <Column grow gap="none">
-          <Text role="heading" variant="title" maxFontSizeMultiplier={1.3}>
+          <Text role="heading" variant="title" maxFontSizeMultiplier={DENSE_FONT_SCALE}>
             {title}
           </Text>
-          <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.3}>
+          <Text variant="caption" tone="muted" maxFontSizeMultiplier={DENSE_FONT_SCALE}>
             {subtitle}
           </Text>
         </Column>
@@ -73,7 +74,7 @@ export function PushedScreen({
             variant="subheading"
             align="center"
             numberOfLines={2}
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={DENSE_FONT_SCALE}
           >
             {title}
           </Text>

@@ -6,7 +6,6 @@ import Animated, {
   useSharedValue,
 } from 'react-native-reanimated';
 import { GUTTER, RADIUS, SPACE } from '@/constants/layout';
-import { MAX_FONT_SCALE } from '@/constants/typeScale';
 import { Refusal } from '@/domain/refusal';
 import type { ReportReading } from '@/hooks/queries/reports';
 import { useIsOnline } from '@/hooks/useConnection';
@@ -19,6 +18,7 @@ import { useBodyScroll } from '../common/ScrollBody';
 import { Icon } from '../ui/Icon';
 import { Notice } from '../ui/Notice';
 import { Shimmer } from '../ui/Shimmer';
+import { useFontScale } from '../ui/Text';
 import { CELL_PADDING, HeadLine, Pinned, TableLine, type Grid } from './TableLines';
 
 const PINNED_WIDTH = { least: 104, most: 128, largestShare: 0.5 };
@@ -45,7 +45,7 @@ export function ReportTable({ table, reading }: Props) {
   const onScroll = useAnimatedScrollHandler(({ contentOffset }) => scrollX.set(contentOffset.x));
 
   const viewWidth = screen.width - 2 * GUTTER - 2;
-  const scale = Math.min(screen.fontScale, MAX_FONT_SCALE);
+  const scale = useFontScale();
   const pinnedNeeds = table.pinned.map((key) => (key ? contentWidth(table, key) : 0));
   const pinnedWidth = Math.min(PINNED_WIDTH.most, Math.max(PINNED_WIDTH.least, ...pinnedNeeds));
   const grid: Grid = {

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { DENSE_FONT_SCALE } from '@/constants/typeScale';
 import type { ReportQuery } from '@/domain/calls/reports';
 import { Refusal } from '@/domain/refusal';
 import { useReport } from '@/hooks/queries/reports';
@@ -15,6 +16,7 @@ import { EmptyState } from '../ui/EmptyState';
 import { IconButton } from '../ui/IconButton';
 import { Segments } from '../ui/Segments';
 import { Column, Row } from '../ui/Stack';
+import { FontScaleLimit } from '../ui/Text';
 import { ExportSheet } from './ExportSheet';
 import { choiceLabel, DEFAULT_RANGE, RangeSheet, type RangeChoice } from './RangePicker';
 import { PARTS, ReportBody, type Part } from './ReportBody';
@@ -88,7 +90,9 @@ export function ReportView({ asked }: { asked: ReportQuery }) {
       }
     >
       {report ? (
-        <ReportBody report={report} reading={reading} part={part} changeRange={changeRange} />
+        <FontScaleLimit value={DENSE_FONT_SCALE}>
+          <ReportBody report={report} reading={reading} part={part} changeRange={changeRange} />
+        </FontScaleLimit>
       ) : (
         <ScrollBody>
           {isBackwards(reading.error) ? (

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Tone } from '@/constants/palette';
-import { MAX_FONT_SCALE, TYPE_SCALE, type TextVariant } from '@/constants/typeScale';
+import { TYPE_SCALE, type TextVariant } from '@/constants/typeScale';
 import { numberLabel, toneOfSign } from '@/lib/format';
-import { Text } from './Text';
+import { Text, useFontScale } from './Text';
 
 const SMALLEST = 11;
 const UNIT_RATIO = 0.55;
@@ -45,7 +45,7 @@ export function Figure({
   fit = false,
 }: FigureProps) {
   const [width, setWidth] = useState(0);
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontScale = useFontScale();
   // With large text, a long figure gives up the enlargement before it breaks across lines.
   const smallest = SMALLEST / fontScale;
 

@@ -1,7 +1,14 @@
-import { Text as NativeText, type TextProps } from 'react-native';
+import { createContext, use } from 'react';
+import { Text as NativeText, useWindowDimensions, type TextProps } from 'react-native';
 import type { Tone } from '@/constants/palette';
 import { MAX_FONT_SCALE, TYPE_SCALE, type TextVariant } from '@/constants/typeScale';
 import { usePalette } from '@/hooks/usePalette';
+
+/** How far text may grow with the phone's setting. A dense screen lowers it. */
+export const FontScaleLimit = createContext(MAX_FONT_SCALE);
+
+export const useFontScale = (): number =>
+  Math.min(useWindowDimensions().fontScale, use(FontScaleLimit));
 
 interface Props extends TextProps {
   variant?: TextVariant;
@@ -13,7 +20,7 @@ export function Text({ variant = 'body', tone = 'plain', align = 'left', style, 
   const { ink } = usePalette();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={use(FontScaleLimit)}
       style={[TYPE_SCALE[variant], { color: ink[tone], textAlign: align }, style]}
       {...rest}
     />
