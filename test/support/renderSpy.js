@@ -1,4 +1,3 @@
-/* global window */
 // Runs in the page before the app. React tells its developer tools of each commit, and this stands in
 // for them to note the quote rows in which any component ran again.
 const PERFORMED_WORK = 1;
