@@ -9,13 +9,15 @@ import { dismissHeldEvent, retryHeldEvents } from '../feed/review';
 import { markPostingEntered, resendPosting } from '../link/review';
 import { postMoneyTransaction, resolvePosting } from '../postings/post';
 import { reverseTransaction } from '../postings/reverse';
-import { reportHandlers } from '../reports/handlers';
-import { riskHandlers } from '../risk/handlers';
+import { runReport } from '../reports/runReport';
+import { getExposure } from '../risk/getExposure';
+import { getMarginWatch } from '../risk/getMarginWatch';
+import { getSymbolHolders } from '../risk/getSymbolHolders';
 import { getBreakdown } from '../status/getBreakdown';
 import { getServerTime } from '../status/getServerTime';
 import { getStatus } from '../status/getStatus';
 import { valueAccount } from '../status/valueAccount';
-import { verifyHandlers } from '../verify/handlers';
+import { verifyBooks } from '../verify/verifyBooks';
 import type { Handler } from './context';
 
 export const HANDLERS: { [Name in CallName]: Handler<Name> } = {
@@ -40,7 +42,9 @@ export const HANDLERS: { [Name in CallName]: Handler<Name> } = {
   markPostingEntered,
   retryHeldEvents,
   dismissHeldEvent,
-  ...reportHandlers,
-  ...riskHandlers,
-  ...verifyHandlers,
+  runReport,
+  getMarginWatch,
+  getExposure,
+  getSymbolHolders,
+  verifyBooks,
 };

@@ -3,6 +3,7 @@ import { decimalsOf } from '@/domain/currency';
 import { fitsDecimals, type Decimal } from '@/domain/decimal';
 import { groupBy } from '@/domain/lists';
 import type { Side } from '@/domain/records/history';
+import { accountTypeOf } from '@/domain/records/totals';
 import type { Reader } from '../store/Reader';
 import { IS_MONEY, SECTIONS } from './figures';
 import type { Discrepancy } from './sweep';
@@ -28,7 +29,7 @@ async function findAccount(reader: Reader, id: string): Promise<Owner> {
 }
 
 async function findBook(reader: Reader, bookId: string): Promise<Owner> {
-  const [id = bookId, type] = bookId.split('_');
+  const [id = bookId] = bookId.split('_');
   const group = await reader.get('groups', id);
   const office = group && (await reader.get('offices', group.officeId));
   return {
@@ -37,7 +38,7 @@ async function findBook(reader: Reader, bookId: string): Promise<Owner> {
       id,
       name: group?.name ?? id,
       officeCode: office?.code ?? '',
-      accountType: type === 'demo' ? 'demo' : 'live',
+      accountType: accountTypeOf(bookId),
     },
     currency: group?.currency ?? null,
     isGone: false,

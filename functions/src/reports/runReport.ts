@@ -12,7 +12,5 @@ const RUNNERS: Record<ReportName, Handler<'runReport'>> = {
   'open-positions': runOpenPositions,
 };
 
-const runReport: Handler<'runReport'> = (context, request) =>
+export const runReport: Handler<'runReport'> = (context, request) =>
   RUNNERS[request.report](context, request);
-
-export const reportHandlers = { runReport };

@@ -1,3 +1,0 @@
-import { verifyBooks } from './verifyBooks';
-
-export const verifyHandlers = { verifyBooks };
