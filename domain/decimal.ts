@@ -2,7 +2,7 @@ import Big from 'big.js';
 
 export type Decimal = Big;
 
-const QUOTIENT_DECIMALS = 30;
+export const QUOTIENT_DECIMALS = 30;
 const TRUSTED_DECIMALS = 20;
 
 // A constructor of our own, so that these settings reach no other user of big.js.

@@ -1,7 +1,7 @@
 import type { Account } from '../records/directory';
 import type { ExposureFigures, ExposureTotals } from '../risk/netExposure';
 import type { WatchCounts, WatchState } from '../risk/watch';
-import { cursor, documentName, flag, optional } from '../schemas/fields';
+import { cursor, flag, optional, symbolName } from '../schemas/fields';
 import { scopeSchema } from '../schemas/scope';
 import type { Instant } from '../time';
 import { call, type Page } from './define';
@@ -45,8 +45,6 @@ export interface HoldersPage extends Page<HolderRow> {
   stale: string[];
 }
 
-const symbol = documentName(32);
-
 export const riskCalls = {
   /** `countsOnly` leaves `rows` and `stale` empty, and spares their reads. */
   getMarginWatch: call(
@@ -55,7 +53,10 @@ export const riskCalls = {
   ).returns<MarginWatch>(),
   getExposure: call(
     'dealer',
-    scopeSchema.extend({ symbol: optional(symbol), cursor }),
+    scopeSchema.extend({ symbol: optional(symbolName), cursor }),
   ).returns<ExposurePage>(),
-  getSymbolHolders: call('dealer', scopeSchema.extend({ symbol, cursor })).returns<HoldersPage>(),
+  getSymbolHolders: call(
+    'dealer',
+    scopeSchema.extend({ symbol: symbolName, cursor }),
+  ).returns<HoldersPage>(),
 };

@@ -4,9 +4,8 @@ import type { Odometer } from '../risk/odometer';
 import type { Instant } from '../time';
 import type { Approval, AuditEntry, Delivery } from './controls';
 import type { Account, Client, Group, Office } from './directory';
-import type { LogEvent, MoneyTransaction, Position } from './history';
+import type { AccountMove, LogEvent, MoneyTransaction, Position } from './history';
 import type { HeldEvent, PackedTable, Quote, QuoteCloses, Source } from './market';
-import type { AccountMove } from './moves';
 import type { Dealer, Preferences } from './people';
 import type { AccountMonth, BookMonth, DeskTotals, FeedTotals } from './totals';
 

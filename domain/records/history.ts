@@ -82,3 +82,12 @@ export interface LogEvent extends AccountStamp {
   /** Orders the entries of one commit. */
   ordinal: number;
 }
+
+/** One side of an account's move between books. Without it, totals could not be recomputed. */
+export interface AccountMove {
+  accountId: string;
+  bookId: string;
+  change: Funds;
+  createdAt: Instant;
+  day: Day;
+}

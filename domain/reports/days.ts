@@ -2,7 +2,7 @@ import { accumulateFlows, type Flows } from '../ledger/flows';
 import { ascending, groupBy } from '../lists';
 import { addMinor, fromMinor } from '../money';
 import type { MonthOfDays } from '../records/totals';
-import type { Book, Scope } from '../status/scope';
+import { conversionOf, type Book, type Scope } from '../status/scope';
 import type { Day, DayRange } from '../time';
 import type { Market } from '../valuation/Market';
 import { exactly } from '../valuation/valued';
@@ -31,7 +31,7 @@ export function figuresByDay(
   market: Market,
 ): DayFigures[] {
   // Books that convert alike are added first, or a year would take a division per book and day.
-  const alike = groupBy(books, ({ book }) => `${book.group.currency}/${book.office.baseCurrency}`);
+  const alike = groupBy(books, ({ book }) => conversionOf(book));
   const parts = [...alike.values()].flatMap((some) => {
     const { book } = some[0];
     const booked = (minor: number) => exactly(fromMinor(minor, book.group.currency));

@@ -34,7 +34,7 @@ export interface BookFigures<Name extends string> {
   figures: Record<Name, Valued>;
 }
 
-/** Converts book by book, as Status does, so that the two agree to the last digit. */
+/** Converts book by book. Status and the reports share it, so they agree to the last digit. */
 export const sumConverted = <Name extends string>(
   books: readonly BookFigures<NoInfer<Name>>[],
   names: readonly Name[],

@@ -2,7 +2,7 @@ import { groupBy, recordOf } from '../lists';
 import { fromMinor } from '../money';
 import type { MonthOfDays } from '../records/totals';
 import type { Scope } from '../status/scope';
-import { valueBook, type BookTotals } from '../status/totals';
+import { countAccounts, valueBook, type BookTotals } from '../status/totals';
 import type { DayRange } from '../time';
 import type { Market } from '../valuation/Market';
 import { exactly, isPartial, sumValued, type Valued } from '../valuation/valued';
@@ -89,9 +89,6 @@ function summariseBook(history: BookHistory, range: DayRange, market: Market) {
   const booked = recordOf(BOOKED, (name) => exactly(fromMinor(rolled[name], book.group.currency)));
   return { book, accounts, figures: { ...booked, floatingPl, equity } };
 }
-
-const countAccounts = (books: readonly { accounts: number }[]) =>
-  books.reduce((count, { accounts }) => count + accounts, 0);
 
 function withRoundings<Line extends SummaryFigures>(line: Line): Line {
   const gap = (steps: readonly Figure[], closing: Figure) =>

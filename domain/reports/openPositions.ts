@@ -1,7 +1,7 @@
 import { sumDecimals } from '../decimal';
 import { ascending, groupBy } from '../lists';
 import type { Position, Side } from '../records/history';
-import { convertFromBook, type Book } from '../status/scope';
+import { convertFromBook, type Book, type Holding } from '../status/scope';
 import { floatingPlOf } from '../valuation/floating';
 import { countPositions, legOf, type Leg } from '../valuation/legs';
 import type { Market } from '../valuation/Market';
@@ -42,11 +42,6 @@ interface SymbolTotals {
 export interface PositionTotals extends PrintedTotals<'floatingPl'> {
   openPositions: number;
   bySymbol: SymbolTotals[];
-}
-
-interface Holding {
-  book: Book;
-  legs: Leg[];
 }
 
 const valueOf = ({ book, legs }: Holding, currency: string, market: Market) =>

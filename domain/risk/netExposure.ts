@@ -2,17 +2,11 @@ import { decimal, roundTo, sumDecimals, type Decimal } from '../decimal';
 import { groupBy } from '../lists';
 import type { Side } from '../records/history';
 import { printKnown } from '../reports/figures';
-import { convertFromBook, type Book } from '../status/scope';
+import { conversionOf, convertFromBook, type Holding } from '../status/scope';
 import { floatingPlOf } from '../valuation/floating';
 import { addLegs, countPositions, type Leg } from '../valuation/legs';
 import type { Market } from '../valuation/Market';
 import { caveatsOf, isPartial, sumValued, unknown, type Valued } from '../valuation/valued';
-
-/** Some legs, and the book that they are held in. */
-export interface Holding {
-  book: Book;
-  legs: Leg[];
-}
 
 /** What clients hold of one symbol, unrounded. The house stands on the other side. */
 export interface Exposure {
@@ -75,10 +69,7 @@ export function exposuresOf(
   market: Market,
 ): Exposure[] {
   // Books that convert alike are added first, since dividing is what valuation spends its time on.
-  const lanes = groupBy(
-    holdings,
-    ({ book }) => `${book.group.currency}/${book.office.baseCurrency}`,
-  );
+  const lanes = groupBy(holdings, ({ book }) => conversionOf(book));
   const parts = [...lanes.values()].flatMap((lane) =>
     [...groupBy(sumLegs(lane), (leg) => leg.symbol)].map(([symbol, legs]) => {
       const { book } = lane[0];

@@ -4,9 +4,8 @@ import { POSTING_TYPES, SIDES, type TransactionType } from '../records/history';
 import type { HoldReason } from '../records/market';
 import * as field from './fields';
 
-const { optional, plainDecimal } = field;
+const { optional, plainDecimal, symbolName } = field;
 
-const symbolName = field.documentName(32);
 const ticket = field.line(64);
 const positive = plainDecimal.refine((value) => decimal(value).gt(0), 'must be above zero');
 

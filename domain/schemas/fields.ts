@@ -31,10 +31,11 @@ export const name = z
   .pipe(line(LIMITS.nameLength));
 
 /** A name that becomes a document's id, where Firestore reserves dots and `__x__`. */
-export const documentName = (maxLength: number) =>
+const documentName = (maxLength: number) =>
   line(maxLength).refine((text) => !/^(\.\.?|__.*__)$/.test(text), problem('invalid'));
 
 export const sourceName = documentName(64);
+export const symbolName = documentName(32);
 export const login = line(64);
 
 export const id = present.pipe(z.guid(problem('invalid')));

@@ -3,6 +3,7 @@ import { ACCOUNT_TYPES, type AccountType, type Group, type Office } from '../rec
 import { bookIdOf } from '../records/totals';
 import type { AccountTypeChoice } from '../schemas/scope';
 import type { DayRange } from '../time';
+import type { Leg } from '../valuation/legs';
 import type { Market } from '../valuation/Market';
 import { exactly, type Valued } from '../valuation/valued';
 
@@ -11,6 +12,12 @@ export interface Book {
   office: Office;
   group: Group;
   accountType: AccountType;
+}
+
+/** Some legs, and the book that they are held in. */
+export interface Holding {
+  book: Book;
+  legs: Leg[];
 }
 
 /** The part of the brokerage that a request is about, cut to what its dealer may see. */
@@ -45,6 +52,10 @@ export function booksOf(
       ),
   );
 }
+
+/** The same for books that convert alike. */
+export const conversionOf = ({ group, office }: Book): string =>
+  `${group.currency}/${office.baseCurrency}`;
 
 /** From a book's currency to its office's, and on to `currency`. Nothing is nothing at any rate. */
 export function convertFromBook(

@@ -1,11 +1,11 @@
-import { recordOf } from '../lists';
-import { amountText, fromMinor } from '../money';
+import { fromMinor } from '../money';
 import type { Funds } from '../records/directory';
+import { printTotals, sumConverted, type PrintedTotals } from '../reports/figures';
 import { floatingPlOf } from '../valuation/floating';
 import { countPositions, type Leg } from '../valuation/legs';
 import type { Market } from '../valuation/Market';
-import { caveatsOf, exactly, isPartial, sumValued, type Valued } from '../valuation/valued';
-import { convertFromBook, type Book } from './scope';
+import { exactly, sumValued, type Valued } from '../valuation/valued';
+import type { Book } from './scope';
 
 export const MONEY_FIGURES = ['balance', 'credit', 'floatingPl', 'settledPl', 'equity'] as const;
 export type MoneyFigure = (typeof MONEY_FIGURES)[number];
@@ -25,14 +25,9 @@ export interface ValuedBook extends BookTotals {
   figures: Record<MoneyFigure, Valued>;
 }
 
-export interface Totals extends Record<MoneyFigure, string> {
-  currency: string;
+export interface Totals extends PrintedTotals<MoneyFigure> {
   openPositions: number;
   accounts: number;
-  /** The figures that leave out a part, for want of what `missing` names. */
-  partial: MoneyFigure[];
-  missing: string[];
-  stale: string[];
 }
 
 export function valueBook(totals: BookTotals, settledPlMinor: number, market: Market): ValuedBook {
@@ -48,18 +43,13 @@ export function valueBook(totals: BookTotals, settledPlMinor: number, market: Ma
   };
 }
 
+export const countAccounts = (books: readonly { accounts: number }[]): number =>
+  books.reduce((count, { accounts }) => count + accounts, 0);
+
 export function totalsOf(books: readonly ValuedBook[], currency: string, market: Market): Totals {
-  const sums = recordOf(MONEY_FIGURES, (name) =>
-    sumValued(
-      books.map(({ book, figures }) => convertFromBook(figures[name], book, currency, market)),
-    ),
-  );
   return {
-    currency,
-    ...recordOf(MONEY_FIGURES, (name) => amountText(sums[name].known, currency)),
+    ...printTotals(sumConverted(books, MONEY_FIGURES, currency, market), currency),
     openPositions: countPositions(books.flatMap(({ legs }) => legs)),
-    accounts: books.reduce((count, { accounts }) => count + accounts, 0),
-    partial: MONEY_FIGURES.filter((name) => isPartial(sums[name])),
-    ...caveatsOf(Object.values(sums)),
+    accounts: countAccounts(books),
   };
 }

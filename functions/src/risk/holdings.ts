@@ -1,5 +1,4 @@
-import type { Holding } from '@/domain/risk/netExposure';
-import type { Book } from '@/domain/status/scope';
+import type { Book, Holding } from '@/domain/status/scope';
 import { unpackLegs } from '@/domain/valuation/legs';
 import type { Reader } from '../store/Reader';
 
