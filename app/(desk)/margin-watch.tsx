@@ -1,5 +1,1 @@
-import { MarginWatchView } from '@/components/risk/MarginWatchView';
-
-export default function MarginWatchRoute() {
-  return <MarginWatchView />;
-}
+export { MarginWatchView as default } from '@/components/risk/MarginWatchView';

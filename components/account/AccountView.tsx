@@ -1,8 +1,10 @@
 import { router } from 'expo-router';
+import { officeFact } from '@/components/directory/officeFact';
 import type { Account } from '@/domain/records/directory';
 import { useValuedAccount } from '@/hooks/live/account';
 import { useLiveRecord } from '@/hooks/live/useLive';
 import { t } from '@/i18n';
+import { accountLabel, leverageLabel } from '@/lib/directoryLabels';
 import { readFailureMessage } from '@/lib/failures';
 import { dotted } from '@/lib/format';
 import { differenceLabel } from '@/lib/linkLabels';
@@ -48,14 +50,10 @@ function Details({ account }: { account: Account }) {
           },
           {
             label: t('terms.group'),
-            value: group && dotted(group.name, `1:${group.leverage}`),
+            value: group && dotted(group.name, leverageLabel(group)),
             onPress: () => router.push(`/groups/${account.groupId}`),
           },
-          {
-            label: t('terms.office'),
-            value: office && dotted(office.code, office.name),
-            onPress: () => router.push(`/offices/${account.officeId}`),
-          },
+          officeFact(office),
           { label: t('terms.tradingServer'), value: account.source ?? t('account.none') },
           { label: t('terms.login'), value: account.login },
         ]}
@@ -67,10 +65,9 @@ function Details({ account }: { account: Account }) {
 
 export function AccountView({ id }: { id: string }) {
   const reading = useValuedAccount(id);
-  const number = reading.data?.account.number;
   return (
     <DetailScreen
-      title={number ? t('terms.accountNumber', { number: String(number) }) : t('terms.account')}
+      title={reading.data ? accountLabel(reading.data.account) : t('terms.account')}
       reading={reading}
       edit={{ label: t('account.edit'), href: `/accounts/${id}/edit` }}
     >

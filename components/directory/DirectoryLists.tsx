@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import { NO_MATCHES } from '@/components/ui/EmptyState';
 import type { Collections } from '@/domain/records/collections';
 import type { Office } from '@/domain/records/directory';
 import { useDirectorySearch } from '@/hooks/directory/useDirectorySearch';
@@ -10,7 +11,7 @@ import type { PagedList } from '@/lib/directoryLists';
 import { matching } from '@/lib/matching';
 import { ListBody } from '../common/ListBody';
 import { Notice } from '../ui/Notice';
-import { NO_MATCHES, promptToCreate } from './emptyStates';
+import { promptToCreate } from './emptyStates';
 import { AccountRow, ClientRow, GroupRow, OfficeRow, type RowProps } from './rows';
 
 interface Props {

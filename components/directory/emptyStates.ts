@@ -11,12 +11,6 @@ export const LIST_ICONS: Record<DirectoryList, IconName> = {
   accounts: 'credit-card',
 };
 
-export const NO_MATCHES: EmptyStateProps = {
-  icon: 'search',
-  title: t('common.noMatches'),
-  body: t('common.noMatchesHint'),
-};
-
 export const mayCreate = (list: DirectoryList, isAdmin: boolean) =>
   isAdmin || list === 'clients' || list === 'accounts';
 

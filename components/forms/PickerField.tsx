@@ -6,7 +6,7 @@ import { useLockStore } from '@/stores/lock';
 import { ListBody } from '../common/ListBody';
 import { PushedScreen } from '../common/Screen';
 import { CheckRow } from '../ui/CheckRow';
-import type { EmptyStateProps } from '../ui/EmptyState';
+import { NO_MATCHES, type EmptyStateProps } from '../ui/EmptyState';
 import { Field, useFieldFrame, type FieldProps } from '../ui/Field';
 import { Icon } from '../ui/Icon';
 import { SearchField } from '../ui/SearchField';
@@ -102,9 +102,7 @@ export function PickerList<Row>({ reading, optionOf, value, onPick, empty }: Lis
     <ListBody
       reading={reading}
       keyOf={(row) => optionOf(row).value}
-      empty={
-        empty ?? { icon: 'search', title: t('common.noMatches'), body: t('common.noMatchesHint') }
-      }
+      empty={empty ?? NO_MATCHES}
       renderRow={(row) => {
         const option = optionOf(row);
         return (

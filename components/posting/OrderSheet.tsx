@@ -7,6 +7,7 @@ import { minorText } from '@/domain/money';
 import { attempt, Refusal, type Risk } from '@/domain/refusal';
 import type { ValuedAccount } from '@/hooks/live/account';
 import { t } from '@/i18n';
+import { accountLabel } from '@/lib/directoryLabels';
 import { dotted } from '@/lib/format';
 import { ConfirmSheet } from '../common/ConfirmSheet';
 import { CheckRow } from '../ui/CheckRow';
@@ -69,7 +70,7 @@ export function OrderSheet({ valued, terms, onConfirm, onClose }: Props) {
         </Text>
         <Text variant="caption" tone="muted" align="center">
           {dotted(
-            t('terms.accountNumber', { number: String(account.number) }),
+            accountLabel(account),
             t(`terms.accountType.${account.type}`),
             terms.bookOnly && t('posting.bookOnly'),
           )}

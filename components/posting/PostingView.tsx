@@ -9,6 +9,7 @@ import { useOutcomeToast } from '@/hooks/postings/useOutcomeToast';
 import { useSendPosting } from '@/hooks/postings/useSendPosting';
 import { useSentPostings } from '@/hooks/postings/useUnknownOutcomes';
 import { t } from '@/i18n';
+import { accountLabel } from '@/lib/directoryLabels';
 import { isRefused } from '@/lib/failures';
 import { dotted } from '@/lib/format';
 import { postingFormSchema, type PostingFormValues } from '@/lib/postingForm';
@@ -85,7 +86,7 @@ function PostingForm({
       <RecordRow
         title={account.clientName}
         subtitle={dotted(
-          t('terms.accountNumber', { number: String(account.number) }),
+          accountLabel(account),
           t(`terms.accountType.${account.type}`),
           account.currency,
         )}

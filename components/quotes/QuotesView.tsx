@@ -7,7 +7,7 @@ import { indexSymbols, listSymbols } from '@/lib/quotes';
 import { CopyAge, Unloaded } from '../common/Loaded';
 import { TabScreen } from '../common/Screen';
 import { ScrollBody } from '../common/ScrollBody';
-import { EmptyState } from '../ui/EmptyState';
+import { EmptyState, NO_MATCHES } from '../ui/EmptyState';
 import { SearchField } from '../ui/SearchField';
 import { FeedNotice } from './FeedNotice';
 import { QuoteList } from './QuoteList';
@@ -17,7 +17,7 @@ function NoRows({ reading }: { reading: ReturnType<typeof useSymbols> }) {
   return reading.data.length === 0 ? (
     <EmptyState icon="trending-up" title={t('quotes.empty')} body={t('quotes.emptyHint')} />
   ) : (
-    <EmptyState icon="search" title={t('common.noMatches')} body={t('common.noMatchesHint')} />
+    <EmptyState {...NO_MATCHES} />
   );
 }
 

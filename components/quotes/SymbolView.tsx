@@ -3,6 +3,7 @@ import { useSymbols } from '@/hooks/live/market';
 import { useQuote, useQuoteListener } from '@/hooks/live/quotes';
 import { readingOf } from '@/hooks/reading';
 import { t } from '@/i18n';
+import { leverageLabel } from '@/lib/directoryLabels';
 import { numberLabel } from '@/lib/format';
 import { Loaded, Unloaded } from '../common/Loaded';
 import { PushedScreen } from '../common/Screen';
@@ -34,7 +35,7 @@ function Contract({ spec }: { spec: SymbolSpec }) {
           { label: t('quotes.contract.quoteCurrency'), value: spec.quoteCurrency },
           {
             label: t('quotes.contract.maxLeverage'),
-            value: spec.maxLeverage && `1:${spec.maxLeverage}`,
+            value: spec.maxLeverage && leverageLabel({ leverage: spec.maxLeverage }),
           },
         ]}
       />

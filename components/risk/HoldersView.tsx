@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useSymbolHolders } from '@/hooks/queries/risk';
 import { t } from '@/i18n';
+import { accountLine } from '@/lib/directoryLabels';
 import { dotted, timeLabel } from '@/lib/format';
 import { Caveats } from '../common/Caveats';
 import { ListBody } from '../common/ListBody';
@@ -11,7 +12,6 @@ import { Badge } from '../ui/Badge';
 import { Hero } from '../ui/Hero';
 import { Section } from '../ui/Section';
 import { Column } from '../ui/Stack';
-import { accountLine } from './accountLine';
 import { LEAN_TONES, leanOf } from './lots';
 import { NetFacts } from './NetFacts';
 import { NetRow } from './NetRow';

@@ -6,6 +6,7 @@ import { amountText } from '@/domain/money';
 import { useDialler } from '@/hooks/useDialler';
 import { t } from '@/i18n';
 import { moneyLabel } from '@/lib/format';
+import { asTyped } from '@/lib/forms/asTyped';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { Column, Row } from '../ui/Stack';
@@ -18,8 +19,7 @@ export function WatchActions({ row }: { row: WatchRow }) {
   const offered = isAboveLimit ? amountText(decimal(LIMITS.postingAmount), currency) : needed;
   const amount = moneyLabel(offered, currency);
 
-  // With its trailing zeros, a dinar's 10.000 would be ambiguous in the form.
-  const params = { id, type: 'deposit', ...(offered && { amount: decimal(offered).toFixed() }) };
+  const params = { id, type: 'deposit', ...(offered && { amount: asTyped(offered) }) };
 
   return (
     <>

@@ -1,5 +1,6 @@
 import type { Status } from '@/domain/calls/status';
 import { t } from '@/i18n';
+import { officeLabel } from '@/lib/directoryLabels';
 import { dotted } from '@/lib/format';
 import { setFilters } from '@/stores/filters';
 import { RoundingRow } from '../common/RoundingRow';
@@ -16,7 +17,7 @@ export function OfficeRows({ status: { offices, equity, currency } }: { status: 
         <EntryRow
           key={office.officeId}
           icon="briefcase"
-          title={dotted(office.code, office.name)}
+          title={officeLabel(office)}
           lines={[
             dotted(
               t('status.accounts', { count: office.accounts }),

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { NO_MATCHES } from '@/components/ui/EmptyState';
 import type { Dealer } from '@/domain/records/people';
 import { useOffices } from '@/hooks/live/places';
 import { useLiveList } from '@/hooks/live/useLive';
@@ -10,7 +11,6 @@ import { namesLabel } from '@/lib/format';
 import { matching } from '@/lib/matching';
 import { ListBody } from '../common/ListBody';
 import { PushedScreen } from '../common/Screen';
-import { NO_MATCHES } from '../directory/emptyStates';
 import { IconButton } from '../ui/IconButton';
 import { RecordRow } from '../ui/RecordRow';
 import { SearchField } from '../ui/SearchField';

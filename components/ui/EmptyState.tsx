@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { SPACE } from '@/constants/layout';
+import { t } from '@/i18n';
 import { Button, type ButtonProps } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Column } from './Stack';
@@ -11,6 +12,12 @@ export interface EmptyStateProps {
   body?: string;
   action?: ButtonProps;
 }
+
+export const NO_MATCHES: EmptyStateProps = {
+  icon: 'search',
+  title: t('common.noMatches'),
+  body: t('common.noMatchesHint'),
+};
 
 export function EmptyState({ icon, title, body, action }: EmptyStateProps) {
   return (

@@ -51,7 +51,6 @@ export function useDeskForm<Values extends FieldValues, Output>({
   return {
     control: form.control,
     setValue: form.setValue,
-    getValues: form.getValues,
     isBusy,
     failure,
     fail,

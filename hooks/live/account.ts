@@ -6,7 +6,7 @@ import type { Instant } from '@/domain/time';
 import type { ValuedPosition } from '@/domain/valuation/position';
 import { useCall } from '../queries/useCall';
 import type { Reading } from '../reading';
-import { usePreferences } from '../session/useDealer';
+import { useRefreshMs } from '../session/useDealer';
 import { useIsOnline } from '../useConnection';
 import { useLiveRecord } from './useLive';
 
@@ -41,11 +41,11 @@ export function useValuedAccount(id: string | null): Reading<ValuedAccount | nul
   const record = useLiveRecord('accounts', id);
   const account = record.data;
   const isOnline = useIsOnline();
-  const { refreshSeconds } = usePreferences();
+  const everyMs = useRefreshMs();
   const valuation = useCall(
     'valueAccount',
     { id: id ?? '' },
-    { enabled: account?.hasPositions === true, everyMs: refreshSeconds * 1000 },
+    { enabled: account?.hasPositions === true, everyMs },
   );
 
   const revalue = useLatestCallback(valuation.refresh);

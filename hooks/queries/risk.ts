@@ -1,4 +1,4 @@
-import { usePreferences } from '../session/useDealer';
+import { useRefreshMs } from '../session/useDealer';
 import { useStatusScope } from './status';
 import { useCall, usePagedCall } from './useCall';
 
@@ -10,12 +10,10 @@ function useRiskScope() {
   return { officeId, groupId, accountType };
 }
 
-const useDealersPace = () => ({ everyMs: usePreferences().refreshSeconds * 1000 });
-
 export const useMarginWatch = () => usePagedCall('getMarginWatch', useRiskScope(), LIVE);
 
 export const useMarginCounts = () =>
-  useCall('getMarginWatch', { ...useRiskScope(), countsOnly: true }, useDealersPace());
+  useCall('getMarginWatch', { ...useRiskScope(), countsOnly: true }, { everyMs: useRefreshMs() });
 
 export const useExposure = () => usePagedCall('getExposure', useRiskScope(), LIVE);
 
@@ -23,4 +21,4 @@ export const useSymbolExposure = (symbol: string) =>
   useCall('getExposure', { ...useRiskScope(), symbol }, LIVE);
 
 export const useSymbolHolders = (symbol: string) =>
-  usePagedCall('getSymbolHolders', { ...useRiskScope(), symbol }, useDealersPace());
+  usePagedCall('getSymbolHolders', { ...useRiskScope(), symbol }, { everyMs: useRefreshMs() });

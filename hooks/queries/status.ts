@@ -1,7 +1,7 @@
-import type { FigureName } from '@/domain/status/totals';
 import { seesOffice } from '@/domain/access';
+import type { FigureName } from '@/domain/status/totals';
 import { useFiltersStore } from '@/stores/filters';
-import { useDealer, usePreferences } from '../session/useDealer';
+import { useDealer, usePreferences, useRefreshMs } from '../session/useDealer';
 import { useCall, usePagedCall } from './useCall';
 
 /** Status's filters as a scope. The breakdowns and the risk screens follow it too. */
@@ -13,8 +13,8 @@ export function useStatusScope() {
 }
 
 export function useStatus() {
-  const { refreshSeconds } = usePreferences();
-  return useCall('getStatus', useStatusScope(), { everyMs: refreshSeconds * 1000 });
+  const everyMs = useRefreshMs();
+  return useCall('getStatus', useStatusScope(), { everyMs });
 }
 
 export const useBreakdown = (figure: FigureName) =>

@@ -7,7 +7,7 @@ import { legOf } from '@/domain/valuation/legs';
 import { Market } from '@/domain/valuation/Market';
 import { valuePosition } from '@/domain/valuation/position';
 import { cacheKey } from '@/lib/cacheKey';
-import { usePreferences } from '../session/useDealer';
+import { useRefreshMs } from '../session/useDealer';
 import { useServices } from '../useServices';
 import { useCachedRead } from './useCachedRead';
 import { useServerClock } from './useServerClock';
@@ -15,7 +15,7 @@ import { useServerClock } from './useServerClock';
 /** An open position at the latest prices, valued again at the refresh interval. */
 export function useValuedPosition(position: Position) {
   const { database } = useServices();
-  const { refreshSeconds } = usePreferences();
+  const everyMs = useRefreshMs();
   const clock = useServerClock();
 
   async function read<Row>(id: 'symbols' | 'prices') {
@@ -36,7 +36,7 @@ export function useValuedPosition(position: Position) {
 
   const { data, ...reading } = useCachedRead(
     { key: cacheKey.positionValue(position.id, position.volume), fetchPage },
-    { enabled: clock !== undefined, everyMs: refreshSeconds * 1000 },
+    { enabled: clock !== undefined, everyMs },
   );
   return { ...reading, data: data?.[0] };
 }

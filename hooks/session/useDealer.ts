@@ -14,3 +14,6 @@ export function useDealer(): Dealer {
 export const useIsAdmin = (): boolean => isAdmin(useDealer());
 
 export const usePreferences = () => useSessionStore((session) => session.preferences);
+
+/** How often the dealer wants figures read again. */
+export const useRefreshMs = (): number => usePreferences().refreshSeconds * 1000;

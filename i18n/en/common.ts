@@ -1,5 +1,4 @@
 export const common = {
-  appName: 'Offdesk',
   tabs: {
     index: 'Status',
     quotes: 'Quotes',

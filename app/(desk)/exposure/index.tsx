@@ -1,5 +1,1 @@
-import { NetExposureView } from '@/components/risk/NetExposureView';
-
-export default function ExposureRoute() {
-  return <NetExposureView />;
-}
+export { NetExposureView as default } from '@/components/risk/NetExposureView';
