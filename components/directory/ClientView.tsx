@@ -1,3 +1,4 @@
+import { RecordHead } from '@/components/ui/RecordHead';
 import { fullName } from '@/domain/records/directory';
 import { useOffice } from '@/hooks/directory/lists';
 import { useLiveRecord } from '@/hooks/live/useLive';
@@ -13,7 +14,6 @@ import { AccountsOf } from './AccountsOf';
 import { DeleteClient } from './deleting/DeleteClient';
 import { LIST_ICONS } from './emptyStates';
 import { officeFact } from './officeFact';
-import { RecordHead } from './RecordHead';
 
 export function ClientView({ id }: { id: string }) {
   const reading = useLiveRecord('clients', id);

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { NoOffices } from '@/components/common/NoOffices';
 import { useOffices } from '@/hooks/live/places';
 import { useIsAdmin } from '@/hooks/session/useDealer';
 import { useCanWrite } from '@/hooks/useConnection';
@@ -8,7 +9,6 @@ import { t } from '@/i18n';
 import { DIRECTORY_LISTS, type DirectoryList } from '@/lib/directoryLists';
 import { TabScreen } from '../common/Screen';
 import { ScrollBody } from '../common/ScrollBody';
-import { NoOffices } from '../status/NoOffices';
 import { IconButton } from '../ui/IconButton';
 import { SearchField } from '../ui/SearchField';
 import { Segments } from '../ui/Segments';

@@ -1,3 +1,4 @@
+import { RecordHead } from '@/components/ui/RecordHead';
 import { useOffice } from '@/hooks/directory/lists';
 import { useLiveRecord } from '@/hooks/live/useLive';
 import { t } from '@/i18n';
@@ -9,7 +10,6 @@ import { Figure } from '../ui/Figure';
 import { AccountsOf } from './AccountsOf';
 import { LIST_ICONS } from './emptyStates';
 import { officeFact } from './officeFact';
-import { RecordHead } from './RecordHead';
 
 export function GroupView({ id }: { id: string }) {
   const reading = useLiveRecord('groups', id);

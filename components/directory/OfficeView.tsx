@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { RecordHead } from '@/components/ui/RecordHead';
 import { PAGE_SIZE } from '@/domain/limits';
 import { useDirectoryList } from '@/hooks/directory/lists';
 import { useLiveList, useLiveRecord } from '@/hooks/live/useLive';
@@ -11,7 +12,6 @@ import { Facts } from '../ui/Facts';
 import { Figure } from '../ui/Figure';
 import { Section } from '../ui/Section';
 import { LIST_ICONS } from './emptyStates';
-import { RecordHead } from './RecordHead';
 import { RelatedRows } from './RelatedRows';
 import { ClientRow, GroupRow } from './rows';
 

@@ -1,7 +1,7 @@
 import type { FieldValues } from 'react-hook-form';
+import { useFormField, type Bound } from '@/hooks/forms/useFormField';
 import { Field, type FieldProps } from '../ui/Field';
 import { Segments, type Option } from '../ui/Segments';
-import { useFormField, type Bound } from './useFormField';
 
 type Props<Values extends FieldValues, Output> = Bound<Values, Output> &
   FieldProps & { options: readonly Option<unknown>[] };

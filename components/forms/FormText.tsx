@@ -1,6 +1,6 @@
 import type { FieldValues } from 'react-hook-form';
+import { useFormField, type Bound } from '@/hooks/forms/useFormField';
 import { TextField, type TextFieldProps } from '../ui/TextField';
-import { useFormField, type Bound } from './useFormField';
 
 export function FormText<Values extends FieldValues, Output>({
   control,

@@ -9,7 +9,7 @@ import { figuresOf } from '@/domain/valuation/standing';
 import { useIsAdmin } from '@/hooks/session/useDealer';
 import { t } from '@/i18n';
 import { moneyLabel } from '@/lib/format';
-import { postingFormSchema, type PostingFormValues } from '@/lib/postingForm';
+import { postingFormSchema, type PostingFormValues } from '@/lib/forms/posting';
 import { FormSegments } from '../forms/FormSegments';
 import { FormText } from '../forms/FormText';
 import { CheckRow } from '../ui/CheckRow';

@@ -12,7 +12,7 @@ import { t } from '@/i18n';
 import { accountLabel } from '@/lib/directoryLabels';
 import { isRefused } from '@/lib/failures';
 import { dotted } from '@/lib/format';
-import { postingFormSchema, type PostingFormValues } from '@/lib/postingForm';
+import { postingFormSchema, type PostingFormValues } from '@/lib/forms/posting';
 import { hasGoneThrough } from '@/stores/sentPostings';
 import { FormLoader } from '../forms/FormLoader';
 import { FormScreen } from '../forms/FormScreen';

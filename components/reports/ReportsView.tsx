@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { NoOffices } from '@/components/common/NoOffices';
 import { seesOffice } from '@/domain/access';
 import type { Account } from '@/domain/records/directory';
 import type { ReportName } from '@/domain/reports/terms';
@@ -11,7 +12,6 @@ import { takesRange } from '@/lib/reports/labels';
 import { AccountTypeSegments, GroupChip, OfficeChip } from '../common/ScopeFilters';
 import { TabScreen } from '../common/Screen';
 import { ScrollBody } from '../common/ScrollBody';
-import { NoOffices } from '../status/NoOffices';
 import { Button } from '../ui/Button';
 import { ChipLine } from '../ui/Chip';
 import { Field } from '../ui/Field';

@@ -12,7 +12,7 @@ import { Badge } from '../ui/Badge';
 import { Hero } from '../ui/Hero';
 import { Section } from '../ui/Section';
 import { Column } from '../ui/Stack';
-import { LEAN_TONES, leanOf } from './lots';
+import { LEAN_TONES, leanOf } from './lean';
 import { NetFacts } from './NetFacts';
 import { NetRow } from './NetRow';
 

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { RADIUS } from '@/constants/layout';
 import { decimal } from '@/domain/decimal';
 import { paletteStyles } from '@/hooks/usePalette';
-import { LEAN_TONES } from './lots';
+import { LEAN_TONES } from './lean';
 
 interface Props {
   value: string;

@@ -3,7 +3,7 @@ import { t } from '@/i18n';
 import { dotted } from '@/lib/format';
 import { Facts } from '../ui/Facts';
 import { Figure } from '../ui/Figure';
-import { leanLabel, sideLabel } from './lots';
+import { leanLabel, sideLabel } from './lean';
 
 interface Props {
   exposure: ExposureFigures;

@@ -5,8 +5,8 @@ import { EntryRow } from '../ui/EntryRow';
 import { Figure } from '../ui/Figure';
 import { Column } from '../ui/Stack';
 import { Text } from '../ui/Text';
+import { leanLabel, sideLabel } from './lean';
 import { Line } from './Line';
-import { leanLabel, sideLabel } from './lots';
 import { NetBar } from './NetBar';
 
 interface Props {

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { RecordHead } from '@/components/ui/RecordHead';
 import { isAdmin } from '@/domain/access';
 import { useOffices } from '@/hooks/live/places';
 import { useServerClock } from '@/hooks/queries/useServerClock';
@@ -7,7 +8,6 @@ import { useSignOut } from '@/hooks/session/useSignIn';
 import { t } from '@/i18n';
 import { PushedScreen } from '../common/Screen';
 import { ScrollBody } from '../common/ScrollBody';
-import { RecordHead } from '../directory/RecordHead';
 import { reachOf, roleBadge } from '../team/dealerLooks';
 import { Button } from '../ui/Button';
 import { EntryRow } from '../ui/EntryRow';

@@ -2,7 +2,7 @@ import type { Status } from '@/domain/calls/status';
 import { t } from '@/i18n';
 import { officeLabel } from '@/lib/directoryLabels';
 import { dotted } from '@/lib/format';
-import { setFilters } from '@/stores/filters';
+import { setFilters } from '@/stores/statusFilters';
 import { RoundingRow } from '../common/RoundingRow';
 import { EntryRow } from '../ui/EntryRow';
 import { Section } from '../ui/Section';

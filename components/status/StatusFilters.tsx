@@ -1,7 +1,7 @@
 import { PERIODS } from '@/domain/time';
 import { useStatusScope } from '@/hooks/queries/status';
 import { t } from '@/i18n';
-import { setFilters } from '@/stores/filters';
+import { setFilters } from '@/stores/statusFilters';
 import { ChoiceChip } from '../common/ChoiceChip';
 import { AccountTypeSegments, GroupChip, OfficeChip } from '../common/ScopeFilters';
 import { ChipLine } from '../ui/Chip';

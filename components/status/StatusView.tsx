@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { NoOffices } from '@/components/common/NoOffices';
 import type { Status } from '@/domain/calls/status';
 import { refreshAllInView } from '@/hooks/queries/queryClient';
 import { useStatus } from '@/hooks/queries/status';
@@ -14,7 +15,6 @@ import { UnknownNotices } from '../posting/UnknownNotices';
 import { MarginCallNotice } from '../risk/MarginCallNotice';
 import { RiskSummary } from '../risk/RiskSummary';
 import { Notice } from '../ui/Notice';
-import { NoOffices } from './NoOffices';
 import { OfficeRows } from './OfficeRows';
 import { StatusFilters } from './StatusFilters';
 import { StatusTotals } from './StatusTotals';

@@ -1,15 +1,15 @@
 import { useFormState } from 'react-hook-form';
+import { RecordLoader, type Opened } from '@/components/forms/RecordLoader';
 import { LIMITS } from '@/domain/limits';
 import { ROLES } from '@/domain/records/people';
 import { useInvitation } from '@/hooks/directory/useInvitation';
-import { useRecordForm } from '@/hooks/directory/useRecordForm';
+import { useRecordForm } from '@/hooks/forms/useRecordForm';
 import { useOffices } from '@/hooks/live/places';
 import { useCommand } from '@/hooks/mutations/useCommand';
 import { useAnnounce } from '@/hooks/useAnnounce';
 import { t } from '@/i18n';
 import { fieldMessage } from '@/lib/failures';
 import { dealerForm } from '@/lib/forms/dealer';
-import { RecordLoader, type Opened } from '../directory/forms/RecordLoader';
 import { FormScreen } from '../forms/FormScreen';
 import { FormSegments } from '../forms/FormSegments';
 import { FormText } from '../forms/FormText';

@@ -1,3 +1,4 @@
+import { RecordHead } from '@/components/ui/RecordHead';
 import { isAdmin } from '@/domain/access';
 import { useOffices } from '@/hooks/live/places';
 import { useLiveRecord } from '@/hooks/live/useLive';
@@ -6,7 +7,6 @@ import { t } from '@/i18n';
 import { instantLabel } from '@/lib/format';
 import { HistoryLink } from '../audit/HistoryLink';
 import { DetailScreen } from '../common/DetailScreen';
-import { RecordHead } from '../directory/RecordHead';
 import { Facts } from '../ui/Facts';
 import { Notice } from '../ui/Notice';
 import { DealerAccess } from './DealerAccess';

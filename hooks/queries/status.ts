@@ -1,6 +1,6 @@
 import { seesOffice } from '@/domain/access';
 import type { FigureName } from '@/domain/status/totals';
-import { useFiltersStore } from '@/stores/filters';
+import { useFiltersStore } from '@/stores/statusFilters';
 import { useDealer, usePreferences, useRefreshMs } from '../session/useDealer';
 import { useCall, usePagedCall } from './useCall';
 

@@ -1,14 +1,14 @@
 import { DEFAULT_PREFERENCES, type Dealer, type Preferences } from '@/domain/records/people';
+import { dealerSchema } from '@/domain/schemas/directory';
 import { cacheKey } from '@/lib/cacheKey';
 import type { Services } from '@/services';
 import { useAwaitedStore } from '@/stores/awaited';
 import { resetCache, useCacheStore } from '@/stores/cache';
 import { dropDraft, useDraftStore } from '@/stores/draft';
-import { resetFilters, setFilters } from '@/stores/filters';
 import { useLockStore } from '@/stores/lock';
 import { resetLogFilters } from '@/stores/logFilters';
 import { NO_SESSION, useSessionStore, type SessionEnd } from '@/stores/session';
-import { dealerSchema } from '@/domain/schemas/directory';
+import { resetFilters, setFilters } from '@/stores/statusFilters';
 import { queryClient } from '../queries/queryClient';
 
 /** Forgets everything that was read, in memory and on the phone. */

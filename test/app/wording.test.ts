@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { Refusal } from '@/domain/refusal';
 import { writeFailureMessage } from '@/lib/failures';
 import { numberLabel } from '@/lib/format';
-import { postingFormSchema } from '@/lib/postingForm';
+import { postingFormSchema } from '@/lib/forms/posting';
 import { authFailureOf } from '@/services/firebase/auth';
 
 test.each([

@@ -1,6 +1,8 @@
 import type { Control } from 'react-hook-form';
+import { ChoicePicker } from '@/components/forms/ChoicePicker';
 import type { lockedAccountFields } from '@/domain/locks';
 import { ACCOUNT_TYPES, fullName, type Account } from '@/domain/records/directory';
+import { useFormField } from '@/hooks/forms/useFormField';
 import { useOffices } from '@/hooks/live/places';
 import { useLiveList, useLiveRecord } from '@/hooks/live/useLive';
 import { t } from '@/i18n';
@@ -9,10 +11,8 @@ import { dotted } from '@/lib/format';
 import type { AccountInput, AccountValues } from '@/lib/forms/account';
 import type { Choice } from '@/lib/forms/choices';
 import { FormText } from '../../forms/FormText';
-import { useFormField } from '../../forms/useFormField';
 import { Field } from '../../ui/Field';
 import { Segments } from '../../ui/Segments';
-import { ChoicePicker } from './ChoicePicker';
 import { RecordPicker } from './RecordPicker';
 
 interface Props {

@@ -1,9 +1,10 @@
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
+import { RecordLoader, type Opened } from '@/components/forms/RecordLoader';
 import type { Saved } from '@/domain/calls/directory';
 import { lockedAccountFields } from '@/domain/locks';
 import { ACCOUNT_STATUSES } from '@/domain/records/directory';
-import { useRecordForm } from '@/hooks/directory/useRecordForm';
+import { useRecordForm } from '@/hooks/forms/useRecordForm';
 import { useCommand } from '@/hooks/mutations/useCommand';
 import { useAnnounce } from '@/hooks/useAnnounce';
 import { t } from '@/i18n';
@@ -13,7 +14,6 @@ import { FormSegments } from '../../forms/FormSegments';
 import { DeleteAccount } from '../deleting/DeleteAccount';
 import { OwnerFields, ServerFields } from './AccountFields';
 import { AttachSheet, UnsentPostings } from './Attaching';
-import { RecordLoader, type Opened } from './RecordLoader';
 
 interface Start {
   clientId?: string;

@@ -1,7 +1,9 @@
+import { FormChoice, FormOffice } from '@/components/forms/ChoicePicker';
+import { RecordLoader, type Opened } from '@/components/forms/RecordLoader';
 import { lockedClientFields } from '@/domain/locks';
 import { fullName } from '@/domain/records/directory';
 import { useLikelyOffice } from '@/hooks/directory/lists';
-import { useRecordForm } from '@/hooks/directory/useRecordForm';
+import { useRecordForm } from '@/hooks/forms/useRecordForm';
 import { useCommand } from '@/hooks/mutations/useCommand';
 import { useAnnounce } from '@/hooks/useAnnounce';
 import { t } from '@/i18n';
@@ -9,8 +11,6 @@ import { COUNTRY_CHOICES } from '@/lib/forms/choices';
 import { clientForm } from '@/lib/forms/client';
 import { FormScreen } from '../../forms/FormScreen';
 import { FormText } from '../../forms/FormText';
-import { FormChoice, FormOffice } from './ChoicePicker';
-import { RecordLoader, type Opened } from './RecordLoader';
 
 function ClientForm({ title, record, officeId }: Opened<'clients'> & { officeId?: string }) {
   const announce = useAnnounce();

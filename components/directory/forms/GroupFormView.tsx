@@ -1,7 +1,9 @@
+import { FormChoice, FormOffice } from '@/components/forms/ChoicePicker';
+import { RecordLoader, type Opened } from '@/components/forms/RecordLoader';
 import { lockedGroupFields } from '@/domain/locks';
 import { HEDGING_RULES } from '@/domain/records/directory';
 import { useLikelyOffice } from '@/hooks/directory/lists';
-import { useRecordForm } from '@/hooks/directory/useRecordForm';
+import { useRecordForm } from '@/hooks/forms/useRecordForm';
 import { useCommand } from '@/hooks/mutations/useCommand';
 import { useAnnounce } from '@/hooks/useAnnounce';
 import { t } from '@/i18n';
@@ -10,8 +12,6 @@ import { groupForm } from '@/lib/forms/group';
 import { FormScreen } from '../../forms/FormScreen';
 import { FormSegments } from '../../forms/FormSegments';
 import { FormText } from '../../forms/FormText';
-import { FormChoice, FormOffice } from './ChoicePicker';
-import { RecordLoader, type Opened } from './RecordLoader';
 
 const HEDGING_OPTIONS = HEDGING_RULES.map((value) => ({
   value,

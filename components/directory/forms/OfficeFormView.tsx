@@ -1,5 +1,7 @@
+import { FormChoice } from '@/components/forms/ChoicePicker';
+import { RecordLoader, type Opened } from '@/components/forms/RecordLoader';
 import { lockedOfficeFields } from '@/domain/locks';
-import { useRecordForm } from '@/hooks/directory/useRecordForm';
+import { useRecordForm } from '@/hooks/forms/useRecordForm';
 import { useCommand } from '@/hooks/mutations/useCommand';
 import { useAnnounce } from '@/hooks/useAnnounce';
 import { t } from '@/i18n';
@@ -10,8 +12,6 @@ import { awaitAnswer } from '@/stores/awaited';
 import { FormScreen } from '../../forms/FormScreen';
 import { FormText } from '../../forms/FormText';
 import { Text } from '../../ui/Text';
-import { FormChoice } from './ChoicePicker';
-import { RecordLoader, type Opened } from './RecordLoader';
 
 function OfficeForm({ title, record }: Opened<'offices'>) {
   const announce = useAnnounce();

@@ -4,7 +4,7 @@ import { useOffices } from '@/hooks/live/places';
 import { useLiveRecord } from '@/hooks/live/useLive';
 import { t } from '@/i18n';
 import type { RecordName } from '@/lib/directoryLists';
-import { FormLoader } from '../../forms/FormLoader';
+import { FormLoader } from './FormLoader';
 
 export interface Opened<Name extends RecordName> {
   title: string;

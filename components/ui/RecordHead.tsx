@@ -2,11 +2,11 @@ import { StyleSheet, View } from 'react-native';
 import { RADIUS } from '@/constants/layout';
 import { tintOf } from '@/constants/palette';
 import { usePalette } from '@/hooks/usePalette';
-import { Badge, type BadgeProps } from '../ui/Badge';
-import { Card } from '../ui/Card';
-import { Icon, type IconName } from '../ui/Icon';
-import { Column, Row } from '../ui/Stack';
-import { Text } from '../ui/Text';
+import { Badge, type BadgeProps } from './Badge';
+import { Card } from './Card';
+import { Icon, type IconName } from './Icon';
+import { Column, Row } from './Stack';
+import { Text } from './Text';
 
 interface Props {
   icon: IconName;
