@@ -53,7 +53,7 @@ function Details({ account }: { account: Account }) {
             value: group && dotted(group.name, leverageLabel(group)),
             onPress: () => router.push(`/groups/${account.groupId}`),
           },
-          officeFact(office),
+          officeFact(office ?? undefined),
           { label: t('terms.tradingServer'), value: account.source ?? t('account.none') },
           { label: t('terms.login'), value: account.login },
         ]}

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { LIMITS } from '@/domain/limits';
+import { OptionalComment } from '@/components/forms/OptionalComment';
 import type { Approval } from '@/domain/records/controls';
 import { useValuedAccount } from '@/hooks/live/account';
 import { useCommand } from '@/hooks/mutations/useCommand';
@@ -10,7 +10,6 @@ import { ConfirmSheet } from '../common/ConfirmSheet';
 import { LeaveGuard } from '../navigation/LeaveGuard';
 import { OrderSheet } from '../posting/OrderSheet';
 import { Button } from '../ui/Button';
-import { TextField } from '../ui/TextField';
 
 type Action = 'approve' | 'decline' | 'withdraw';
 
@@ -68,10 +67,9 @@ export function ApprovalActions({ approval }: { approval: Approval }) {
       )}
       {isPending && canDecide && (
         <>
-          <TextField
+          <OptionalComment
             label={t('controls.approval.note')}
-            placeholder={t('posting.optional')}
-            maxLength={LIMITS.commentLength}
+
             value={comment}
             onChangeText={setComment}
           />

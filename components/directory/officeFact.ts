@@ -4,7 +4,7 @@ import { t } from '@/i18n';
 import { officeLabel } from '@/lib/directoryLabels';
 import type { Fact } from '../ui/Facts';
 
-export const officeFact = (office: Office | null | undefined): Fact => ({
+export const officeFact = (office: Office | undefined): Fact => ({
   label: t('terms.office'),
   value: office && officeLabel(office),
   onPress: office && (() => router.push(`/offices/${office.id}`)),

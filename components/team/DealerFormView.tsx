@@ -1,4 +1,5 @@
 import { useFormState } from 'react-hook-form';
+import { RecordFormScreen } from '@/components/forms/RecordFormScreen';
 import { RecordLoader, type Opened } from '@/components/forms/RecordLoader';
 import { LIMITS } from '@/domain/limits';
 import { ROLES } from '@/domain/records/people';
@@ -10,7 +11,6 @@ import { useAnnounce } from '@/hooks/useAnnounce';
 import { t } from '@/i18n';
 import { fieldMessage } from '@/lib/failures';
 import { dealerForm } from '@/lib/forms/dealer';
-import { FormScreen } from '../forms/FormScreen';
 import { FormSegments } from '../forms/FormSegments';
 import { FormText } from '../forms/FormText';
 import { Card } from '../ui/Card';
@@ -76,14 +76,10 @@ function DealerForm({ title, record }: Opened<'dealers'>) {
   const officesError = useFormState({ control }).errors.officeIds;
 
   return (
-    <FormScreen
+    <RecordFormScreen
       title={title}
       form={form}
-      submit={{
-        label: t(record ? 'common.save' : 'directory.dealers.invite'),
-        onPress: () => form.submit(form.save),
-      }}
-      onReload={form.reload}
+      submit={{ label: t(record ? 'common.save' : 'directory.dealers.invite') }}
     >
       <FormText
         control={control}
@@ -110,7 +106,7 @@ function DealerForm({ title, record }: Opened<'dealers'>) {
           }
         />
       )}
-    </FormScreen>
+    </RecordFormScreen>
   );
 }
 

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { OptionalComment } from '@/components/forms/OptionalComment';
 import { reversalTerms } from '@/domain/ledger/orders';
-import { LIMITS } from '@/domain/limits';
 import type { MoneyTransaction } from '@/domain/records/history';
 import { useValuedAccount } from '@/hooks/live/account';
 import { useCommand } from '@/hooks/mutations/useCommand';
@@ -12,7 +12,6 @@ import { OrderSheet } from '../posting/OrderSheet';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { Section } from '../ui/Section';
-import { TextField } from '../ui/TextField';
 
 interface Props {
   original: MoneyTransaction;
@@ -38,10 +37,9 @@ export function ReversalPanel({ original, reversalId }: Props) {
         />
       ) : (
         <>
-          <TextField
+          <OptionalComment
             label={t('posting.detail.reason')}
-            placeholder={t('posting.optional')}
-            maxLength={LIMITS.commentLength}
+
             value={comment}
             onChangeText={setComment}
           />

@@ -3,6 +3,7 @@ import {
   millisecondsInHour as HOUR,
   millisecondsInMinute as MINUTE,
 } from 'date-fns/constants';
+import { CLOSE_INTERVAL_MS } from '@/domain/feed/ticks';
 import type { Server } from '@/functions/src/server';
 import { sendDirectly, serverAt } from '../stack/server';
 import { Connector } from '../trading/Connector';
@@ -20,7 +21,6 @@ import { foundBrokerage } from './staff';
 const SEED = 1;
 const DAYS = 30;
 const OVERREACH_AGE_MS = 4 * DAY;
-const CLOSE_INTERVAL_MS = 5 * MINUTE;
 
 /** History is played in rounds: one a day, then ever shorter, so that today has some at any hour. */
 const ROUNDS = [

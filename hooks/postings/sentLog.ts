@@ -1,11 +1,12 @@
 import { z } from 'zod';
+import { oneAtATime } from '@/lib/oneAtATime';
 import { readStored, STORAGE_KEYS, writeStored } from '@/lib/stored';
 import type { Services } from '@/services';
 import { sentPostingSchema, useSentPostingsStore, type SentPosting } from '@/stores/sentPostings';
 
 const logSchema = z.object({ postings: z.array(sentPostingSchema) });
 
-let lastChange: Promise<unknown> = Promise.resolve();
+const inTurn = oneAtATime();
 
 /**
  * Changes one dealer's list on the phone, and then in memory if they are still the one signed in.
@@ -26,9 +27,7 @@ function changeLog(
       state.ownerId === dealerId ? { postings: change(state.postings) } : state,
     );
   };
-  const applied = lastChange.then(apply, apply);
-  lastChange = applied;
-  return applied;
+  return inTurn(apply);
 }
 
 export async function openSentLog({ device }: Services, ownerId: string): Promise<void> {

@@ -1,4 +1,5 @@
 import { chunk } from '@/domain/lists';
+import { oneAtATime } from '@/lib/oneAtATime';
 import { STORAGE_KEYS } from '@/lib/stored';
 
 export interface TextStore {
@@ -57,12 +58,7 @@ export function createSessionVault(secure: TextStore, plain: TextStore): TextSto
   }
 
   // One at a time, or a sign-out could interleave with a token refresh.
-  let last: Promise<unknown> = Promise.resolve();
-  const inTurn = <Result>(task: () => Promise<Result>): Promise<Result> => {
-    const result = last.then(task, task);
-    last = result;
-    return result;
-  };
+  const inTurn = oneAtATime();
 
   return {
     getItem: (key) => inTurn(() => read(encodeKey(key))),

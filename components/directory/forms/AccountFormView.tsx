@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
+import { RecordFormScreen } from '@/components/forms/RecordFormScreen';
 import { RecordLoader, type Opened } from '@/components/forms/RecordLoader';
 import type { Saved } from '@/domain/calls/directory';
 import { lockedAccountFields } from '@/domain/locks';
@@ -9,7 +10,6 @@ import { useCommand } from '@/hooks/mutations/useCommand';
 import { useAnnounce } from '@/hooks/useAnnounce';
 import { t } from '@/i18n';
 import { accountForm } from '@/lib/forms/account';
-import { FormScreen } from '../../forms/FormScreen';
 import { FormSegments } from '../../forms/FormSegments';
 import { DeleteAccount } from '../deleting/DeleteAccount';
 import { OwnerFields, ServerFields } from './AccountFields';
@@ -57,13 +57,13 @@ function AccountForm({ title, record, start, onDeleted }: Props) {
   const attachesWithHistory = record?.source === null && record.lastSeq > 0 && values.source !== '';
 
   return (
-    <FormScreen
+    <RecordFormScreen
       title={title}
       form={form}
       submit={{
         onPress: () => form.submit(attachesWithHistory ? () => setConfirming(true) : form.save),
       }}
-      onReload={form.reload}
+
       footer={record && <DeleteAccount account={record} onDeleted={onDeleted} />}
     >
       <OwnerFields control={control} lockOf={lockOf} account={record} />
@@ -88,7 +88,7 @@ function AccountForm({ title, record, start, onDeleted }: Props) {
           onClose={() => setConfirming(false)}
         />
       )}
-    </FormScreen>
+    </RecordFormScreen>
   );
 }
 

@@ -1,4 +1,5 @@
 import { FormChoice, FormOffice } from '@/components/forms/ChoicePicker';
+import { RecordFormScreen } from '@/components/forms/RecordFormScreen';
 import { RecordLoader, type Opened } from '@/components/forms/RecordLoader';
 import { lockedClientFields } from '@/domain/locks';
 import { fullName } from '@/domain/records/directory';
@@ -9,7 +10,6 @@ import { useAnnounce } from '@/hooks/useAnnounce';
 import { t } from '@/i18n';
 import { COUNTRY_CHOICES } from '@/lib/forms/choices';
 import { clientForm } from '@/lib/forms/client';
-import { FormScreen } from '../../forms/FormScreen';
 import { FormText } from '../../forms/FormText';
 
 function ClientForm({ title, record, officeId }: Opened<'clients'> & { officeId?: string }) {
@@ -29,12 +29,7 @@ function ClientForm({ title, record, officeId }: Opened<'clients'> & { officeId?
     ({ control, name, label: t(`directory.clients.${name}`), autoComplete: 'off' }) as const;
 
   return (
-    <FormScreen
-      title={title}
-      form={form}
-      submit={{ onPress: () => form.submit(form.save) }}
-      onReload={form.reload}
-    >
+    <RecordFormScreen title={title} form={form}>
       <FormText {...text('firstName')} autoCapitalize="words" />
       <FormText {...text('lastName')} autoCapitalize="words" />
       <FormText {...text('email')} autoCapitalize="none" inputMode="email" />
@@ -55,7 +50,7 @@ function ClientForm({ title, record, officeId }: Opened<'clients'> & { officeId?
           t('directory.clients.officeLocked'),
         )}
       />
-    </FormScreen>
+    </RecordFormScreen>
   );
 }
 

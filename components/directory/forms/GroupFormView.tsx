@@ -1,4 +1,5 @@
 import { FormChoice, FormOffice } from '@/components/forms/ChoicePicker';
+import { RecordFormScreen } from '@/components/forms/RecordFormScreen';
 import { RecordLoader, type Opened } from '@/components/forms/RecordLoader';
 import { lockedGroupFields } from '@/domain/locks';
 import { HEDGING_RULES } from '@/domain/records/directory';
@@ -9,7 +10,6 @@ import { useAnnounce } from '@/hooks/useAnnounce';
 import { t } from '@/i18n';
 import { CURRENCY_CHOICES } from '@/lib/forms/choices';
 import { groupForm } from '@/lib/forms/group';
-import { FormScreen } from '../../forms/FormScreen';
 import { FormSegments } from '../../forms/FormSegments';
 import { FormText } from '../../forms/FormText';
 
@@ -34,12 +34,7 @@ function GroupForm({ title, record, officeId }: Opened<'groups'> & { officeId?: 
   const locked = record && lockedGroupFields(record);
 
   return (
-    <FormScreen
-      title={title}
-      form={form}
-      submit={{ onPress: () => form.submit(form.save) }}
-      onReload={form.reload}
-    >
+    <RecordFormScreen title={title} form={form}>
       <FormText
         control={control}
         name="name"
@@ -80,7 +75,7 @@ function GroupForm({ title, record, officeId }: Opened<'groups'> & { officeId?: 
         hint={t('directory.groups.hedgingHint')}
         options={HEDGING_OPTIONS}
       />
-    </FormScreen>
+    </RecordFormScreen>
   );
 }
 

@@ -1,4 +1,5 @@
 import { FormChoice } from '@/components/forms/ChoicePicker';
+import { RecordFormScreen } from '@/components/forms/RecordFormScreen';
 import { RecordLoader, type Opened } from '@/components/forms/RecordLoader';
 import { lockedOfficeFields } from '@/domain/locks';
 import { useRecordForm } from '@/hooks/forms/useRecordForm';
@@ -9,7 +10,6 @@ import { dotted } from '@/lib/format';
 import { CURRENCY_CHOICES } from '@/lib/forms/choices';
 import { officeForm } from '@/lib/forms/office';
 import { awaitAnswer } from '@/stores/awaited';
-import { FormScreen } from '../../forms/FormScreen';
 import { FormText } from '../../forms/FormText';
 import { Text } from '../../ui/Text';
 
@@ -34,12 +34,7 @@ function OfficeForm({ title, record }: Opened<'offices'>) {
   const { control } = form;
 
   return (
-    <FormScreen
-      title={title}
-      form={form}
-      submit={{ onPress: () => form.submit(form.save) }}
-      onReload={form.reload}
-    >
+    <RecordFormScreen title={title} form={form}>
       <FormText
         control={control}
         name="name"
@@ -78,7 +73,7 @@ function OfficeForm({ title, record }: Opened<'offices'>) {
           </Text>
         }
       />
-    </FormScreen>
+    </RecordFormScreen>
   );
 }
 

@@ -1,0 +1,9 @@
+import { TextField, type TextFieldProps } from '@/components/ui/TextField';
+import { LIMITS } from '@/domain/limits';
+import { t } from '@/i18n';
+
+export function OptionalComment(props: Pick<TextFieldProps, 'label' | 'value' | 'onChangeText'>) {
+  return (
+    <TextField placeholder={t('posting.optional')} maxLength={LIMITS.commentLength} {...props} />
+  );
+}
