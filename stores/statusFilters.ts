@@ -10,14 +10,15 @@ export interface StatusFilters {
   period: Period;
 }
 
-export const useFiltersStore = create<StatusFilters>(() => ({
+export const useStatusFiltersStore = create<StatusFilters>(() => ({
   officeId: undefined,
   groupId: null,
   accountType: 'live',
   period: 'today',
 }));
 
-export const resetFilters = (): void => useFiltersStore.setState(useFiltersStore.getInitialState());
+export const resetStatusFilters = (): void =>
+  useStatusFiltersStore.setState(useStatusFiltersStore.getInitialState());
 
-export const setFilters = (changes: Partial<StatusFilters>): void =>
-  useFiltersStore.setState(changes);
+export const setStatusFilters = (changes: Partial<StatusFilters>): void =>
+  useStatusFiltersStore.setState(changes);

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useDirectoryList } from '@/hooks/directory/lists';
+import { useDirectoryList } from '@/hooks/directory/useDirectoryList';
 import { t } from '@/i18n';
 import { RelatedRows } from './RelatedRows';
 import { AccountRow } from './rows';

@@ -1,6 +1,6 @@
 import { RecordHead } from '@/components/ui/RecordHead';
 import { fullName } from '@/domain/records/directory';
-import { useOffice } from '@/hooks/directory/lists';
+import { useOffice } from '@/hooks/live/places';
 import { useLiveRecord } from '@/hooks/live/useLive';
 import { useDialler } from '@/hooks/useDialler';
 import { t } from '@/i18n';

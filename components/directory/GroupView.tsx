@@ -1,5 +1,5 @@
 import { RecordHead } from '@/components/ui/RecordHead';
-import { useOffice } from '@/hooks/directory/lists';
+import { useOffice } from '@/hooks/live/places';
 import { useLiveRecord } from '@/hooks/live/useLive';
 import { t } from '@/i18n';
 import { leverageLabel } from '@/lib/directoryLabels';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { RecordHead } from '@/components/ui/RecordHead';
 import { PAGE_SIZE } from '@/domain/limits';
-import { useDirectoryList } from '@/hooks/directory/lists';
+import { useDirectoryList } from '@/hooks/directory/useDirectoryList';
 import { useLiveList, useLiveRecord } from '@/hooks/live/useLive';
 import { useIsAdmin } from '@/hooks/session/useDealer';
 import { t } from '@/i18n';

@@ -1,5 +1,5 @@
 import type { Account } from '@/domain/records/directory';
-import { useDirectoryList } from '@/hooks/directory/lists';
+import { useDirectoryList } from '@/hooks/directory/useDirectoryList';
 import { useDebounced } from '@/hooks/useDebounced';
 import { t } from '@/i18n';
 import { dotted } from '@/lib/format';

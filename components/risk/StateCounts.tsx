@@ -18,7 +18,7 @@ export function StateCounts({ counts }: { counts: WatchCounts | undefined }) {
               variant="title"
               align="left"
               value={counts?.[state] ?? null}
-              blank="–"
+              blank={t('risk.watch.notCounted')}
               tone={counts?.[state] ? WATCH_TONES[state] : 'muted'}
             />
             <Text variant="capitals" tone="muted">

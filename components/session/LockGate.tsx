@@ -2,7 +2,7 @@ import { useEffect, type ReactNode } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useAppLock } from '@/hooks/session/appLock';
-import { useSignOut } from '@/hooks/session/useSignIn';
+import { useSignOut } from '@/hooks/session/useSignOut';
 import { t } from '@/i18n';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';

@@ -1,5 +1,5 @@
 import { ActivityIndicator } from 'react-native';
-import { useSignOut } from '@/hooks/session/useSignIn';
+import { useSignOut } from '@/hooks/session/useSignOut';
 import { useIsOnline } from '@/hooks/useConnection';
 import { usePalette } from '@/hooks/usePalette';
 import { t } from '@/i18n';

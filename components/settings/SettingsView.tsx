@@ -4,7 +4,7 @@ import { isAdmin } from '@/domain/access';
 import { useOffices } from '@/hooks/live/places';
 import { useServerClock } from '@/hooks/queries/useServerClock';
 import { useDealer } from '@/hooks/session/useDealer';
-import { useSignOut } from '@/hooks/session/useSignIn';
+import { useSignOut } from '@/hooks/session/useSignOut';
 import { t } from '@/i18n';
 import { PushedScreen } from '../common/Screen';
 import { ScrollBody } from '../common/ScrollBody';

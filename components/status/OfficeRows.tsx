@@ -2,7 +2,7 @@ import type { Status } from '@/domain/calls/status';
 import { t } from '@/i18n';
 import { officeLabel } from '@/lib/directoryLabels';
 import { dotted } from '@/lib/format';
-import { setFilters } from '@/stores/statusFilters';
+import { setStatusFilters } from '@/stores/statusFilters';
 import { RoundingRow } from '../common/RoundingRow';
 import { EntryRow } from '../ui/EntryRow';
 import { Section } from '../ui/Section';
@@ -31,7 +31,7 @@ export function OfficeRows({ status: { offices, equity, currency } }: { status: 
           )}
           onPress={
             offices.length > 1
-              ? () => setFilters({ officeId: office.officeId, groupId: null })
+              ? () => setStatusFilters({ officeId: office.officeId, groupId: null })
               : undefined
           }
         />

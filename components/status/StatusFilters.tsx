@@ -1,7 +1,7 @@
 import { PERIODS } from '@/domain/time';
 import { useStatusScope } from '@/hooks/queries/status';
 import { t } from '@/i18n';
-import { setFilters } from '@/stores/statusFilters';
+import { setStatusFilters } from '@/stores/statusFilters';
 import { ChoiceChip } from '../common/ChoiceChip';
 import { AccountTypeSegments, GroupChip, OfficeChip } from '../common/ScopeFilters';
 import { ChipLine } from '../ui/Chip';
@@ -16,25 +16,25 @@ export function StatusFilters({ withPeriod = false }: { withPeriod?: boolean }) 
       <ChipLine>
         <OfficeChip
           value={scope.officeId}
-          onChange={(officeId) => setFilters({ officeId, groupId: null })}
+          onChange={(officeId) => setStatusFilters({ officeId, groupId: null })}
         />
         <GroupChip
           officeId={scope.officeId}
           value={scope.groupId}
-          onChange={(groupId) => setFilters({ groupId })}
+          onChange={(groupId) => setStatusFilters({ groupId })}
         />
         {withPeriod && (
           <ChoiceChip
             title={t('status.period')}
             options={periods}
             value={scope.period}
-            onChange={(period) => setFilters({ period })}
+            onChange={(period) => setStatusFilters({ period })}
           />
         )}
       </ChipLine>
       <AccountTypeSegments
         value={scope.accountType}
-        onChange={(accountType) => setFilters({ accountType })}
+        onChange={(accountType) => setStatusFilters({ accountType })}
       />
     </Column>
   );

@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { z } from 'zod';
+import { isListening } from '@/dev/stack/ports';
 import { sourceIdOf } from '@/domain/records/market';
 import type { BatchInput } from '@/domain/schemas/feed';
 import { Reader } from '@/functions/src/store/Reader';
@@ -8,7 +9,6 @@ import { parseRecording, readText } from '../replay/recording';
 import { summaryOf } from '../replay/summary';
 import { PORTS } from '../settings';
 import { PlainError, readArguments, runCommand } from '../stack/command';
-import { isListening } from '../stack/prerequisites';
 import { connectServer } from '../stack/server';
 import { sendBatch } from '../stack/wire';
 

@@ -5,7 +5,8 @@ import { PORTS, PROJECT_ID, REGION } from '../settings';
 import { ROOT, startChild } from './children';
 import { PlainError } from './command';
 import { isolateFirebaseCli, pointAtEmulators } from './environment';
-import { requireFreePorts, requirePrograms } from './prerequisites';
+import { requireFreePorts } from './ports';
+import { requirePrograms } from './prerequisites';
 import { startService } from './service';
 
 async function prepareFunctions(): Promise<void> {

@@ -2,7 +2,7 @@ import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { APP_PORT, HOST, METRO_PORT } from '../settings';
 import { ROOT } from './children';
-import { isListening } from './prerequisites';
+import { isListening } from './ports';
 import { startService } from './service';
 
 const LOG = 'expo.log';

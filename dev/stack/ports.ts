@@ -30,3 +30,19 @@ export async function forwardPort(host: string, port: number, toPort = port) {
   });
   return server;
 }
+
+export const isListening = (port: number) =>
+  new Promise<boolean>((resolve) => {
+    const socket = connect(port, HOST, () => {
+      socket.destroy();
+      resolve(true);
+    });
+    socket.on('error', () => resolve(false));
+  });
+
+export async function requireFreePorts(ports: number[]): Promise<void> {
+  for (const port of ports) {
+    if (await isListening(port))
+      throw new PlainError(`Port ${port} is busy: stop the program that uses it.`);
+  }
+}

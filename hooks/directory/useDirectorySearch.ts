@@ -4,7 +4,7 @@ import { searchable, searchableClient } from '@/domain/search/tokens';
 import { inDirectoryOrder, type PagedList } from '@/lib/directoryLists';
 import { usePagedList } from '../queries/usePagedList';
 import { useIsOnline } from '../useConnection';
-import { useDirectoryList } from './lists';
+import { useDirectoryList } from './useDirectoryList';
 
 /** The offline copy holds no search tokens, since they spell out ID numbers. */
 function tokensOf(record: Collections[PagedList]) {

@@ -1,5 +1,6 @@
 import { ascending } from '@/domain/lists';
-import type { Searchable } from '@/domain/records/directory';
+import type { Office, Searchable } from '@/domain/records/directory';
+import { usePreferences } from '@/hooks/session/useDealer';
 import type { Reading } from '../reading';
 import { useLiveList } from './useLive';
 
@@ -10,6 +11,16 @@ const inOrder = <Row extends Searchable>(reading: Reading<Row[]>): Reading<Row[]
 
 /** Every office that the dealer sees, by code. */
 export const useOffices = () => inOrder(useLiveList({ from: 'offices' }));
+
+export const useOffice = (id: string | undefined): Office | undefined =>
+  useOffices().data?.find((office) => office.id === id);
+
+/** The office that a new record opens with: the one asked for, the default, or the only one. */
+export function useLikelyOffice(askedId: string | undefined): Office | undefined {
+  const offices = useOffices().data ?? [];
+  const { defaultOfficeId } = usePreferences();
+  return offices.find(({ id }) => offices.length === 1 || id === (askedId ?? defaultOfficeId));
+}
 
 /** The groups of one office, or of all the dealer's, by name. */
 export const useGroups = (officeId?: string | null) =>

@@ -1,6 +1,6 @@
 import { seesOffice } from '@/domain/access';
 import type { FigureName } from '@/domain/status/totals';
-import { useFiltersStore } from '@/stores/statusFilters';
+import { useStatusFiltersStore } from '@/stores/statusFilters';
 import { useDealer, usePreferences, useRefreshMs } from '../session/useDealer';
 import { useCall, usePagedCall } from './useCall';
 
@@ -8,7 +8,7 @@ import { useCall, usePagedCall } from './useCall';
 export function useStatusScope() {
   const dealer = useDealer();
   const { defaultOfficeId } = usePreferences();
-  const { officeId = defaultOfficeId, ...filters } = useFiltersStore();
+  const { officeId = defaultOfficeId, ...filters } = useStatusFiltersStore();
   return { ...filters, officeId: officeId && seesOffice(dealer, officeId) ? officeId : null };
 }
 

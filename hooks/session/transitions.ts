@@ -8,21 +8,21 @@ import { dropDraft, useDraftStore } from '@/stores/draft';
 import { useLockStore } from '@/stores/lock';
 import { resetLogFilters } from '@/stores/logFilters';
 import { NO_SESSION, useSessionStore, type SessionEnd } from '@/stores/session';
-import { resetFilters, setFilters } from '@/stores/statusFilters';
+import { resetStatusFilters, setStatusFilters } from '@/stores/statusFilters';
 import { queryClient } from '../queries/queryClient';
 
 /** Forgets everything that was read, in memory and on the phone. */
 export function forgetReads(ownerId: string | null): void {
   resetCache(ownerId);
   queryClient.clear();
-  resetFilters();
+  resetStatusFilters();
   resetLogFilters();
 }
 
 export function takePreferences(stored: Partial<Preferences> | null): void {
   const preferences = { ...DEFAULT_PREFERENCES, ...stored };
   if (preferences.defaultOfficeId !== useSessionStore.getState().preferences.defaultOfficeId) {
-    setFilters({ officeId: undefined, groupId: null });
+    setStatusFilters({ officeId: undefined, groupId: null });
   }
   useSessionStore.setState({ preferences });
 }

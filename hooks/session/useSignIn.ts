@@ -7,7 +7,6 @@ import type { AuthFailure } from '@/services/firebase/auth';
 import { useSessionStore } from '@/stores/session';
 import { useAttempt } from '../mutations/useAttempt';
 import { useServices } from '../useServices';
-import { endSession } from './transitions';
 
 const credentialsSchema = z.object({
   email: z.string().trim().min(1, problem('required')),
@@ -40,9 +39,4 @@ export function useSignIn() {
 
   const signIn = form.handleSubmit((typed) => ask(() => auth.signIn(typed.email, typed.password)));
   return { control: form.control, signIn, resetPassword, isBusy, outcome };
-}
-
-export function useSignOut() {
-  const services = useServices();
-  return () => endSession(services, null);
 }

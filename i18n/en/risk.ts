@@ -5,6 +5,7 @@ export const risk = {
     count: { call: 'In call', near: 'Near call', unknown: 'Unknown' },
     alert_one: '{{count}} account is in margin call.',
     alert_other: '{{count}} accounts are in margin call.',
+    notCounted: '–',
     countsFailed: 'The counts could not be loaded.',
     countsFrom: 'Last counted at {{time}}.',
     order: 'Worst first',

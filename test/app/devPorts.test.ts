@@ -2,8 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { expect, onTestFinished, test } from 'vitest';
 import { HOST } from '@/dev/settings';
-import { forwardPort, lanAddress } from '@/dev/stack/ports';
-import { requireFreePorts } from '@/dev/stack/prerequisites';
+import { forwardPort, lanAddress, requireFreePorts } from '@/dev/stack/ports';
 
 const portOf = (server) => server.address().port;
 const network = (...addresses) => ({ card: addresses.map((address) => ({ address })) }) as never;

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { Collections } from '@/domain/records/collections';
-import { useDirectoryList } from '@/hooks/directory/lists';
+import { useDirectoryList } from '@/hooks/directory/useDirectoryList';
 import { useIsAdmin } from '@/hooks/session/useDealer';
 import { useDebounced } from '@/hooks/useDebounced';
 import type { Selection } from '@/lib/selection';
