@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { officeFact } from '@/components/directory/officeFact';
 import type { Account } from '@/domain/records/directory';
 import { useValuedAccount } from '@/hooks/live/account';
 import { useLiveRecord } from '@/hooks/live/useLive';
@@ -11,6 +10,7 @@ import { differenceLabel } from '@/lib/linkLabels';
 import { HistoryLink } from '../audit/HistoryLink';
 import { Caveats } from '../common/Caveats';
 import { DetailScreen } from '../common/DetailScreen';
+import { officeFact } from '../directory/officeFact';
 import { UnknownNotices } from '../posting/UnknownNotices';
 import { Facts } from '../ui/Facts';
 import { Notice } from '../ui/Notice';

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { OptionalComment } from '@/components/forms/OptionalComment';
 import type { Approval } from '@/domain/records/controls';
 import { useValuedAccount } from '@/hooks/live/account';
 import { useCommand } from '@/hooks/mutations/useCommand';
@@ -7,6 +6,7 @@ import { useOutcomeToast } from '@/hooks/postings/useOutcomeToast';
 import { useDealer, useIsAdmin } from '@/hooks/session/useDealer';
 import { t } from '@/i18n';
 import { ConfirmSheet } from '../common/ConfirmSheet';
+import { OptionalComment } from '../forms/OptionalComment';
 import { LeaveGuard } from '../navigation/LeaveGuard';
 import { OrderSheet } from '../posting/OrderSheet';
 import { Button } from '../ui/Button';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { useIsAdmin } from '@/hooks/session/useDealer';
 import { t } from '@/i18n';
+import { EmptyState } from '../ui/EmptyState';
 
 export function NoOffices() {
   if (!useIsAdmin())

@@ -3,8 +3,8 @@ import { RefreshControl } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { CONTROL_HEIGHT, GUTTER, SPACE } from '@/constants/layout';
 import { useAttempt } from '@/hooks/mutations/useAttempt';
-import { useBottomClearance } from '@/hooks/useBottomClearance';
 import { usePalette } from '@/hooks/usePalette';
+import { useBottomClearance } from '../navigation/useBottomClearance';
 
 /** What every scrolling body shares: gutters, room for the tab bar, and pull-to-refresh. */
 export function useBodyScroll(onRefresh?: () => Promise<unknown>) {

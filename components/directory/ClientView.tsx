@@ -1,4 +1,3 @@
-import { RecordHead } from '@/components/ui/RecordHead';
 import { fullName } from '@/domain/records/directory';
 import { useOffice } from '@/hooks/live/places';
 import { useLiveRecord } from '@/hooks/live/useLive';
@@ -9,6 +8,7 @@ import { COUNTRY_CHOICES, labelOfChoice } from '@/lib/forms/choices';
 import { HistoryLink } from '../audit/HistoryLink';
 import { DetailScreen } from '../common/DetailScreen';
 import { Facts } from '../ui/Facts';
+import { RecordHead } from '../ui/RecordHead';
 import { Column } from '../ui/Stack';
 import { AccountsOf } from './AccountsOf';
 import { DeleteClient } from './deleting/DeleteClient';

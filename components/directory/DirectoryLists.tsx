@@ -1,5 +1,4 @@
 import type { ComponentType } from 'react';
-import { NO_MATCHES } from '@/components/ui/EmptyState';
 import type { Collections } from '@/domain/records/collections';
 import type { Office } from '@/domain/records/directory';
 import { useDirectorySearch } from '@/hooks/directory/useDirectorySearch';
@@ -10,6 +9,7 @@ import { t } from '@/i18n';
 import type { PagedList } from '@/lib/directoryLists';
 import { matching } from '@/lib/matching';
 import { ListBody } from '../common/ListBody';
+import { NO_MATCHES } from '../ui/EmptyState';
 import { Notice } from '../ui/Notice';
 import { promptToCreate } from './emptyStates';
 import { AccountRow, ClientRow, GroupRow, OfficeRow, type RowProps } from './rows';

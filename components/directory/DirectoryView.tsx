@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { NoOffices } from '@/components/common/NoOffices';
 import { useOffices } from '@/hooks/live/places';
 import { useIsAdmin } from '@/hooks/session/useDealer';
 import { useCanWrite } from '@/hooks/useConnection';
 import { useDebounced } from '@/hooks/useDebounced';
 import { t } from '@/i18n';
 import { DIRECTORY_LISTS, type DirectoryList } from '@/lib/directoryLists';
+import { NoOffices } from '../common/NoOffices';
 import { TabScreen } from '../common/Screen';
 import { ScrollBody } from '../common/ScrollBody';
 import { IconButton } from '../ui/IconButton';

@@ -1,4 +1,3 @@
-import { RecordHead } from '@/components/ui/RecordHead';
 import { useOffice } from '@/hooks/live/places';
 import { useLiveRecord } from '@/hooks/live/useLive';
 import { t } from '@/i18n';
@@ -7,6 +6,7 @@ import { HistoryLink } from '../audit/HistoryLink';
 import { DetailScreen } from '../common/DetailScreen';
 import { Facts } from '../ui/Facts';
 import { Figure } from '../ui/Figure';
+import { RecordHead } from '../ui/RecordHead';
 import { AccountsOf } from './AccountsOf';
 import { LIST_ICONS } from './emptyStates';
 import { officeFact } from './officeFact';

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { RecordHead } from '@/components/ui/RecordHead';
 import { PAGE_SIZE } from '@/domain/limits';
 import { useDirectoryList } from '@/hooks/directory/useDirectoryList';
 import { useLiveList, useLiveRecord } from '@/hooks/live/useLive';
@@ -10,6 +9,7 @@ import { HistoryLink } from '../audit/HistoryLink';
 import { DetailScreen } from '../common/DetailScreen';
 import { Facts } from '../ui/Facts';
 import { Figure } from '../ui/Figure';
+import { RecordHead } from '../ui/RecordHead';
 import { Section } from '../ui/Section';
 import { LIST_ICONS } from './emptyStates';
 import { RelatedRows } from './RelatedRows';

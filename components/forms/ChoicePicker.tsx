@@ -1,11 +1,11 @@
 import type { FieldValues } from 'react-hook-form';
-import type { FieldProps } from '@/components/ui/Field';
 import { useFormField, type Bound } from '@/hooks/forms/useFormField';
 import { useOffices } from '@/hooks/live/places';
 import { readingOf } from '@/hooks/reading';
 import { t } from '@/i18n';
 import { labelOfChoice, officeChoice, type Choice } from '@/lib/forms/choices';
 import { matching } from '@/lib/matching';
+import type { FieldProps } from '../ui/Field';
 import { PickerField, PickerList } from './PickerField';
 
 interface Props extends FieldProps {

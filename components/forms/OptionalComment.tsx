@@ -1,6 +1,6 @@
-import { TextField, type TextFieldProps } from '@/components/ui/TextField';
 import { LIMITS } from '@/domain/limits';
 import { t } from '@/i18n';
+import { TextField, type TextFieldProps } from '../ui/TextField';
 
 export function OptionalComment(props: Pick<TextFieldProps, 'label' | 'value' | 'onChangeText'>) {
   return (

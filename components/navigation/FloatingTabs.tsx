@@ -7,13 +7,13 @@ import { MOTION } from '@/constants/motion';
 import { tintOf } from '@/constants/palette';
 import { keysOf } from '@/domain/lists';
 import { useInboxCount } from '@/hooks/live/inbox';
-import { useTabBarLift } from '@/hooks/useBottomClearance';
 import { paletteStyles } from '@/hooks/usePalette';
 import { t } from '@/i18n';
 import { Count } from '../ui/Count';
 import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { useTabBarLift } from './useBottomClearance';
 
 const ICONS = {
   index: 'pie-chart',

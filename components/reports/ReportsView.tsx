@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { NoOffices } from '@/components/common/NoOffices';
 import { seesOffice } from '@/domain/access';
 import type { Account } from '@/domain/records/directory';
 import type { ReportName } from '@/domain/reports/terms';
@@ -9,6 +8,7 @@ import { useOffices } from '@/hooks/live/places';
 import { useDealer, usePreferences } from '@/hooks/session/useDealer';
 import { t } from '@/i18n';
 import { takesRange } from '@/lib/reports/labels';
+import { NoOffices } from '../common/NoOffices';
 import { AccountTypeSegments, GroupChip, OfficeChip } from '../common/ScopeFilters';
 import { TabScreen } from '../common/Screen';
 import { ScrollBody } from '../common/ScrollBody';

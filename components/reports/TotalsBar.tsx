@@ -1,11 +1,11 @@
 import { ScrollView } from 'react-native';
 import { GUTTER, RADIUS, SPACE } from '@/constants/layout';
 import { tintOf } from '@/constants/palette';
-import { useTabBarLift } from '@/hooks/useBottomClearance';
 import { paletteStyles } from '@/hooks/usePalette';
 import { t } from '@/i18n';
 import { rowsLabel } from '@/lib/reports/labels';
 import type { Total } from '@/lib/reports/layout';
+import { useTabBarLift } from '../navigation/useBottomClearance';
 import { Figure } from '../ui/Figure';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';

@@ -1,4 +1,3 @@
-import { ChoicePicker } from '@/components/forms/ChoicePicker';
 import { seesOffice } from '@/domain/access';
 import { REFRESH_CHOICES_SEC, THEME_CHOICES } from '@/domain/records/people';
 import { useOffices } from '@/hooks/live/places';
@@ -7,6 +6,7 @@ import { useDealer, usePreferences } from '@/hooks/session/useDealer';
 import { useCanWrite } from '@/hooks/useConnection';
 import { t } from '@/i18n';
 import { officeChoice, type Choice } from '@/lib/forms/choices';
+import { ChoicePicker } from '../forms/ChoicePicker';
 import { Field } from '../ui/Field';
 import { Segments } from '../ui/Segments';
 

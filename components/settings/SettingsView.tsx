@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { RecordHead } from '@/components/ui/RecordHead';
 import { isAdmin } from '@/domain/access';
 import { useOffices } from '@/hooks/live/places';
 import { useServerClock } from '@/hooks/queries/useServerClock';
@@ -12,6 +11,7 @@ import { reachOf, roleBadge } from '../team/dealerLooks';
 import { Button } from '../ui/Button';
 import { EntryRow } from '../ui/EntryRow';
 import { Facts } from '../ui/Facts';
+import { RecordHead } from '../ui/RecordHead';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
 import { AppLockSetting } from './AppLockSetting';

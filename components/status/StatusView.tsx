@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { NoOffices } from '@/components/common/NoOffices';
 import type { Status } from '@/domain/calls/status';
 import { refreshAllInView } from '@/hooks/queries/queryClient';
 import { useStatus } from '@/hooks/queries/status';
@@ -9,6 +8,7 @@ import { timeLabel } from '@/lib/format';
 import { InboxButton } from '../approvals/InboxButton';
 import { Caveats } from '../common/Caveats';
 import { Loaded } from '../common/Loaded';
+import { NoOffices } from '../common/NoOffices';
 import { TabScreen } from '../common/Screen';
 import { ScrollBody } from '../common/ScrollBody';
 import { UnknownNotices } from '../posting/UnknownNotices';

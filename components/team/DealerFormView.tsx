@@ -1,6 +1,4 @@
 import { useFormState } from 'react-hook-form';
-import { RecordFormScreen } from '@/components/forms/RecordFormScreen';
-import { RecordLoader, type Opened } from '@/components/forms/RecordLoader';
 import { LIMITS } from '@/domain/limits';
 import { ROLES } from '@/domain/records/people';
 import { useInvitation } from '@/hooks/directory/useInvitation';
@@ -13,6 +11,8 @@ import { fieldMessage } from '@/lib/failures';
 import { dealerForm } from '@/lib/forms/dealer';
 import { FormSegments } from '../forms/FormSegments';
 import { FormText } from '../forms/FormText';
+import { RecordFormScreen } from '../forms/RecordFormScreen';
+import { RecordLoader, type Opened } from '../forms/RecordLoader';
 import { Card } from '../ui/Card';
 import { CheckRow } from '../ui/CheckRow';
 import { Field } from '../ui/Field';

@@ -1,4 +1,3 @@
-import { RecordHead } from '@/components/ui/RecordHead';
 import { isAdmin } from '@/domain/access';
 import { useOffices } from '@/hooks/live/places';
 import { useLiveRecord } from '@/hooks/live/useLive';
@@ -9,6 +8,7 @@ import { HistoryLink } from '../audit/HistoryLink';
 import { DetailScreen } from '../common/DetailScreen';
 import { Facts } from '../ui/Facts';
 import { Notice } from '../ui/Notice';
+import { RecordHead } from '../ui/RecordHead';
 import { DealerAccess } from './DealerAccess';
 import { reachOf, roleBadge, standingBadges } from './dealerLooks';
 

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { NO_MATCHES } from '@/components/ui/EmptyState';
 import type { Dealer } from '@/domain/records/people';
 import { useOffices } from '@/hooks/live/places';
 import { useLiveList } from '@/hooks/live/useLive';
@@ -11,6 +10,7 @@ import { namesLabel } from '@/lib/format';
 import { matching } from '@/lib/matching';
 import { ListBody } from '../common/ListBody';
 import { PushedScreen } from '../common/Screen';
+import { NO_MATCHES } from '../ui/EmptyState';
 import { IconButton } from '../ui/IconButton';
 import { RecordRow } from '../ui/RecordRow';
 import { SearchField } from '../ui/SearchField';

@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { OptionalComment } from '@/components/forms/OptionalComment';
 import { reversalTerms } from '@/domain/ledger/orders';
 import type { MoneyTransaction } from '@/domain/records/history';
 import { useValuedAccount } from '@/hooks/live/account';
 import { useCommand } from '@/hooks/mutations/useCommand';
 import { useOutcomeToast } from '@/hooks/postings/useOutcomeToast';
 import { t } from '@/i18n';
+import { OptionalComment } from '../forms/OptionalComment';
 import { LeaveGuard } from '../navigation/LeaveGuard';
 import { OrderSheet } from '../posting/OrderSheet';
 import { Button } from '../ui/Button';

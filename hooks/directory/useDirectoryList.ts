@@ -1,6 +1,6 @@
-import { usePagedList } from '@/hooks/queries/usePagedList';
 import { inDirectoryOrder, type PagedList } from '@/lib/directoryLists';
 import type { Selection } from '@/lib/selection';
+import { usePagedList } from '../queries/usePagedList';
 
 export function useDirectoryList<Name extends PagedList>(
   from: Name,

@@ -1,7 +1,7 @@
 import { ascending } from '@/domain/lists';
 import type { Office, Searchable } from '@/domain/records/directory';
-import { usePreferences } from '@/hooks/session/useDealer';
 import type { Reading } from '../reading';
+import { usePreferences } from '../session/useDealer';
 import { useLiveList } from './useLive';
 
 const inOrder = <Row extends Searchable>(reading: Reading<Row[]>): Reading<Row[]> => ({

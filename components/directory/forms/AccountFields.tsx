@@ -1,5 +1,4 @@
 import type { Control } from 'react-hook-form';
-import { ChoicePicker } from '@/components/forms/ChoicePicker';
 import type { lockedAccountFields } from '@/domain/locks';
 import { ACCOUNT_TYPES, fullName, type Account } from '@/domain/records/directory';
 import { useFormField } from '@/hooks/forms/useFormField';
@@ -10,6 +9,7 @@ import { leverageLabel } from '@/lib/directoryLabels';
 import { dotted } from '@/lib/format';
 import type { AccountInput, AccountValues } from '@/lib/forms/account';
 import type { Choice } from '@/lib/forms/choices';
+import { ChoicePicker } from '../../forms/ChoicePicker';
 import { FormText } from '../../forms/FormText';
 import { Field } from '../../ui/Field';
 import { Segments } from '../../ui/Segments';

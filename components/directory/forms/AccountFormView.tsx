@@ -1,7 +1,5 @@
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { RecordFormScreen } from '@/components/forms/RecordFormScreen';
-import { RecordLoader, type Opened } from '@/components/forms/RecordLoader';
 import type { Saved } from '@/domain/calls/directory';
 import { lockedAccountFields } from '@/domain/locks';
 import { ACCOUNT_STATUSES } from '@/domain/records/directory';
@@ -11,6 +9,8 @@ import { useAnnounce } from '@/hooks/useAnnounce';
 import { t } from '@/i18n';
 import { accountForm } from '@/lib/forms/account';
 import { FormSegments } from '../../forms/FormSegments';
+import { RecordFormScreen } from '../../forms/RecordFormScreen';
+import { RecordLoader, type Opened } from '../../forms/RecordLoader';
 import { DeleteAccount } from '../deleting/DeleteAccount';
 import { OwnerFields, ServerFields } from './AccountFields';
 import { AttachSheet, UnsentPostings } from './Attaching';

@@ -1,6 +1,3 @@
-import { FormChoice, FormOffice } from '@/components/forms/ChoicePicker';
-import { RecordFormScreen } from '@/components/forms/RecordFormScreen';
-import { RecordLoader, type Opened } from '@/components/forms/RecordLoader';
 import { lockedClientFields } from '@/domain/locks';
 import { fullName } from '@/domain/records/directory';
 import { useRecordForm } from '@/hooks/forms/useRecordForm';
@@ -10,7 +7,10 @@ import { useAnnounce } from '@/hooks/useAnnounce';
 import { t } from '@/i18n';
 import { COUNTRY_CHOICES } from '@/lib/forms/choices';
 import { clientForm } from '@/lib/forms/client';
+import { FormChoice, FormOffice } from '../../forms/ChoicePicker';
 import { FormText } from '../../forms/FormText';
+import { RecordFormScreen } from '../../forms/RecordFormScreen';
+import { RecordLoader, type Opened } from '../../forms/RecordLoader';
 
 function ClientForm({ title, record, officeId }: Opened<'clients'> & { officeId?: string }) {
   const announce = useAnnounce();

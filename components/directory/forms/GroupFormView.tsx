@@ -1,6 +1,3 @@
-import { FormChoice, FormOffice } from '@/components/forms/ChoicePicker';
-import { RecordFormScreen } from '@/components/forms/RecordFormScreen';
-import { RecordLoader, type Opened } from '@/components/forms/RecordLoader';
 import { lockedGroupFields } from '@/domain/locks';
 import { HEDGING_RULES } from '@/domain/records/directory';
 import { useRecordForm } from '@/hooks/forms/useRecordForm';
@@ -10,8 +7,11 @@ import { useAnnounce } from '@/hooks/useAnnounce';
 import { t } from '@/i18n';
 import { CURRENCY_CHOICES } from '@/lib/forms/choices';
 import { groupForm } from '@/lib/forms/group';
+import { FormChoice, FormOffice } from '../../forms/ChoicePicker';
 import { FormSegments } from '../../forms/FormSegments';
 import { FormText } from '../../forms/FormText';
+import { RecordFormScreen } from '../../forms/RecordFormScreen';
+import { RecordLoader, type Opened } from '../../forms/RecordLoader';
 
 const HEDGING_OPTIONS = HEDGING_RULES.map((value) => ({
   value,

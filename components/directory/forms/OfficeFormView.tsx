@@ -1,6 +1,3 @@
-import { FormChoice } from '@/components/forms/ChoicePicker';
-import { RecordFormScreen } from '@/components/forms/RecordFormScreen';
-import { RecordLoader, type Opened } from '@/components/forms/RecordLoader';
 import { lockedOfficeFields } from '@/domain/locks';
 import { useRecordForm } from '@/hooks/forms/useRecordForm';
 import { useCommand } from '@/hooks/mutations/useCommand';
@@ -10,7 +7,10 @@ import { dotted } from '@/lib/format';
 import { CURRENCY_CHOICES } from '@/lib/forms/choices';
 import { officeForm } from '@/lib/forms/office';
 import { awaitAnswer } from '@/stores/awaited';
+import { FormChoice } from '../../forms/ChoicePicker';
 import { FormText } from '../../forms/FormText';
+import { RecordFormScreen } from '../../forms/RecordFormScreen';
+import { RecordLoader, type Opened } from '../../forms/RecordLoader';
 import { Text } from '../../ui/Text';
 
 function OfficeForm({ title, record }: Opened<'offices'>) {
