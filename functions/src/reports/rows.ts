@@ -20,12 +20,15 @@ export interface Stream<Row> {
 export function within<Row extends AccountStamp>(subject: Subject, rows: Query<Row>): Query<Row>[] {
   const { scope, account, isOneGroup } = subject;
   if (account) return [rows.where('accountId', '==', account.id)];
+  if (scope.books.length === 0) return [];
   if (isOneGroup) return [rows.where('bookId', 'in', bookIdsOf(scope))];
 
   const types = unique(scope.books.map(({ accountType }) => accountType));
+  const ofTypes = rows.where('accountType', 'in', types);
+  if (scope.isWhole) return [ofTypes];
   const officeIds = unique(scope.books.map(({ office }) => office.id));
   return chunk(officeIds, QUERY_COMBINATIONS / types.length).map((some) =>
-    rows.where('officeId', 'in', some).where('accountType', 'in', types),
+    ofTypes.where('officeId', 'in', some),
   );
 }
 
