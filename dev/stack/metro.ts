@@ -2,15 +2,19 @@ import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { APP_PORT, HOST, METRO_PORT } from '../settings';
 import { ROOT } from './children';
-import { isListening } from './ports';
 import { startService } from './service';
 
 const LOG = 'expo.log';
 
+/** An open port is no proof: Expo opens it once just to see that it is free. */
+const pageOnceServed = (origin: string): Promise<Response> =>
+  fetch(origin, { headers: { accept: 'text/html' } }).catch(() =>
+    sleep(200).then(() => pageOnceServed(origin)),
+  );
+
 async function buildWebBundle(): Promise<void> {
-  while (!(await isListening(METRO_PORT))) await sleep(200);
   const origin = `http://${HOST}:${METRO_PORT}`;
-  const page = await fetch(origin, { headers: { accept: 'text/html' } });
+  const page = await pageOnceServed(origin);
   const [, script] = /<script src="([^"]+)"/.exec(await page.text()) ?? [];
   const bundle = script ? await fetch(new URL(script, origin)) : undefined;
   await bundle?.arrayBuffer();

@@ -7,6 +7,7 @@ const MOST_USED: CallName[] = [
   'getServerTime',
   'getStatus',
   'getBreakdown',
+  'getMarginWatch',
   'valueAccount',
   'postMoneyTransaction',
 ];
