@@ -24,6 +24,8 @@ export interface Office extends Editable, Searchable {
   name: string;
   baseCurrency: string;
   approvalAbove: string | null;
+  /** So that a scope finds its groups with no query. */
+  groupIds: string[];
 }
 
 export interface Group extends Editable, Searchable {

@@ -150,3 +150,17 @@ test('an account is valued with its positions, newest first, in pages', async ({
     ...tickets.map((own) => ({ ticket: own, currentPrice: '1.10600', floatingPl: '-6.00' })),
   ]);
 });
+
+test('a group counts in the office that it moved to, also once that office is edited', async ({
+  brokerage,
+}) => {
+  const { admin } = brokerage;
+  const [first, second] = [await brokerage.office(), await brokerage.office()];
+  const group = await brokerage.group(first);
+  await admin.edit('groups', group, { officeId: second.id });
+  await admin.call('saveOffice', { ...second, name: 'Renamed' });
+  await admin.post(await brokerage.account({ ...group, officeId: second.id }), 'deposit', '5');
+
+  const { balance, offices } = await admin.call('getStatus');
+  expect([balance, ...offices.map((office) => office.balance)]).toEqual(['5.00', '0.00', '5.00']);
+});

@@ -1,11 +1,20 @@
 import { requireAdmin, requireOffice } from '@/domain/access';
 import { lockedGroupFields, requireUnchanged } from '@/domain/locks';
+import type { Group } from '@/domain/records/directory';
 import { HORIZON } from '@/domain/risk/odometer';
 import { searchable } from '@/domain/search/tokens';
 import type { Handler } from '../calls/context';
+import type { Work } from '../store/Work';
 import { saveRecord, type RecordKind } from './save';
 
 const MARGIN_TERMS = ['leverage', 'marginCallPct', 'hedging'] as const;
+
+async function relist(work: Work, { id, officeId }: Group, entry: string[]): Promise<void> {
+  const { groupIds } = await work.require('offices', officeId);
+  work.patch('offices', officeId, {
+    groupIds: [...groupIds.filter((other) => other !== id), ...entry],
+  });
+}
 
 const GROUPS: RecordKind<'groups'> = {
   collection: 'groups',
@@ -16,8 +25,12 @@ const GROUPS: RecordKind<'groups'> = {
     const { code: office } = await work.require('offices', officeId);
     return { name, office, currency, leverage, marginCallPct, hedging };
   },
-  // New terms void what the margin watch has proved. Winding it on takes one write, at any size.
   async propagate(work, before, after) {
+    if (after && before?.officeId !== after.officeId) {
+      if (before) await relist(work, before, []);
+      await relist(work, after, [after.id]);
+    }
+    // New terms void what the margin watch has proved. Winding it on takes one write, at any size.
     if (!before || MARGIN_TERMS.every((name) => before[name] === after?.[name])) return;
     const { officeId } = before;
     work.increment('marginOdometers', officeId, { officeId }, { reading: HORIZON });

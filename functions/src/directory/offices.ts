@@ -41,6 +41,7 @@ export const saveOffice: Handler<'saveOffice'> = (context, input) =>
         name,
         baseCurrency,
         approvalAbove: to,
+        groupIds: before?.groupIds ?? [],
         ...searchable(`${code} ${name}`, [name]),
       };
       if (from === null || (to !== null && decimal(to).lte(from))) return { content };

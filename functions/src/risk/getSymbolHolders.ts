@@ -5,7 +5,7 @@ import { exposureFigures, exposuresOf, netOf } from '@/domain/risk/netExposure';
 import { unpackLegs } from '@/domain/valuation/legs';
 import { caveatsOf } from '@/domain/valuation/valued';
 import type { Handler } from '../calls/context';
-import { bookIdsOf, readScope } from '../status/scope';
+import { listInScope, readScope } from '../status/scope';
 import { readMarket } from '../store/market';
 import { readPage } from '../store/snapshot';
 import { offsetSchema, pageOf } from './pageOf';
@@ -27,7 +27,7 @@ export const getSymbolHolders: Handler<'getSymbolHolders'> = (context, request) 
       .where('heldSymbols', 'array-contains', request.symbol)
       .select(...HOLDER_FIELDS) as Query<Holder>;
 
-    const holdings = (await reader.listIn(holders, 'bookId', bookIdsOf(scope))).map(
+    const holdings = (await listInScope(reader, scope, holders, 'type')).map(
       ({ id, bookId, legs, ...account }) => ({
         account: { accountId: id, ...account },
         book: mustExist(books.get(bookId)),

@@ -22,14 +22,12 @@ async function readPlaces(
     return [[await reader.require('offices', group.officeId)], [group]];
   }
 
-  const groups = reader.collection('groups');
-  if (!officeId && isAdmin(dealer))
-    return Promise.all([reader.list(reader.collection('offices')), reader.list(groups)]);
   const officeIds = officeId ? [officeId] : dealer.officeIds;
-  return Promise.all([
-    Promise.all(officeIds.map((id) => reader.require('offices', id))),
-    reader.listIn(groups, 'officeId', officeIds),
-  ]);
+  const offices = await (!officeId && isAdmin(dealer)
+    ? reader.list(reader.collection('offices'))
+    : Promise.all(officeIds.map((id) => reader.require('offices', id))));
+  const groupIds = offices.flatMap((office) => office.groupIds);
+  return [offices, await reader.getAll('groups', groupIds)];
 }
 
 export async function readScope(
