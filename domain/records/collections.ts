@@ -51,7 +51,8 @@ export interface Collections {
   creations: { inputDigest: string; result: { id: string; updatedAt: Instant; number?: number } };
   /** `accounts` holds the last number given; `heldEvents` holds a count per office. */
   counters: Record<string, number>;
-  meta: { version: number };
+  /** `format` holds the version; `offices` lists them all, so that Status needs no query. */
+  meta: { version?: number; officeIds?: string[] };
 }
 
 export type CollectionName = keyof Collections;

@@ -25,6 +25,11 @@ const OFFICES: RecordKind<'offices'> = {
   claimsOf: ({ code }) => [
     { key: uniqueKey.officeCode(code), field: 'code', refusal: 'code-taken' },
   ],
+  async propagate(work, before, after) {
+    if (before || !after) return;
+    const listed = (await work.get('meta', 'offices'))?.officeIds ?? [];
+    work.put('meta', 'offices', { officeIds: [...listed, after.id] });
+  },
 };
 
 export const saveOffice: Handler<'saveOffice'> = (context, input) =>

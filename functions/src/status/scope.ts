@@ -9,6 +9,12 @@ import { booksOf, type Scope } from '@/domain/status/scope';
 import { PIVOT_CURRENCY } from '@/domain/valuation/Market';
 import type { Reader } from '../store/Reader';
 
+async function officeIdsOf(reader: Reader, dealer: Dealer): Promise<string[]> {
+  return isAdmin(dealer)
+    ? ((await reader.get('meta', 'offices'))?.officeIds ?? [])
+    : dealer.officeIds;
+}
+
 async function readPlaces(
   reader: Reader,
   dealer: Dealer,
@@ -22,10 +28,8 @@ async function readPlaces(
     return [[await reader.require('offices', group.officeId)], [group]];
   }
 
-  const officeIds = officeId ? [officeId] : dealer.officeIds;
-  const offices = await (!officeId && isAdmin(dealer)
-    ? reader.list(reader.collection('offices'))
-    : Promise.all(officeIds.map((id) => reader.require('offices', id))));
+  const officeIds = officeId ? [officeId] : await officeIdsOf(reader, dealer);
+  const offices = await Promise.all(officeIds.map((id) => reader.require('offices', id)));
   const groupIds = offices.flatMap((office) => office.groupIds);
   return [offices, await reader.getAll('groups', groupIds)];
 }
