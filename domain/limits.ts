@@ -20,7 +20,7 @@ export const LIMITS = {
   symbols: 3000,
   postingsPerReply: 100,
   /** A transaction's worth of these still adds up to a safe integer. */
-  feedAmountMinor: 90_000_000_000_000,
+  feedAmountMinor: 25_000_000_000_000,
 } as const;
 
 export const PAGE_SIZE = 25;

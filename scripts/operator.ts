@@ -20,6 +20,7 @@ interface OperatorCommand {
   operands?: number;
   /** Its options beside `--project`. Each takes a value. */
   options?: string[];
+  takesAnyFormat?: boolean;
   run: (invocation: Invocation) => Promise<void>;
 }
 
@@ -67,7 +68,8 @@ async function invoke(command: OperatorCommand): Promise<void> {
   const app = initializeApp({ projectId });
   async function connect(timeZone = 'UTC') {
     await requireCredentials();
-    return requireKnownFormat(createServer(app, timeZone));
+    const server = createServer(app, timeZone);
+    return command.takesAnyFormat ? server : requireKnownFormat(server);
   }
   await command.run({ ...input, connect }).finally(() => deleteApp(app));
 }

@@ -14,7 +14,8 @@ import { ProgressBar } from '../ui/ProgressBar';
 import { Column } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
-function FindingRow({ subject, figure, day, leg, currency, stored, recomputed }: Difference) {
+function FindingRow(difference: Difference) {
+  const { subject, figure, day, leg, onRoster, currency, stored, recomputed } = difference;
   const title =
     subject.kind === 'account'
       ? t('terms.accountNumber', { number: String(subject.number ?? subject.id) })
@@ -30,6 +31,7 @@ function FindingRow({ subject, figure, day, leg, currency, stored, recomputed }:
           day && dayLabel(day),
           leg && `${t(`terms.side.${leg.side}`)} ${leg.symbol}`,
           currency,
+          onRoster && t('controls.verify.onRoster'),
         ),
         t('controls.verify.values', {
           stored: numberLabel(stored),

@@ -6,15 +6,9 @@ import { cursor } from '../schemas/fields';
 import type { Day, Instant } from '../time';
 import { call, type Page } from './define';
 
-/** `funds` is balance + credit. `…LeftBehind` is what an account has in a group that it left. */
+/** `…LeftBehind` is what an account has in a group that it left. */
 export type RunningFigure =
-  | 'balance'
-  | 'credit'
-  | 'funds'
-  | 'balanceLeftBehind'
-  | 'creditLeftBehind'
-  | 'openPositions'
-  | 'accounts';
+  'balance' | 'credit' | 'balanceLeftBehind' | 'creditLeftBehind' | 'openPositions' | 'accounts';
 export type LegFigure = 'positions' | 'lots' | 'units' | 'cost';
 export type VerifiedFigure = RunningFigure | LegFigure | keyof Flows;
 
@@ -31,6 +25,8 @@ export interface Difference {
   day: Day | null;
   /** Set for a sum of open positions. */
   leg: { symbol: string; side: Side } | null;
+  /** Set where the account is right, and the copy that rankings and the margin watch read is not. */
+  onRoster?: true;
   /** Null where the figure is no amount of money. */
   currency: string | null;
   stored: string;

@@ -1,17 +1,10 @@
-import { unique } from '../lists';
 import type { AccountBooks, Funds, Mismatch } from '../records/directory';
 import { addLegs, countPositions, packLegs, unpackLegs, type Leg } from '../valuation/legs';
 import { addFunds, isEmpty, netMinor, NO_FUNDS, subtractFunds } from './funds';
 
-/** Goes with every change to an account's money, legs or group. */
-export const DUE_FOR_VALUATION = { safeUntil: 0 };
-
 export const EMPTY_BOOKS: AccountBooks = {
   ...NO_FUNDS,
-  ...DUE_FOR_VALUATION,
-  fundsMinor: 0,
   legs: packLegs([]),
-  heldSymbols: [],
   openPositions: 0,
   hasPositions: false,
   lastSeq: 0,
@@ -20,17 +13,17 @@ export const EMPTY_BOOKS: AccountBooks = {
   mismatch: null,
 };
 
-export function afterMoney(books: AccountBooks, change: Funds): Partial<AccountBooks> {
+export function afterMoney(books: AccountBooks, change: Funds): Funds {
   const funds = addFunds(books, change);
-  return { ...funds, ...DUE_FOR_VALUATION, fundsMinor: netMinor(funds) };
+  // Refuses funds whose sum, and so the equity, would be past the safe range.
+  netMinor(funds);
+  return funds;
 }
 
 export function afterTrade(books: AccountBooks, change: Leg): Partial<AccountBooks> {
   const legs = addLegs(unpackLegs(books.legs), [change]);
   return {
-    ...DUE_FOR_VALUATION,
     legs: packLegs(legs),
-    heldSymbols: unique(legs.map((leg) => leg.symbol)),
     openPositions: countPositions(legs),
     hasPositions: legs.length > 0,
   };

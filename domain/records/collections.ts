@@ -1,16 +1,16 @@
 import type { PostingResult } from '../calls/postings';
 import type { RefusalDetails } from '../refusal';
-import type { Odometer } from '../risk/odometer';
 import type { Instant } from '../time';
 import type { Approval, AuditEntry, Delivery } from './controls';
 import type { Account, Client, Group, Office } from './directory';
 import type { AccountMove, LogEvent, MoneyTransaction, Position } from './history';
 import type { HeldEvent, PackedTable, Quote, QuoteCloses, Source } from './market';
 import type { Dealer, Preferences } from './people';
+import type { Roster } from './rosters';
 import type { AccountMonth, BookMonth, DeskTotals, FeedTotals } from './totals';
 
 /** The version of the stored shapes, kept in `meta/format`. */
-export const FORMAT_VERSION = 1;
+export const FORMAT_VERSION = 2;
 
 /** What became of one dealer's idempotency key. */
 export type PostingKey =
@@ -43,7 +43,10 @@ export interface Collections {
   feedTotals: FeedTotals;
   bookMonths: BookMonth;
   accountMonths: AccountMonth;
-  marginOdometers: Odometer & { officeId: string };
+  /** A line is an account's money and legs, as JSON. */
+  rosters: Roster<string>;
+  /** A line is what an account settled on one day, in minor units. */
+  settledRosters: Roster<number>;
   postingKeys: PostingKey;
   /** Who holds a value that must be unique. */
   uniqueKeys: { ownerId: string };

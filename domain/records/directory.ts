@@ -66,14 +66,9 @@ export interface Mismatch extends Funds {
 
 /** What the ledger keeps on an account. A change to it is no edit, and leaves `updatedAt` alone. */
 export interface AccountBooks extends Funds {
-  /** Balance + credit, stored so that an index can rank by it. */
-  fundsMinor: number;
   legs: PackedLegs;
-  heldSymbols: string[];
   openPositions: number;
   hasPositions: boolean;
-  /** The margin watch passes it over until its office's odometer reads this. 0 has it valued. */
-  safeUntil: number;
   /** Numbers the account's transactions and trades; 0 until the first. */
   lastSeq: number;
   heldEvents: number;

@@ -65,7 +65,7 @@ export interface Position extends AccountStamp {
   settledPlMinor: number | null;
 }
 
-export interface LogEvent extends AccountStamp {
+export interface LogEvent extends Pick<AccountStamp, 'officeId' | 'accountNumber' | 'currency'> {
   id: string;
   kind: 'money' | 'position_open' | 'position_close';
   type: LogType;

@@ -13,6 +13,8 @@ export interface BookKey {
 
 export const bookIdOf = (groupId: string, type: AccountType): string => `${groupId}_${type}`;
 
+export const groupIdOf = (bookId: string): string => bookId.replace(/_.*/, '');
+
 export const accountTypeOf = (bookId: string): AccountType =>
   bookId.endsWith('_demo') ? 'demo' : 'live';
 

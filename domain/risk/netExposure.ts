@@ -45,8 +45,10 @@ export interface ExposureTotals {
   stale: string[];
 }
 
-export const netOf = (legs: readonly Leg[], size: 'lots' | 'units'): Decimal =>
-  sumDecimals(legs.map((leg) => decimal(leg[size]).times(leg.side === 'buy' ? 1 : -1)));
+export const netOf = <Size extends 'lots' | 'units'>(
+  legs: readonly Pick<Leg, 'side' | Size>[],
+  size: Size,
+): Decimal => sumDecimals(legs.map((leg) => decimal(leg[size]).times(leg.side === 'buy' ? 1 : -1)));
 
 const sumLegs = (parts: readonly { legs: Leg[] }[]) =>
   addLegs(

@@ -2,16 +2,20 @@ import { decimalsOf } from '../currency';
 import { decimal, roundTo, type Decimal } from '../decimal';
 import { LIMITS } from '../limits';
 import { recordOf } from '../lists';
+import { memoised } from '../memoised';
 import { amountText } from '../money';
-import type { Account } from '../records/directory';
+import type { Listing } from '../records/rosters';
 import { mustExist } from '../refusal';
+import type { Book } from '../status/scope';
+import { estimatorOf } from '../valuation/estimate';
 import type { MarginTerms } from '../valuation/margin';
 import type { Market } from '../valuation/Market';
 import {
   equityOf,
   marginLevelPctOf,
   marginStateOf,
-  standingOf,
+  NEAR_CALL_FACTOR,
+  standingWith,
   type MarginState,
   type Standing,
 } from '../valuation/standing';
@@ -21,36 +25,43 @@ export const WATCH_STATES = ['call', 'near', 'unknown'] as const;
 export type WatchState = (typeof WATCH_STATES)[number];
 export type WatchCounts = Record<WatchState, number>;
 
-export const WATCHED_FIELDS = [
-  'id',
-  'number',
-  'groupId',
-  'legs',
-  'balanceMinor',
-  'creditMinor',
-] as const;
-export type WatchedAccount = Pick<Account, (typeof WATCHED_FIELDS)[number]>;
-
-export interface Assessment<State = MarginState> {
-  account: WatchedAccount;
+export interface Assessment<State = WatchState> {
+  account: Listing;
   standing: Standing;
   state: State;
 }
 
-export function assess(account: WatchedAccount, terms: MarginTerms, market: Market): Assessment {
-  const standing = standingOf(account, terms, market);
-  return { account, standing, state: marginStateOf(standing) };
+const isAtRisk = (assessment: Assessment<MarginState>): assessment is Assessment =>
+  assessment.state !== 'safe';
+
+function safetyTestOf(terms: MarginTerms, market: Market) {
+  const { worth, mostMargin } = estimatorOf(terms, market);
+  const nearShare = (Number(terms.marginCallPct) * Number(NEAR_CALL_FACTOR)) / 100;
+  return ({ balanceMinor, creditMinor, legs }: Listing) =>
+    legs.length === 0 ||
+    worth(balanceMinor + creditMinor, legs).atLeast > mostMargin(legs) * nearShare;
 }
 
-const isAtRisk = (assessment: Assessment): assessment is Assessment<WatchState> =>
-  assessment.state !== 'safe';
+/** The accounts that are not safe. Only those that an estimate cannot clear are valued exactly. */
+export function findAtRisk(
+  accounts: readonly (Listing & { book: Book })[],
+  market: Market,
+): Assessment[] {
+  const safetyTest = memoised((book: Book) => safetyTestOf(book.group, market));
+  return accounts
+    .filter((account) => !safetyTest(account.book)(account))
+    .map((account): Assessment<MarginState> => {
+      const standing = standingWith(account, account.legs, account.book.group, market);
+      return { account, standing, state: marginStateOf(standing) };
+    })
+    .filter(isAtRisk);
+}
 
 const byLevel = (a: Decimal | null, b: Decimal | null) => (a && b ? a.cmp(b) : 0);
 
-/** The accounts at risk: by state, then lowest margin level, then number. */
-export const worstFirst = (assessments: readonly Assessment[]): Assessment<WatchState>[] =>
+/** By state, then lowest margin level, then number. */
+export const worstFirst = (assessments: readonly Assessment[]): Assessment[] =>
   assessments
-    .filter(isAtRisk)
     .map((assessment) => ({ ...assessment, level: marginLevelPctOf(assessment.standing) }))
     .sort(
       (a, b) =>

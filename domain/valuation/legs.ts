@@ -14,6 +14,9 @@ export interface Leg {
   cost: string;
 }
 
+/** As much of a leg as valuing it takes. */
+export type LegSums = Pick<Leg, 'symbol' | 'side' | 'units' | 'cost'>;
+
 /** Legs as JSON: their sums pass 2^63, and one string is cheap to read and needs no index. */
 export type PackedLegs = string;
 
@@ -73,9 +76,10 @@ export function addLegs(legs: readonly Leg[], changes: readonly Leg[]): Leg[] {
 /** `addLegs` on packed legs. A trade mostly changes one leg of many, and only that one is parsed. */
 export function addToPacked(packed: PackedLegs, changes: readonly Leg[]): PackedLegs {
   const [change, another] = changes;
+  if (!change) return packed;
   // Quotation marks in a symbol are escaped, so this text can only be the start of that leg.
-  const head = JSON.stringify({ symbol: change?.symbol, side: change?.side }).slice(0, -1);
-  const start = change && !another ? packed.indexOf(head) : -1;
+  const head = JSON.stringify({ symbol: change.symbol, side: change.side }).slice(0, -1);
+  const start = another ? -1 : packed.indexOf(head);
   if (start >= 0) {
     const end = packed.indexOf('}', start + head.length) + 1;
     const [leg] = addLegs(unpackLegs(`[${packed.slice(start, end)}]`), changes);

@@ -3,7 +3,7 @@ import { fundsText, netMinor } from '../ledger/funds';
 import { amountText, fromMinor } from '../money';
 import type { Account, Funds } from '../records/directory';
 import { floatingPlOf } from './floating';
-import { unpackLegs } from './legs';
+import { unpackLegs, type LegSums } from './legs';
 import { usedMarginOf, type MarginTerms } from './margin';
 import type { Market } from './Market';
 import { quotient } from './quotient';
@@ -39,17 +39,23 @@ export interface AccountFigures {
 
 const wholeOrNull = (figure: Valued) => (isPartial(figure) ? null : figure.known.toFixed());
 
-export function standingOf(
+export const standingOf = (
   account: Funds & Pick<Account, 'legs'>,
   terms: MarginTerms,
   market: Market,
+): Standing => standingWith(account, unpackLegs(account.legs), terms, market);
+
+export function standingWith(
+  funds: Funds,
+  legs: readonly LegSums[],
+  terms: MarginTerms,
+  market: Market,
 ): Standing {
-  const legs = unpackLegs(account.legs);
   const floatingPl = floatingPlOf(legs, terms.currency, market);
   const usedMargin = usedMarginOf(legs, terms, market);
   return {
-    balanceMinor: account.balanceMinor,
-    creditMinor: account.creditMinor,
+    balanceMinor: funds.balanceMinor,
+    creditMinor: funds.creditMinor,
     currency: terms.currency,
     marginCallPct: terms.marginCallPct,
     floatingPl: wholeOrNull(floatingPl),

@@ -1,9 +1,8 @@
-import { TZDate } from '@date-fns/tz';
-import { lightFormat } from 'date-fns/lightFormat';
+import { tzOffset } from '@date-fns/tz';
 import type { App } from 'firebase-admin/app';
 import { getAuth, type Auth } from 'firebase-admin/auth';
 import { getFirestore, type Firestore } from 'firebase-admin/firestore';
-import type { Day, Instant } from '@/domain/time';
+import { instantOf, type Day, type Instant } from '@/domain/time';
 
 /** All that the handlers take from outside. */
 export interface Server {
@@ -14,12 +13,26 @@ export interface Server {
   dayOf: (time: Instant) => Day;
 }
 
+/** Looking up an offset is slow, and a batch's ticks and events mostly share their minute. */
+function dayCutter(timeZone: string): Server['dayOf'] {
+  let last = { minute: '', day: '' };
+  return (time) => {
+    const minute = time.slice(0, 16);
+    if (minute !== last.minute) {
+      const date = new Date(time);
+      const local = instantOf(date.getTime() + tzOffset(timeZone, date) * 60_000);
+      last = { minute, day: local.slice(0, 10) };
+    }
+    return last.day;
+  };
+}
+
 export function createServer(app: App, timeZone: string, nowMs = Date.now): Server {
   return {
     db: getFirestore(app),
     auth: getAuth(app),
     timeZone,
     nowMs,
-    dayOf: (time) => lightFormat(new TZDate(Date.parse(time), timeZone), 'yyyy-MM-dd'),
+    dayOf: dayCutter(timeZone),
   };
 }

@@ -154,7 +154,6 @@ export const controls = {
     figure: {
       ...terms.figure,
       ...terms.entry,
-      funds: 'Balance and credit',
       balanceLeftBehind: 'Balance left in a former group',
       creditLeftBehind: 'Credit left in a former group',
       accounts: 'Accounts',
@@ -167,6 +166,7 @@ export const controls = {
       moneyCount: 'Transactions',
       tradeCount: 'Closed trades',
     } satisfies Record<VerifiedFigure, string>,
+    onRoster: 'In rankings',
     start: 'Start the check',
     stop: 'Stop',
     stopped: 'Stopped before the end.',

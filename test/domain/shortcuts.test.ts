@@ -1,10 +1,9 @@
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { decimal } from '@/domain/decimal';
-import { shortlist, valueStake } from '@/domain/status/shortlist';
+import { rankAll, rankSlice } from '@/domain/status/ranking';
 import { addLegs, addToPacked, negateLeg, packLegs } from '@/domain/valuation/legs';
 import { quotient } from '@/domain/valuation/quotient';
-import { byRank, rank } from '@/functions/src/status/ranking/ranked';
 import { leg, marketOf } from './markets';
 
 // Each quick way must give what the plain way gives.
@@ -54,7 +53,7 @@ test('changing packed legs in place equals unpacking them all', () => {
   );
 });
 
-test('a shortlist holds the leaders, with ties and with prices and rates missing', () => {
+test('a slice equals that of the whole ranking, with ties and with prices and rates missing', () => {
   const market = marketOf({ EURUSD: '1.1', USDJPY: ['150.12', '150.14'], ZARMXN: '1.2' });
   const books = [
     ['USD', 'USD'],
@@ -65,23 +64,35 @@ test('a shortlist holds the leaders, with ties and with prices and rates missing
   const stake = fc.record({
     book: fc.constantFrom(...books),
     bookedMinor: fc.oneof(fc.constantFrom(0, 1, -1, 2 ** 53 - 1, 2 ** 53 - 2), fc.integer()),
-    legs: legsOf('EURUSD', 'USDJPY', 'ZARMXN', 'GBPUSD').map((all) => packLegs(addLegs([], all))),
+    legs: legsOf('EURUSD', 'USDJPY', 'ZARMXN', 'GBPUSD').map((all) => addLegs([], all)),
   });
-  const ranking = { scope: { currency: 'USD' }, market };
 
+  const some = fc.array(stake, { size: 'medium', maxLength: 30 });
   fc.assert(
-    fc.property(fc.array(stake, { size: 'medium', maxLength: 30 }), fc.nat(20), (drawn, extra) => {
+    fc.property(some, fc.nat(32), fc.nat(8), (drawn, start, extra) => {
       const stakes = drawn.map((one, number) => ({ ...one, number }));
-      const leadersOf = (some) =>
-        some
-          .map((one) => rank(ranking, one.book, one, valueStake(one, market)))
-          .sort(byRank)
-          .slice(0, extra + 1);
-      expect(leadersOf(shortlist(stakes, extra + 1, 'USD', market))).toEqual(leadersOf(stakes));
+      const slice = [start, start + extra + 1];
+      expect(rankSlice(stakes, slice, 'USD', market)).toEqual(
+        rankAll(stakes, 'USD', market).slice(...slice),
+      );
     }),
     SEEDED,
   );
+});
 
-  const distinct = [5, 9, 1, 7].map((bookedMinor) => ({ book: books[1], bookedMinor, legs: '[]' }));
-  expect(shortlist(distinct, 2, 'USD', market)).toEqual([distinct[1], distinct[3]]);
+test('a slice deep in a long ranking values few stakes exactly', () => {
+  const market = marketOf({ EURUSD: '1.1' });
+  const book = { group: { currency: 'EUR' }, office: { baseCurrency: 'EUR' } };
+  const stakes = Array.from({ length: 1000 }, (_, n) => ({
+    book,
+    number: n,
+    bookedMinor: n,
+    legs: [],
+  }));
+  const convert = vi.spyOn(market, 'convert');
+  expect(rankSlice(stakes, [500, 502], 'USD', market)).toMatchObject([
+    { number: 499 },
+    { number: 498 },
+  ]);
+  expect(convert.mock.calls.length).toBeLessThan(10);
 });

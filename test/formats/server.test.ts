@@ -1,15 +1,19 @@
+import { execFile } from 'node:child_process';
 import { readFileSync } from 'node:fs';
+import { promisify } from 'node:util';
 import { describe, expect } from 'vitest';
 import { FORMAT_VERSION } from '@/domain/records/collections';
+import { FIGURES } from '@/domain/status/totals';
 import { runCall } from '@/functions/src/calls/runCall';
 import { requireKnownFormat } from '@/functions/src/store/format';
+import { upgradeFormat } from '@/functions/src/upgrade';
+import { times } from '../functions/scenes';
 import { dump } from '../support/dump';
 import { reasonOf, test as base } from '../support/serverTest';
 import { differencesIn } from '../support/verify';
 
-const fixture = JSON.parse(readFileSync('test/formats/server-v1.json', 'utf8'));
-const rowsOf = (collection) => Object.values(fixture[collection]);
-const [account] = rowsOf('accounts');
+const fixtureOf = (version) =>
+  JSON.parse(readFileSync(`test/formats/server-v${version}.json`, 'utf8'));
 const ITS_DAY = { from: '2025-03-03', to: '2025-03-03' };
 
 const eachDocument = (database, act) => {
@@ -17,35 +21,49 @@ const eachDocument = (database, act) => {
     for (const [id, data] of Object.entries(documents)) act(`${collection}/${id}`, data);
 };
 
-const test = base.extend({
-  people: async ({ brokerage: { server } }, provide) => {
-    const [wipe, fill] = [server.db.batch(), server.db.batch()];
-    eachDocument(await dump(server.db), (path) => wipe.delete(server.db.doc(path)));
-    eachDocument(fixture, (path, data) => fill.set(server.db.doc(path), data));
-    await wipe.commit();
-    await fill.commit();
-    await requireKnownFormat(server);
+async function restore({ db }, fixture) {
+  const [wipe, fill] = [db.batch(), db.batch()];
+  eachDocument(await dump(db), (path) => wipe.delete(db.doc(path)));
+  eachDocument(fixture, (path, data) => fill.set(db.doc(path), data));
+  await wipe.commit();
+  await fill.commit();
+}
 
-    const [admin, dealer] = ['admin', 'dealer'].map((role) => {
-      const caller = {
-        uid: rowsOf('dealers').find((one) => one.role === role).id,
-        signedInAtSec: 0,
-      };
-      return { call: (name, input = {}) => runCall(server, name, caller, input) };
-    });
-    await provide({ admin, dealer });
-  },
-});
+describe.for(times(FORMAT_VERSION, (index) => index + 1))('data of format %i', (version) => {
+  const fixture = fixtureOf(version);
+  const rowsOf = (collection) => Object.values(fixture[collection]);
+  const [account] = rowsOf('accounts');
+  const posting = (type, amount, idempotencyKey) => ({
+    accountId: account.id,
+    type,
+    amount,
+    idempotencyKey,
+    acknowledgeRisk: true,
+  });
 
-const posting = (type, amount, idempotencyKey) => ({
-  accountId: account.id,
-  type,
-  amount,
-  idempotencyKey,
-  acknowledgeRisk: true,
-});
+  const test = base.extend({
+    people: async ({ brokerage: { server } }, provide) => {
+      await restore(server, fixture);
+      await upgradeFormat(server);
+      const [admin, dealer] = ['admin', 'dealer'].map((role) => {
+        const caller = {
+          uid: rowsOf('dealers').find((one) => one.role === role).id,
+          signedInAtSec: 0,
+        };
+        return { call: (name, input = {}) => runCall(server, name, caller, input) };
+      });
+      await provide({ admin, dealer });
+    },
+  });
 
-describe('data of format 1', () => {
+  test('ranks its account by every figure', async ({ people: { dealer } }) => {
+    const status = await dealer.call('getStatus', ITS_DAY);
+    for (const figure of FIGURES) {
+      const { rows } = await dealer.call('getBreakdown', { figure, ...ITS_DAY });
+      expect(rows).toMatchObject([{ accountId: account.id, value: status[figure] }]);
+    }
+  });
+
   test('gives its Status, statement and margin watch, and verifies', async ({ people }) => {
     const { dealer } = people;
     expect(await dealer.call('getStatus', ITS_DAY)).toMatchObject({
@@ -110,7 +128,33 @@ describe('data of format 1', () => {
   });
 });
 
-test('a database of another format is refused, and left as it is', async ({ brokerage }) => {
+base("format 1 is refused until the operator's command has upgraded it", async ({ brokerage }) => {
+  const { server, projectId } = brokerage;
+  const before = fixtureOf(1);
+  await restore(server, { ...before, marginOdometers: { office: { reading: 1 } } });
+  await expect(requireKnownFormat(server)).rejects.toThrow('Run npm run upgrade-data.');
+
+  const command = ['--import', 'tsx', 'scripts/upgrade.ts', '--project', projectId];
+  const { stdout } = await promisify(execFile)(process.execPath, command);
+  expect(stdout).toBe(`The database has format ${FORMAT_VERSION}.\n`);
+  const after = await dump(server.db);
+  for (const account of Object.values(before.accounts))
+    for (const field of ['fundsMinor', 'heldSymbols', 'safeUntil']) delete account[field];
+  expect(after).toEqual({
+    ...before,
+    meta: { ...before.meta, format: { version: FORMAT_VERSION } },
+    marginOdometers: undefined,
+    rosters: expect.any(Object),
+    settledRosters: expect.any(Object),
+  });
+
+  // As after a run that was cut off before its last step.
+  await server.db.doc('meta/format').set({ version: 1 });
+  await upgradeFormat(server);
+  expect(await dump(server.db)).toEqual(after);
+});
+
+base('a database of a later format is refused, and left as it is', async ({ brokerage }) => {
   const other = { version: FORMAT_VERSION + 1 };
   await brokerage.server.db.doc('meta/format').set(other);
   await expect(requireKnownFormat(brokerage.server)).rejects.toThrow(

@@ -48,11 +48,11 @@ describe.concurrent('the sequence', () => {
     const { account } = await brokerage.desk();
     const events = deposits(
       account,
-      times(250, (index) => index + 1),
+      times(900, (index) => index + 1),
     );
     const replies = await Promise.all(times(2, () => brokerage.feed.send({ events })));
-    expect(replies).toMatchObject(times(2, () => ({ status: 200, body: { nextSeq: 251 } })));
-    expect((await brokerage.admin.call('getStatus')).balance).toBe('250.00');
+    expect(replies).toMatchObject(times(2, () => ({ status: 200, body: { nextSeq: 901 } })));
+    expect((await brokerage.admin.call('getStatus')).balance).toBe('900.00');
   });
 
   test('books an event from a clock that runs ahead today, and once', async ({ brokerage }) => {

@@ -28,8 +28,6 @@ describe.concurrent('a posting', () => {
 
     const stamp = {
       officeId: office.id,
-      groupId: group.id,
-      accountType: 'live',
       accountNumber: 100001,
       type: 'deposit',
       amountMinor: 50000,
@@ -37,7 +35,15 @@ describe.concurrent('a posting', () => {
       dealerEmail: dealer.email,
     };
     expect(await brokerage.list('moneyTransactions')).toMatchObject([
-      { ...stamp, id, dealerId: dealer.id, comment: 'Wire', reversesId: null },
+      {
+        ...stamp,
+        id,
+        groupId: group.id,
+        accountType: 'live',
+        dealerId: dealer.id,
+        comment: 'Wire',
+        reversesId: null,
+      },
     ]);
     expect(await brokerage.list('logEvents')).toMatchObject([
       { ...stamp, kind: 'money', refId: id },

@@ -117,7 +117,9 @@ test('pages report progress, and read one instant while trading goes on', async 
   const progress = pages.map(({ done }) => done);
   expect(progress).toEqual(progress.toSorted((a, b) => a - b));
   // 76 transactions, 122 positions and a move's two sides, by account and by group; 15 accounts.
-  const total = 2 * (76 + 122 + 2) + 15;
+  // Then the rosters are held to each account and each of its months.
+  const months = (await brokerage.list('accountMonths')).length;
+  const total = 2 * (76 + 122 + 2) + 15 + 15 + months;
   for (const page of pages) expect(page).toMatchObject({ total, asOf: pages[0].asOf });
   expect(progress.at(-1)).toBe(total);
 });
@@ -142,7 +144,14 @@ test('a rebuild restores totals that were lost or spoilt', async ({ brokerage })
     );
   };
   const [before, stored] = [await figures(), await brokerage.read('accounts', account.id)];
-  for (const name of ['deskTotals', 'feedTotals', 'bookMonths', 'accountMonths'])
+  for (const name of [
+    'deskTotals',
+    'feedTotals',
+    'bookMonths',
+    'accountMonths',
+    'rosters',
+    'settledRosters',
+  ])
     for (const document of await server.db.collection(name).listDocuments())
       await document.delete();
   const spoilt = { balanceMinor: 'lots', creditMinor: 0.5, legs: '[{', openPositions: null };
@@ -151,7 +160,7 @@ test('a rebuild restores totals that were lost or spoilt', async ({ brokerage })
   expect(await rebuildTotals(server)).toEqual([]);
   expect(await differencesIn(brokerage)).toEqual([]);
   expect(await figures()).toEqual(before);
-  expect(await brokerage.read('accounts', account.id)).toEqual({ ...stored, safeUntil: 0 });
+  expect(await brokerage.read('accounts', account.id)).toEqual(stored);
 });
 
 test('a rebuild keeps what is booked while it runs, and is audited', async ({ brokerage }) => {

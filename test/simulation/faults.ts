@@ -1,4 +1,5 @@
 import { Refusal } from '@/domain/refusal';
+import { withTransactions } from '../support/transactions';
 
 class Cut extends Error {}
 
@@ -13,10 +14,7 @@ export function failingAt(server, { transaction: nth, afterCommit }) {
     }, options);
     throw new Cut();
   }
-  const db = new Proxy(server.db, {
-    get: (real, name) => (name === 'runTransaction' ? runTransaction : real[name].bind(real)),
-  });
-  return { ...server, db };
+  return withTransactions(server, runTransaction);
 }
 
 /** What a caller learns: `result`, `refusal` or, where the outcome is unknown, `lost`. */

@@ -1,3 +1,4 @@
+import { EVENTS_PER_TRANSACTION } from '@/functions/src/feed/sequence';
 import { cfd } from '../support/symbols';
 import { post, reverse } from './moneyOperations';
 import { moveAccount } from './recordOperations';
@@ -20,7 +21,8 @@ function leaveGap(branch) {
 
 /** A batch of more than one transaction, of which the server finishes only the first. */
 export async function failInMidBatch(branch) {
-  for (let count = 0; count < 110; count++) branch.system.moveMoney(anyAccount(branch));
+  for (let count = 0; count < EVENTS_PER_TRANSACTION + 10; count++)
+    branch.system.moveMoney(anyAccount(branch));
   const afterCommit = branch.dice.oneIn(2);
   await branch.sync({}, { transaction: afterCommit ? 2 : 3, afterCommit });
   const { nextSeq } = await branch.brokerage.read('sources', branch.setting.source);
@@ -74,7 +76,6 @@ function raceOnOneAccount(branch) {
   return Promise.all([branch.sync(), moveAccount(branch, account), post(branch, { account })]);
 }
 
-/** A look writes to the accounts of every office, while the other offices book on them. */
 async function movePriceAndWatchMargins({ brokerage, dice, symbols }) {
   await brokerage.feed.quote({ [dice.pick(symbols)]: `1.${dice.between(100, 140)}` });
   await brokerage.admin.call('getMarginWatch', { accountType: 'all', countsOnly: true });

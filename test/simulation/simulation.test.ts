@@ -58,7 +58,9 @@ describe('the auditor', () => {
     const { accountId, bookId, day } = row;
     const [amount, month] = [times * row.amountMinor, day.slice(0, 7)];
     database.accounts[accountId].balanceMinor += amount;
-    database.accounts[accountId].fundsMinor += amount;
+    const { lines } = find(database.rosters, (roster) => row.accountNumber in roster.lines);
+    const line = JSON.parse(lines[row.accountNumber]);
+    lines[row.accountNumber] = JSON.stringify(line.with(2, line[2] + amount));
     database.deskTotals[bookId].balanceMinor += amount;
     for (const { days } of [
       database.bookMonths[`${bookId}_${month}_desk`],
@@ -78,6 +80,7 @@ describe('the auditor', () => {
       /desk: credit/,
       ({ deskTotals }) => (find(deskTotals).creditMinor -= 1),
     ],
+    'a lost roster': [/^roster .* lines/, ({ rosters }) => (find(rosters).lines = {})],
     'a leg on the wrong side': [
       /^book .* buy: lots/,
       ({ feedTotals }) => {

@@ -31,7 +31,5 @@ export async function furnish(brokerage) {
   await brokerage.dealer([], { role: 'admin' });
   await brokerage.feed.symbols('EURUSD');
   await brokerage.feed.quote({ EURUSD: ['1.10500', '1.10512'] });
-  const home = await furnishOffice(brokerage, 'LDN', 'Lovelace');
-  await brokerage.admin.call('getMarginWatch');
-  return home;
+  return furnishOffice(brokerage, 'LDN', 'Lovelace');
 }

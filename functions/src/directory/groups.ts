@@ -1,13 +1,10 @@
 import { requireAdmin, requireOffice } from '@/domain/access';
 import { lockedGroupFields, requireUnchanged } from '@/domain/locks';
 import type { Group } from '@/domain/records/directory';
-import { HORIZON } from '@/domain/risk/odometer';
 import { searchable } from '@/domain/search/tokens';
 import type { Handler } from '../calls/context';
 import type { Work } from '../store/Work';
 import { saveRecord, type RecordKind } from './save';
-
-const MARGIN_TERMS = ['leverage', 'marginCallPct', 'hedging'] as const;
 
 async function relist(work: Work, { id, officeId }: Group, entry: string[]): Promise<void> {
   const { groupIds } = await work.require('offices', officeId);
@@ -30,10 +27,6 @@ const GROUPS: RecordKind<'groups'> = {
       if (before) await relist(work, before, []);
       await relist(work, after, [after.id]);
     }
-    // New terms void what the margin watch has proved. Winding it on takes one write, at any size.
-    if (!before || MARGIN_TERMS.every((name) => before[name] === after?.[name])) return;
-    const { officeId } = before;
-    work.increment('marginOdometers', officeId, { officeId }, { reading: HORIZON });
   },
 };
 

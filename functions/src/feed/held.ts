@@ -11,7 +11,7 @@ async function count(
   { officeId, accountId }: HeldEvent,
   change: 1 | -1,
 ): Promise<void> {
-  work.increment('counters', 'heldEvents', {}, { [officeId ?? UNKNOWN_OFFICE]: change });
+  work.amend('counters', 'heldEvents', {}, { [officeId ?? UNKNOWN_OFFICE]: change });
   const account = accountId && (await work.get('accounts', accountId));
   if (account) work.patch('accounts', account.id, { heldEvents: account.heldEvents + change });
 }

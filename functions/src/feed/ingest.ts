@@ -1,17 +1,12 @@
 import { LIMITS } from '@/domain/limits';
-import { chunk } from '@/domain/lists';
 import { sourceIdOf, type Source } from '@/domain/records/market';
-import type { Batch, FeedEvent, FeedReply, Hold } from '@/domain/schemas/feed';
+import type { Batch, FeedEvent, FeedReply } from '@/domain/schemas/feed';
 import { offerPostings } from '../link/offer';
 import type { Server } from '../server';
 import { Reader } from '../store/Reader';
 import { Work } from '../store/Work';
-import { applyEvent, type EventContext } from './events';
-import { holdEvent } from './held';
-import { prefetch } from './lookup';
 import { applySymbols, applyTicks } from './market';
-
-const EVENTS_PER_TRANSACTION = 100;
+import { applyEvents } from './sequence';
 
 /** Symbols, quotes and the heartbeat. Null where the symbol table would overflow. */
 function applyMarket(server: Server, batch: Batch) {
@@ -43,32 +38,6 @@ function applyMarket(server: Server, batch: Batch) {
   });
 }
 
-/** The cursor moves in the same transaction as the events' effects. */
-function applyInOrder(server: Server, context: EventContext, events: FeedEvent[]) {
-  return Work.run(server, async (work) => {
-    const sourceId = sourceIdOf(context.source);
-    const [source] = await Promise.all([
-      work.require('sources', sourceId),
-      prefetch(work, context, events),
-    ]);
-    let { nextSeq, newestEventAt } = source;
-    const held: Hold[] = [];
-
-    for (const event of events) {
-      if (event.seq !== nextSeq) continue;
-      const obstacle = await applyEvent(work, context, event);
-      if (obstacle) {
-        await holdEvent(work, context, event, obstacle);
-        held.push({ seq: event.seq, reason: obstacle.reason });
-      }
-      nextSeq += 1;
-      if (newestEventAt === null || event.time > newestEventAt) newestEventAt = event.time;
-    }
-    work.patch('sources', sourceId, { nextSeq, newestEventAt });
-    return { nextSeq, held };
-  });
-}
-
 const hasRestarted = ({ nextSeq, newestEventAt }: Source, events: FeedEvent[]) =>
   newestEventAt !== null && events.some(({ seq, time }) => seq < nextSeq && time > newestEventAt);
 
@@ -81,24 +50,20 @@ export async function ingestBatch(server: Server, batch: Batch): Promise<FeedRep
     };
 
   const { source, symbols } = market;
-  let { nextSeq } = source;
-  if (hasRestarted(source, batch.events)) return { status: 422, body: { nextSeq } };
+  if (hasRestarted(source, batch.events)) return { status: 422, body: { nextSeq: source.nextSeq } };
 
   const context = {
     source: source.name,
     accountType: batch.demo ? 'demo' : source.accountType,
     symbols,
   } as const;
-  const unseen = batch.events
-    .filter(({ seq }) => seq >= source.nextSeq)
-    .sort((a, b) => a.seq - b.seq);
-  const held: Hold[] = [];
-  for (const events of chunk(unseen, EVENTS_PER_TRANSACTION)) {
-    const applied = await applyInOrder(server, context, events);
-    nextSeq = applied.nextSeq;
-    held.push(...applied.held);
-    if (events.some(({ seq }) => seq > applied.nextSeq)) return { status: 409, body: { nextSeq } };
-  }
+  const { nextSeq, held, hasGap } = await applyEvents(
+    server,
+    context,
+    batch.events,
+    source.nextSeq,
+  );
+  if (hasGap) return { status: 409, body: { nextSeq } };
 
   const postings = batch.wantPostings && (await offerPostings(new Reader(server), context));
   return { status: 200, body: { nextSeq, held, ...(postings && { postings }) } };

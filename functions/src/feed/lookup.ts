@@ -3,7 +3,7 @@ import type { Account, AccountType } from '@/domain/records/directory';
 import type { FeedEvent, FeedEventOf } from '@/domain/schemas/feed';
 import { readAffected } from '../link/queue';
 import { derivedId } from '../store/ids';
-import { uniqueKey } from '../store/uniqueKeys';
+import { accountIdOf, uniqueKey } from '../store/uniqueKeys';
 import type { Work } from '../store/Work';
 
 export interface Sender {
@@ -25,11 +25,10 @@ async function findAccountId(
   if (event.kind === 'ack') return (await findDelivery(work, event))?.accountId;
   if (event.kind === 'close')
     return (await work.get('positions', positionIdOf(source, event.position)))?.accountId;
-  const key =
-    event.account === null
-      ? uniqueKey.login(source, event.login ?? '')
-      : uniqueKey.accountNumber(event.account);
-  return (await work.get('uniqueKeys', key))?.ownerId;
+  // A number or a login stays with its account for as long as that exists, so it needs no lock.
+  if (event.account !== null) return accountIdOf(work.unlocked, event.account);
+  const key = uniqueKey.login(source, event.login ?? '');
+  return (await work.unlocked.get('uniqueKeys', key))?.ownerId;
 }
 
 /** The account that an event is about, whether or not its source may touch it. */

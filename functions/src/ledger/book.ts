@@ -1,10 +1,12 @@
 import { afterMoney, afterTrade } from '@/domain/ledger/accountBooks';
 import type { Flows } from '@/domain/ledger/flows';
+import { isEmpty } from '@/domain/ledger/funds';
 import { minorText } from '@/domain/money';
 import type { Account, Funds } from '@/domain/records/directory';
 import type { AccountStamp, LogEvent } from '@/domain/records/history';
 import { bookKeyOf, type Writer } from '@/domain/records/totals';
 import type { Leg } from '@/domain/valuation/legs';
+import { putOnRoster } from '../rosters/write';
 import { newId } from '../store/ids';
 import type { Work } from '../store/Work';
 import { addToDayTotals, addToDeskTotals, addToFeedTotals } from './totals';
@@ -27,25 +29,31 @@ function summaryOf({ type, trade, amountMinor }: LogLine, currency: string): str
 }
 
 /**
- * The one path by which anything is booked: the account, its book's running totals, the day totals
+ * The one path by which anything is booked: the account and its line on the roster, the totals
  * and the log move together. What can be refused is worked out before anything is written.
  */
 export async function book(work: Work, account: Account, booking: Booking): Promise<AccountStamp> {
   const { writer, change, leg, flows, log } = booking;
   const accountSeq = account.lastSeq + 1;
-  const books = { ...afterMoney(account, change), ...(leg && afterTrade(account, leg)) };
+  const books = {
+    ...(!isEmpty(change) && afterMoney(account, change)),
+    ...(leg && afterTrade(account, leg)),
+  };
 
   if (writer === 'feed') await addToFeedTotals(work, account.bookId, change, leg ? [leg] : []);
   else addToDeskTotals(work, account.bookId, change);
   if (flows) addToDayTotals(work, account, writer, work.server.dayOf(log.occurredAt), flows);
-  work.patch('accounts', account.id, { ...books, lastSeq: accountSeq });
+  work.patch('accounts', account.id, { lastSeq: accountSeq, ...books });
+  putOnRoster(work, { ...account, ...books });
 
   const { id: accountId, number: accountNumber, currency } = account;
-  const stamp = { ...bookKeyOf(account), accountId, accountNumber, currency, accountSeq };
+  const stamp = { accountId, accountNumber, currency, accountSeq, ...bookKeyOf(account) };
   const id = newId();
   work.put('logEvents', id, {
     id,
-    ...stamp,
+    officeId: account.officeId,
+    accountNumber,
+    currency,
     ...log,
     summary: summaryOf(log, currency),
     createdAt: work.now,

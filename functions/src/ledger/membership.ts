@@ -1,8 +1,8 @@
-import { DUE_FOR_VALUATION } from '@/domain/ledger/accountBooks';
 import { negateFunds, NO_FUNDS } from '@/domain/ledger/funds';
 import type { Account } from '@/domain/records/directory';
 import { bookKeyOf } from '@/domain/records/totals';
 import { negateLeg, unpackLegs } from '@/domain/valuation/legs';
+import { putOnRoster, takeOffRoster } from '../rosters/write';
 import type { Work } from '../store/Work';
 import { bookMove } from './moves';
 import { rowsToRewrite } from './rowsToRewrite';
@@ -12,6 +12,8 @@ async function shift(work: Work, account: Account, direction: 1 | -1): Promise<v
   const funds = direction > 0 ? account : negateFunds(account);
   const legs = unpackLegs(account.legs);
 
+  if (direction > 0) putOnRoster(work, account);
+  else takeOffRoster(work, account);
   addToDeskTotals(work, account.bookId, NO_FUNDS, direction);
   bookMove(work, account, funds);
   if (legs.length > 0)
@@ -35,7 +37,6 @@ export async function changeBook(
 
   await shift(work, after, 1);
   if (after.openPositions === 0) return;
-  work.patch('accounts', after.id, DUE_FOR_VALUATION);
   const open = work.collection('positions').where('status', '==', 'open');
   for (const id of await rowsToRewrite(work, after, open))
     work.patch('positions', id, bookKeyOf(after));

@@ -4,11 +4,12 @@ import type { Account, Funds } from '@/domain/records/directory';
 import { accountMonthId, bookMonthId, type Writer } from '@/domain/records/totals';
 import { monthOf, type Day } from '@/domain/time';
 import { addToPacked, packLegs, type Leg } from '@/domain/valuation/legs';
+import { addToSettledRoster } from '../rosters/write';
 import type { Work } from '../store/Work';
 
 export function addToDeskTotals(work: Work, bookId: string, change: Funds, accounts = 0): void {
   const { balanceMinor, creditMinor } = change;
-  work.increment('deskTotals', bookId, { bookId }, { balanceMinor, creditMinor, accounts });
+  work.amend('deskTotals', bookId, { bookId }, { balanceMinor, creditMinor, accounts });
 }
 
 export async function addToFeedTotals(
@@ -41,6 +42,7 @@ export function addToDayTotals(
     accountType: account.type,
   };
   const deltas = { days: { [day]: flows } };
-  work.increment('bookMonths', bookMonthId(ofBook), ofBook, deltas);
-  work.increment('accountMonths', accountMonthId(ofAccount), ofAccount, deltas);
+  work.amend('bookMonths', bookMonthId(ofBook), ofBook, deltas);
+  work.amend('accountMonths', accountMonthId(ofAccount), ofAccount, deltas);
+  if (flows.settledPl) addToSettledRoster(work, account, day, flows.settledPl);
 }

@@ -92,13 +92,12 @@ export async function bookClose(
       ordinal,
     },
   });
-  if (isPartial) work.patch('positions', position.id, { volume: rest.toFixed() });
-  work.put('positions', id, {
-    ...position,
-    ...stamp,
+  const closed = {
     ...closing,
-    id,
     status: 'closed',
     closedDay: work.server.dayOf(occurredAt),
-  });
+    accountSeq: stamp.accountSeq,
+  } as const;
+  work.patch('positions', position.id, isPartial ? { volume: rest.toFixed() } : closed);
+  if (isPartial) work.put('positions', id, { ...position, ...closed, id });
 }

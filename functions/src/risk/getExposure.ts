@@ -3,9 +3,9 @@ import { bySize, exposureFigures, exposuresOf, exposureTotals } from '@/domain/r
 import type { Handler } from '../calls/context';
 import { readScope } from '../status/scope';
 import { readMarket } from '../store/market';
+import { offsetSchema, pageOf } from '../store/pageOf';
 import { readPage } from '../store/snapshot';
 import { readHoldings } from './holdings';
-import { offsetSchema, pageOf } from './pageOf';
 
 /** From the running totals: one document a book, and no account or position. */
 export const getExposure: Handler<'getExposure'> = (context, request) =>
@@ -14,10 +14,7 @@ export const getExposure: Handler<'getExposure'> = (context, request) =>
       readScope(reader, context.dealer, request),
       readMarket(reader),
     ]);
-    const holdings = (await readHoldings(reader, books)).map(({ book, legs }) => ({
-      book,
-      legs: legs.filter(({ symbol }) => symbol === (request.symbol ?? symbol)),
-    }));
+    const holdings = await readHoldings(reader, books, request.symbol);
     const exposures = exposuresOf(holdings, currency, market).sort(
       (a, b) => bySize(a, b) || ascending(a.symbol, b.symbol),
     );

@@ -2,31 +2,30 @@ import type { WatchRow } from '@/domain/calls/risk';
 import {
   countsOf,
   depositToEndCall,
+  findAtRisk,
   worstFirst,
   type Assessment,
-  type WatchState,
 } from '@/domain/risk/watch';
-import type { Scope } from '@/domain/status/scope';
+import type { Holding, Scope } from '@/domain/status/scope';
 import { floatingPlOf } from '@/domain/valuation/floating';
 import { usedMarginOf } from '@/domain/valuation/margin';
 import type { Market } from '@/domain/valuation/Market';
 import { caveatsOf } from '@/domain/valuation/valued';
 import type { Handler } from '../calls/context';
+import { readListings } from '../rosters/read';
 import { withAccountFigures } from '../status/accountRows';
 import { readScope } from '../status/scope';
 import { readMarket } from '../store/market';
+import { offsetSchema, pageOf } from '../store/pageOf';
 import type { Reader } from '../store/Reader';
 import { readPage } from '../store/snapshot';
 import { readHoldings } from './holdings';
-import { lookAtScope } from './look';
-import { offsetSchema, pageOf } from './pageOf';
-import { keepUp } from './upkeep';
 
 async function readRows(
   reader: Reader,
   scope: Scope,
   market: Market,
-  listed: Assessment<WatchState>[],
+  listed: Assessment[],
 ): Promise<WatchRow[]> {
   const risks = listed.map(({ account, standing, state }) => ({
     accountId: account.id,
@@ -42,31 +41,30 @@ async function readRows(
 }
 
 /** Of the safe accounts too: on a dead feed, an empty list must not pass for good news. */
-async function readStale(reader: Reader, scope: Scope, market: Market): Promise<string[]> {
-  const figures = (await readHoldings(reader, scope.books)).flatMap(({ book, legs }) => [
+function staleIn(holdings: Holding[], market: Market): string[] {
+  const figures = holdings.flatMap(({ book, legs }) => [
     floatingPlOf(legs, book.group.currency, market),
     usedMarginOf(legs, book.group, market),
   ]);
   return caveatsOf(figures).stale;
 }
 
-export const getMarginWatch: Handler<'getMarginWatch'> = async (context, request) => {
-  const { cursor, countsOnly } = request;
-  const { watch, looks } = await readPage(context, cursor, offsetSchema, async (reader, paging) => {
-    const [scope, market] = await Promise.all([
-      readScope(reader, context.dealer, request),
+export const getMarginWatch: Handler<'getMarginWatch'> = (context, request) =>
+  readPage(context, request.cursor, offsetSchema, async (reader, paging) => {
+    const { countsOnly } = request;
+    const scope = await readScope(reader, context.dealer, request);
+    const [market, listings, holdings] = await Promise.all([
       readMarket(reader),
+      readListings(reader, scope),
+      countsOnly ? [] : readHoldings(reader, scope.books),
     ]);
-    const [looks, stale] = await Promise.all([
-      lookAtScope(reader, scope, market),
-      countsOnly ? [] : readStale(reader, scope, market),
-    ]);
-    const atRisk = worstFirst(looks.flatMap(({ assessments }) => assessments));
-    const page = pageOf(countsOnly ? [] : atRisk, paging);
-    const rows = await readRows(reader, scope, market, page.rows);
-    const watch = { ...page, rows, asOf: reader.now, counts: countsOf(atRisk), stale };
-    return { watch, looks };
+    const atRisk = findAtRisk(listings, market);
+    const page = pageOf(countsOnly ? [] : worstFirst(atRisk), paging);
+    return {
+      ...page,
+      rows: await readRows(reader, scope, market, page.rows),
+      asOf: reader.now,
+      counts: countsOf(atRisk),
+      stale: staleIn(holdings, market),
+    };
   });
-  if (cursor === null) await keepUp(context, looks);
-  return watch;
-};

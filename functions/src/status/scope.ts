@@ -1,4 +1,3 @@
-import type { Query } from 'firebase-admin/firestore';
 import { isAdmin, requireOffice } from '@/domain/access';
 import { ascending } from '@/domain/lists';
 import type { Group, Office } from '@/domain/records/directory';
@@ -59,15 +58,3 @@ export async function readScope(
 }
 
 export const bookIdsOf = (scope: Pick<Scope, 'books'>): string[] => scope.books.map(({ id }) => id);
-
-/** The rows that lie in a scope's books. The whole brokerage's are one query, however many groups. */
-export function listInScope<Row extends { bookId: string }>(
-  reader: Reader,
-  scope: Scope,
-  rows: Query<Row>,
-  typeField: 'type' | 'accountType',
-): Promise<Row[]> {
-  const { isWhole, accountType } = scope;
-  if (!isWhole) return reader.listIn(rows, 'bookId', bookIdsOf(scope));
-  return reader.list(accountType === 'all' ? rows : rows.where(typeField, '==', accountType));
-}

@@ -2,6 +2,7 @@ import DataLoader from 'dataloader';
 import type {
   CollectionReference,
   DocumentData,
+  DocumentSnapshot,
   Query,
   ReadOptions,
   Transaction,
@@ -30,8 +31,12 @@ export class Reader {
       const { db } = this.server;
       const refs = paths.map((path) => db.doc(path));
       const snapshots = await (this.transaction ?? db).getAll(...refs, options);
-      return snapshots.map((snapshot) => snapshot.data());
+      return snapshots.map((snapshot) => this.dataOf(snapshot));
     });
+  }
+
+  protected dataOf(snapshot: DocumentSnapshot): DocumentData | undefined {
+    return snapshot.data();
   }
 
   /** Fixed at first use. In a transaction that is after its locks are held, so times follow commits. */
@@ -56,7 +61,7 @@ export class Reader {
   }
 
   /**
-   * From here on, `get` gives the account without its search tokens, which are most of its bytes.
+   * From here on, `get` gives only the ledger's fields of the account, a fraction of its bytes.
    * Only for work that patches accounts and never puts one back whole.
    */
   async preloadAccount(id: string): Promise<void> {

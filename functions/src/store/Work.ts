@@ -1,13 +1,19 @@
 import type { DocumentData, Transaction } from 'firebase-admin/firestore';
 import type { CollectionName, Collections } from '@/domain/records/collections';
 import type { Server } from '../server';
-import { addDeltas, toIncrements, type Deltas } from './deltas';
+import { gather, toFieldValues, type Amendments } from './amendments';
 import { Reader } from './Reader';
 
-type Write =
+export type Write =
   | { kind: 'put' | 'patch'; data: DocumentData }
-  | { kind: 'increment'; data: DocumentData; deltas: Deltas }
+  | { kind: 'amend'; data: DocumentData; changes: Amendments }
   | { kind: 'remove'; data?: undefined };
+
+/** What an amendment makes of a document is known only once it is stored. */
+export function afterWrite(stored: DocumentData | undefined, write: Write | undefined) {
+  if (!write || write.kind === 'amend') return stored;
+  return write.kind === 'patch' ? { ...stored, ...write.data } : write.data;
+}
 
 const MAX_ATTEMPTS = 12;
 
@@ -18,7 +24,7 @@ const MAX_ATTEMPTS = 12;
 export class Work extends Reader {
   /** For what the feed writes all the time: reading it under lock would make the two wait in turn. */
   readonly unlocked = new Reader(this.server);
-  private readonly writes = new Map<string, Write>();
+  protected readonly writes = new Map<string, Write>();
 
   static run<Result>(server: Server, body: (work: Work) => Promise<Result>): Promise<Result> {
     const attempt = async (transaction: Transaction) => {
@@ -32,9 +38,8 @@ export class Work extends Reader {
 
   override async get<Name extends CollectionName>(name: Name, id: string) {
     const write = this.writes.get(`${name}/${id}`);
-    if (!write || write.kind === 'increment') return super.get(name, id);
-    const data =
-      write.kind === 'patch' ? { ...(await super.get(name, id)), ...write.data } : write.data;
+    const isWhole = write?.kind === 'put' || write?.kind === 'remove';
+    const data = isWhole ? write.data : afterWrite(await super.get(name, id), write);
     return data as Collections[Name] | undefined;
   }
 
@@ -52,30 +57,32 @@ export class Work extends Reader {
     this.writes.set(`${name}/${id}`, { kind, data: { ...earlier?.data, ...changes } });
   }
 
-  /** Adds without reading, so that concurrent writers never conflict. `data` is set as it is. */
-  increment<Name extends CollectionName>(
+  /** Writes without reading, so that concurrent writers never conflict. `data` is set as it is. */
+  amend<Name extends CollectionName>(
     name: Name,
     id: string,
     data: Partial<Collections[Name]>,
-    deltas: Deltas,
+    changes: Amendments,
   ): void {
     const earlier = this.writes.get(`${name}/${id}`);
-    const sum = addDeltas(earlier?.kind === 'increment' ? earlier.deltas : {}, deltas);
-    this.writes.set(`${name}/${id}`, { kind: 'increment', data, deltas: sum });
+    const sum = gather(earlier?.kind === 'amend' ? earlier.changes : {}, changes);
+    this.writes.set(`${name}/${id}`, { kind: 'amend', data, changes: sum });
   }
 
   remove(name: CollectionName, id: string): void {
     this.writes.set(`${name}/${id}`, { kind: 'remove' });
   }
 
-  private flush(transaction: Transaction): void {
-    for (const [path, write] of this.writes) {
-      const ref = this.server.db.doc(path);
-      if (write.kind === 'remove') transaction.delete(ref);
-      else if (write.kind === 'increment')
-        transaction.set(ref, { ...write.data, ...toIncrements(write.deltas) }, { merge: true });
-      else if (write.kind === 'patch') transaction.update(ref, write.data);
-      else transaction.set(ref, write.data);
-    }
+  protected flush(transaction: Transaction): void {
+    for (const [path, write] of this.writes) this.send(transaction, path, write);
+  }
+
+  protected send(transaction: Transaction, path: string, write: Write): void {
+    const ref = this.server.db.doc(path);
+    if (write.kind === 'remove') transaction.delete(ref);
+    else if (write.kind === 'amend')
+      transaction.set(ref, { ...write.data, ...toFieldValues(write.changes) }, { merge: true });
+    else if (write.kind === 'patch') transaction.update(ref, write.data);
+    else transaction.set(ref, write.data);
   }
 }

@@ -1,16 +1,13 @@
 import { EMPTY_BOOKS } from '@/domain/ledger/accountBooks';
-import type { Account } from '@/domain/records/directory';
+import type { Account, Searchable } from '@/domain/records/directory';
+
+type UnusedByLedger = keyof Searchable | 'clientId' | 'clientName' | 'createdAt' | 'updatedAt';
 
 /** A read can only name the fields that it wants. The type keeps this list complete. */
 export const ACCOUNT_FIELDS = Object.keys({
   ...EMPTY_BOOKS,
   id: true,
-  createdAt: true,
-  updatedAt: true,
-  sortKey: true,
   number: true,
-  clientId: true,
-  clientName: true,
   groupId: true,
   officeId: true,
   bookId: true,
@@ -19,4 +16,4 @@ export const ACCOUNT_FIELDS = Object.keys({
   status: true,
   source: true,
   login: true,
-} satisfies Record<Exclude<keyof Account, 'searchTokens'>, unknown>);
+} satisfies Record<Exclude<keyof Account, UnusedByLedger>, unknown>);

@@ -1,5 +1,6 @@
 import { Refusal, type RefusalReason } from '@/domain/refusal';
 import { derivedId } from './ids';
+import type { Reader } from './Reader';
 import type { Work } from './Work';
 
 export const uniqueKey = {
@@ -10,6 +11,9 @@ export const uniqueKey = {
   login: (source: string, login: string) => derivedId('login', source, login),
   request: (...subject: unknown[]) => derivedId('request', ...subject),
 };
+
+export const accountIdOf = async (reader: Reader, number: number) =>
+  (await reader.get('uniqueKeys', uniqueKey.accountNumber(number)))?.ownerId;
 
 export interface Claim {
   key: string;

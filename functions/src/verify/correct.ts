@@ -18,8 +18,7 @@ import { monthOf } from '@/domain/time';
 import { addLegs, packLegs, type Leg, type PackedLegs } from '@/domain/valuation/legs';
 import { bookMove } from '../ledger/moves';
 import type { Work } from '../store/Work';
-import { SECTIONS, storedLegs, storedNumber } from './figures';
-import type { Discrepancy } from './sweep';
+import { SECTIONS, storedLegs, storedNumber, type Discrepancy } from './figures';
 
 // Bookings only add to totals, so a figure that was off by some amount at the instant of the check
 // is off by the same now. A correction adds that amount, and keeps what was booked meanwhile.

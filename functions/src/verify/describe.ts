@@ -3,10 +3,9 @@ import { decimalsOf } from '@/domain/currency';
 import { fitsDecimals, type Decimal } from '@/domain/decimal';
 import { groupBy } from '@/domain/lists';
 import type { Side } from '@/domain/records/history';
-import { accountTypeOf } from '@/domain/records/totals';
+import { accountTypeOf, groupIdOf } from '@/domain/records/totals';
 import type { Reader } from '../store/Reader';
-import { IS_MONEY, SECTIONS } from './figures';
-import type { Discrepancy } from './sweep';
+import { IS_MONEY, SECTIONS, type Discrepancy } from './figures';
 
 const LISTED_PER_SUBJECT = 20;
 
@@ -29,7 +28,7 @@ async function findAccount(reader: Reader, id: string): Promise<Owner> {
 }
 
 async function findBook(reader: Reader, bookId: string): Promise<Owner> {
-  const [id = bookId] = bookId.split('_');
+  const id = groupIdOf(bookId);
   const group = await reader.get('groups', id);
   const office = group && (await reader.get('offices', group.officeId));
   return {
@@ -53,7 +52,7 @@ function figureText(value: Decimal, currency: string | null): string {
 }
 
 function describe(owner: Owner, discrepancy: Discrepancy): Difference {
-  const { spot, share, name, stored, recomputed } = discrepancy;
+  const { spot, share, name, stored, recomputed, onRoster } = discrepancy;
   const [, section, part] = spot;
   const currency = IS_MONEY[name] ? owner.currency : null;
   return {
@@ -61,6 +60,7 @@ function describe(owner: Owner, discrepancy: Discrepancy): Difference {
     figure: name,
     day: section === SECTIONS.days ? part : null,
     leg: section === SECTIONS.legs ? { symbol: part, side: share as Side } : null,
+    ...(onRoster && { onRoster }),
     currency,
     stored: figureText(stored, currency),
     recomputed: figureText(recomputed, currency),

@@ -28,10 +28,18 @@ export interface Figure {
   value: Decimal;
 }
 
+export type OwnerField = 'accountId' | 'bookId';
+
+export interface Discrepancy extends Omit<Figure, 'value'> {
+  ownerField: OwnerField;
+  stored: Decimal;
+  recomputed: Decimal;
+  onRoster?: true;
+}
+
 export const IS_MONEY: Record<VerifiedFigure, boolean> = {
   balance: true,
   credit: true,
-  funds: true,
   balanceLeftBehind: true,
   creditLeftBehind: true,
   deposit: true,
@@ -124,3 +132,19 @@ export function sumFigures(figures: Figure[]): Map<string, Figure> {
   }
   return sums;
 }
+
+export const discrepanciesOf = (
+  ownerField: OwnerField,
+  held: Map<string, Figure>,
+  recomputed: Map<string, Figure>,
+): Discrepancy[] =>
+  [...new Map([...held, ...recomputed])]
+    .map(([key, { spot, share, name }]) => ({
+      ownerField,
+      spot,
+      share,
+      name,
+      stored: held.get(key)?.value ?? ZERO,
+      recomputed: recomputed.get(key)?.value ?? ZERO,
+    }))
+    .filter((figure) => !figure.stored.eq(figure.recomputed));

@@ -13,6 +13,7 @@ import {
   SECTIONS,
   storedLegs,
   type Figure,
+  type OwnerField,
   type Spot,
 } from './figures';
 
@@ -24,8 +25,6 @@ export interface Stream {
   partField?: string;
   figuresOf: (row: DocumentData, spot: Spot) => Figure[];
 }
-
-export type OwnerField = 'accountId' | 'bookId';
 
 /** One walk through all history, beside the totals that are stored for one kind of owner. */
 export interface Pass {
@@ -114,7 +113,6 @@ const BY_ACCOUNT: Pass = {
     ...moneyStreams(({ bookId, change, flows }, [id, , day]) => [
       ...dayFigures(id, bookId, day, flows),
       ...fundsFigures(id, '', change),
-      runningFigure(id, '', 'funds', netOf(change)),
       runningFigure(id, bookId, 'balanceLeftBehind', change.balanceMinor),
       runningFigure(id, bookId, 'creditLeftBehind', change.creditMinor),
     ]),
@@ -125,10 +123,9 @@ const BY_ACCOUNT: Pass = {
       ownerField: 'id',
       ...stream(
         'accounts',
-        ['id', 'bookId', 'balanceMinor', 'creditMinor', 'fundsMinor', 'legs', 'openPositions'],
+        ['id', 'bookId', 'balanceMinor', 'creditMinor', 'legs', 'openPositions'],
         (account, [id]) => [
           ...fundsFigures(id, '', account),
-          runningFigure(id, '', 'funds', account.fundsMinor),
           runningFigure(id, '', 'openPositions', account.openPositions),
           ...packedLegFigures(id, account.legs),
         ],

@@ -2,6 +2,7 @@ import type { Difference, VerifiedSubject } from '@/domain/calls/verify';
 import { isPresent } from '@/domain/lists';
 import { Refusal } from '@/domain/refusal';
 import { audit } from '../audit';
+import { compareRosters, everyStretch, rewriteRosters, type Stretch } from '../rosters/compare';
 import type { Server } from '../server';
 import { Reader } from '../store/Reader';
 import { readSnapshot } from '../store/snapshot';
@@ -9,6 +10,7 @@ import { Work } from '../store/Work';
 import { bringAlong, correctAccount, correctBook } from './correct';
 import { findingsOf, type Finding } from './describe';
 import { isLeftBehind } from './figures';
+import { rosterDiscrepancies } from './rosters';
 import { START, sweep, type SweepPlace } from './sweep';
 
 /** A correction can need another, as when an account moves between the check and its correction. */
@@ -19,8 +21,8 @@ export const labelOf = (subject: VerifiedSubject): string =>
     ? String(subject.number ?? subject.id)
     : `${subject.officeCode} ${subject.name} (${subject.accountType})`;
 
-export const figureLabelOf = ({ day, leg, figure }: Difference): string =>
-  [day, leg?.symbol, leg?.side, figure].filter(isPresent).join(' ');
+export const figureLabelOf = ({ onRoster, day, leg, figure }: Difference): string =>
+  [onRoster && 'roster', day, leg?.symbol, leg?.side, figure].filter(isPresent).join(' ');
 
 function auditCorrection(work: Work, { subject, listed }: Finding): void {
   const side = (name: 'stored' | 'recomputed') =>
@@ -78,14 +80,9 @@ async function startRound(server: Server) {
   return { findings, correct };
 }
 
-/**
- * Brings every balance and total in line with history, while trading goes on, and checks again.
- * Gives what is still wrong, such as money in the history of an account that is gone.
- */
-export async function rebuildTotals(
-  server: Server,
-  onCorrected: (differences: Difference[]) => unknown = () => {},
-): Promise<Difference[]> {
+type OnCorrected = (differences: Difference[]) => unknown;
+
+async function correctTotals(server: Server, onCorrected: OnCorrected): Promise<Difference[]> {
   for (let count = 0; ; count += 1) {
     const round = await startRound(server);
     const remaining: Difference[] = [];
@@ -100,4 +97,36 @@ export async function rebuildTotals(
     }
     if (!hasCorrected) return remaining;
   }
+}
+
+/** Looks before it locks, since the locks hold up the trading of a whole block of accounts. */
+async function correctRosters(server: Server, stretch: Stretch): Promise<Finding[]> {
+  const { lacking, stray } = await server.db.runTransaction(
+    (transaction) => compareRosters(new Reader(server, transaction), stretch),
+    { readOnly: true },
+  );
+  if (lacking.length + stray.length === 0) return [];
+
+  return Work.run(server, async (work) => {
+    const comparison = await compareRosters(work, stretch);
+    rewriteRosters(work, comparison);
+    const findings = await findingsOf(work, await rosterDiscrepancies(work, comparison));
+    for (const finding of findings) auditCorrection(work, finding);
+    return findings;
+  });
+}
+
+/**
+ * Brings every balance, total and roster in line with history, while trading goes on.
+ * Gives what is still wrong, such as money in the history of an account that is gone.
+ */
+export async function rebuildTotals(
+  server: Server,
+  onCorrected: OnCorrected = () => {},
+): Promise<Difference[]> {
+  const remaining = await correctTotals(server, onCorrected);
+  for await (const stretch of everyStretch(server)) {
+    for (const { listed } of await correctRosters(server, stretch)) await onCorrected(listed);
+  }
+  return remaining;
 }

@@ -1,12 +1,13 @@
 import { FieldPath, type DocumentData, type Query } from 'firebase-admin/firestore';
 import { z } from 'zod';
-import { decimal, ZERO, type Decimal } from '@/domain/decimal';
+import { decimal } from '@/domain/decimal';
 import { isPresent, keysOf } from '@/domain/lists';
 import { Refusal } from '@/domain/refusal';
 import type { Reader } from '../store/Reader';
 import {
   compareSpots,
   decimalText,
+  discrepanciesOf,
   documentId,
   IS_MONEY,
   isLeftBehind,
@@ -16,7 +17,7 @@ import {
   type Spot,
 } from './figures';
 import { ROWS_PER_STREAM } from './pageSize';
-import { PASSES, type OwnerField, type Stream } from './passes';
+import { PASSES, type Stream } from './passes';
 
 const bookmarkSchema = z.object({ spot: spotSchema, id: documentId });
 type Bookmark = z.infer<typeof bookmarkSchema>;
@@ -46,11 +47,7 @@ export const START: SweepPlace = {
   done: 0,
 };
 
-export interface Discrepancy extends Omit<Figure, 'value'> {
-  ownerField: OwnerField;
-  stored: Decimal;
-  recomputed: Decimal;
-}
+type Placed = Omit<Figure, 'value'>;
 
 interface Row extends Bookmark {
   data: DocumentData;
@@ -140,23 +137,15 @@ export async function sweep(reader: Reader, place: SweepPlace) {
   ]);
   const held = sumFigures(stored.flatMap(({ figures }) => figures));
 
-  const isAhead = ({ spot }: Figure) => end !== undefined && compareSpots(spot, end) >= 0;
-  const isBehind = ({ spot }: Figure) => place.from !== null && compareSpots(spot, place.from) < 0;
+  const isAhead = ({ spot }: Placed) => end !== undefined && compareSpots(spot, end) >= 0;
+  const isBehind = ({ spot }: Placed) => place.from !== null && compareSpots(spot, place.from) < 0;
   const bookOfAccount = new Map<unknown, unknown>(stored.map(({ data }) => [data.id, data.bookId]));
-  const isInOwnBook = (figure: Figure) =>
+  const isInOwnBook = (figure: Placed) =>
     isLeftBehind(figure) && bookOfAccount.get(figure.spot[0]) === figure.share;
 
-  const discrepancies = [...new Map([...held, ...recomputed])]
-    .filter(([, figure]) => !isAhead(figure) && !isBehind(figure) && !isInOwnBook(figure))
-    .map(([key, { spot, share, name }]): Discrepancy => ({
-      ownerField: PASSES[place.pass].ownerField,
-      spot,
-      share,
-      name,
-      stored: held.get(key)?.value ?? ZERO,
-      recomputed: recomputed.get(key)?.value ?? ZERO,
-    }))
-    .filter((figure) => !figure.stored.eq(figure.recomputed));
+  const discrepancies = discrepanciesOf(PASSES[place.pass].ownerField, held, recomputed).filter(
+    (figure) => !isAhead(figure) && !isBehind(figure) && !isInOwnBook(figure),
+  );
 
   const counts = counted.map((rows) => rows.length);
   const done = counts.reduce((sum, count) => sum + count, place.done);
@@ -177,5 +166,5 @@ export async function sweep(reader: Reader, place: SweepPlace) {
     : place.pass === 0
       ? { ...START, pass: 1, done }
       : null;
-  return { discrepancies, next };
+  return { discrepancies, done, next };
 }

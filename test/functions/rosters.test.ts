@@ -1,0 +1,126 @@
+import { describe, expect } from 'vitest';
+import { firstNumberOf } from '@/domain/records/rosters';
+import { rebuildTotals } from '@/functions/src/verify/rebuild';
+import { test } from '../support/serverTest';
+import { cfd } from '../support/symbols';
+import { differencesIn } from '../support/verify';
+import { times, tradingDesk } from './scenes';
+
+async function ranking({ admin }, figure, scope = {}) {
+  const { rows } = await admin.call('getBreakdown', { figure, ...scope });
+  return rows.map(({ number, value }) => [number, value]);
+}
+
+describe.concurrent('a ranking', () => {
+  test('follows an account to another type, and drops a deleted one', async ({ brokerage }) => {
+    const { account } = await brokerage.desk();
+    await brokerage.admin.edit('accounts', account, { type: 'demo' });
+    expect(await ranking(brokerage, 'balance')).toEqual([]);
+    expect(await ranking(brokerage, 'balance', { accountType: 'all' })).toEqual([[100001, '0.00']]);
+
+    await brokerage.admin.call('deleteAccount', account);
+    expect(await ranking(brokerage, 'balance', { accountType: 'all' })).toEqual([]);
+    expect(await differencesIn(brokerage)).toEqual([]);
+  });
+
+  test('leaves settled P/L with the group that booked it', async ({ brokerage }) => {
+    const { admin, feed } = brokerage;
+    const { office, group, account, ticket } = await tradingDesk(brokerage);
+    const vip = await brokerage.group(office);
+    await feed.close(ticket, '7', { volume: '0.5' });
+    await admin.edit('accounts', account, { groupId: vip.id });
+    await feed.close(ticket, '2');
+
+    expect(await ranking(brokerage, 'settledPl', { groupId: group.id })).toEqual([
+      [100001, '7.00'],
+    ]);
+    expect(await ranking(brokerage, 'settledPl', { groupId: vip.id })).toEqual([[100001, '2.00']]);
+    expect(await ranking(brokerage, 'settledPl')).toEqual([[100001, '9.00']]);
+    expect(await ranking(brokerage, 'balance', { groupId: group.id })).toEqual([]);
+    expect(await ranking(brokerage, 'balance', { groupId: vip.id })).toEqual([[100001, '5009.00']]);
+  });
+
+  test('spans blocks of numbers', async ({ brokerage }) => {
+    const { group } = await brokerage.desk();
+    await brokerage.server.db.doc('counters/accounts').set({ last: firstNumberOf(2) - 2 });
+    for (const amount of ['1', '2'])
+      await brokerage.admin.post(await brokerage.account(group), 'deposit', amount);
+
+    expect(await ranking(brokerage, 'balance')).toEqual([
+      [102001, '2.00'],
+      [102000, '1.00'],
+      [100001, '0.00'],
+    ]);
+    expect(await brokerage.list('rosters')).toHaveLength(3);
+    expect(await differencesIn(brokerage)).toEqual([]);
+  });
+
+  test('values an account that holds more symbols than a line does', async ({ brokerage }) => {
+    const { admin, feed } = brokerage;
+    const { account } = await brokerage.desk();
+    const symbols = times(60, (n) => `株式${n}`);
+    const trade = { kind: 'open', account: account.number, side: 'buy', volume: '1', price: '3' };
+    await feed.symbols(...symbols.map((symbol) => cfd(symbol, 'USD')));
+    await feed.quote(Object.fromEntries(symbols.map((symbol) => [symbol, '2'])));
+    await feed.events(...symbols.map((symbol) => ({ ...trade, symbol, position: symbol })));
+
+    const [{ lines }] = await brokerage.list('rosters');
+    expect(lines[account.number].length).toBeLessThan(100);
+    expect(await ranking(brokerage, 'floatingPl')).toEqual([[100001, '-60.00']]);
+    expect((await admin.call('getMarginWatch')).rows).toMatchObject([{ state: 'call' }]);
+    expect(await admin.call('getSymbolHolders', { symbol: '株式59' })).toMatchObject({
+      holders: 1,
+    });
+    expect(await differencesIn(brokerage)).toEqual([]);
+  });
+});
+
+describe.concurrent('"Verify books" finds, and a rebuild mends,', () => {
+  const rewrite =
+    (change) =>
+    (ref, { lines }) => {
+      const [[name, line]] = Object.entries(lines);
+      return ref.update({ lines: { [name]: change(line) } });
+    };
+  const FAULTS = {
+    'a wrong balance on a roster': [
+      'rosters',
+      rewrite((line) => line.replace('500700', '500701')),
+      { figure: 'balance', stored: '5007.01', recomputed: '5007.00' },
+    ],
+    'a line that cannot be read': [
+      'rosters',
+      rewrite(() => '[{'),
+      { figure: 'accounts', stored: '0' },
+    ],
+    'a lost roster': ['rosters', (ref) => ref.delete(), { figure: 'accounts', recomputed: '1' }],
+    'a wrong settled P/L': [
+      'settledRosters',
+      rewrite(() => 0.5),
+      { figure: 'settledPl', stored: '0.005', recomputed: '7.00' },
+    ],
+    'P/L in a month with no trade': [
+      'settledRosters',
+      (ref, roster) =>
+        ref.parent
+          .doc(ref.id.replace(roster.day, '2020-02-03'))
+          .set({ ...roster, day: '2020-02-03' }),
+      { figure: 'settledPl', day: '2020-02-03', stored: '7.00', recomputed: '0.00' },
+    ],
+  };
+
+  test.for(Object.keys(FAULTS))('%s', async (name, { brokerage }) => {
+    const [collection, spoil, difference] = FAULTS[name];
+    const { account, ticket } = await tradingDesk(brokerage);
+    await brokerage.feed.close(ticket, '7', { volume: '0.5' });
+    const [roster] = (await brokerage.server.db.collection(collection).get()).docs;
+    await spoil(roster.ref, roster.data());
+
+    const [first] = await differencesIn(brokerage);
+    expect(first).toMatchObject({ ...difference, onRoster: true, subject: { id: account.id } });
+    expect(await rebuildTotals(brokerage.server)).toEqual([]);
+    expect(await differencesIn(brokerage)).toEqual([]);
+    expect(await brokerage.read(collection, roster.id)).toEqual(roster.data());
+    expect(await brokerage.list('auditEntries', { subject: 'totals' })).toHaveLength(1);
+  });
+});
