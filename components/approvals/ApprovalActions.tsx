@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import type { Approval } from '@/domain/records/controls';
+import { useDraftedComment } from '@/hooks/forms/useDraftedComment';
 import { useValuedAccount } from '@/hooks/live/account';
 import { useCommand } from '@/hooks/mutations/useCommand';
 import { useOutcomeToast } from '@/hooks/postings/useOutcomeToast';
@@ -23,7 +24,7 @@ export function ApprovalActions({ approval }: { approval: Approval }) {
   const decide = useCommand('decideApproval');
   const withdraw = useCommand('withdrawApproval');
   const tellOutcome = useOutcomeToast();
-  const [comment, setComment] = useState('');
+  const [comment, setComment] = useDraftedComment();
   const [asked, setAsked] = useState<Action | null>(null);
   const close = () => setAsked(null);
 
@@ -69,7 +70,6 @@ export function ApprovalActions({ approval }: { approval: Approval }) {
         <>
           <OptionalComment
             label={t('controls.approval.note')}
-
             value={comment}
             onChangeText={setComment}
           />

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { reversalTerms } from '@/domain/ledger/orders';
 import type { MoneyTransaction } from '@/domain/records/history';
+import { useDraftedComment } from '@/hooks/forms/useDraftedComment';
 import { useValuedAccount } from '@/hooks/live/account';
 import { useCommand } from '@/hooks/mutations/useCommand';
 import { useOutcomeToast } from '@/hooks/postings/useOutcomeToast';
@@ -22,7 +23,7 @@ export function ReversalPanel({ original, reversalId }: Props) {
   const valued = useValuedAccount(original.accountId).data;
   const reverse = useCommand('reverseTransaction');
   const tellOutcome = useOutcomeToast();
-  const [comment, setComment] = useState('');
+  const [comment, setComment] = useDraftedComment();
   const [isAsking, setAsking] = useState(false);
   const terms = reversalTerms(original, comment.trim());
 
@@ -39,7 +40,6 @@ export function ReversalPanel({ original, reversalId }: Props) {
         <>
           <OptionalComment
             label={t('posting.detail.reason')}
-
             value={comment}
             onChangeText={setComment}
           />
