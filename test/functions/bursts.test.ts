@@ -1,5 +1,5 @@
 import { GrpcStatus } from 'firebase-admin/firestore';
-import { describe, expect } from 'vitest';
+import { describe, expect, vi } from 'vitest';
 import { LIMITS } from '@/domain/limits';
 import { EVENTS_PER_TRANSACTION } from '@/functions/src/feed/sequence';
 import { test } from '../support/serverTest';
@@ -116,6 +116,24 @@ test('a rejection cancels a reversal that was made after the feed had read', asy
     { state: 'cancelled' },
     { state: 'cancelled' },
   ]);
+});
+
+test('a login that is corrected just after the feed looked it up gets no money', async ({
+  brokerage,
+}) => {
+  const { db } = brokerage.server;
+  const { account } = await brokerage.desk({ account: { source: 'live-1', login: '555' } });
+  const getAll = db.getAll.bind(db);
+  const spy = vi.spyOn(db, 'getAll').mockImplementation(async (...refs) => {
+    if (refs[0].parent.id === 'accounts') {
+      spy.mockRestore();
+      await brokerage.admin.edit('accounts', account, { login: '556' });
+    }
+    return getAll(...refs);
+  });
+  const { body } = await brokerage.feed.events(moneyEvent({}, '5', { login: '555' }));
+  expect(body.held).toEqual([{ seq: 1, reason: 'unknown-account' }]);
+  expect(await balanceOf(brokerage, account)).toBe(0);
 });
 
 test('a close books in the group that its account has just moved to', async ({ brokerage }) => {

@@ -75,6 +75,37 @@ describe.concurrent('a ranking', () => {
   });
 });
 
+test('a roster written anew leaves out an account that only moved money, and is gone', async ({
+  brokerage,
+}) => {
+  const { admin, server } = brokerage;
+  const { group, ticket } = await tradingDesk(brokerage);
+  await brokerage.feed.close(ticket, '7');
+  const passer = await brokerage.account(group);
+  for (const type of ['deposit', 'withdrawal']) await admin.post(passer, type, '5');
+  await admin.call('deleteAccount', passer);
+
+  await server.db.recursiveDelete(server.db.collection('settledRosters'));
+  await rebuildTotals(server);
+  expect(await ranking(brokerage, 'settledPl')).toEqual([[100001, '7.00']]);
+});
+
+test('legs that cannot be read count as none, and stop no check', async ({ brokerage }) => {
+  const { account } = await brokerage.desk();
+  await brokerage.server.db.doc(`accounts/${account.id}`).update({ legs: '' });
+  expect(await differencesIn(brokerage)).toEqual([]);
+});
+
+test('a corrected balance is ranked right before the rebuild has ended', async ({ brokerage }) => {
+  const { account } = await brokerage.desk();
+  await brokerage.server.db.doc(`accounts/${account.id}`).update({ balanceMinor: 900 });
+  await brokerage.admin.post(account, 'deposit', '5');
+
+  const cutOff = rebuildTotals(brokerage.server, () => Promise.reject(new Error('cut off')));
+  await expect(cutOff).rejects.toThrow('cut off');
+  expect(await ranking(brokerage, 'balance')).toEqual([[100001, '5.00']]);
+});
+
 describe.concurrent('"Verify books" finds, and a rebuild mends,', () => {
   const rewrite =
     (change) =>

@@ -25,10 +25,9 @@ async function findAccountId(
   if (event.kind === 'ack') return (await findDelivery(work, event))?.accountId;
   if (event.kind === 'close')
     return (await work.get('positions', positionIdOf(source, event.position)))?.accountId;
-  // A number or a login stays with its account for as long as that exists, so it needs no lock.
+  // A number is never another account's, so it needs no lock. A login can be corrected.
   if (event.account !== null) return accountIdOf(work.unlocked, event.account);
-  const key = uniqueKey.login(source, event.login ?? '');
-  return (await work.unlocked.get('uniqueKeys', key))?.ownerId;
+  return (await work.get('uniqueKeys', uniqueKey.login(source, event.login ?? '')))?.ownerId;
 }
 
 /** The account that an event is about, whether or not its source may touch it. */

@@ -13,6 +13,7 @@ import { monthOf } from '@/domain/time';
 import type { Server } from '../server';
 import { Reader } from '../store/Reader';
 import type { Work } from '../store/Work';
+import { storedLegs } from '../verify/figures';
 import { packLine, settledNameOf } from './line';
 import { countBlocks } from './read';
 
@@ -57,7 +58,11 @@ async function readDue(reader: Reader, { block, month }: Stretch): Promise<Entry
   if (month === null) {
     const accounts = reader.collection('accounts').orderBy('number');
     return (await reader.list(accounts.startAt(first).endBefore(end))).map((account) => [
-      { key: rosterKeyOf(account), name: String(account.number), line: packLine(account) },
+      {
+        key: rosterKeyOf(account),
+        name: String(account.number),
+        line: packLine(account, storedLegs(account.legs)),
+      },
     ]);
   }
 
@@ -97,7 +102,7 @@ export async function compareRosters(reader: Reader, stretch: Stretch) {
     readDue(reader, stretch),
     readStored(reader, stretch),
   ]);
-  const due = bySource.flat();
+  const due = bySource.flat().filter(({ line }) => line !== 0);
   return {
     due,
     lacking: without(due, stored),

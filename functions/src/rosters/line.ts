@@ -15,11 +15,11 @@ type Line = [
   ...legs: [symbol: string, side: Side, units: string, cost: string][],
 ];
 
-export function packLine(account: Account): string {
+export function packLine(account: Account, legs = unpackLegs(account.legs)): string {
   const { id, groupId, balanceMinor, creditMinor, openPositions } = account;
   const head: Line = [id, groupId, balanceMinor, creditMinor, openPositions];
-  const legs = unpackLegs(account.legs).map((leg) => [leg.symbol, leg.side, leg.units, leg.cost]);
-  const whole = JSON.stringify([...head, ...legs]);
+  const sums = legs.map((leg) => [leg.symbol, leg.side, leg.units, leg.cost]);
+  const whole = JSON.stringify([...head, ...sums]);
   return Buffer.byteLength(whole) <= MOST_BYTES ? whole : JSON.stringify(head);
 }
 

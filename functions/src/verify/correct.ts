@@ -17,6 +17,7 @@ import {
 import { monthOf } from '@/domain/time';
 import { addLegs, packLegs, type Leg, type PackedLegs } from '@/domain/valuation/legs';
 import { bookMove } from '../ledger/moves';
+import { putOnRoster } from '../rosters/write';
 import type { Work } from '../store/Work';
 import { SECTIONS, storedLegs, storedNumber, type Discrepancy } from './figures';
 
@@ -89,10 +90,9 @@ export async function correctAccount(
     ...correctedFunds(account, found),
     legs: correctedLegs(account.legs, found),
   };
-  work.patch('accounts', accountId, {
-    ...afterMoney(right, NO_FUNDS),
-    ...afterTrade(right, NO_TRADE),
-  });
+  const books = { ...afterMoney(right, NO_FUNDS), ...afterTrade(right, NO_TRADE) };
+  work.patch('accounts', accountId, books);
+  putOnRoster(work, { ...account, ...books });
 }
 
 /** An account that moved while its balance was wrong took the wrong amount. The rest follows it. */
