@@ -1,7 +1,7 @@
 import type { Tone } from '@/constants/palette';
 import type { AuditAction, AuditEntry, AuditValue, FieldChange } from '@/domain/records/controls';
 import { t } from '@/i18n';
-import { dotted, instantLabel } from '@/lib/format';
+import { dotted, instantLabel, numberLabel } from '@/lib/format';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/Stack';
@@ -16,7 +16,16 @@ const TONES: Partial<Record<AuditAction, Tone>> = {
   request: 'warning',
 };
 
-function valueLabel(value: AuditValue): string {
+/** The fields whose stored text is not how the other screens put it. */
+const WORDINGS: Record<string, (stored: string) => string> = {
+  amount: numberLabel,
+  approvalAbove: numberLabel,
+  transactionType: (type) => t(`terms.entry.${type}`, type),
+};
+
+function valueLabel(field: string, value: AuditValue): string {
+  const word = WORDINGS[field];
+  if (word && typeof value === 'string') return word(value);
   if (typeof value === 'boolean') return t(value ? 'controls.audit.yes' : 'controls.audit.no');
   return dotted([value].flat().join(', ')) || t('common.dash');
 }
@@ -27,8 +36,11 @@ function Change({ field, before, after, isNew }: FieldChange & { isNew: boolean 
       {t(`controls.audit.field.${field}`, field)}:{' '}
       <Text variant="caption">
         {isNew
-          ? valueLabel(after)
-          : t('controls.audit.change', { before: valueLabel(before), after: valueLabel(after) })}
+          ? valueLabel(field, after)
+          : t('controls.audit.change', {
+              before: valueLabel(field, before),
+              after: valueLabel(field, after),
+            })}
       </Text>
     </Text>
   );

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { Modal } from 'react-native';
+import { SPACE } from '@/constants/layout';
 import type { ListReading } from '@/hooks/reading';
 import { t } from '@/i18n';
 import { useLockStore } from '@/stores/lock';
@@ -57,7 +58,7 @@ export function PickerField({ chosen, children, ...field }: Props) {
   const shown = chosen ?? t('common.choose');
   const content = (
     <>
-      <Column grow>
+      <Column grow style={{ paddingVertical: SPACE.xs }}>
         <Text variant="input" tone={chosen ? 'plain' : 'muted'} numberOfLines={2}>
           {shown}
         </Text>

@@ -1,6 +1,7 @@
 import type { Situation } from '@/domain/ledger/decide';
 import { addFunds } from '@/domain/ledger/funds';
 import type { Funds } from '@/domain/records/directory';
+import { useIsLargeText } from '@/hooks/largeText';
 import { t } from '@/i18n';
 import { accountFigure, type AccountFigureName } from '../account/accountFigure';
 import { Card } from '../ui/Card';
@@ -18,18 +19,20 @@ interface Props {
 
 export function BeforeAfter({ before, change, names }: Props) {
   const after = change && { ...before, ...addFunds(before, change) };
+  const isStacked = useIsLargeText();
+  const Pair = isStacked ? Column : Row;
   return (
     <Card shape="row">
       {names.map((name) => (
-        <Row key={name} testID={`change:${name}`}>
-          <Column grow gap="none">
+        <Pair key={name} testID={`change:${name}`}>
+          <Column grow={!isStacked} gap="none">
             <Text variant="small" tone="muted">
               {t('posting.before', { figure: t(`terms.figure.${name}`) })}
             </Text>
             <Figure fit align="left" tone="muted" {...accountFigure(before, name)} />
           </Column>
-          <Icon name="arrow-right" size={16} tone="muted" />
-          <Column grow gap="none">
+          {!isStacked && <Icon name="arrow-right" size={16} tone="muted" />}
+          <Column grow={!isStacked} gap="none">
             <Text variant="small" tone="muted" align="right">
               {t('posting.after')}
             </Text>
@@ -39,7 +42,7 @@ export function BeforeAfter({ before, change, names }: Props) {
               {...(after ? accountFigure(after, name) : { value: null, blank: t('common.dash') })}
             />
           </Column>
-        </Row>
+        </Pair>
       ))}
     </Card>
   );

@@ -2,7 +2,7 @@ import { RADIUS, SPACE } from '@/constants/layout';
 import { tintOf } from '@/constants/palette';
 import { REPORTS, type ReportName } from '@/domain/reports/terms';
 import { paletteStyles } from '@/hooks/usePalette';
-import { useTileWidth } from '@/hooks/useTileWidth';
+import { useTileWidth } from '@/hooks/largeText';
 import { t } from '@/i18n';
 import { Icon, type IconName } from '../ui/Icon';
 import { Column, Row } from '../ui/Stack';

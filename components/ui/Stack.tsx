@@ -22,7 +22,7 @@ export function Row({ wrap, align = 'center', style, ...rest }: Props & { wrap?:
   return (
     <Column
       align={align}
-      style={[{ flexDirection: 'row', flexWrap: wrap ? 'wrap' : 'nowrap' }, style]}
+      style={[{ flexDirection: 'row' }, wrap && { flexWrap: 'wrap', maxWidth: '100%' }, style]}
       {...rest}
     />
   );
