@@ -1,15 +1,32 @@
-import type { Dealer } from './records/people';
+import type { Dealer, Role } from './records/people';
 import { Refusal } from './refusal';
+
+const OF_DEALERS = ['read', 'read-audit', 'post', 'edit-records'] as const;
+const OF_ADMINS = [
+  ...OF_DEALERS,
+  'see-all-offices',
+  'reverse',
+  'approve',
+  'manage-offices',
+  'manage-team',
+  /** System health: held events, unsent postings, differences and Verify books. */
+  'reconcile',
+] as const;
+export type Permission = (typeof OF_ADMINS)[number];
+
+/** Who may do what. Each call names its permission, and the screens ask here too. */
+const PERMISSIONS: Record<Role, readonly Permission[]> = { dealer: OF_DEALERS, admin: OF_ADMINS };
 
 type Rights = Pick<Dealer, 'role' | 'officeIds'>;
 
-export const isAdmin = (dealer: Pick<Dealer, 'role'>): boolean => dealer.role === 'admin';
+export const may = (dealer: Pick<Dealer, 'role'>, permission: Permission): boolean =>
+  PERMISSIONS[dealer.role].includes(permission);
 
 export const seesOffice = (dealer: Rights, officeId: string): boolean =>
-  isAdmin(dealer) || dealer.officeIds.includes(officeId);
+  may(dealer, 'see-all-offices') || dealer.officeIds.includes(officeId);
 
-export function requireAdmin(dealer: Rights): void {
-  if (!isAdmin(dealer)) throw new Refusal('not-allowed');
+export function requirePermission(dealer: Rights, permission: Permission): void {
+  if (!may(dealer, permission)) throw new Refusal('not-allowed');
 }
 
 export function requireOffice(dealer: Rights, officeId: string): void {

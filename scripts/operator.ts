@@ -2,7 +2,7 @@ import { applicationDefault, deleteApp, initializeApp } from 'firebase-admin/app
 import { parseArgs } from 'node:util';
 import { Refusal } from '@/domain/refusal';
 import { createServer, type Server } from '@/functions/src/server';
-import { requireKnownFormat } from '@/functions/src/store/format';
+import { requireKnownFormat } from '@/functions/src/upgrade/format';
 
 /** Something that the operator can put right. It is printed as one line. */
 export class OperatorError extends Error {}

@@ -1,5 +1,5 @@
 import { FORMAT_VERSION } from '@/domain/records/collections';
-import { upgradeFormat } from '@/functions/src/upgrade';
+import { upgradeFormat } from '@/functions/src/upgrade/upgradeFormat';
 import { runOperatorCommand } from './operator';
 
 runOperatorCommand({

@@ -1,5 +1,5 @@
-import { backoffMs } from '@/lib/backoff';
-import { isRefused } from '@/lib/failures';
+import { backoffMs } from '@/lib/async/backoff';
+import { isRefused } from '@/lib/labels/failures';
 
 export type Subscribe<Data> = (observer: {
   /** Only what the server has confirmed. */

@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import { hasExpired, newestFirst, type OfflineCopy } from '@/lib/offlineCopy';
+import { hasExpired, newestFirst, type OfflineCopy } from '@/lib/storage/offlineCopy';
 
 const MAX_ENTRIES = 300;
 

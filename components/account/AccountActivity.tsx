@@ -3,7 +3,7 @@ import { PAGE_SIZE } from '@/domain/limits';
 import type { Account } from '@/domain/records/directory';
 import { useLiveList } from '@/hooks/live/useLive';
 import { t } from '@/i18n';
-import { dotted, timeLabel } from '@/lib/format';
+import { dotted, timeLabel } from '@/lib/labels/format';
 import { ApprovalRow } from '../approvals/ApprovalRow';
 import { Unloaded } from '../common/Loaded';
 import { DeliveryRow, MoneyRow } from '../transaction/MoneyRow';

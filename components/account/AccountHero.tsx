@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { Tone } from '@/constants/palette';
 import { keysOf } from '@/domain/lists';
-import { marginStateOf } from '@/domain/valuation/standing';
+import { marginStateOf } from '@/domain/valuation/account';
 import type { ValuedAccount } from '@/hooks/live/account';
 import { useSentPostings } from '@/hooks/postings/useUnknownOutcomes';
 import { t } from '@/i18n';
@@ -21,16 +21,16 @@ const TILE_TONES = {
   marginLevelPct: 'muted',
 } as const satisfies Partial<Record<AccountFigureName, Tone>>;
 
-export function AccountHero({ valued: { account, situation } }: { valued: ValuedAccount }) {
-  const state = marginStateOf(situation);
+export function AccountHero({ valued: { account, accountState } }: { valued: ValuedAccount }) {
+  const state = marginStateOf(accountState);
   const isDisabled = account.status === 'disabled';
   const awaitsOutcome = useSentPostings()?.some(({ accountId }) => accountId === account.id);
   return (
     <>
       <Hero
         label={t('terms.figure.balance')}
-        figure={accountFigure(situation, 'balance')}
-        tone={state === 'call' || situation.balanceMinor < 0 ? 'down' : 'accent'}
+        figure={accountFigure(accountState, 'balance')}
+        tone={state === 'call' || accountState.balanceMinor < 0 ? 'down' : 'accent'}
         caption={account.clientName}
         badge={
           <Row gap="xs" wrap>
@@ -59,7 +59,7 @@ export function AccountHero({ valued: { account, situation } }: { valued: Valued
         tiles={keysOf(TILE_TONES).map((name) => ({
           label: t(`terms.figure.${name}`),
           tone: TILE_TONES[name],
-          figure: accountFigure(situation, name),
+          figure: accountFigure(accountState, name),
         }))}
       />
     </>

@@ -3,10 +3,10 @@ import type { Account } from '@/domain/records/directory';
 import { useValuedAccount } from '@/hooks/live/account';
 import { useLiveRecord } from '@/hooks/live/useLive';
 import { t } from '@/i18n';
-import { accountLabel, leverageLabel } from '@/lib/directoryLabels';
-import { readFailureMessage } from '@/lib/failures';
-import { dotted } from '@/lib/format';
-import { differenceLabel } from '@/lib/linkLabels';
+import { accountLabel, leverageLabel } from '@/lib/labels/directory';
+import { readFailureMessage } from '@/lib/labels/failures';
+import { dotted } from '@/lib/labels/format';
+import { differenceLabel } from '@/lib/labels/outbox';
 import { HistoryLink } from '../audit/HistoryLink';
 import { Caveats } from '../common/Caveats';
 import { DetailScreen } from '../common/DetailScreen';
@@ -75,7 +75,7 @@ export function AccountView({ id }: { id: string }) {
         <>
           {reading.error && <Notice tone="down" text={readFailureMessage(reading.error)} />}
           <Warnings account={valued.account} />
-          <Caveats missing={valued.situation.missing} stale={valued.situation.stale} />
+          <Caveats missing={valued.accountState.missing} stale={valued.accountState.stale} />
           <AccountHero valued={valued} />
           {valued.account.source === null && <Notice tone="muted" text={t('account.noServer')} />}
           <WaitingOnAccount account={valued.account} />

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import type { ValuedPosition } from '@/domain/valuation/position';
-import { figuresOf } from '@/domain/valuation/standing';
+import { figuresOf } from '@/domain/valuation/account';
 import type { ValuedAccount } from '@/hooks/live/account';
 import { usePagedCall } from '@/hooks/queries/useCall';
 import { t } from '@/i18n';
-import { dotted, numberLabel, timeLabel } from '@/lib/format';
+import { dotted, numberLabel, timeLabel } from '@/lib/labels/format';
 import { ListBody } from '../common/ListBody';
 import { RoundingRow } from '../common/RoundingRow';
 import { PushedScreen } from '../common/Screen';
@@ -39,7 +39,7 @@ function PositionRow({ position }: { position: ValuedPosition }) {
 }
 
 export function NewestPositions({
-  valued: { account, situation, positions, valuedAt },
+  valued: { account, accountState, positions, valuedAt },
 }: {
   valued: ValuedAccount;
 }) {
@@ -66,7 +66,7 @@ export function NewestPositions({
       {positions.length <= SHOWN_IN_DETAIL && (
         <RoundingRow
           of={t('terms.figure.floatingPl')}
-          total={figuresOf(situation).floatingPl}
+          total={figuresOf(accountState).floatingPl}
           printed={positions.map(({ floatingPl }) => floatingPl)}
           currency={account.currency}
         />

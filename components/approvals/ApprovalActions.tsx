@@ -4,7 +4,7 @@ import { useDraftedComment } from '@/hooks/forms/useDraftedComment';
 import { useValuedAccount } from '@/hooks/live/account';
 import { useCommand } from '@/hooks/mutations/useCommand';
 import { useOutcomeToast } from '@/hooks/postings/useOutcomeToast';
-import { useDealer, useIsAdmin } from '@/hooks/session/useDealer';
+import { useDealer, useMay } from '@/hooks/session/useDealer';
 import { t } from '@/i18n';
 import { ConfirmSheet } from '../common/ConfirmSheet';
 import { OptionalComment } from '../forms/OptionalComment';
@@ -19,7 +19,7 @@ export function ApprovalActions({ approval }: { approval: Approval }) {
   const { id, request } = approval;
   const isPending = approval.state === 'pending';
   const isMaker = useDealer().id === approval.makerId;
-  const canDecide = useIsAdmin() && !isMaker;
+  const canDecide = useMay('approve') && !isMaker;
   const valued = useValuedAccount(canDecide ? approval.accountId : null).data;
   const decide = useCommand('decideApproval');
   const withdraw = useCommand('withdrawApproval');

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { Tone } from '@/constants/palette';
 import type { Approval, ApprovalRequest } from '@/domain/records/controls';
 import { t } from '@/i18n';
-import { dotted, timeLabel } from '@/lib/format';
+import { dotted, timeLabel } from '@/lib/labels/format';
 import { changeFigure } from '../transaction/MoneyRow';
 import { EntryRow } from '../ui/EntryRow';
 import type { FigureProps } from '../ui/Figure';

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { Approval } from '@/domain/records/controls';
 import { useLiveRecord } from '@/hooks/live/useLive';
 import { t } from '@/i18n';
-import { instantLabel, moneyLabel } from '@/lib/format';
+import { instantLabel, moneyLabel } from '@/lib/labels/format';
 import { DetailScreen } from '../common/DetailScreen';
 import { AmountCard } from '../ui/AmountCard';
 import { Facts, type Fact } from '../ui/Facts';

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { PAGE_SIZE } from '@/domain/limits';
 import { useInbox } from '@/hooks/live/inbox';
 import { useLiveList } from '@/hooks/live/useLive';
-import { useDealer, useIsAdmin } from '@/hooks/session/useDealer';
+import { useDealer, useMay } from '@/hooks/session/useDealer';
 import { t } from '@/i18n';
 import { DetailScreen } from '../common/DetailScreen';
 import { DeliveryRow } from '../transaction/MoneyRow';
@@ -11,7 +11,7 @@ import { Section } from '../ui/Section';
 import { ApprovalRow } from './ApprovalRow';
 
 export function InboxView() {
-  const isAdmin = useIsAdmin();
+  const mayReconcile = useMay('reconcile');
   const { toDecide, troubled } = useInbox();
   const own = useLiveList({
     from: 'approvals',
@@ -40,7 +40,10 @@ export function InboxView() {
             </Section>
           )}
           {troubled.length > 0 && (
-            <Section title={t('controls.inbox.troubled')} action={isAdmin ? toHealth : undefined}>
+            <Section
+              title={t('controls.inbox.troubled')}
+              action={mayReconcile ? toHealth : undefined}
+            >
               {troubled.map((delivery) => (
                 <DeliveryRow key={delivery.id} delivery={delivery} />
               ))}

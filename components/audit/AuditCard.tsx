@@ -1,7 +1,7 @@
 import type { Tone } from '@/constants/palette';
 import type { AuditAction, AuditEntry, AuditValue, FieldChange } from '@/domain/records/controls';
 import { t } from '@/i18n';
-import { dotted, instantLabel, numberLabel } from '@/lib/format';
+import { dotted, instantLabel, numberLabel } from '@/lib/labels/format';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/Stack';

@@ -1,5 +1,5 @@
 import { t } from '@/i18n';
-import { namesLabel } from '@/lib/format';
+import { namesLabel } from '@/lib/labels/format';
 import { Notice } from '../ui/Notice';
 
 interface Props {

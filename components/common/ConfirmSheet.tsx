@@ -1,7 +1,7 @@
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useAttempt } from '@/hooks/mutations/useAttempt';
 import { t } from '@/i18n';
-import { writeFailureMessage } from '@/lib/failures';
+import { writeFailureMessage } from '@/lib/labels/failures';
 import { Button, type ButtonProps } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { Sheet } from '../ui/Sheet';

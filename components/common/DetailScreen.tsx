@@ -1,7 +1,7 @@
 import { router, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
-import type { Reading } from '@/hooks/reading';
-import { useCanWrite } from '@/hooks/useConnection';
+import type { Reading } from '@/hooks/queries/reading';
+import { useCanWrite } from '@/hooks/device/useConnection';
 import { IconButton } from '../ui/IconButton';
 import { Loaded } from './Loaded';
 import { PushedScreen } from './Screen';

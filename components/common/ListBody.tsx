@@ -2,9 +2,9 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import { useEffect, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants/layout';
-import type { ListReading } from '@/hooks/reading';
-import { useIsOnline } from '@/hooks/useConnection';
-import { readFailureMessage } from '@/lib/failures';
+import type { ListReading } from '@/hooks/queries/reading';
+import { useIsOnline } from '@/hooks/device/useConnection';
+import { readFailureMessage } from '@/lib/labels/failures';
 import { EmptyState, type EmptyStateProps } from '../ui/EmptyState';
 import { Notice } from '../ui/Notice';
 import { Shimmer } from '../ui/Shimmer';

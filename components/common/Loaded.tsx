@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import type { Reading } from '@/hooks/reading';
-import { useIsOnline } from '@/hooks/useConnection';
-import { useNow } from '@/hooks/useNow';
+import type { Reading } from '@/hooks/queries/reading';
+import { useIsOnline } from '@/hooks/device/useConnection';
+import { useNow } from '@/hooks/time/useNow';
 import { t } from '@/i18n';
-import { readFailureMessage } from '@/lib/failures';
-import { ageLabel } from '@/lib/format';
+import { readFailureMessage } from '@/lib/labels/failures';
+import { ageLabel } from '@/lib/labels/format';
 import { EmptyState } from '../ui/EmptyState';
 import { Notice } from '../ui/Notice';
 import { Reveal } from '../ui/Reveal';

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
-import { useIsAdmin } from '@/hooks/session/useDealer';
+import { useMay } from '@/hooks/session/useDealer';
 import { t } from '@/i18n';
 import { EmptyState } from '../ui/EmptyState';
 
 export function NoOffices() {
-  if (!useIsAdmin())
+  if (!useMay('manage-offices'))
     return (
       <EmptyState
         icon="briefcase"

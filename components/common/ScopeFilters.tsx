@@ -1,7 +1,7 @@
 import { ACCOUNT_TYPE_CHOICES, type AccountTypeChoice } from '@/domain/schemas/scope';
 import { useGroups, useOffices } from '@/hooks/live/places';
 import { t } from '@/i18n';
-import { dotted } from '@/lib/format';
+import { dotted } from '@/lib/labels/format';
 import { Segments } from '../ui/Segments';
 import { ChoiceChip } from './ChoiceChip';
 

@@ -3,7 +3,7 @@ import { RefreshControl } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { CONTROL_HEIGHT, GUTTER, SPACE } from '@/constants/layout';
 import { useAttempt } from '@/hooks/mutations/useAttempt';
-import { usePalette } from '@/hooks/usePalette';
+import { usePalette } from '@/hooks/appearance/usePalette';
 import { useBottomClearance } from '../navigation/useBottomClearance';
 
 /** What every scrolling body shares: gutters, room for the tab bar, and pull-to-refresh. */

@@ -1,9 +1,9 @@
 import { fullName } from '@/domain/records/directory';
 import { useOffice } from '@/hooks/live/places';
 import { useLiveRecord } from '@/hooks/live/useLive';
-import { useDialler } from '@/hooks/useDialler';
+import { useDialler } from '@/hooks/device/useDialler';
 import { t } from '@/i18n';
-import { phoneLabel } from '@/lib/directoryLabels';
+import { phoneLabel } from '@/lib/labels/directory';
 import { COUNTRY_CHOICES, labelOfChoice } from '@/lib/forms/choices';
 import { HistoryLink } from '../audit/HistoryLink';
 import { DetailScreen } from '../common/DetailScreen';

@@ -3,11 +3,11 @@ import type { Collections } from '@/domain/records/collections';
 import type { Office } from '@/domain/records/directory';
 import { useDirectorySearch } from '@/hooks/directory/useDirectorySearch';
 import { useLiveList } from '@/hooks/live/useLive';
-import type { Reading } from '@/hooks/reading';
-import { useIsAdmin } from '@/hooks/session/useDealer';
+import type { Reading } from '@/hooks/queries/reading';
+import { useMay } from '@/hooks/session/useDealer';
 import { t } from '@/i18n';
-import type { PagedList } from '@/lib/directoryLists';
-import { matching } from '@/lib/matching';
+import type { PagedList } from '@/lib/lists/directory';
+import { matching } from '@/lib/lists/matching';
 import { ListBody } from '../common/ListBody';
 import { NO_MATCHES } from '../ui/EmptyState';
 import { Notice } from '../ui/Notice';
@@ -51,7 +51,7 @@ export function RecordList<Name extends PagedList>({
   offices,
   search,
 }: Props & { list: Name }) {
-  const isAdmin = useIsAdmin();
+  const managesOffices = useMay('manage-offices');
   const reading = useDirectorySearch(list, search);
   const nextStep = useNextStep(list, search === '' && reading.data?.length === 0);
   const ListRow: ComponentType<RowProps<Collections[Name]>> = ROWS[list];
@@ -62,7 +62,7 @@ export function RecordList<Name extends PagedList>({
       header={reading.isPartial && <Notice tone="muted" text={t('directory.partialSearch')} />}
       keyOf={({ id }) => id}
       renderRow={(record) => <ListRow record={record} officeCode={codes.get(record.officeId)} />}
-      empty={search === '' ? promptToCreate(nextStep, isAdmin) : NO_MATCHES}
+      empty={search === '' ? promptToCreate(nextStep, managesOffices) : NO_MATCHES}
     />
   );
 }

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useOffices } from '@/hooks/live/places';
-import { useIsAdmin } from '@/hooks/session/useDealer';
-import { useCanWrite } from '@/hooks/useConnection';
-import { useDebounced } from '@/hooks/useDebounced';
+import { useMay } from '@/hooks/session/useDealer';
+import { useCanWrite } from '@/hooks/device/useConnection';
+import { useDebounced } from '@/hooks/time/useDebounced';
 import { t } from '@/i18n';
-import { DIRECTORY_LISTS, type DirectoryList } from '@/lib/directoryLists';
+import { DIRECTORY_LISTS, type DirectoryList } from '@/lib/lists/directory';
 import { NoOffices } from '../common/NoOffices';
 import { TabScreen } from '../common/Screen';
 import { ScrollBody } from '../common/ScrollBody';
@@ -18,10 +18,10 @@ import { mayCreate } from './emptyStates';
 const SEGMENTS = DIRECTORY_LISTS.map((value) => ({ value, label: t(`directory.${value}.title`) }));
 
 export function DirectoryView() {
-  const isAdmin = useIsAdmin();
+  const managesOffices = useMay('manage-offices');
   const canWrite = useCanWrite();
   const offices = useOffices();
-  const [list, setList] = useState<DirectoryList>(isAdmin ? 'offices' : 'clients');
+  const [list, setList] = useState<DirectoryList>(managesOffices ? 'offices' : 'clients');
   const [typed, setTyped] = useState('');
   const search = useDebounced(typed.trim());
   const hasNoOffice = offices.data?.length === 0;
@@ -32,7 +32,7 @@ export function DirectoryView() {
       title={t('common.tabs.directory')}
       subtitle={t('directory.subtitle')}
       actions={
-        mayCreate(toCreate, isAdmin) && (
+        mayCreate(toCreate, managesOffices) && (
           <IconButton
             look="large"
             icon="plus"

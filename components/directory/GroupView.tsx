@@ -1,7 +1,7 @@
 import { useOffice } from '@/hooks/live/places';
 import { useLiveRecord } from '@/hooks/live/useLive';
 import { t } from '@/i18n';
-import { leverageLabel } from '@/lib/directoryLabels';
+import { leverageLabel } from '@/lib/labels/directory';
 import { HistoryLink } from '../audit/HistoryLink';
 import { DetailScreen } from '../common/DetailScreen';
 import { Facts } from '../ui/Facts';

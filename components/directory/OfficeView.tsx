@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { PAGE_SIZE } from '@/domain/limits';
 import { useDirectoryList } from '@/hooks/directory/useDirectoryList';
 import { useLiveList, useLiveRecord } from '@/hooks/live/useLive';
-import { useIsAdmin } from '@/hooks/session/useDealer';
+import { useMay } from '@/hooks/session/useDealer';
 import { t } from '@/i18n';
 import { ApprovalRow } from '../approvals/ApprovalRow';
 import { HistoryLink } from '../audit/HistoryLink';
@@ -32,7 +32,7 @@ function WaitingLimits({ officeId }: { officeId: string }) {
 }
 
 function Members({ officeId }: { officeId: string }) {
-  const isAdmin = useIsAdmin();
+  const managesOffices = useMay('manage-offices');
   const add = (list: 'groups' | 'clients') => ({
     label: t(`directory.${list}.add`),
     onPress: () => router.push(`/${list}/new?officeId=${officeId}`),
@@ -43,7 +43,7 @@ function Members({ officeId }: { officeId: string }) {
         title={t('directory.groups.title')}
         none={t('directory.groups.none')}
         reading={useDirectoryList('groups', { officeId })}
-        add={isAdmin ? add('groups') : undefined}
+        add={managesOffices ? add('groups') : undefined}
       >
         {(group) => <GroupRow record={group} />}
       </RelatedRows>
@@ -60,13 +60,15 @@ function Members({ officeId }: { officeId: string }) {
 }
 
 export function OfficeView({ id }: { id: string }) {
-  const isAdmin = useIsAdmin();
+  const managesOffices = useMay('manage-offices');
   return (
     <DetailScreen
       title={t('terms.office')}
       reading={useLiveRecord('offices', id)}
       edit={
-        isAdmin ? { label: t('directory.offices.edit'), href: `/offices/${id}/edit` } : undefined
+        managesOffices
+          ? { label: t('directory.offices.edit'), href: `/offices/${id}/edit` }
+          : undefined
       }
     >
       {({ name, code, baseCurrency, approvalAbove }) => (

@@ -1,8 +1,8 @@
 import { Fragment, type ReactNode } from 'react';
-import type { ListReading } from '@/hooks/reading';
-import { useIsOnline } from '@/hooks/useConnection';
+import type { ListReading } from '@/hooks/queries/reading';
+import { useIsOnline } from '@/hooks/device/useConnection';
 import { t } from '@/i18n';
-import { readFailureMessage } from '@/lib/failures';
+import { readFailureMessage } from '@/lib/labels/failures';
 import { Unloaded } from '../common/Loaded';
 import { Button, type ButtonProps } from '../ui/Button';
 import { Notice } from '../ui/Notice';

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { t } from '@/i18n';
-import type { DirectoryList, PagedList } from '@/lib/directoryLists';
+import type { DirectoryList, PagedList } from '@/lib/lists/directory';
 import type { EmptyStateProps } from '../ui/EmptyState';
 import type { IconName } from '../ui/Icon';
 
@@ -11,16 +11,16 @@ export const LIST_ICONS: Record<DirectoryList, IconName> = {
   accounts: 'credit-card',
 };
 
-export const mayCreate = (list: DirectoryList, isAdmin: boolean) =>
-  isAdmin || list === 'clients' || list === 'accounts';
+export const mayCreate = (list: DirectoryList, managesOffices: boolean) =>
+  managesOffices || list === 'clients' || list === 'accounts';
 
 export function promptToCreate(
   list: PagedList,
-  isAdmin: boolean,
+  managesOffices: boolean,
   onPress = () => router.push(`/${list}/new`),
 ): EmptyStateProps {
   const head = { icon: LIST_ICONS[list], title: t(`directory.${list}.none`) };
-  if (!mayCreate(list, isAdmin)) return { ...head, body: t('directory.groups.askAdmin') };
+  if (!mayCreate(list, managesOffices)) return { ...head, body: t('directory.groups.askAdmin') };
   return {
     ...head,
     body: t(`directory.${list}.noneHint`),

@@ -8,8 +8,8 @@ import {
   type Office,
 } from '@/domain/records/directory';
 import { t } from '@/i18n';
-import { leverageLabel, phoneLabel } from '@/lib/directoryLabels';
-import { dotted, moneyLabel, namesLabel } from '@/lib/format';
+import { leverageLabel, phoneLabel } from '@/lib/labels/directory';
+import { dotted, moneyLabel, namesLabel } from '@/lib/labels/format';
 import { Badge } from '../ui/Badge';
 import { EntryRow } from '../ui/EntryRow';
 import { RecordRow } from '../ui/RecordRow';

@@ -1,10 +1,10 @@
 import type { FieldValues } from 'react-hook-form';
 import { useFormField, type Bound } from '@/hooks/forms/useFormField';
 import { useOffices } from '@/hooks/live/places';
-import { readingOf } from '@/hooks/reading';
+import { readingOf } from '@/hooks/queries/reading';
 import { t } from '@/i18n';
 import { labelOfChoice, officeChoice, type Choice } from '@/lib/forms/choices';
-import { matching } from '@/lib/matching';
+import { matching } from '@/lib/lists/matching';
 import type { FieldProps } from '../ui/Field';
 import { PickerField, PickerList } from './PickerField';
 

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import type { Reading } from '@/hooks/reading';
+import type { Reading } from '@/hooks/queries/reading';
 import { Loaded } from '../common/Loaded';
 import { PushedScreen } from '../common/Screen';
 import { ScrollBody } from '../common/ScrollBody';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useIsOnline } from '@/hooks/useConnection';
+import { useIsOnline } from '@/hooks/device/useConnection';
 import { t } from '@/i18n';
-import { isRefused, writeFailureMessage } from '@/lib/failures';
+import { isRefused, writeFailureMessage } from '@/lib/labels/failures';
 import { PushedScreen } from '../common/Screen';
 import { ScrollBody } from '../common/ScrollBody';
 import { LeaveGuard } from '../navigation/LeaveGuard';

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { Modal } from 'react-native';
 import { SPACE } from '@/constants/layout';
-import type { ListReading } from '@/hooks/reading';
+import type { ListReading } from '@/hooks/queries/reading';
 import { t } from '@/i18n';
 import { useLockStore } from '@/stores/lock';
 import { ListBody } from '../common/ListBody';

@@ -3,7 +3,7 @@ import type { Collections } from '@/domain/records/collections';
 import { useOffices } from '@/hooks/live/places';
 import { useLiveRecord } from '@/hooks/live/useLive';
 import { t } from '@/i18n';
-import type { RecordName } from '@/lib/directoryLists';
+import type { RecordName } from '@/lib/lists/directory';
 import { FormLoader } from './FormLoader';
 
 export interface Opened<Name extends RecordName> {

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import type { Difference, Verification } from '@/domain/calls/verify';
 import { useVerification } from '@/hooks/mutations/health';
-import { readingOf } from '@/hooks/reading';
+import { readingOf } from '@/hooks/queries/reading';
 import { t } from '@/i18n';
-import { readFailureMessage } from '@/lib/failures';
-import { dayLabel, dotted, numberLabel, timeLabel } from '@/lib/format';
+import { readFailureMessage } from '@/lib/labels/failures';
+import { dayLabel, dotted, numberLabel, timeLabel } from '@/lib/labels/format';
 import { ListBody } from '../common/ListBody';
 import { PushedScreen } from '../common/Screen';
 import { Button } from '../ui/Button';

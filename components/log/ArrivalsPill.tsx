@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { RADIUS, SPACE } from '@/constants/layout';
-import { paletteStyles } from '@/hooks/usePalette';
+import { paletteStyles } from '@/hooks/appearance/usePalette';
 import { Chip } from '../ui/Chip';
 
 interface Props {

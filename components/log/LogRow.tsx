@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { minorText } from '@/domain/money';
 import type { LogEvent } from '@/domain/records/history';
 import { t } from '@/i18n';
-import { dotted, numberLabel, timeLabel } from '@/lib/format';
+import { dotted, numberLabel, timeLabel } from '@/lib/labels/format';
 import { ENTRY_LOOKS } from '../common/entryLooks';
 import { EntryRow } from '../ui/EntryRow';
 

@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 import type { LogEvent } from '@/domain/records/history';
 import { useLog, useLogFilters } from '@/hooks/live/log';
 import { t } from '@/i18n';
-import { countLabel, dotted } from '@/lib/format';
+import { countLabel, dotted } from '@/lib/labels/format';
 import { resetLogFilters, setLogFilters } from '@/stores/logFilters';
 import { ListBody } from '../common/ListBody';
 import { TabScreen } from '../common/Screen';

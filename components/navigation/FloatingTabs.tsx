@@ -7,7 +7,7 @@ import { MOTION } from '@/constants/motion';
 import { tintOf } from '@/constants/palette';
 import { keysOf } from '@/domain/lists';
 import { useInboxCount } from '@/hooks/live/inbox';
-import { paletteStyles } from '@/hooks/usePalette';
+import { paletteStyles } from '@/hooks/appearance/usePalette';
 import { t } from '@/i18n';
 import { Count } from '../ui/Count';
 import { Icon, type IconName } from '../ui/Icon';

@@ -1,7 +1,7 @@
 import { DarkTheme, DefaultTheme, ThemeProvider } from '@react-navigation/native';
 import { Stack } from 'expo-router';
 import { useState } from 'react';
-import { usePalette } from '@/hooks/usePalette';
+import { usePalette } from '@/hooks/appearance/usePalette';
 import { useSessionStore } from '@/stores/session';
 import { OpeningView } from '../session/OpeningView';
 import { Page } from '../ui/Page';

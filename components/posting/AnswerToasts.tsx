@@ -2,10 +2,10 @@ import { useEffect } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import type { Approval, Delivery } from '@/domain/records/controls';
 import { useLiveRecord } from '@/hooks/live/useLive';
-import { useAnnounce, type Announcement } from '@/hooks/useAnnounce';
+import { useAnnounce, type Announcement } from '@/hooks/device/useAnnounce';
 import { t } from '@/i18n';
-import { dotted } from '@/lib/format';
-import { deliveryLabel } from '@/lib/linkLabels';
+import { dotted } from '@/lib/labels/format';
+import { deliveryLabel } from '@/lib/labels/outbox';
 import { stopAwaiting, useAwaitedStore, type Awaited } from '@/stores/awaited';
 import { requestTitle } from '../approvals/ApprovalRow';
 

@@ -1,7 +1,7 @@
-import type { Situation } from '@/domain/ledger/decide';
+import type { AccountState } from '@/domain/ledger/decide';
 import { addFunds } from '@/domain/ledger/funds';
 import type { Funds } from '@/domain/records/directory';
-import { useIsLargeText } from '@/hooks/largeText';
+import { useIsLargeText } from '@/hooks/appearance/useIsLargeText';
 import { t } from '@/i18n';
 import { accountFigure, type AccountFigureName } from '../account/accountFigure';
 import { Card } from '../ui/Card';
@@ -11,7 +11,7 @@ import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
 interface Props {
-  before: Situation;
+  before: AccountState;
   /** Null while there is no amount to apply. */
   change: Funds | null;
   names: AccountFigureName[];

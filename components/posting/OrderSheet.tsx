@@ -7,8 +7,8 @@ import { minorText } from '@/domain/money';
 import { attempt, Refusal, type Risk } from '@/domain/refusal';
 import type { ValuedAccount } from '@/hooks/live/account';
 import { t } from '@/i18n';
-import { accountLabel } from '@/lib/directoryLabels';
-import { dotted } from '@/lib/format';
+import { accountLabel } from '@/lib/labels/directory';
+import { dotted } from '@/lib/labels/format';
 import { ConfirmSheet } from '../common/ConfirmSheet';
 import { CheckRow } from '../ui/CheckRow';
 import { Figure } from '../ui/Figure';
@@ -28,12 +28,12 @@ interface Props {
 export function OrderSheet({ valued, terms, onConfirm, onClose }: Props) {
   // Once sent, the booking itself arrives by the listener, and must not be previewed a second time.
   const [sentFrom, setSentFrom] = useState<ValuedAccount | null>(null);
-  const { account, situation } = sentFrom ?? valued;
+  const { account, accountState } = sentFrom ?? valued;
   const [serverRisks, setServerRisks] = useState<Risk[]>([]);
   const [accepted, setAccepted] = useState<Risk[]>([]);
   const isDone = useRef(false);
 
-  const decision = attempt(() => decideOrder(situation, terms));
+  const decision = attempt(() => decideOrder(accountState, terms));
   const risks = unique([...(decision instanceof Refusal ? [] : decision.risks), ...serverRisks]);
   const isAcknowledged = risks.every((risk) => accepted.includes(risk));
   const { change } = terms;
@@ -82,11 +82,11 @@ export function OrderSheet({ valued, terms, onConfirm, onClose }: Props) {
         )}
       </Column>
       <BeforeAfter
-        before={situation}
+        before={accountState}
         change={change}
         names={[change.creditMinor === 0 ? 'balance' : 'credit', 'equity', 'marginLevelPct']}
       />
-      {change.balanceMinor < 0 && addFunds(situation, change).balanceMinor < 0 && (
+      {change.balanceMinor < 0 && addFunds(accountState, change).balanceMinor < 0 && (
         <Notice text={t('posting.belowZero')} />
       )}
       {risks.map((risk) => (

@@ -1,14 +1,14 @@
 import { useController, useWatch, type Control } from 'react-hook-form';
 import type { z } from 'zod';
-import type { Situation } from '@/domain/ledger/decide';
+import type { AccountState } from '@/domain/ledger/decide';
 import { changeOf } from '@/domain/ledger/funds';
 import { postingTerms } from '@/domain/ledger/orders';
 import { POSTING_TYPES } from '@/domain/records/history';
 import { attempt, Refusal } from '@/domain/refusal';
-import { figuresOf } from '@/domain/valuation/standing';
-import { useIsAdmin } from '@/hooks/session/useDealer';
+import { figuresOf } from '@/domain/valuation/account';
+import { useMay } from '@/hooks/session/useDealer';
 import { t } from '@/i18n';
-import { moneyLabel } from '@/lib/format';
+import { moneyLabel } from '@/lib/labels/format';
 import { postingFormSchema, type PostingFormValues } from '@/lib/forms/posting';
 import { FormSegments } from '../forms/FormSegments';
 import { FormText } from '../forms/FormText';
@@ -21,7 +21,7 @@ import { BeforeAfter } from './BeforeAfter';
 
 interface Props {
   control: Control<PostingFormValues, unknown, z.output<typeof postingFormSchema>>;
-  situation: Situation;
+  accountState: AccountState;
 }
 
 function previewOf(values: Partial<PostingFormValues>, currency: string) {
@@ -31,8 +31,8 @@ function previewOf(values: Partial<PostingFormValues>, currency: string) {
   return !terms || terms instanceof Refusal ? null : terms.change;
 }
 
-export function PostingFields({ control, situation }: Props) {
-  const isAdmin = useIsAdmin();
+export function PostingFields({ control, accountState }: Props) {
+  const mayReconcile = useMay('reconcile');
   const values = useWatch({ control });
   const { value: type, onChange: setType } = useController({
     control,
@@ -43,7 +43,7 @@ export function PostingFields({ control, situation }: Props) {
     control,
     name: 'bookOnly',
   }).field;
-  const { currency } = situation;
+  const { currency } = accountState;
   const isAdjustment = type === 'adjustment';
 
   return (
@@ -80,7 +80,7 @@ export function PostingFields({ control, situation }: Props) {
         hint={
           type === 'withdrawal'
             ? t('posting.freeFunds', {
-                amount: moneyLabel(figuresOf(situation).freeFunds, currency),
+                amount: moneyLabel(figuresOf(accountState).freeFunds, currency),
               })
             : undefined
         }
@@ -97,7 +97,7 @@ export function PostingFields({ control, situation }: Props) {
         multiline
         placeholder={t(isAdjustment ? 'posting.commentNeeded' : 'posting.optional')}
       />
-      {isAdjustment && isAdmin && (
+      {isAdjustment && mayReconcile && (
         <CheckRow
           label={t('posting.bookOnly')}
           detail={t('posting.bookOnlyHint')}
@@ -106,7 +106,7 @@ export function PostingFields({ control, situation }: Props) {
         />
       )}
       <BeforeAfter
-        before={situation}
+        before={accountState}
         change={previewOf(values, currency)}
         names={[changeOf(type, 1).creditMinor === 0 ? 'balance' : 'credit']}
       />

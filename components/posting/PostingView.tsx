@@ -9,9 +9,9 @@ import { useOutcomeToast } from '@/hooks/postings/useOutcomeToast';
 import { useSendPosting } from '@/hooks/postings/useSendPosting';
 import { useSentPostings } from '@/hooks/postings/useUnknownOutcomes';
 import { t } from '@/i18n';
-import { accountLabel } from '@/lib/directoryLabels';
-import { isRefused } from '@/lib/failures';
-import { dotted } from '@/lib/format';
+import { accountLabel } from '@/lib/labels/directory';
+import { isRefused } from '@/lib/labels/failures';
+import { dotted } from '@/lib/labels/format';
 import { postingFormSchema, type PostingFormValues } from '@/lib/forms/posting';
 import { hasGoneThrough } from '@/stores/sentPostings';
 import { FormLoader } from '../forms/FormLoader';
@@ -41,7 +41,7 @@ function PostingForm({
   start: Start;
   revalue?: () => unknown;
 }) {
-  const { account, situation } = valued;
+  const { account, accountState } = valued;
   const form = useDeskForm({ schema: postingFormSchema, initial: initialValues(start) });
   const [entry, setEntry] = useState<PostingEntry | null>(null);
   const send = useSendPosting(account);
@@ -59,7 +59,7 @@ function PostingForm({
 
   function review(typed: PostingEntry) {
     revalue?.();
-    decideOrder(situation, postingTerms(typed, account.currency));
+    decideOrder(accountState, postingTerms(typed, account.currency));
     setEntry(typed);
   }
 
@@ -91,7 +91,7 @@ function PostingForm({
           account.currency,
         )}
       />
-      <PostingFields control={form.control} situation={situation} />
+      <PostingFields control={form.control} accountState={accountState} />
       <UnknownNotices accountId={account.id} />
       {entry && (
         <OrderSheet

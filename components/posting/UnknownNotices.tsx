@@ -1,6 +1,6 @@
 import { useSentPostings } from '@/hooks/postings/useUnknownOutcomes';
 import { t } from '@/i18n';
-import { moneyLabel } from '@/lib/format';
+import { moneyLabel } from '@/lib/labels/format';
 import type { SentPosting } from '@/stores/sentPostings';
 import { Notice } from '../ui/Notice';
 

@@ -1,6 +1,6 @@
 import { useUnknownOutcomes } from '@/hooks/postings/useUnknownOutcomes';
 import { t } from '@/i18n';
-import { refusalMessage } from '@/lib/failures';
+import { refusalMessage } from '@/lib/labels/failures';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { Sheet } from '../ui/Sheet';

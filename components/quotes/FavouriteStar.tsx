@@ -2,8 +2,8 @@ import { StyleSheet } from 'react-native';
 import Svg, { Polygon } from 'react-native-svg';
 import { TOUCH_TARGET } from '@/constants/layout';
 import { useFavourite } from '@/hooks/mutations/useFavourite';
-import { useCanWrite } from '@/hooks/useConnection';
-import { usePalette } from '@/hooks/usePalette';
+import { useCanWrite } from '@/hooks/device/useConnection';
+import { usePalette } from '@/hooks/appearance/usePalette';
 import { t } from '@/i18n';
 import { Touchable } from '../ui/Touchable';
 

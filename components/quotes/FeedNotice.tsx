@@ -1,6 +1,6 @@
 import { useFeedOutage } from '@/hooks/live/market';
 import { t } from '@/i18n';
-import { ageLabel, namesLabel } from '@/lib/format';
+import { ageLabel, namesLabel } from '@/lib/labels/format';
 import { Notice } from '../ui/Notice';
 
 /** Tells a dead feed from a quiet market. */

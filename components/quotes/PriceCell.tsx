@@ -10,7 +10,7 @@ import { RADIUS, SPACE } from '@/constants/layout';
 import { MOTION } from '@/constants/motion';
 import { withAlpha } from '@/constants/palette';
 import { decimal } from '@/domain/decimal';
-import { paletteStyles } from '@/hooks/usePalette';
+import { paletteStyles } from '@/hooks/appearance/usePalette';
 import { Figure } from '../ui/Figure';
 import { Icon } from '../ui/Icon';
 

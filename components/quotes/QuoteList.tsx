@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef, type ViewToken } from '@shopify/flash-list';
 import { useState, type Ref } from 'react';
 import { useQuoteListener } from '@/hooks/live/quotes';
-import { useServerClock } from '@/hooks/queries/useServerClock';
+import { useServerClock } from '@/hooks/time/useServerClock';
 import { useBodyScroll } from '../common/ScrollBody';
 import { QuoteHeadings, QuoteRow } from './QuoteRow';
 

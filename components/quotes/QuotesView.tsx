@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 import { useSymbols } from '@/hooks/live/market';
 import { usePreferences } from '@/hooks/session/useDealer';
 import { t } from '@/i18n';
-import { indexSymbols, listSymbols } from '@/lib/quotes';
+import { indexSymbols, listSymbols } from '@/lib/quotes/quotes';
 import { CopyAge, Unloaded } from '../common/Loaded';
 import { TabScreen } from '../common/Screen';
 import { ScrollBody } from '../common/ScrollBody';

@@ -1,12 +1,12 @@
 import { quoteIdOf, type Quote } from '@/domain/records/market';
 import { useLiveRecord } from '@/hooks/live/useLive';
-import { useServerClock } from '@/hooks/queries/useServerClock';
-import { useIsOnline } from '@/hooks/useConnection';
-import { useIsStale } from '@/hooks/useIsStale';
+import { useServerClock } from '@/hooks/time/useServerClock';
+import { useIsOnline } from '@/hooks/device/useConnection';
+import { useIsStale } from '@/hooks/time/useIsStale';
 import { t } from '@/i18n';
-import { dayLabel, dotted, numberLabel, timeLabel } from '@/lib/format';
-import { pricesOf } from '@/lib/quotes';
-import { closesOf } from '@/lib/sparkline';
+import { dayLabel, dotted, numberLabel, timeLabel } from '@/lib/labels/format';
+import { pricesOf } from '@/lib/quotes/quotes';
+import { closesOf } from '@/lib/quotes/sparkline';
 import { Unloaded } from '../common/Loaded';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';

@@ -1,10 +1,10 @@
 import type { SymbolSpec } from '@/domain/schemas/feed';
 import { useSymbols } from '@/hooks/live/market';
 import { useQuote, useQuoteListener } from '@/hooks/live/quotes';
-import { readingOf } from '@/hooks/reading';
+import { readingOf } from '@/hooks/queries/reading';
 import { t } from '@/i18n';
-import { leverageLabel } from '@/lib/directoryLabels';
-import { numberLabel } from '@/lib/format';
+import { leverageLabel } from '@/lib/labels/directory';
+import { numberLabel } from '@/lib/labels/format';
 import { Loaded, Unloaded } from '../common/Loaded';
 import { PushedScreen } from '../common/Screen';
 import { ScrollBody } from '../common/ScrollBody';

@@ -1,8 +1,8 @@
 import type { Account } from '@/domain/records/directory';
 import { useDirectoryList } from '@/hooks/directory/useDirectoryList';
-import { useDebounced } from '@/hooks/useDebounced';
+import { useDebounced } from '@/hooks/time/useDebounced';
 import { t } from '@/i18n';
-import { dotted } from '@/lib/format';
+import { dotted } from '@/lib/labels/format';
 import { PickerField, PickerList } from '../forms/PickerField';
 
 interface Props {

@@ -1,7 +1,7 @@
-import type { ExportStage } from '@/hooks/useReportExport';
+import type { ExportStage } from '@/hooks/reports/useReportExport';
 import { useAttempt } from '@/hooks/mutations/useAttempt';
 import { t } from '@/i18n';
-import { numberLabel } from '@/lib/format';
+import { numberLabel } from '@/lib/labels/format';
 import { rowsLabel } from '@/lib/reports/labels';
 import { Button } from '../ui/Button';
 import { ProgressBar } from '../ui/ProgressBar';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { PERIODS, rangeOfPeriod, type Day, type DayRange, type Period } from '@/domain/time';
-import { useServerClock } from '@/hooks/queries/useServerClock';
+import { useServerClock } from '@/hooks/time/useServerClock';
 import { t } from '@/i18n';
-import { fieldMessage } from '@/lib/failures';
-import { dayLabel } from '@/lib/format';
+import { fieldMessage } from '@/lib/labels/failures';
+import { dayLabel } from '@/lib/labels/format';
 import { rangeLabel } from '@/lib/reports/labels';
 import { DayCalendar } from '../common/DayCalendar';
 import { Button } from '../ui/Button';

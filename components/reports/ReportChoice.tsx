@@ -1,8 +1,8 @@
 import { RADIUS, SPACE } from '@/constants/layout';
 import { tintOf } from '@/constants/palette';
 import { REPORTS, type ReportName } from '@/domain/reports/terms';
-import { paletteStyles } from '@/hooks/usePalette';
-import { useTileWidth } from '@/hooks/largeText';
+import { paletteStyles } from '@/hooks/appearance/usePalette';
+import { useTileWidth } from '@/hooks/appearance/useIsLargeText';
 import { t } from '@/i18n';
 import { Icon, type IconName } from '../ui/Icon';
 import { Column, Row } from '../ui/Stack';

@@ -1,7 +1,7 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import { GUTTER, SPACE } from '@/constants/layout';
 import type { Report } from '@/domain/calls/reports';
-import type { Reading } from '@/hooks/reading';
+import type { Reading } from '@/hooks/queries/reading';
 import { t } from '@/i18n';
 import { headingLines } from '@/lib/reports/labels';
 import { Caveats } from '../common/Caveats';

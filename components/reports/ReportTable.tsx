@@ -8,10 +8,10 @@ import Animated, {
 import { GUTTER, RADIUS, SPACE } from '@/constants/layout';
 import { Refusal } from '@/domain/refusal';
 import type { ReportReading } from '@/hooks/queries/reports';
-import { useIsOnline } from '@/hooks/useConnection';
-import { paletteStyles } from '@/hooks/usePalette';
+import { useIsOnline } from '@/hooks/device/useConnection';
+import { paletteStyles } from '@/hooks/appearance/usePalette';
 import { t } from '@/i18n';
-import { readFailureMessage } from '@/lib/failures';
+import { readFailureMessage } from '@/lib/labels/failures';
 import type { Table } from '@/lib/reports/layout';
 import { contentWidth } from '@/lib/reports/widths';
 import { useBodyScroll } from '../common/ScrollBody';

@@ -1,7 +1,7 @@
 import { ScrollView } from 'react-native';
 import { GUTTER, RADIUS, SPACE } from '@/constants/layout';
 import { tintOf } from '@/constants/palette';
-import { paletteStyles } from '@/hooks/usePalette';
+import { paletteStyles } from '@/hooks/appearance/usePalette';
 import { t } from '@/i18n';
 import { rowsLabel } from '@/lib/reports/labels';
 import type { Total } from '@/lib/reports/layout';

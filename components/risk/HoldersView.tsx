@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { useSymbolHolders } from '@/hooks/queries/risk';
 import { t } from '@/i18n';
-import { accountLine } from '@/lib/directoryLabels';
-import { dotted, timeLabel } from '@/lib/format';
+import { accountLine } from '@/lib/labels/directory';
+import { dotted, timeLabel } from '@/lib/labels/format';
 import { Caveats } from '../common/Caveats';
 import { ListBody } from '../common/ListBody';
 import { RoundingRow } from '../common/RoundingRow';

@@ -1,7 +1,7 @@
-import { NEAR_CALL_FACTOR } from '@/domain/valuation/standing';
+import { NEAR_CALL_FACTOR } from '@/domain/valuation/account';
 import { useMarginWatch } from '@/hooks/queries/risk';
 import { t } from '@/i18n';
-import { timeLabel } from '@/lib/format';
+import { timeLabel } from '@/lib/labels/format';
 import { Caveats } from '../common/Caveats';
 import { ListBody } from '../common/ListBody';
 import { PushedScreen } from '../common/Screen';

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { RADIUS } from '@/constants/layout';
 import { decimal } from '@/domain/decimal';
-import { paletteStyles } from '@/hooks/usePalette';
+import { paletteStyles } from '@/hooks/appearance/usePalette';
 import { LEAN_TONES } from './lean';
 
 interface Props {

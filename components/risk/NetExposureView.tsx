@@ -1,6 +1,6 @@
 import { useExposure } from '@/hooks/queries/risk';
 import { t } from '@/i18n';
-import { dotted, timeLabel } from '@/lib/format';
+import { dotted, timeLabel } from '@/lib/labels/format';
 import { Caveats } from '../common/Caveats';
 import { ListBody } from '../common/ListBody';
 import { RoundingRow } from '../common/RoundingRow';

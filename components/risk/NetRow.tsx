@@ -1,6 +1,6 @@
 import type { ExposureFigures } from '@/domain/risk/netExposure';
 import { t } from '@/i18n';
-import { dotted } from '@/lib/format';
+import { dotted } from '@/lib/labels/format';
 import { EntryRow } from '../ui/EntryRow';
 import { Figure } from '../ui/Figure';
 import { Column } from '../ui/Stack';

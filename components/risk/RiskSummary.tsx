@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useMarginCounts } from '@/hooks/queries/risk';
 import { t } from '@/i18n';
-import { timeLabel } from '@/lib/format';
+import { timeLabel } from '@/lib/labels/format';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { RecordRow } from '../ui/RecordRow';

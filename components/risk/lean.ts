@@ -2,7 +2,7 @@ import type { Tone } from '@/constants/palette';
 import { decimal } from '@/domain/decimal';
 import type { ExposureFigures, SideFigures } from '@/domain/risk/netExposure';
 import { t } from '@/i18n';
-import { numberLabel } from '@/lib/format';
+import { numberLabel } from '@/lib/labels/format';
 
 /** Not green and red, which mean gain and loss. */
 export const LEAN_TONES = {

@@ -1,7 +1,7 @@
 import { ActivityIndicator } from 'react-native';
 import { useSignOut } from '@/hooks/session/useSignOut';
-import { useIsOnline } from '@/hooks/useConnection';
-import { usePalette } from '@/hooks/usePalette';
+import { useIsOnline } from '@/hooks/device/useConnection';
+import { usePalette } from '@/hooks/appearance/usePalette';
 import { t } from '@/i18n';
 import { EmptyState } from '../ui/EmptyState';
 import { Page } from '../ui/Page';

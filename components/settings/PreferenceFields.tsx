@@ -3,7 +3,7 @@ import { REFRESH_CHOICES_SEC, THEME_CHOICES } from '@/domain/records/people';
 import { useOffices } from '@/hooks/live/places';
 import { usePreferenceSaver } from '@/hooks/mutations/usePreferenceSaver';
 import { useDealer, usePreferences } from '@/hooks/session/useDealer';
-import { useCanWrite } from '@/hooks/useConnection';
+import { useCanWrite } from '@/hooks/device/useConnection';
 import { t } from '@/i18n';
 import { officeChoice, type Choice } from '@/lib/forms/choices';
 import { ChoicePicker } from '../forms/ChoicePicker';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
-import { isAdmin } from '@/domain/access';
+import { may } from '@/domain/access';
 import { useOffices } from '@/hooks/live/places';
-import { useServerClock } from '@/hooks/queries/useServerClock';
+import { useServerClock } from '@/hooks/time/useServerClock';
 import { useDealer } from '@/hooks/session/useDealer';
 import { useSignOut } from '@/hooks/session/useSignOut';
 import { t } from '@/i18n';
@@ -32,7 +32,7 @@ export function SettingsView() {
     <PushedScreen title={t('common.settings')}>
       <ScrollBody>
         <RecordHead icon="user" title={dealer.email} badges={[roleBadge(dealer)]} />
-        {isAdmin(dealer) && (
+        {may(dealer, 'manage-team') && (
           <Section title={t('settings.administration')}>
             {ADMIN_LINKS.map(({ name, href, ...look }) => (
               <EntryRow

@@ -5,8 +5,8 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { queryClient } from '@/hooks/queries/queryClient';
 import { runSession } from '@/hooks/session/runSession';
-import { usePalette } from '@/hooks/usePalette';
-import { ServicesContext, type Services } from '@/hooks/useServices';
+import { usePalette } from '@/hooks/appearance/usePalette';
+import { ServicesContext, type Services } from '@/hooks/session/useServices';
 
 /** What stands around the router, and so outlives a screen that crashes. */
 export function AppShell({ services, children }: { services: Services; children: ReactNode }) {

@@ -1,7 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import type { Services } from '@/hooks/useServices';
+import type { Services } from '@/hooks/session/useServices';
 import { AppShell } from './AppShell';
 import { UnconfiguredView } from './DeadEnds';
 

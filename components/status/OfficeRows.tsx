@@ -1,7 +1,7 @@
 import type { Status } from '@/domain/calls/status';
 import { t } from '@/i18n';
-import { officeLabel } from '@/lib/directoryLabels';
-import { dotted } from '@/lib/format';
+import { officeLabel } from '@/lib/labels/directory';
+import { dotted } from '@/lib/labels/format';
 import { setStatusFilters } from '@/stores/statusFilters';
 import { RoundingRow } from '../common/RoundingRow';
 import { EntryRow } from '../ui/EntryRow';

@@ -5,7 +5,7 @@ import { keysOf } from '@/domain/lists';
 import type { FigureName } from '@/domain/status/totals';
 import { useStatusScope } from '@/hooks/queries/status';
 import { t } from '@/i18n';
-import { dotted } from '@/lib/format';
+import { dotted } from '@/lib/labels/format';
 import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { Hero } from '../ui/Hero';

@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import type { Status } from '@/domain/calls/status';
 import { refreshAllInView } from '@/hooks/queries/queryClient';
 import { useStatus } from '@/hooks/queries/status';
-import { useIsAdmin } from '@/hooks/session/useDealer';
+import { useMay } from '@/hooks/session/useDealer';
 import { t } from '@/i18n';
-import { timeLabel } from '@/lib/format';
+import { timeLabel } from '@/lib/labels/format';
 import { InboxButton } from '../approvals/InboxButton';
 import { Caveats } from '../common/Caveats';
 import { Loaded } from '../common/Loaded';
@@ -20,14 +20,14 @@ import { StatusFilters } from './StatusFilters';
 import { StatusTotals } from './StatusTotals';
 
 function Book({ status, isCopy }: { status: Status; isCopy: boolean }) {
-  const isAdmin = useIsAdmin();
+  const mayReconcile = useMay('reconcile');
   return (
     <>
       <MarginCallNotice />
       {status.heldEvents > 0 && (
         <Notice
           text={t('status.held', { count: status.heldEvents })}
-          onPress={isAdmin ? () => router.push('/health/held') : undefined}
+          onPress={mayReconcile ? () => router.push('/health/held') : undefined}
         />
       )}
       <Caveats missing={status.missing} stale={status.stale} />

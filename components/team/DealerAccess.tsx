@@ -4,7 +4,7 @@ import { useInvitation } from '@/hooks/directory/useInvitation';
 import { useAttempt } from '@/hooks/mutations/useAttempt';
 import { useCommand } from '@/hooks/mutations/useCommand';
 import { useDealer } from '@/hooks/session/useDealer';
-import { useAnnounce } from '@/hooks/useAnnounce';
+import { useAnnounce } from '@/hooks/device/useAnnounce';
 import { t } from '@/i18n';
 import { dealerForm } from '@/lib/forms/dealer';
 import { ConfirmSheet } from '../common/ConfirmSheet';

@@ -1,16 +1,16 @@
-import { isAdmin } from '@/domain/access';
+import { may } from '@/domain/access';
 import { useOffices } from '@/hooks/live/places';
 import { useLiveRecord } from '@/hooks/live/useLive';
 import { useDealer } from '@/hooks/session/useDealer';
 import { t } from '@/i18n';
-import { instantLabel } from '@/lib/format';
+import { instantLabel } from '@/lib/labels/format';
 import { HistoryLink } from '../audit/HistoryLink';
 import { DetailScreen } from '../common/DetailScreen';
 import { Facts } from '../ui/Facts';
 import { Notice } from '../ui/Notice';
 import { RecordHead } from '../ui/RecordHead';
 import { DealerAccess } from './DealerAccess';
-import { reachOf, roleBadge, standingBadges } from './dealerLooks';
+import { reachOf, roleBadge, statusBadges } from './dealerLooks';
 
 export function DealerView({ id }: { id: string }) {
   const viewer = useDealer();
@@ -26,9 +26,9 @@ export function DealerView({ id }: { id: string }) {
           <RecordHead
             icon="user"
             title={dealer.email}
-            badges={[roleBadge(dealer), ...standingBadges(dealer, viewer)]}
+            badges={[roleBadge(dealer), ...statusBadges(dealer, viewer)]}
           />
-          {!isAdmin(dealer) && dealer.officeIds.length === 0 && (
+          {!may(dealer, 'see-all-offices') && dealer.officeIds.length === 0 && (
             <Notice text={t('directory.dealers.noOfficeHint')} />
           )}
           <Facts

@@ -4,17 +4,17 @@ import type { Dealer } from '@/domain/records/people';
 import { useOffices } from '@/hooks/live/places';
 import { useLiveList } from '@/hooks/live/useLive';
 import { useDealer } from '@/hooks/session/useDealer';
-import { useCanWrite } from '@/hooks/useConnection';
+import { useCanWrite } from '@/hooks/device/useConnection';
 import { t } from '@/i18n';
-import { namesLabel } from '@/lib/format';
-import { matching } from '@/lib/matching';
+import { namesLabel } from '@/lib/labels/format';
+import { matching } from '@/lib/lists/matching';
 import { ListBody } from '../common/ListBody';
 import { PushedScreen } from '../common/Screen';
 import { NO_MATCHES } from '../ui/EmptyState';
 import { IconButton } from '../ui/IconButton';
 import { RecordRow } from '../ui/RecordRow';
 import { SearchField } from '../ui/SearchField';
-import { reachOf, standingBadges } from './dealerLooks';
+import { reachOf, statusBadges } from './dealerLooks';
 
 export function TeamView() {
   const viewer = useDealer();
@@ -47,7 +47,7 @@ export function TeamView() {
         renderRow={(dealer) => (
           <RecordRow
             title={dealer.email}
-            badges={standingBadges(dealer, viewer)}
+            badges={statusBadges(dealer, viewer)}
             subtitle={t(`terms.role.${dealer.role}`)}
             facts={[{ icon: 'briefcase', text: namesLabel(reachOf(dealer, offices)) }]}
             onPress={() => router.push(`/dealers/${dealer.id}`)}

@@ -1,4 +1,4 @@
-import { isAdmin } from '@/domain/access';
+import { may } from '@/domain/access';
 import type { Office } from '@/domain/records/directory';
 import type { Dealer } from '@/domain/records/people';
 import { t } from '@/i18n';
@@ -6,18 +6,18 @@ import type { BadgeProps } from '../ui/Badge';
 
 export const roleBadge = (dealer: Dealer): BadgeProps => ({
   label: t(`terms.role.${dealer.role}`),
-  tone: isAdmin(dealer) ? 'second' : 'accent',
+  tone: dealer.role === 'admin' ? 'second' : 'accent',
 });
 
 /** What sets a dealer apart in the team: being suspended, or being the one who looks. */
-export function standingBadges({ id, active }: Dealer, viewer: Dealer): BadgeProps[] {
+export function statusBadges({ id, active }: Dealer, viewer: Dealer): BadgeProps[] {
   if (!active) return [{ label: t('directory.dealers.suspended'), tone: 'down' }];
   return id === viewer.id ? [{ label: t('directory.dealers.you'), tone: 'muted' }] : [];
 }
 
 /** The offices that a dealer sees, in words. */
 export function reachOf(dealer: Dealer, offices: Office[] = []): string[] {
-  if (isAdmin(dealer)) return [t('terms.allOffices')];
+  if (may(dealer, 'see-all-offices')) return [t('terms.allOffices')];
   if (dealer.officeIds.length === 0) return [t('directory.dealers.noOffice')];
   return offices.filter(({ id }) => dealer.officeIds.includes(id)).map(({ code }) => code);
 }

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import type { Delivery } from '@/domain/records/controls';
 import { useCommand } from '@/hooks/mutations/useCommand';
-import { useIsAdmin } from '@/hooks/session/useDealer';
-import { useAnnounce } from '@/hooks/useAnnounce';
+import { useMay } from '@/hooks/session/useDealer';
+import { useAnnounce } from '@/hooks/device/useAnnounce';
 import { t } from '@/i18n';
-import { DELIVERY_TONES, deliveryLabel } from '@/lib/linkLabels';
+import { DELIVERY_TONES, deliveryLabel } from '@/lib/labels/outbox';
 import { ConfirmSheet } from '../common/ConfirmSheet';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
@@ -13,7 +13,7 @@ import { Section } from '../ui/Section';
 /** Where a posting stands with the trading system, and what an administrator can do about it. */
 export function DeliveryPanel({ delivery }: { delivery: Delivery }) {
   const { id, state, source } = delivery;
-  const canAct = useIsAdmin() && (state === 'waiting' || state === 'rejected');
+  const canAct = useMay('reconcile') && (state === 'waiting' || state === 'rejected');
   const announce = useAnnounce();
   const commands = {
     resend: useCommand('resendPosting'),

@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import { isReversible } from '@/domain/ledger/orders';
 import type { MoneyTransaction } from '@/domain/records/history';
 import { useLiveList, useLiveRecord } from '@/hooks/live/useLive';
-import { useIsAdmin } from '@/hooks/session/useDealer';
+import { useMay } from '@/hooks/session/useDealer';
 import { t } from '@/i18n';
-import { dotted, instantLabel } from '@/lib/format';
+import { dotted, instantLabel } from '@/lib/labels/format';
 import { DetailScreen } from '../common/DetailScreen';
 import { ENTRY_LOOKS } from '../common/entryLooks';
 import { AmountCard } from '../ui/AmountCard';
@@ -16,7 +16,7 @@ import { ReversalPanel } from './ReversalPanel';
 
 function Transaction({ transaction }: { transaction: MoneyTransaction }) {
   const { id, type, officeId, accountId, reversesId, dealerId, bookOnly } = transaction;
-  const isAdmin = useIsAdmin();
+  const mayReverse = useMay('reverse');
   const account = useLiveRecord('accounts', accountId).data;
   const delivery = useLiveRecord('deliveries', dealerId && !bookOnly ? id : null).data;
   const reversal = useLiveList(
@@ -63,7 +63,7 @@ function Transaction({ transaction }: { transaction: MoneyTransaction }) {
         />
       </Section>
       {delivery && <DeliveryPanel delivery={delivery} />}
-      {isAdmin && isReversible(transaction) && (
+      {mayReverse && isReversible(transaction) && (
         <ReversalPanel original={transaction} reversalId={reversal?.id} />
       )}
     </>

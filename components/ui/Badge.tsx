@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE } from '@/constants/layout';
 import { tintOf, type Tone } from '@/constants/palette';
-import { usePalette } from '@/hooks/usePalette';
+import { usePalette } from '@/hooks/appearance/usePalette';
 import { Text } from './Text';
 
 export interface BadgeProps {

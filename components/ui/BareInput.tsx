@@ -1,7 +1,7 @@
 import type { Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { MAX_FONT_SCALE, TYPE_SCALE } from '@/constants/typeScale';
-import { usePalette } from '@/hooks/usePalette';
+import { usePalette } from '@/hooks/appearance/usePalette';
 
 export type BareInputProps = TextInputProps & { ref?: Ref<TextInput> };
 

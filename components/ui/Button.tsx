@@ -2,8 +2,8 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { CONTROL_HEIGHT, RADIUS, SPACE, TOUCH_TARGET } from '@/constants/layout';
 import { tintOf } from '@/constants/palette';
-import { useCanWrite } from '@/hooks/useConnection';
-import { usePalette } from '@/hooks/usePalette';
+import { useCanWrite } from '@/hooks/device/useConnection';
+import { usePalette } from '@/hooks/appearance/usePalette';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { RADIUS, SPACE } from '@/constants/layout';
-import { paletteStyles } from '@/hooks/usePalette';
+import { paletteStyles } from '@/hooks/appearance/usePalette';
 import { Touchable } from './Touchable';
 
 interface Props {

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { RADIUS } from '@/constants/layout';
-import { paletteStyles } from '@/hooks/usePalette';
-import { countLabel } from '@/lib/format';
+import { paletteStyles } from '@/hooks/appearance/usePalette';
+import { countLabel } from '@/lib/labels/format';
 import { Text } from './Text';
 
 /** A number on its parent's corner. The parent's label says it to a screen reader. */

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS } from '@/constants/layout';
 import { tintOf, type Tone } from '@/constants/palette';
-import { usePalette } from '@/hooks/usePalette';
+import { usePalette } from '@/hooks/appearance/usePalette';
 import { Card } from './Card';
 import { Figure, type FigureProps } from './Figure';
 import { Icon, type IconName } from './Icon';

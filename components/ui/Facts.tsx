@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE, TOUCH_TARGET } from '@/constants/layout';
-import { paletteStyles } from '@/hooks/usePalette';
+import { paletteStyles } from '@/hooks/appearance/usePalette';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import { Row } from './Stack';

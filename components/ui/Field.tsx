@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { ViewStyle } from 'react-native';
 import { CONTROL_HEIGHT, RADIUS, SPACE } from '@/constants/layout';
-import { usePalette } from '@/hooks/usePalette';
+import { usePalette } from '@/hooks/appearance/usePalette';
 import { Column } from './Stack';
 import { Text } from './Text';
 

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '@/constants/palette';
 import { TYPE_SCALE, type TextVariant } from '@/constants/typeScale';
-import { numberLabel, toneOfSign } from '@/lib/format';
+import { numberLabel, toneOfSign } from '@/lib/labels/format';
 import { Text, useFontScale } from './Text';
 
 const SMALLEST = 11;

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants/layout';
 import { withAlpha, type Tone } from '@/constants/palette';
-import { usePalette } from '@/hooks/usePalette';
+import { usePalette } from '@/hooks/appearance/usePalette';
 import { Card } from './Card';
 import { Figure, type FigureProps } from './Figure';
 import { Column, Row } from './Stack';

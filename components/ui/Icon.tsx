@@ -1,6 +1,6 @@
 import Feather from '@expo/vector-icons/Feather';
 import type { Tone } from '@/constants/palette';
-import { usePalette } from '@/hooks/usePalette';
+import { usePalette } from '@/hooks/appearance/usePalette';
 
 export type IconName = keyof typeof Feather.glyphMap;
 

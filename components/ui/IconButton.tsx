@@ -1,6 +1,6 @@
 import { RADIUS, TOUCH_TARGET } from '@/constants/layout';
 import type { Tone } from '@/constants/palette';
-import { paletteStyles } from '@/hooks/usePalette';
+import { paletteStyles } from '@/hooks/appearance/usePalette';
 import { Count } from './Count';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/layout';
 import { tintOf, type Tone } from '@/constants/palette';
-import { usePalette } from '@/hooks/usePalette';
+import { usePalette } from '@/hooks/appearance/usePalette';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';

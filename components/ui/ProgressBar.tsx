@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { RADIUS } from '@/constants/layout';
-import { paletteStyles } from '@/hooks/usePalette';
+import { paletteStyles } from '@/hooks/appearance/usePalette';
 import { Column } from './Stack';
 import { Text } from './Text';
 

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { RADIUS } from '@/constants/layout';
 import { tintOf } from '@/constants/palette';
-import { usePalette } from '@/hooks/usePalette';
+import { usePalette } from '@/hooks/appearance/usePalette';
 import { Badge, type BadgeProps } from './Badge';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';

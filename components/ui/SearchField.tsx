@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { RADIUS, SPACE } from '@/constants/layout';
-import { paletteStyles } from '@/hooks/usePalette';
+import { paletteStyles } from '@/hooks/appearance/usePalette';
 import { t } from '@/i18n';
 import { BareInput } from './BareInput';
 import { Icon } from './Icon';

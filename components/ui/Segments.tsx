@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/layout';
 import { tintOf } from '@/constants/palette';
-import { paletteStyles } from '@/hooks/usePalette';
+import { paletteStyles } from '@/hooks/appearance/usePalette';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 

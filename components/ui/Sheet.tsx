@@ -18,7 +18,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { RADIUS, SPACE } from '@/constants/layout';
 import { MOTION } from '@/constants/motion';
-import { paletteStyles } from '@/hooks/usePalette';
+import { paletteStyles } from '@/hooks/appearance/usePalette';
 import { Text } from './Text';
 
 interface Props {

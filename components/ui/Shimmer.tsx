@@ -8,7 +8,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { RADIUS, SPACE } from '@/constants/layout';
 import { MOTION } from '@/constants/motion';
-import { paletteStyles } from '@/hooks/usePalette';
+import { paletteStyles } from '@/hooks/appearance/usePalette';
 import { t } from '@/i18n';
 
 const SHAPES = { rows: [72, 72, 72, 72, 72], hero: [170, 76, 76, 72, 72], row: [72] };

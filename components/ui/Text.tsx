@@ -2,7 +2,7 @@ import { createContext, use } from 'react';
 import { Text as NativeText, useWindowDimensions, type TextProps } from 'react-native';
 import type { Tone } from '@/constants/palette';
 import { MAX_FONT_SCALE, TYPE_SCALE, type TextVariant } from '@/constants/typeScale';
-import { usePalette } from '@/hooks/usePalette';
+import { usePalette } from '@/hooks/appearance/usePalette';
 
 /** How far text may grow with the phone's setting. A dense screen lowers it. */
 export const FontScaleLimit = createContext(MAX_FONT_SCALE);

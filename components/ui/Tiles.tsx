@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '@/constants/palette';
-import { usePalette } from '@/hooks/usePalette';
-import { useTileWidth } from '@/hooks/largeText';
+import { usePalette } from '@/hooks/appearance/usePalette';
+import { useTileWidth } from '@/hooks/appearance/useIsLargeText';
 import { Card } from './Card';
 import { Figure, type FigureProps } from './Figure';
 import { Icon } from './Icon';

@@ -8,7 +8,7 @@ import {
 } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { MOTION } from '@/constants/motion';
-import { useHaptics } from '@/hooks/useServices';
+import { useHaptics } from '@/hooks/session/useServices';
 
 const SpringPressable = Animated.createAnimatedComponent(Pressable);
 

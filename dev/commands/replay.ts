@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { isListening } from '@/dev/stack/ports';
 import { sourceIdOf } from '@/domain/records/market';
 import type { BatchInput } from '@/domain/schemas/feed';
-import { Reader } from '@/functions/src/store/Reader';
+import { Reader } from '@/functions/src/database/Reader';
 import { play } from '../replay/play';
 import { parseRecording, readText } from '../replay/recording';
 import { summaryOf } from '../replay/summary';

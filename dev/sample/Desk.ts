@@ -1,5 +1,5 @@
 import type { PostingType } from '@/domain/records/history';
-import { derivedId } from '@/functions/src/store/ids';
+import { derivedId } from '@/functions/src/database/ids';
 import type { Dice } from '../trading/Dice';
 import { inTurn, roundSum, type PlannedAccount } from './plan';
 import type { Staff } from './staff';

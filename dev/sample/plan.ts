@@ -1,7 +1,7 @@
 import type { AccountType } from '@/domain/records/directory';
 import { mustExist } from '@/domain/refusal';
 import type { MarginTerms } from '@/domain/valuation/margin';
-import { derivedId } from '@/functions/src/store/ids';
+import { derivedId } from '@/functions/src/database/ids';
 import type { Dice } from '../trading/Dice';
 import { personOf, type Origin } from './people';
 

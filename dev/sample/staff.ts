@@ -2,7 +2,7 @@ import type { CallInput, CallName } from '@/domain/calls';
 import { runCall } from '@/functions/src/calls/runCall';
 import { makeFirstAdmin } from '@/functions/src/directory/dealers';
 import type { Server } from '@/functions/src/server';
-import { derivedId } from '@/functions/src/store/ids';
+import { derivedId } from '@/functions/src/database/ids';
 import logins from '../logins.json';
 import { serverAt } from '../stack/server';
 import { OFFICES } from './plan';

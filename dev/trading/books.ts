@@ -22,7 +22,7 @@ export interface TradingAccount {
 }
 
 export function priceOf(symbol: string, side: 'bid' | 'ask', market: Market): string {
-  return mustExist(market.touch(symbol))[side].toFixed(market.spec(symbol)?.digits);
+  return mustExist(market.bidAsk(symbol))[side].toFixed(market.spec(symbol)?.digits);
 }
 
 export const fillOf = (order: Order, market: Market): Fill => ({

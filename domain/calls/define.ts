@@ -1,16 +1,16 @@
 import type { z } from 'zod';
-import type { Role } from '../records/people';
+import type { Permission } from '../access';
 
 export interface CallDefinition<Schema extends z.ZodType, Result> {
-  /** The least role that may call it. Handlers check the office. */
-  role: Role;
+  /** What its caller must have. Handlers check the office. */
+  permission: Permission;
   input: Schema;
   /** Carries the result's type, and is never set. */
   result?: Result;
 }
 
-export const call = <Schema extends z.ZodType>(role: Role, input: Schema) => ({
-  returns: <Result>(): CallDefinition<Schema, Result> => ({ role, input }),
+export const call = <Schema extends z.ZodType>(permission: Permission, input: Schema) => ({
+  returns: <Result>(): CallDefinition<Schema, Result> => ({ permission, input }),
 });
 
 export interface Page<Row> {

@@ -17,12 +17,12 @@ export interface Saved {
 
 export const directoryCalls = {
   /** `approvalId` tells that a higher or cleared limit waits for another administrator. */
-  saveOffice: call('admin', officeSchema).returns<Saved & { approvalId?: string }>(),
-  saveGroup: call('dealer', groupSchema).returns<Saved>(),
-  saveClient: call('dealer', clientSchema).returns<Saved>(),
-  createAccount: call('dealer', newAccountSchema).returns<Saved & { number: number }>(),
-  saveAccount: call('dealer', accountSchema).returns<Saved>(),
-  deleteClient: call('dealer', byId).returns<{ id: string }>(),
-  deleteAccount: call('dealer', byId).returns<{ id: string }>(),
-  saveDealer: call('admin', dealerSchema).returns<Saved>(),
+  saveOffice: call('manage-offices', officeSchema).returns<Saved & { approvalId?: string }>(),
+  saveGroup: call('edit-records', groupSchema).returns<Saved>(),
+  saveClient: call('edit-records', clientSchema).returns<Saved>(),
+  createAccount: call('edit-records', newAccountSchema).returns<Saved & { number: number }>(),
+  saveAccount: call('edit-records', accountSchema).returns<Saved>(),
+  deleteClient: call('edit-records', byId).returns<{ id: string }>(),
+  deleteAccount: call('edit-records', byId).returns<{ id: string }>(),
+  saveDealer: call('manage-team', dealerSchema).returns<Saved>(),
 };

@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 import { directoryCalls } from './directory';
-import { linkCalls } from './link';
+import { healthCalls } from './health';
 import { postingCalls } from './postings';
 import { reportCalls } from './reports';
 import { riskCalls } from './risk';
@@ -12,7 +12,7 @@ export const CALLS = {
   ...directoryCalls,
   ...postingCalls,
   ...statusCalls,
-  ...linkCalls,
+  ...healthCalls,
   ...reportCalls,
   ...riskCalls,
   ...verifyCalls,

@@ -17,12 +17,12 @@ export type Resolution = PostingResult | { outcome: 'not-posted' };
 const confirmed = byId.extend({ comment, acknowledgeRisk: flag });
 
 export const postingCalls = {
-  postMoneyTransaction: call('dealer', postingSchema).returns<PostingResult>(),
-  resolvePosting: call('dealer', z.object({ idempotencyKey })).returns<Resolution>(),
-  reverseTransaction: call('admin', confirmed).returns<PostingResult>(),
+  postMoneyTransaction: call('post', postingSchema).returns<PostingResult>(),
+  resolvePosting: call('post', z.object({ idempotencyKey })).returns<Resolution>(),
+  reverseTransaction: call('reverse', confirmed).returns<PostingResult>(),
   decideApproval: call(
-    'admin',
+    'approve',
     confirmed.extend({ approve: z.boolean() }),
   ).returns<PostingResult>(),
-  withdrawApproval: call('dealer', byId).returns<{ id: string }>(),
+  withdrawApproval: call('post', byId).returns<{ id: string }>(),
 };

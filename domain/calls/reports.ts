@@ -52,7 +52,7 @@ export type ReportQuery = z.output<typeof reportQuerySchema>;
 
 export const reportCalls = {
   runReport: call(
-    'dealer',
+    'read',
     reportQuerySchema.extend({
       cursor,
       pageSize: optional(z.int().min(1).max(REPORT_LIMITS.largestPage)),

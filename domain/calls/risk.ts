@@ -48,15 +48,15 @@ export interface HoldersPage extends Page<HolderRow> {
 export const riskCalls = {
   /** `countsOnly` leaves `rows` and `stale` empty, and spares their reads. */
   getMarginWatch: call(
-    'dealer',
+    'read',
     scopeSchema.extend({ countsOnly: flag, cursor }),
   ).returns<MarginWatch>(),
   getExposure: call(
-    'dealer',
+    'read',
     scopeSchema.extend({ symbol: optional(symbolName), cursor }),
   ).returns<ExposurePage>(),
   getSymbolHolders: call(
-    'dealer',
+    'read',
     scopeSchema.extend({ symbol: symbolName, cursor }),
   ).returns<HoldersPage>(),
 };

@@ -1,12 +1,12 @@
 import { z } from 'zod';
-import type { Situation } from '../ledger/decide';
+import type { AccountState } from '../ledger/decide';
 import type { Account } from '../records/directory';
 import { byId, cursor, noInput } from '../schemas/fields';
 import { scopeSchema } from '../schemas/scope';
 import { FIGURES, type Totals } from '../status/totals';
 import type { Day, DayRange, Instant } from '../time';
 import type { ValuedPosition } from '../valuation/position';
-import type { AccountFigures } from '../valuation/standing';
+import type { AccountFigures } from '../valuation/account';
 import { call, type Page } from './define';
 
 export interface OfficeTotals extends Totals {
@@ -53,14 +53,14 @@ export interface ServerTime {
 }
 
 export const statusCalls = {
-  getServerTime: call('dealer', noInput).returns<ServerTime>(),
-  getStatus: call('dealer', scopeSchema).returns<Status>(),
+  getServerTime: call('read', noInput).returns<ServerTime>(),
+  getStatus: call('read', scopeSchema).returns<Status>(),
   getBreakdown: call(
-    'dealer',
+    'read',
     scopeSchema.extend({ figure: z.enum(FIGURES), cursor }),
   ).returns<Breakdown>(),
   /** An account's valuation, with a page of its open positions at the same prices. */
-  valueAccount: call('dealer', byId.extend({ cursor })).returns<
-    Page<ValuedPosition> & Pick<Account, 'legs'> & { situation: Situation; asOf: Instant }
+  valueAccount: call('read', byId.extend({ cursor })).returns<
+    Page<ValuedPosition> & Pick<Account, 'legs'> & { situation: AccountState; asOf: Instant }
   >(),
 };

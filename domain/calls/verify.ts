@@ -44,5 +44,5 @@ export interface Verification extends Page<Difference> {
 }
 
 export const verifyCalls = {
-  verifyBooks: call('admin', z.object({ cursor })).returns<Verification>(),
+  verifyBooks: call('reconcile', z.object({ cursor })).returns<Verification>(),
 };

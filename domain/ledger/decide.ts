@@ -3,18 +3,18 @@ import { amountText, fromMinor } from '../money';
 import type { Account, Funds, Office } from '../records/directory';
 import { Refusal, type RefusalReason, type Risk } from '../refusal';
 import type { Market } from '../valuation/Market';
-import { freeFundsOf, marginStateOf, type Standing } from '../valuation/standing';
+import { freeFundsOf, marginStateOf, type Valuation } from '../valuation/account';
 import { addFunds, netMinor } from './funds';
 import type { OrderTerms } from './orders';
 
 /** All that a decision needs to know of an account. Plain JSON, so the app can preview with it. */
-export interface Situation extends Standing, Pick<Account, 'status' | 'heldEvents'> {
+export interface AccountState extends Valuation, Pick<Account, 'status' | 'heldEvents'> {
   /** It holds positions, and its trading server has gone quiet. */
   sourceSilent: boolean;
 }
 
 export interface Decision {
-  after: Situation;
+  after: AccountState;
   /** Booking it needs `acknowledgeRisk` unless this is empty. */
   risks: Risk[];
 }
@@ -26,7 +26,7 @@ function shortfall(reason: RefusalReason, available: Decimal, currency: string):
   return new Refusal(reason, { available: { amount, currency } });
 }
 
-function checkWithdrawal(before: Situation, amountMinor: number): void {
+function checkWithdrawal(before: AccountState, amountMinor: number): void {
   const free = freeFundsOf(before);
   if (free === null) throw new Refusal('rate-unavailable', { missing: before.missing });
   if (fromMinor(amountMinor, before.currency).gt(free)) {
@@ -34,7 +34,7 @@ function checkWithdrawal(before: Situation, amountMinor: number): void {
   }
 }
 
-function risksOf(after: Situation): Risk[] {
+function risksOf(after: AccountState): Risk[] {
   const state = marginStateOf(after);
   const risks: Risk[] = [];
   if (state === 'call') risks.push('margin-call');
@@ -45,7 +45,7 @@ function risksOf(after: Situation): Risk[] {
 }
 
 /** Checks the account's state, then its funds, then the risk. Throws the first refusal. */
-export function decideOrder(before: Situation, order: OrderTerms): Decision {
+export function decideOrder(before: AccountState, order: OrderTerms): Decision {
   if (before.status === 'disabled') throw new Refusal('account-disabled');
   if (order.type === 'withdrawal') checkWithdrawal(before, order.amountMinor);
 

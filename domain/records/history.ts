@@ -1,6 +1,6 @@
 import type { Day, Instant } from '../time';
 import type { Funds } from './directory';
-import type { BookKey } from './totals';
+import type { SubledgerKey } from './totals';
 
 export const POSTING_TYPES = [
   'deposit',
@@ -19,7 +19,7 @@ export const SIDES = ['buy', 'sell'] as const;
 export type Side = (typeof SIDES)[number];
 
 /** Whose a row is, and which book holds it. */
-export interface AccountStamp extends BookKey {
+export interface AccountStamp extends SubledgerKey {
   accountId: string;
   accountNumber: number;
   currency: string;

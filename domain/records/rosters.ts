@@ -22,7 +22,7 @@ export interface Roster<Line> extends RosterKey {
 }
 
 /** What a roster says of an account. */
-export interface Listing extends Pick<
+export interface RosterLine extends Pick<
   Account,
   'id' | 'number' | 'groupId' | 'balanceMinor' | 'creditMinor' | 'openPositions'
 > {

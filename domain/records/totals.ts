@@ -4,23 +4,25 @@ import type { PackedLegs } from '../valuation/legs';
 import type { Account, AccountType, Funds } from './directory';
 
 /** A book is one group's accounts of one type. Running totals are kept per book. */
-export interface BookKey {
+export interface SubledgerKey {
   bookId: string;
   officeId: string;
   groupId: string;
   accountType: AccountType;
 }
 
-export const bookIdOf = (groupId: string, type: AccountType): string => `${groupId}_${type}`;
+export const subledgerIdOf = (groupId: string, type: AccountType): string => `${groupId}_${type}`;
 
 export const groupIdOf = (bookId: string): string => bookId.replace(/_.*/, '');
 
 export const accountTypeOf = (bookId: string): AccountType =>
   bookId.endsWith('_demo') ? 'demo' : 'live';
 
-export function bookKeyOf(account: Pick<Account, 'officeId' | 'groupId' | 'type'>): BookKey {
+export function subledgerKeyOf(
+  account: Pick<Account, 'officeId' | 'groupId' | 'type'>,
+): SubledgerKey {
   const { officeId, groupId, type } = account;
-  return { bookId: bookIdOf(groupId, type), officeId, groupId, accountType: type };
+  return { bookId: subledgerIdOf(groupId, type), officeId, groupId, accountType: type };
 }
 
 /** Dealers and the feed write separate totals, so that neither waits for the other. */

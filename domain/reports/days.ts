@@ -2,7 +2,7 @@ import { accumulateFlows, type Flows } from '../ledger/flows';
 import { ascending, groupBy } from '../lists';
 import { addMinor, fromMinor } from '../money';
 import type { MonthOfDays } from '../records/totals';
-import { conversionOf, type Book, type Scope } from '../status/scope';
+import { conversionOf, type Subledger, type Scope } from '../scope/scope';
 import type { Day, DayRange } from '../time';
 import type { Market } from '../valuation/Market';
 import { exactly } from '../valuation/valued';
@@ -27,19 +27,19 @@ function flowsByDay(months: readonly MonthOfDays[], { from, to }: DayRange) {
 /** The days of the range on which anything was booked, in order and in the scope's currency. */
 export function figuresByDay(
   { range, currency }: Scope,
-  books: readonly { book: Book; months: MonthOfDays[] }[],
+  subledgers: readonly { subledger: Subledger; months: MonthOfDays[] }[],
   market: Market,
 ): DayFigures[] {
-  // Books that convert alike are added first, or a year would take a division per book and day.
-  const alike = groupBy(books, ({ book }) => conversionOf(book));
+  // Subledgers that convert alike are added first, or a year would take a division per subledger and day.
+  const alike = groupBy(subledgers, ({ subledger }) => conversionOf(subledger));
   const parts = [...alike.values()].flatMap((some) => {
-    const { book } = some[0];
-    const booked = (minor: number) => exactly(fromMinor(minor, book.group.currency));
+    const { subledger } = some[0];
+    const booked = (minor: number) => exactly(fromMinor(minor, subledger.group.currency));
     const months = some.flatMap((each) => each.months);
     return flowsByDay(months, range).map(
       ([day, { deposit = 0, withdrawal = 0, settledPl = 0 }]) => ({
         day,
-        book,
+        subledger,
         figures: {
           netDeposits: booked(addMinor(deposit, withdrawal)),
           settledPl: booked(settledPl),

@@ -5,7 +5,7 @@ import { keysOf, recordOf } from '../lists';
 import { amountText } from '../money';
 import type { Funds } from '../records/directory';
 import type { MonthOfDays } from '../records/totals';
-import { convertFromBook, type Book } from '../status/scope';
+import { convertFromSubledger, type Subledger } from '../scope/scope';
 import type { DayRange } from '../time';
 import type { Market } from '../valuation/Market';
 import { caveatsOf, isPartial, sumValued, type Valued } from '../valuation/valued';
@@ -29,21 +29,23 @@ export function rollForward(fundsNow: Funds, monthsSince: readonly MonthOfDays[]
 }
 export type RolledForward = ReturnType<typeof rollForward>;
 
-export interface BookFigures<Name extends string> {
-  book: Book;
+export interface SubledgerFigures<Name extends string> {
+  subledger: Subledger;
   figures: Record<Name, Valued>;
 }
 
-/** Converts book by book. Status and the reports share it, so they agree to the last digit. */
+/** Converts subledger by subledger. Status and the reports share it, so they agree to the last digit. */
 export const sumConverted = <Name extends string>(
-  books: readonly BookFigures<NoInfer<Name>>[],
+  subledgers: readonly SubledgerFigures<NoInfer<Name>>[],
   names: readonly Name[],
   currency: string,
   market: Market,
 ) =>
   recordOf(names, (name) =>
     sumValued(
-      books.map(({ book, figures }) => convertFromBook(figures[name], book, currency, market)),
+      subledgers.map(({ subledger, figures }) =>
+        convertFromSubledger(figures[name], subledger, currency, market),
+      ),
     ),
   );
 

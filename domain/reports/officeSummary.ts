@@ -1,8 +1,8 @@
 import { groupBy, recordOf } from '../lists';
 import { fromMinor } from '../money';
 import type { MonthOfDays } from '../records/totals';
-import type { Scope } from '../status/scope';
-import { countAccounts, valueBook, type BookTotals } from '../status/totals';
+import type { Scope } from '../scope/scope';
+import { countAccounts, valueSubledger, type SubledgerTotals } from '../status/totals';
 import type { DayRange } from '../time';
 import type { Market } from '../valuation/Market';
 import { exactly, isPartial, sumValued, type Valued } from '../valuation/valued';
@@ -77,17 +77,19 @@ export const SUMMARY_COLUMNS = [
   'equity',
 ] as const;
 
-interface BookHistory extends BookTotals {
+interface SubledgerHistory extends SubledgerTotals {
   /** From the range's first month until today. */
   months: MonthOfDays[];
 }
 
-function summariseBook(history: BookHistory, range: DayRange, market: Market) {
-  const { book, accounts, months } = history;
+function summariseSubledger(history: SubledgerHistory, range: DayRange, market: Market) {
+  const { subledger, accounts, months } = history;
   const rolled = rollForward(history, months, range);
-  const { floatingPl, equity } = valueBook(history, rolled.settledPl, market).figures;
-  const booked = recordOf(BOOKED, (name) => exactly(fromMinor(rolled[name], book.group.currency)));
-  return { book, accounts, figures: { ...booked, floatingPl, equity } };
+  const { floatingPl, equity } = valueSubledger(history, rolled.settledPl, market).figures;
+  const booked = recordOf(BOOKED, (name) =>
+    exactly(fromMinor(rolled[name], subledger.group.currency)),
+  );
+  return { subledger, accounts, figures: { ...booked, floatingPl, equity } };
 }
 
 function withRoundings<Line extends SummaryFigures>(line: Line): Line {
@@ -114,32 +116,41 @@ const printLine = (sums: Record<Figure, Valued>, currency: string, accounts: num
     partial: SUMMARY_FIGURES.filter((name) => isPartial(sums[name])),
   });
 
-export function officeSummary(scope: Scope, histories: readonly BookHistory[], market: Market) {
-  const books = histories.map((history) => summariseBook(history, scope.range, market));
+export function officeSummary(
+  scope: Scope,
+  histories: readonly SubledgerHistory[],
+  market: Market,
+) {
+  const subledgers = histories.map((history) => summariseSubledger(history, scope.range, market));
 
-  const rows = [...groupBy(books, ({ book }) => book.group.id).values()].map((own): SummaryRow => {
-    const { office, group } = own[0].book;
-    const sums = recordOf(SUMMARY_FIGURES, (name) =>
-      sumValued(own.map(({ figures }) => figures[name])),
-    );
-    return {
-      officeId: office.id,
-      office: office.code,
-      groupId: group.id,
-      group: group.name,
-      ...printLine(sums, group.currency, countAccounts(own)),
-    };
-  });
+  const rows = [...groupBy(subledgers, ({ subledger }) => subledger.group.id).values()].map(
+    (own): SummaryRow => {
+      const { office, group } = own[0].subledger;
+      const sums = recordOf(SUMMARY_FIGURES, (name) =>
+        sumValued(own.map(({ figures }) => figures[name])),
+      );
+      return {
+        officeId: office.id,
+        office: office.code,
+        groupId: group.id,
+        group: group.name,
+        ...printLine(sums, group.currency, countAccounts(own)),
+      };
+    },
+  );
 
   const byOffice = scope.offices.map(({ id, code, baseCurrency }) => {
-    const own = books.filter(({ book }) => book.office.id === id);
+    const own = subledgers.filter(({ subledger }) => subledger.office.id === id);
     const sums = sumConverted(own, SUMMARY_FIGURES, baseCurrency, market);
     return { officeId: id, office: code, ...printLine(sums, baseCurrency, countAccounts(own)) };
   });
 
   const totals = withRoundings<SummaryTotals>({
-    ...printTotals(sumConverted(books, SUMMARY_FIGURES, scope.currency, market), scope.currency),
-    accounts: countAccounts(books),
+    ...printTotals(
+      sumConverted(subledgers, SUMMARY_FIGURES, scope.currency, market),
+      scope.currency,
+    ),
+    accounts: countAccounts(subledgers),
     byOffice,
     byDay: figuresByDay(scope, histories, market),
   });

@@ -1,7 +1,7 @@
 import { sumDecimals } from '../decimal';
 import { ascending, groupBy } from '../lists';
 import type { Position, Side } from '../records/history';
-import { convertFromBook, type Book, type Holding } from '../status/scope';
+import { convertFromSubledger, type Subledger, type Holding } from '../scope/scope';
 import { floatingPlOf } from '../valuation/floating';
 import { countPositions, legOf, type Leg } from '../valuation/legs';
 import type { Market } from '../valuation/Market';
@@ -44,12 +44,17 @@ export interface PositionTotals extends PrintedTotals<'floatingPl'> {
   bySymbol: SymbolTotals[];
 }
 
-const valueOf = ({ book, legs }: Holding, currency: string, market: Market) =>
-  convertFromBook(floatingPlOf(legs, book.group.currency, market), book, currency, market);
+const valueOf = ({ subledger, legs }: Holding, currency: string, market: Market) =>
+  convertFromSubledger(
+    floatingPlOf(legs, subledger.group.currency, market),
+    subledger,
+    currency,
+    market,
+  );
 
 export function positionRow(
   position: Position,
-  book: Book,
+  subledger: Subledger,
   currency: string,
   market: Market,
   inZone: InZone,
@@ -59,7 +64,7 @@ export function positionRow(
     accountId: position.accountId,
     accountNumber: position.accountNumber,
     openedAt: inZone(position.openedAt),
-    value: printKnown(valueOf({ book, legs: [legOf(position)] }, currency, market), currency),
+    value: printKnown(valueOf({ subledger, legs: [legOf(position)] }, currency, market), currency),
   };
 }
 
@@ -76,8 +81,8 @@ export function positionTotals(
   const sum = (some: readonly Holding[]) =>
     sumValued(some.map((holding) => valueOf(holding, currency, market)));
 
-  const single = holdings.flatMap(({ book, legs }) =>
-    legs.map((leg) => ({ symbol: leg.symbol, book, legs: [leg] })),
+  const single = holdings.flatMap(({ subledger, legs }) =>
+    legs.map((leg) => ({ symbol: leg.symbol, subledger, legs: [leg] })),
   );
   const bySymbol = [...groupBy(single, ({ symbol }) => symbol)]
     .sort(([a], [b]) => ascending(a, b))

@@ -5,7 +5,7 @@ import { ascending, groupBy, recordOf } from '../lists';
 import { fromMinor, minorText } from '../money';
 import { POSTING_TYPES, type MoneyTransaction } from '../records/history';
 import type { MonthOfDays } from '../records/totals';
-import type { Book, Scope } from '../status/scope';
+import type { Subledger, Scope } from '../scope/scope';
 import type { Market } from '../valuation/Market';
 import { exactly } from '../valuation/valued';
 import { printTotals, sumConverted } from './figures';
@@ -81,11 +81,11 @@ export const transactionTotalsSchema = moneyByType.extend({
 export type TransactionTotals = z.infer<typeof transactionTotalsSchema>;
 
 export function transactionTotals(
-  { books, range, currency }: Scope,
-  monthsOf: (book: Book) => MonthOfDays[],
+  { subledgers, range, currency }: Scope,
+  monthsOf: (subledger: Subledger) => MonthOfDays[],
   market: Market,
 ): TransactionTotals {
-  const byCurrency = [...groupBy(books, ({ group }) => group.currency)]
+  const byCurrency = [...groupBy(subledgers, ({ group }) => group.currency)]
     .map(([own, alike]) => {
       const flows = sumFlows(alike.flatMap(monthsOf), range);
       const money = recordOf(POSTING_TYPES, (type) => minorText(flows[type], own));
@@ -94,15 +94,15 @@ export function transactionTotals(
     .filter(({ count }) => count > 0)
     .sort((a, b) => ascending(a.currency, b.currency));
 
-  const byBook = books.map((book) => {
-    const flows = sumFlows(monthsOf(book), range);
+  const bySubledger = subledgers.map((subledger) => {
+    const flows = sumFlows(monthsOf(subledger), range);
     const figures = recordOf(POSTING_TYPES, (type) =>
-      exactly(fromMinor(flows[type], book.group.currency)),
+      exactly(fromMinor(flows[type], subledger.group.currency)),
     );
-    return { book, figures };
+    return { subledger, figures };
   });
   return {
-    ...printTotals(sumConverted(byBook, POSTING_TYPES, currency, market), currency),
+    ...printTotals(sumConverted(bySubledger, POSTING_TYPES, currency, market), currency),
     count: byCurrency.reduce((sum, { count }) => sum + count, 0),
     byCurrency,
   };

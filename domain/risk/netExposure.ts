@@ -2,7 +2,7 @@ import { decimal, roundTo, sumDecimals, type Decimal } from '../decimal';
 import { groupBy } from '../lists';
 import type { Side } from '../records/history';
 import { printKnown } from '../reports/figures';
-import { conversionOf, convertFromBook, type Holding } from '../status/scope';
+import { conversionOf, convertFromSubledger, type Holding } from '../scope/scope';
 import { floatingPlOf } from '../valuation/floating';
 import { addLegs, countPositions, type Leg } from '../valuation/legs';
 import type { Market } from '../valuation/Market';
@@ -58,10 +58,10 @@ const sumLegs = (parts: readonly { legs: Leg[] }[]) =>
 
 function netValueOf(symbol: string, legs: Leg[], currency: string, market: Market): Valued {
   const spec = market.spec(symbol);
-  const touch = market.touch(symbol);
-  if (!spec || !touch) return unknown(symbol);
-  const known = netOf(legs, 'units').times(touch.bid.plus(touch.ask)).times('0.5');
-  return market.convert({ known, missing: [], stale: touch.stale }, spec.quoteCurrency, currency);
+  const price = market.bidAsk(symbol);
+  if (!spec || !price) return unknown(symbol);
+  const known = netOf(legs, 'units').times(price.bid.plus(price.ask)).times('0.5');
+  return market.convert({ known, missing: [], stale: price.stale }, spec.quoteCurrency, currency);
 }
 
 /** One exposure a symbol. Floating P/L is converted as Status converts it, so the two agree. */
@@ -70,13 +70,17 @@ export function exposuresOf(
   currency: string,
   market: Market,
 ): Exposure[] {
-  // Books that convert alike are added first, since dividing is what valuation spends its time on.
-  const lanes = groupBy(holdings, ({ book }) => conversionOf(book));
+  // Subledgers that convert alike are added first, since dividing is what valuation spends its time on.
+  const lanes = groupBy(holdings, ({ subledger }) => conversionOf(subledger));
   const parts = [...lanes.values()].flatMap((lane) =>
     [...groupBy(sumLegs(lane), (leg) => leg.symbol)].map(([symbol, legs]) => {
-      const { book } = lane[0];
-      const inBook = floatingPlOf(legs, book.group.currency, market);
-      return { symbol, legs, floatingPl: convertFromBook(inBook, book, currency, market) };
+      const { subledger } = lane[0];
+      const inSubledger = floatingPlOf(legs, subledger.group.currency, market);
+      return {
+        symbol,
+        legs,
+        floatingPl: convertFromSubledger(inSubledger, subledger, currency, market),
+      };
     }),
   );
   return [...groupBy(parts, (part) => part.symbol)].map(([symbol, ofSymbol]) => {

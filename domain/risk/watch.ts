@@ -4,9 +4,9 @@ import { LIMITS } from '../limits';
 import { recordOf } from '../lists';
 import { memoised } from '../memoised';
 import { amountText } from '../money';
-import type { Listing } from '../records/rosters';
+import type { RosterLine } from '../records/rosters';
 import { mustExist } from '../refusal';
-import type { Book } from '../status/scope';
+import type { Subledger } from '../scope/scope';
 import { estimatorOf } from '../valuation/estimate';
 import type { MarginTerms } from '../valuation/margin';
 import type { Market } from '../valuation/Market';
@@ -15,10 +15,10 @@ import {
   marginLevelPctOf,
   marginStateOf,
   NEAR_CALL_FACTOR,
-  standingWith,
+  valuationWith,
   type MarginState,
-  type Standing,
-} from '../valuation/standing';
+  type Valuation,
+} from '../valuation/account';
 
 /** In the order that they are listed. */
 export const WATCH_STATES = ['call', 'near', 'unknown'] as const;
@@ -26,8 +26,8 @@ export type WatchState = (typeof WATCH_STATES)[number];
 export type WatchCounts = Record<WatchState, number>;
 
 export interface Assessment<State = WatchState> {
-  account: Listing;
-  standing: Standing;
+  account: RosterLine;
+  valuation: Valuation;
   state: State;
 }
 
@@ -37,22 +37,22 @@ const isAtRisk = (assessment: Assessment<MarginState>): assessment is Assessment
 function safetyTestOf(terms: MarginTerms, market: Market) {
   const { worth, mostMargin } = estimatorOf(terms, market);
   const nearShare = (Number(terms.marginCallPct) * Number(NEAR_CALL_FACTOR)) / 100;
-  return ({ balanceMinor, creditMinor, legs }: Listing) =>
+  return ({ balanceMinor, creditMinor, legs }: RosterLine) =>
     legs.length === 0 ||
     worth(balanceMinor + creditMinor, legs).atLeast > mostMargin(legs) * nearShare;
 }
 
 /** The accounts that are not safe. Only those that an estimate cannot clear are valued exactly. */
 export function findAtRisk(
-  accounts: readonly (Listing & { book: Book })[],
+  accounts: readonly (RosterLine & { subledger: Subledger })[],
   market: Market,
 ): Assessment[] {
-  const safetyTest = memoised((book: Book) => safetyTestOf(book.group, market));
+  const safetyTest = memoised((subledger: Subledger) => safetyTestOf(subledger.group, market));
   return accounts
-    .filter((account) => !safetyTest(account.book)(account))
+    .filter((account) => !safetyTest(account.subledger)(account))
     .map((account): Assessment<MarginState> => {
-      const standing = standingWith(account, account.legs, account.book.group, market);
-      return { account, standing, state: marginStateOf(standing) };
+      const valuation = valuationWith(account, account.legs, account.subledger.group, market);
+      return { account, valuation, state: marginStateOf(valuation) };
     })
     .filter(isAtRisk);
 }
@@ -62,7 +62,7 @@ const byLevel = (a: Decimal | null, b: Decimal | null) => (a && b ? a.cmp(b) : 0
 /** By state, then lowest margin level, then number. */
 export const worstFirst = (assessments: readonly Assessment[]): Assessment[] =>
   assessments
-    .map((assessment) => ({ ...assessment, level: marginLevelPctOf(assessment.standing) }))
+    .map((assessment) => ({ ...assessment, level: marginLevelPctOf(assessment.valuation) }))
     .sort(
       (a, b) =>
         WATCH_STATES.indexOf(a.state) - WATCH_STATES.indexOf(b.state) ||
@@ -74,13 +74,13 @@ export const countsOf = (assessments: readonly Assessment[]): WatchCounts =>
   recordOf(WATCH_STATES, (name) => assessments.filter(({ state }) => state === name).length);
 
 /** The least that a dealer can type to lift an account in margin call above its group's level. */
-export function depositToEndCall(standing: Standing): string {
-  const shortfall = decimal(mustExist(standing.usedMargin))
-    .times(standing.marginCallPct)
+export function depositToEndCall(valuation: Valuation): string {
+  const shortfall = decimal(mustExist(valuation.usedMargin))
+    .times(valuation.marginCallPct)
     .times('0.01')
-    .minus(mustExist(equityOf(standing)));
-  const decimals = Math.min(decimalsOf(standing.currency), LIMITS.postingDecimals);
+    .minus(mustExist(equityOf(valuation)));
+  const decimals = Math.min(decimalsOf(valuation.currency), LIMITS.postingDecimals);
   // Exactly at the level is still a call.
   const deposit = decimal(roundTo(shortfall, decimals, 'towardZero')).plus(`1e-${decimals}`);
-  return amountText(deposit, standing.currency);
+  return amountText(deposit, valuation.currency);
 }

@@ -6,13 +6,13 @@ import { floatingPlOf } from '../valuation/floating';
 import type { LegSums } from '../valuation/legs';
 import type { Market } from '../valuation/Market';
 import { addValued, exactly, isPartial } from '../valuation/valued';
-import { convertFromBook, type Book } from './scope';
+import { convertFromSubledger, type Subledger } from '../scope/scope';
 
 /** What a figure of one account is made of: booked money, and the floating P/L of some legs. */
-export interface Stake {
+export interface FigureParts {
   id: string;
   number: number;
-  book: Book;
+  subledger: Subledger;
   bookedMinor: number;
   legs: LegSums[];
 }
@@ -23,13 +23,19 @@ interface Worth {
   partial: boolean;
 }
 
-type Ranked = Worth & Pick<Stake, 'id' | 'number'>;
+type Ranked = Worth & Pick<FigureParts, 'id' | 'number'>;
 
-function worthOf(book: Book, bookedMinor: number, legs: LegSums[], to: string, market: Market) {
-  const { currency } = book.group;
+function worthOf(
+  subledger: Subledger,
+  bookedMinor: number,
+  legs: LegSums[],
+  to: string,
+  market: Market,
+) {
+  const { currency } = subledger.group;
   const booked = exactly(fromMinor(bookedMinor, currency));
   const own = addValued(floatingPlOf(legs, currency, market), booked);
-  const converted = convertFromBook(own, book, to, market);
+  const converted = convertFromSubledger(own, subledger, to, market);
   const partial = isPartial(converted);
   return { value: partial && converted.known.eq(0) ? null : converted.known, partial };
 }
@@ -40,27 +46,31 @@ function byRank(a: Ranked, b: Ranked): number {
   return byValue || a.number - b.number;
 }
 
-/** Values every stake exactly, in `currency`. */
-export function rankAll(stakes: readonly Stake[], currency: string, market: Market): Ranked[] {
+/** Values every account exactly, in `currency`. */
+export function rankAll(
+  accounts: readonly FigureParts[],
+  currency: string,
+  market: Market,
+): Ranked[] {
   // Thousands of accounts can hold one sum, such as no credit at all.
-  const worthOfSum = memoised((book: Book) =>
-    memoised((minor: number) => worthOf(book, minor, [], currency, market)),
+  const worthOfSum = memoised((subledger: Subledger) =>
+    memoised((minor: number) => worthOf(subledger, minor, [], currency, market)),
   );
-  return stakes
-    .map(({ id, number, book, bookedMinor, legs }) => {
+  return accounts
+    .map(({ id, number, subledger, bookedMinor, legs }) => {
       const { value, partial } =
         legs.length > 0
-          ? worthOf(book, bookedMinor, legs, currency, market)
-          : worthOfSum(book)(bookedMinor);
+          ? worthOf(subledger, bookedMinor, legs, currency, market)
+          : worthOfSum(subledger)(bookedMinor);
       return { id, number, value, partial };
     })
     .sort(byRank);
 }
 
-function bounderOf(book: Book, currency: string, market: Market) {
-  const { worth } = estimatorOf(book.group, market);
-  const rate = floatOf(convertFromBook(ONE, book, currency, market));
-  return ({ bookedMinor, legs }: Stake): Bounds => {
+function bounderOf(subledger: Subledger, currency: string, market: Market) {
+  const { worth } = estimatorOf(subledger.group, market);
+  const rate = floatOf(convertFromSubledger(ONE, subledger, currency, market));
+  return ({ bookedMinor, legs }: FigureParts): Bounds => {
     const { atLeast, atMost } = worth(bookedMinor, legs);
     return Number.isNaN(atMost * rate)
       ? { atLeast: -Infinity, atMost: Infinity }
@@ -68,25 +78,28 @@ function bounderOf(book: Book, currency: string, market: Market) {
   };
 }
 
-/** A slice of `rankAll`, for which only the stakes that may fall in it are valued exactly. */
+/** A slice of `rankAll`, for which only the accounts that may fall in it are valued exactly. */
 export function rankSlice(
-  stakes: readonly Stake[],
+  accounts: readonly FigureParts[],
   [start, end]: [number, number],
   currency: string,
   market: Market,
 ): Ranked[] {
-  const bounder = memoised((book: Book) => bounderOf(book, currency, market));
-  const estimates = stakes.map((stake) => ({ stake, bounds: bounder(stake.book)(stake) }));
+  const bounder = memoised((subledger: Subledger) => bounderOf(subledger, currency, market));
+  const estimates = accounts.map((account) => ({
+    account,
+    bounds: bounder(account.subledger)(account),
+  }));
   const nthLargest = (bound: keyof Bounds, nth: number) =>
     new Float64Array(estimates.map(({ bounds }) => bounds[bound])).sort().at(-nth) ?? -Infinity;
 
   const ceiling = nthLargest('atMost', start + 1);
   const floor = nthLargest('atLeast', end);
   const notAhead = estimates.filter(({ bounds }) => bounds.atLeast <= ceiling);
-  const ahead = stakes.length - notAhead.length;
+  const ahead = accounts.length - notAhead.length;
   const contenders = notAhead.filter(({ bounds }) => bounds.atMost >= floor);
   return rankAll(
-    contenders.map(({ stake }) => stake),
+    contenders.map(({ account }) => account),
     currency,
     market,
   ).slice(start - ahead, end - ahead);

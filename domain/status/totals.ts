@@ -5,7 +5,7 @@ import { floatingPlOf } from '../valuation/floating';
 import { countPositions, type Leg } from '../valuation/legs';
 import type { Market } from '../valuation/Market';
 import { exactly, sumValued, type Valued } from '../valuation/valued';
-import type { Book } from './scope';
+import type { Subledger } from '../scope/scope';
 
 export const MONEY_FIGURES = ['balance', 'credit', 'floatingPl', 'settledPl', 'equity'] as const;
 export type MoneyFigure = (typeof MONEY_FIGURES)[number];
@@ -13,15 +13,15 @@ export type MoneyFigure = (typeof MONEY_FIGURES)[number];
 export const FIGURES = [...MONEY_FIGURES, 'openPositions'] as const;
 export type FigureName = (typeof FIGURES)[number];
 
-/** A book's running totals, the dealers' share and the feed's together. */
-export interface BookTotals extends Funds {
-  book: Book;
+/** A subledger's running totals, the dealers' share and the feed's together. */
+export interface SubledgerTotals extends Funds {
+  subledger: Subledger;
   accounts: number;
   legs: Leg[];
 }
 
-/** A book's figures in its own currency. */
-export interface ValuedBook extends BookTotals {
+/** A subledger's figures in its own currency. */
+export interface ValuedSubledger extends SubledgerTotals {
   figures: Record<MoneyFigure, Valued>;
 }
 
@@ -30,8 +30,12 @@ export interface Totals extends PrintedTotals<MoneyFigure> {
   accounts: number;
 }
 
-export function valueBook(totals: BookTotals, settledPlMinor: number, market: Market): ValuedBook {
-  const { currency } = totals.book.group;
+export function valueSubledger(
+  totals: SubledgerTotals,
+  settledPlMinor: number,
+  market: Market,
+): ValuedSubledger {
+  const { currency } = totals.subledger.group;
   const booked = (minor: number) => exactly(fromMinor(minor, currency));
   const balance = booked(totals.balanceMinor);
   const credit = booked(totals.creditMinor);
@@ -43,13 +47,17 @@ export function valueBook(totals: BookTotals, settledPlMinor: number, market: Ma
   };
 }
 
-export const countAccounts = (books: readonly { accounts: number }[]): number =>
-  books.reduce((count, { accounts }) => count + accounts, 0);
+export const countAccounts = (subledgers: readonly { accounts: number }[]): number =>
+  subledgers.reduce((count, { accounts }) => count + accounts, 0);
 
-export function totalsOf(books: readonly ValuedBook[], currency: string, market: Market): Totals {
+export function totalsOf(
+  subledgers: readonly ValuedSubledger[],
+  currency: string,
+  market: Market,
+): Totals {
   return {
-    ...printTotals(sumConverted(books, MONEY_FIGURES, currency, market), currency),
-    openPositions: countPositions(books.flatMap(({ legs }) => legs)),
-    accounts: countAccounts(books),
+    ...printTotals(sumConverted(subledgers, MONEY_FIGURES, currency, market), currency),
+    openPositions: countPositions(subledgers.flatMap(({ legs }) => legs)),
+    accounts: countAccounts(subledgers),
   };
 }

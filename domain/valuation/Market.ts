@@ -10,7 +10,7 @@ export const PIVOT_CURRENCY = 'USD';
 
 export type LatestTick = Pick<Price, 'symbol' | 'bid' | 'ask' | 'updatedAt'>;
 
-export interface Touch {
+export interface BidAsk {
   bid: Decimal;
   ask: Decimal;
   stale: readonly string[];
@@ -26,9 +26,9 @@ export interface Rate {
 /** The symbol table and the latest prices at one instant, and the conversions that they allow. */
 export class Market {
   private readonly specs: Map<string, SymbolSpec>;
-  private readonly touches = new Map<string, Touch>();
+  private readonly prices = new Map<string, BidAsk>();
   /** The quote of each pair, by base and then quote currency. */
-  private readonly pairs = new Map<string, Touch>();
+  private readonly pairs = new Map<string, BidAsk>();
   private readonly currencies = new Set<string>();
   private readonly rates = new Map<string, Rate | null>();
 
@@ -39,17 +39,17 @@ export class Market {
       (a, b) => ascending(a.updatedAt, b.updatedAt) || ascending(b.symbol, a.symbol),
     );
     for (const { symbol, bid, ask, updatedAt } of oldestFirst) {
-      const touch = {
+      const price = {
         bid: decimal(bid),
         ask: decimal(ask),
         stale: isStale(updatedAt, nowMs) ? [symbol] : [],
       };
-      if (touch.bid.lte(0)) continue;
-      this.touches.set(symbol, touch);
+      if (price.bid.lte(0)) continue;
+      this.prices.set(symbol, price);
 
       const spec = this.specs.get(symbol);
       if (!spec?.baseCurrency) continue;
-      this.pairs.set(`${spec.baseCurrency}/${spec.quoteCurrency}`, touch);
+      this.pairs.set(`${spec.baseCurrency}/${spec.quoteCurrency}`, price);
       this.currencies.add(spec.baseCurrency).add(spec.quoteCurrency);
     }
   }
@@ -58,8 +58,8 @@ export class Market {
     return this.specs.get(symbol);
   }
 
-  touch(symbol: string): Touch | undefined {
-    return this.touches.get(symbol);
+  bidAsk(symbol: string): BidAsk | undefined {
+    return this.prices.get(symbol);
   }
 
   /** The direct pair, else the inverse, else through USD, else through one other currency. */
@@ -89,10 +89,10 @@ export class Market {
   private quotedRate(from: string, to: string): Rate | null {
     if (from === to) return { times: ONE, per: ONE, stale: [] };
     const direct = this.pairs.get(`${from}/${to}`);
-    const touch = direct ?? this.pairs.get(`${to}/${from}`);
-    if (!touch) return null;
-    const mid = touch.bid.plus(touch.ask).times('0.5');
-    return { times: direct ? mid : ONE, per: direct ? ONE : mid, stale: touch.stale };
+    const price = direct ?? this.pairs.get(`${to}/${from}`);
+    if (!price) return null;
+    const mid = price.bid.plus(price.ask).times('0.5');
+    return { times: direct ? mid : ONE, per: direct ? ONE : mid, stale: price.stale };
   }
 
   private crossRate(from: string, to: string): Rate | null {

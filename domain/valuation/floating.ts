@@ -10,16 +10,16 @@ export function floatingPlOf(legs: readonly LegSums[], currency: string, market:
   const byQuoteCurrency = new Map<string, Valued>();
   for (const leg of legs) {
     const spec = market.spec(leg.symbol);
-    const touch = market.touch(leg.symbol);
-    if (!spec || !touch) {
+    const price = market.bidAsk(leg.symbol);
+    if (!spec || !price) {
       unpriced.push(unknown(leg.symbol));
       continue;
     }
     const known =
       leg.side === 'buy'
-        ? touch.bid.times(leg.units).minus(leg.cost)
-        : decimal(leg.cost).minus(touch.ask.times(leg.units));
-    const part = { known, missing: [], stale: touch.stale };
+        ? price.bid.times(leg.units).minus(leg.cost)
+        : decimal(leg.cost).minus(price.ask.times(leg.units));
+    const part = { known, missing: [], stale: price.stale };
     const sum = byQuoteCurrency.get(spec.quoteCurrency);
     byQuoteCurrency.set(spec.quoteCurrency, sum ? addValued(sum, part) : part);
   }

@@ -18,7 +18,7 @@ export interface ValuedPosition extends Pick<
 export function valuePosition(position: Position, market: Market): ValuedPosition {
   const { id, ticket, symbol, side, volume, openPrice, openedAt, currency } = position;
   const spec = market.spec(symbol);
-  const price = market.touch(symbol)?.[side === 'buy' ? 'bid' : 'ask'];
+  const price = market.bidAsk(symbol)?.[side === 'buy' ? 'bid' : 'ask'];
   const floatingPl = floatingPlOf([legOf(position)], currency, market);
   return {
     id,

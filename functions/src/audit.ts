@@ -1,8 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { AuditEntry, AuditValue, FieldChange } from '@/domain/records/controls';
 import type { Dealer } from '@/domain/records/people';
-import { newId } from './store/ids';
-import type { Work } from './store/Work';
+import { newId } from './database/ids';
+import type { Commit } from './database/Commit';
 
 /** Null is an operator's command. */
 export type Actor = Pick<Dealer, 'id' | 'email'> | null;
@@ -22,17 +22,17 @@ function changesBetween(before: AuditedFields, after: AuditedFields): FieldChang
 }
 
 /** Writes who did what, in the transaction that does it. */
-export function audit(work: Work, actor: Actor, deed: Deed): void {
+export function audit(commit: Commit, actor: Actor, deed: Deed): void {
   const { before = {}, after = {}, comment = '', ...subject } = deed;
   const id = newId();
-  work.put('auditEntries', id, {
+  commit.put('auditEntries', id, {
     id,
     ...subject,
     changes: changesBetween(before, after),
     comment,
     dealerId: actor?.id ?? null,
     dealerEmail: actor?.email ?? null,
-    createdAt: work.now,
-    day: work.today,
+    createdAt: commit.now,
+    day: commit.today,
   });
 }

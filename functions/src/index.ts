@@ -7,7 +7,7 @@ import { runCall } from './calls/runCall';
 import { receiveBatch } from './feed/receive';
 import { feedSecret, region, timeZone, warmInstances } from './params';
 import { createServer, type Server } from './server';
-import { requireKnownFormat } from './store/format';
+import { requireKnownFormat } from './upgrade/format';
 
 const app = initializeApp();
 let opened: Server | undefined;

@@ -1,5 +1,5 @@
-import { inDirectoryOrder, type PagedList } from '@/lib/directoryLists';
-import type { Selection } from '@/lib/selection';
+import { inDirectoryOrder, type PagedList } from '@/lib/lists/directory';
+import type { Selection } from '@/lib/lists/selection';
 import { usePagedList } from '../queries/usePagedList';
 
 export function useDirectoryList<Name extends PagedList>(

@@ -1,9 +1,9 @@
 import type { Collections } from '@/domain/records/collections';
 import { searchQueryOf } from '@/domain/search/query';
 import { searchable, searchableClient } from '@/domain/search/tokens';
-import { inDirectoryOrder, type PagedList } from '@/lib/directoryLists';
+import { inDirectoryOrder, type PagedList } from '@/lib/lists/directory';
 import { usePagedList } from '../queries/usePagedList';
-import { useIsOnline } from '../useConnection';
+import { useIsOnline } from '../device/useConnection';
 import { useDirectoryList } from './useDirectoryList';
 
 /** The offline copy holds no search tokens, since they spell out ID numbers. */

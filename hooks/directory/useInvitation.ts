@@ -1,6 +1,6 @@
 import { t } from '@/i18n';
-import { useAnnounce } from '../useAnnounce';
-import { useServices } from '../useServices';
+import { useAnnounce } from '../device/useAnnounce';
+import { useServices } from '../session/useServices';
 
 /** Gives a function that mails a dealer the link to set their password, and tells whether it went. */
 export function useInvitation() {

@@ -10,7 +10,7 @@ import {
 import type { z } from 'zod';
 import { Refusal } from '@/domain/refusal';
 import { useAttempt } from '../mutations/useAttempt';
-import { useHaptics } from '../useServices';
+import { useHaptics } from '../session/useServices';
 import { useDraft } from './useDraft';
 
 interface Options<Values extends FieldValues, Output> {

@@ -1,5 +1,5 @@
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
-import { fieldMessage } from '@/lib/failures';
+import { fieldMessage } from '@/lib/labels/failures';
 
 export interface Bound<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;

@@ -2,12 +2,12 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useWatch, type FieldValues } from 'react-hook-form';
 import type { Collections } from '@/domain/records/collections';
-import type { RecordName } from '@/lib/directoryLists';
-import { isRefused } from '@/lib/failures';
+import type { RecordName } from '@/lib/lists/directory';
+import { isRefused } from '@/lib/labels/failures';
 import { safeVersion, type RecordForm, type SaveInput, type Start } from '@/lib/forms/recordForm';
-import { withinOffices, type Selection } from '@/lib/selection';
+import { withinOffices, type Selection } from '@/lib/lists/selection';
 import { useDealer } from '../session/useDealer';
-import { useServices } from '../useServices';
+import { useServices } from '../session/useServices';
 import { useDeskForm } from './useDeskForm';
 
 interface Options<Name extends RecordName, Values, Input extends SaveInput, Result> {

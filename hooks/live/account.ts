@@ -1,18 +1,18 @@
 import { useEffect } from 'react';
 import useLatestCallback from 'use-latest-callback';
-import type { Situation } from '@/domain/ledger/decide';
+import type { AccountState } from '@/domain/ledger/decide';
 import type { Account } from '@/domain/records/directory';
 import type { Instant } from '@/domain/time';
 import type { ValuedPosition } from '@/domain/valuation/position';
 import { useCall } from '../queries/useCall';
-import type { Reading } from '../reading';
+import type { Reading } from '../queries/reading';
 import { useRefreshMs } from '../session/useDealer';
-import { useIsOnline } from '../useConnection';
+import { useIsOnline } from '../device/useConnection';
 import { useLiveRecord } from './useLive';
 
 export interface ValuedAccount {
   account: Account;
-  situation: Situation;
+  accountState: AccountState;
   positions: ValuedPosition[];
   /** When its positions were priced. */
   valuedAt?: Instant;
@@ -23,7 +23,7 @@ function bookedPartOf({ balanceMinor, creditMinor, currency, status, heldEvents 
 }
 
 /** What the account's document tells by itself, which with no positions is everything. */
-function situationWithoutPrices(account: Account): Situation {
+function stateWithoutPrices(account: Account): AccountState {
   const figure = account.hasPositions ? null : '0';
   return {
     ...bookedPartOf(account),
@@ -62,11 +62,11 @@ export function useValuedAccount(id: string | null): Reading<ValuedAccount | nul
   if (valuation.data) {
     const { legs, rows: positions, asOf: valuedAt } = valuation.data;
     // While the positions are the ones that were valued, a posting shows without waiting for a call.
-    const situation = {
+    const accountState = {
       ...valuation.data.situation,
       ...(legs === account.legs && bookedPartOf(account)),
     };
-    return { ...reading, data: { account, situation, positions, valuedAt } };
+    return { ...reading, data: { account, accountState, positions, valuedAt } };
   }
   const isBeingValued = account.hasPositions && isOnline && !valuation.error;
   return {
@@ -74,6 +74,6 @@ export function useValuedAccount(id: string | null): Reading<ValuedAccount | nul
     error: valuation.error,
     data: isBeingValued
       ? undefined
-      : { account, situation: situationWithoutPrices(account), positions: [] },
+      : { account, accountState: stateWithoutPrices(account), positions: [] },
   };
 }

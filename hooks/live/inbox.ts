@@ -1,8 +1,8 @@
-import { isAdmin } from '@/domain/access';
+import { may } from '@/domain/access';
 import { isOverdue } from '@/domain/records/controls';
-import { MOST_COUNTED } from '@/lib/format';
-import type { Selection } from '@/lib/selection';
-import { useServerNow } from '../queries/useServerClock';
+import { MOST_COUNTED } from '@/lib/labels/format';
+import type { Selection } from '@/lib/lists/selection';
+import { useServerNow } from '../time/useServerClock';
 import { useDealer } from '../session/useDealer';
 import { useLiveList } from './useLive';
 
@@ -31,11 +31,11 @@ export const rejectedPostings = (dealerId?: string): Selection<'deliveries'> => 
 /** What needs this dealer. An administrator is shown everyone's postings. */
 export function useInbox() {
   const dealer = useDealer();
-  const ownOnly = isAdmin(dealer) ? undefined : dealer.id;
+  const ownOnly = may(dealer, 'reconcile') ? undefined : dealer.id;
   const nowMs = useServerNow(10_000);
   const pending = useLiveList(
     { from: 'approvals', where: { state: 'pending' }, orderBy: [['createdAt', 'asc']], limit },
-    { enabled: isAdmin(dealer) },
+    { enabled: may(dealer, 'approve') },
   );
   const rejected = useLiveList({ ...rejectedPostings(ownOnly), limit });
   const queued = useLiveList({ ...queuedPostings(ownOnly), limit });

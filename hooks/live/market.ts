@@ -1,9 +1,9 @@
 import { unpackTable } from '@/domain/records/market';
 import type { SymbolSpec } from '@/domain/schemas/feed';
 import { isStale } from '@/domain/time';
-import { useServerNow } from '../queries/useServerClock';
-import type { Reading } from '../reading';
-import { useIsOnline } from '../useConnection';
+import { useServerNow } from '../time/useServerClock';
+import type { Reading } from '../queries/reading';
+import { useIsOnline } from '../device/useConnection';
 import { useLiveList, useLiveRecord } from './useLive';
 
 export function useSymbols(): Reading<SymbolSpec[]> {

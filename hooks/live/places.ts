@@ -1,6 +1,6 @@
 import { ascending } from '@/domain/lists';
 import type { Office, Searchable } from '@/domain/records/directory';
-import type { Reading } from '../reading';
+import type { Reading } from '../queries/reading';
 import { usePreferences } from '../session/useDealer';
 import { useLiveList } from './useLive';
 

@@ -1,12 +1,12 @@
 import { useEffect } from 'react';
 import { quoteIdOf, type Quote } from '@/domain/records/market';
-import { cacheKey } from '@/lib/cacheKey';
-import type { OfflineCopy } from '@/lib/offlineCopy';
+import { cacheKey } from '@/lib/storage/cacheKey';
+import type { OfflineCopy } from '@/lib/storage/offlineCopy';
 import { keepListening, type Subscribe } from '@/services/keepListening';
 import { remember, useCacheStore } from '@/stores/cache';
 import { createStallReporter, useConnectionStore } from '@/stores/connection';
-import { useIsInView } from '../useConnection';
-import { useServices } from '../useServices';
+import { useIsInView } from '../device/useConnection';
+import { useServices } from '../session/useServices';
 
 const KEY = cacheKey.quotes();
 const MOST_KEPT = 500;

@@ -1,16 +1,16 @@
 import { useEffect, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import type { CollectionName, Collections } from '@/domain/records/collections';
-import { cacheKey } from '@/lib/cacheKey';
-import { withinOffices, type Selection } from '@/lib/selection';
+import { cacheKey } from '@/lib/storage/cacheKey';
+import { withinOffices, type Selection } from '@/lib/lists/selection';
 import type { Subscribe } from '@/services/keepListening';
 import { useCacheStore } from '@/stores/cache';
 import { useConnectionStore } from '@/stores/connection';
-import { UNMARKED_COPY_MS, useCacheEntry, type Reading } from '../reading';
+import { UNMARKED_COPY_MS, useCacheEntry, type Reading } from '../queries/reading';
 import { useDealer } from '../session/useDealer';
-import { useIsInView, useIsOnline } from '../useConnection';
-import { useNow } from '../useNow';
-import { useServices } from '../useServices';
+import { useIsInView, useIsOnline } from '../device/useConnection';
+import { useNow } from '../time/useNow';
+import { useServices } from '../session/useServices';
 import { listenIntoCache } from './listenIntoCache';
 
 export interface LiveReading<Data> extends Reading<Data> {

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import type { Verification } from '@/domain/calls/verify';
-import { useServices } from '../useServices';
+import { useServices } from '../session/useServices';
 import { useAttempt } from './useAttempt';
 import { useCommand } from './useCommand';
 

@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { useHaptics } from '../useServices';
+import { useHaptics } from '../session/useServices';
 
 /** Runs one task at a time, so that a double tap acts once, and holds what it failed with. */
 export function useAttempt() {

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import type { CallInput, CallName } from '@/domain/calls';
 import { queryClient } from '../queries/queryClient';
-import { useServices } from '../useServices';
+import { useServices } from '../session/useServices';
 
 /** Gives a function that runs a callable which writes: once, now, and never from a queue. */
 export function useCommand<Name extends CallName>(name: Name) {

@@ -1,7 +1,7 @@
 import { LIMITS } from '@/domain/limits';
 import { t } from '@/i18n';
 import { usePreferences } from '../session/useDealer';
-import { useAnnounce } from '../useAnnounce';
+import { useAnnounce } from '../device/useAnnounce';
 import { usePreferenceSaver } from './usePreferenceSaver';
 
 export function useFavourite(symbol: string) {

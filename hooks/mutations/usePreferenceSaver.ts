@@ -1,8 +1,8 @@
 import type { Preferences } from '@/domain/records/people';
-import { writeFailureMessage } from '@/lib/failures';
+import { writeFailureMessage } from '@/lib/labels/failures';
 import { useDealer } from '../session/useDealer';
-import { useAnnounce } from '../useAnnounce';
-import { useServices } from '../useServices';
+import { useAnnounce } from '../device/useAnnounce';
+import { useServices } from '../session/useServices';
 
 /** Saves part of the dealer's own preferences. `usePreferences` shows the change at once. */
 export function usePreferenceSaver() {

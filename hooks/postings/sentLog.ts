@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { oneAtATime } from '@/lib/oneAtATime';
-import { readStored, STORAGE_KEYS, writeStored } from '@/lib/stored';
+import { oneAtATime } from '@/lib/async/oneAtATime';
+import { readStored, STORAGE_KEYS, writeStored } from '@/lib/storage/stored';
 import type { Services } from '@/services';
 import { sentPostingSchema, useSentPostingsStore, type SentPosting } from '@/stores/sentPostings';
 

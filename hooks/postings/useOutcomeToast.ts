@@ -3,9 +3,9 @@ import type { OrderTerms } from '@/domain/ledger/orders';
 import { minorText } from '@/domain/money';
 import type { Account } from '@/domain/records/directory';
 import { t } from '@/i18n';
-import { dotted, moneyLabel } from '@/lib/format';
+import { dotted, moneyLabel } from '@/lib/labels/format';
 import { awaitAnswer } from '@/stores/awaited';
-import { useAnnounce } from '../useAnnounce';
+import { useAnnounce } from '../device/useAnnounce';
 
 /** Tells how far a posting or reversal got, and has its next step told too. */
 export function useOutcomeToast() {

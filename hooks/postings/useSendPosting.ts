@@ -5,13 +5,13 @@ import { amountText } from '@/domain/money';
 import type { Account } from '@/domain/records/directory';
 import { Refusal } from '@/domain/refusal';
 import { t } from '@/i18n';
-import { NotSent } from '@/lib/failures';
+import { NotSent } from '@/lib/labels/failures';
 import { useConnectionStore } from '@/stores/connection';
 import { useLockStore } from '@/stores/lock';
 import { amendSentPosting, useSentPostingsStore } from '@/stores/sentPostings';
 import { useCommand } from '../mutations/useCommand';
 import { useDealer } from '../session/useDealer';
-import { useServices } from '../useServices';
+import { useServices } from '../session/useServices';
 import { recordSent, strikeSent } from './sentLog';
 
 /** Sends a posting once, under a new key. It throws a refusal; anything less certain is `unknown`. */

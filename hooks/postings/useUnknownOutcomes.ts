@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { Refusal } from '@/domain/refusal';
-import { backoffMs } from '@/lib/backoff';
-import { isRefused } from '@/lib/failures';
+import { backoffMs } from '@/lib/async/backoff';
+import { isRefused } from '@/lib/labels/failures';
 import { dropDraft, useDraftStore } from '@/stores/draft';
 import {
   amendSentPosting,
@@ -11,8 +11,8 @@ import {
 } from '@/stores/sentPostings';
 import { queryClient } from '../queries/queryClient';
 import { useDealer } from '../session/useDealer';
-import { useCanWrite } from '../useConnection';
-import { useServices, type Services } from '../useServices';
+import { useCanWrite } from '../device/useConnection';
+import { useServices, type Services } from '../session/useServices';
 import { openSentLog, strikeSent } from './sentLog';
 
 /** Null is no answer yet. `not-allowed` is none: it is about this question, not about the posting. */

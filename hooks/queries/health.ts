@@ -1,4 +1,4 @@
-import type { Selection } from '@/lib/selection';
+import type { Selection } from '@/lib/lists/selection';
 import { queuedPostings, rejectedPostings } from '../live/inbox';
 
 const held: Selection<'heldEvents'> = {

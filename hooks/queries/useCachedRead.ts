@@ -1,12 +1,12 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { backoffMs } from '@/lib/backoff';
-import { isRefused } from '@/lib/failures';
+import { backoffMs } from '@/lib/async/backoff';
+import { isRefused } from '@/lib/labels/failures';
 import { Refusal } from '@/domain/refusal';
 import { forget, remember, useCacheStore } from '@/stores/cache';
 import { useConnectionStore } from '@/stores/connection';
-import { UNMARKED_COPY_MS, useCacheEntry, type ListReading } from '../reading';
-import { useIsInView, useIsOnline } from '../useConnection';
-import { useNow } from '../useNow';
+import { UNMARKED_COPY_MS, useCacheEntry, type ListReading } from './reading';
+import { useIsInView, useIsOnline } from '../device/useConnection';
+import { useNow } from '../time/useNow';
 
 export interface ReadOptions {
   enabled?: boolean;

@@ -1,7 +1,7 @@
 import type { CallInput, CallName, CallResult } from '@/domain/calls';
 import type { Page } from '@/domain/calls/define';
-import { cacheKey } from '@/lib/cacheKey';
-import { useServices } from '../useServices';
+import { cacheKey } from '@/lib/storage/cacheKey';
+import { useServices } from '../session/useServices';
 import { useCachedRead, type ReadOptions } from './useCachedRead';
 
 type PagedCall = {

@@ -2,10 +2,10 @@ import { PAGE_SIZE } from '@/domain/limits';
 import type { CollectionName, Collections } from '@/domain/records/collections';
 import type { Searchable } from '@/domain/records/directory';
 import { searchQueryOf } from '@/domain/search/query';
-import { cacheKey } from '@/lib/cacheKey';
-import { placeOf, withinOffices, type Place, type Selection } from '@/lib/selection';
+import { cacheKey } from '@/lib/storage/cacheKey';
+import { placeOf, withinOffices, type Place, type Selection } from '@/lib/lists/selection';
 import { useDealer } from '../session/useDealer';
-import { useServices } from '../useServices';
+import { useServices } from '../session/useServices';
 import { useCachedRead, type ReadOptions } from './useCachedRead';
 
 /** Pages through a collection, within the dealer's offices. `search` is text as it was typed. */

@@ -6,11 +6,11 @@ import { floatingPlOf } from '@/domain/valuation/floating';
 import { legOf } from '@/domain/valuation/legs';
 import { Market } from '@/domain/valuation/Market';
 import { valuePosition } from '@/domain/valuation/position';
-import { cacheKey } from '@/lib/cacheKey';
+import { cacheKey } from '@/lib/storage/cacheKey';
 import { useRefreshMs } from '../session/useDealer';
-import { useServices } from '../useServices';
+import { useServices } from '../session/useServices';
 import { useCachedRead } from './useCachedRead';
-import { useServerClock } from './useServerClock';
+import { useServerClock } from '../time/useServerClock';
 
 /** An open position at the latest prices, valued again at the refresh interval. */
 export function useValuedPosition(position: Position) {

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import { t } from '@/i18n';
-import { readStored, STORAGE_KEYS, writeStored } from '@/lib/stored';
+import { readStored, STORAGE_KEYS, writeStored } from '@/lib/storage/stored';
 import { useConnectionStore } from '@/stores/connection';
 import { useLockStore } from '@/stores/lock';
 import { useSessionStore } from '@/stores/session';
-import { useServices, type Services } from '../useServices';
+import { useServices, type Services } from './useServices';
 
 export const LOCK_AFTER_MINUTES = 3;
 

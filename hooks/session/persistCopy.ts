@@ -1,5 +1,5 @@
-import { packCopy, unpackCopy } from '@/lib/offlineCopy';
-import { STORAGE_KEYS } from '@/lib/stored';
+import { packCopy, unpackCopy } from '@/lib/storage/offlineCopy';
+import { STORAGE_KEYS } from '@/lib/storage/stored';
 import type { Services } from '@/services';
 import { resetCache, useCacheStore } from '@/stores/cache';
 import { useConnectionStore } from '@/stores/connection';

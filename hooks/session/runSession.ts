@@ -1,4 +1,4 @@
-import { cacheKey } from '@/lib/cacheKey';
+import { cacheKey } from '@/lib/storage/cacheKey';
 import type { Services } from '@/services';
 import { isCacheAbandoned, useCacheStore } from '@/stores/cache';
 import { useConnectionStore } from '@/stores/connection';

@@ -1,6 +1,6 @@
 import { DEFAULT_PREFERENCES, type Dealer, type Preferences } from '@/domain/records/people';
 import { dealerSchema } from '@/domain/schemas/directory';
-import { cacheKey } from '@/lib/cacheKey';
+import { cacheKey } from '@/lib/storage/cacheKey';
 import type { Services } from '@/services';
 import { useAwaitedStore } from '@/stores/awaited';
 import { resetCache, useCacheStore } from '@/stores/cache';

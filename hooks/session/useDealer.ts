@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import { isAdmin } from '@/domain/access';
+import { may, type Permission } from '@/domain/access';
 import type { Dealer } from '@/domain/records/people';
 import { useSessionStore } from '@/stores/session';
 
@@ -11,7 +11,7 @@ export function useDealer(): Dealer {
   return dealer;
 }
 
-export const useIsAdmin = (): boolean => isAdmin(useDealer());
+export const useMay = (permission: Permission): boolean => may(useDealer(), permission);
 
 export const usePreferences = () => useSessionStore((session) => session.preferences);
 

@@ -6,7 +6,7 @@ import { email, problem } from '@/domain/schemas/fields';
 import type { AuthFailure } from '@/services/firebase/auth';
 import { useSessionStore } from '@/stores/session';
 import { useAttempt } from '../mutations/useAttempt';
-import { useServices } from '../useServices';
+import { useServices } from './useServices';
 
 const credentialsSchema = z.object({
   email: z.string().trim().min(1, problem('required')),

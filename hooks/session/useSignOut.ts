@@ -1,4 +1,4 @@
-import { useServices } from '../useServices';
+import { useServices } from './useServices';
 import { endSession } from './transitions';
 
 export function useSignOut() {

@@ -3,7 +3,7 @@ import { CURRENCIES } from '@/domain/currency';
 import { ascending } from '@/domain/lists';
 import type { Office } from '@/domain/records/directory';
 import { compact } from '@/domain/search/normalise';
-import { officeLabel } from '../directoryLabels';
+import { officeLabel } from '../labels/directory';
 
 export interface Choice {
   value: string;

@@ -1,6 +1,6 @@
 import type { Client } from '@/domain/records/directory';
 import { clientSchema } from '@/domain/schemas/directory';
-import { phoneLabel } from '../directoryLabels';
+import { phoneLabel } from '../labels/directory';
 import { stampOf, type Start } from './recordForm';
 
 export const clientForm = {

@@ -2,7 +2,7 @@ import type { Report } from '@/domain/calls/reports';
 import type { ReportName, ZonedTime } from '@/domain/reports/terms';
 import { monthOf, type DayRange } from '@/domain/time';
 import { t } from '@/i18n';
-import { dayLabel, dotted, numberLabel } from '../format';
+import { dayLabel, dotted, numberLabel } from '../labels/format';
 import { cellText, kindOf, type Cells, type ColumnKey } from './columns';
 
 export const takesRange = (report: ReportName): boolean => report !== 'open-positions';

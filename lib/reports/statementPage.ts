@@ -1,6 +1,6 @@
 import type { Report } from '@/domain/calls/reports';
 import { t } from '@/i18n';
-import { numberLabel } from '../format';
+import { numberLabel } from '../labels/format';
 import { cellText, columnLabel, type Cells } from './columns';
 import { cellLabel, headingFacts } from './labels';
 import type { Layout, Line } from './layout';

@@ -1,5 +1,5 @@
 import { TYPE_SCALE } from '@/constants/typeScale';
-import { numberLabel } from '../format';
+import { numberLabel } from '../labels/format';
 import { columnLabel, isFigure, isMoney, type Cells, type ColumnKey } from './columns';
 import { cellLabel } from './labels';
 import type { Table } from './layout';

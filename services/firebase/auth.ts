@@ -6,7 +6,7 @@ import {
   signOut,
   type Auth,
 } from 'firebase/auth';
-import { STORAGE_KEYS } from '@/lib/stored';
+import { STORAGE_KEYS } from '@/lib/storage/stored';
 import type { TextStore } from './sessionVault';
 
 export type AuthFailure =

@@ -12,7 +12,7 @@ import { isPresent } from '@/domain/lists';
 import type { CollectionName, Collections } from '@/domain/records/collections';
 import type { Preferences } from '@/domain/records/people';
 import { Refusal } from '@/domain/refusal';
-import { mergeRows, splitSelection, type Selection } from '@/lib/selection';
+import { mergeRows, splitSelection, type Selection } from '@/lib/lists/selection';
 import type { Subscribe } from '../keepListening';
 import { toQuery } from './toQuery';
 

@@ -1,6 +1,6 @@
 import { chunk } from '@/domain/lists';
-import { oneAtATime } from '@/lib/oneAtATime';
-import { STORAGE_KEYS } from '@/lib/stored';
+import { oneAtATime } from '@/lib/async/oneAtATime';
+import { STORAGE_KEYS } from '@/lib/storage/stored';
 
 export interface TextStore {
   getItem: (key: string) => Promise<string | null>;

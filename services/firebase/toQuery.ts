@@ -12,7 +12,7 @@ import {
   type QueryConstraint,
 } from 'firebase/firestore';
 import type { CollectionName, Collections } from '@/domain/records/collections';
-import { definedEntries, type Selection } from '@/lib/selection';
+import { definedEntries, type Selection } from '@/lib/lists/selection';
 
 export function toQuery<Name extends CollectionName>(
   firestore: Firestore,

@@ -1,4 +1,4 @@
-import { dayLabel } from '@/lib/format';
+import { dayLabel } from '@/lib/labels/format';
 import { expect, test } from '../support/browserTest';
 
 async function openGuardedDesk(brokerage) {

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { cacheKey } from '@/lib/cacheKey';
-import { COPY_CHARACTERS, packCopy, unpackCopy } from '@/lib/offlineCopy';
+import { cacheKey } from '@/lib/storage/cacheKey';
+import { COPY_CHARACTERS, packCopy, unpackCopy } from '@/lib/storage/offlineCopy';
 import { remember, resetCache, useCacheStore } from '@/stores/cache';
 
 const NOW = Date.parse('2027-01-07T12:00:00Z');

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
-import { indexSymbols, listSymbols, pricesOf } from '@/lib/quotes';
-import { closesOf, nearestTo, plot } from '@/lib/sparkline';
+import { indexSymbols, listSymbols, pricesOf } from '@/lib/quotes/quotes';
+import { closesOf, nearestTo, plot } from '@/lib/quotes/sparkline';
 
 const day = '2024-03-05';
 const at = (time) => Date.parse(`${day}T${time}:00Z`);

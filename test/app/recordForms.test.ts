@@ -7,7 +7,7 @@ import { dealerForm } from '@/lib/forms/dealer';
 import { groupForm } from '@/lib/forms/group';
 import { officeForm } from '@/lib/forms/office';
 import { safeVersion } from '@/lib/forms/recordForm';
-import { matching } from '@/lib/matching';
+import { matching } from '@/lib/lists/matching';
 
 const id = randomUUID();
 const FORMS = {

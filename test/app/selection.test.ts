@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { mergeRows, splitSelection, withinOffices } from '@/lib/selection';
+import { mergeRows, splitSelection, withinOffices } from '@/lib/lists/selection';
 
 const names = (prefix, count) => Array.from({ length: count }, (_, index) => `${prefix}${index}`);
 const pairsOf = ({ anyOf }) =>

@@ -1,8 +1,8 @@
 import { FirebaseError } from 'firebase/app';
 import { expect, test } from 'vitest';
 import { Refusal } from '@/domain/refusal';
-import { writeFailureMessage } from '@/lib/failures';
-import { numberLabel } from '@/lib/format';
+import { writeFailureMessage } from '@/lib/labels/failures';
+import { numberLabel } from '@/lib/labels/format';
 import { postingFormSchema } from '@/lib/forms/posting';
 import { authFailureOf } from '@/services/firebase/auth';
 

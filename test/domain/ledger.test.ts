@@ -5,7 +5,7 @@ import { postingTerms } from '@/domain/ledger/orders';
 import { attempt, Refusal } from '@/domain/refusal';
 import { parseOrRefuse } from '@/domain/schemas/parse';
 import { postingEntrySchema } from '@/domain/schemas/posting';
-import { situation } from './markets';
+import { accountState } from './markets';
 
 const DISABLED = { status: 'disabled' };
 const NO_RATE = { usedMargin: null };
@@ -29,7 +29,7 @@ test.for([
   ['no objection', 'deposit', '1', { ...NO_RATE, heldEvents: 1, sourceSilent: true }],
   ['no objection', 'credit_in', '1', { creditMinor: -500 }],
 ] as const)('%s: a %s of %s with %j', ([verdict, type, amount, state]) => {
-  const before = situation({ balanceMinor: 50000, creditMinor: 10000, ...state });
+  const before = accountState({ balanceMinor: 50000, creditMinor: 10000, ...state });
   const decision = attempt(() =>
     decideOrder(before, postingTerms(parseOrRefuse(postingEntrySchema, { type, amount }), 'USD')),
   );

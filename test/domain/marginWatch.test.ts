@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { toMinor } from '@/domain/money';
 import { depositToEndCall } from '@/domain/risk/watch';
-import { marginStateOf } from '@/domain/valuation/standing';
+import { marginStateOf } from '@/domain/valuation/account';
 import { diceOf, riskModel } from '../support/riskModel';
 import { cfd, forex } from '../support/symbols';
 
@@ -101,7 +101,7 @@ const forSeeds = (numRuns, check) =>
   );
 
 describe('the watch equals valuing every account', () => {
-  test('over random books and price paths', () => {
+  test('over random subledgers and price paths', () => {
     const states = new Set();
     forSeeds(30, (dice) => {
       const model = randomBook(
@@ -142,7 +142,7 @@ describe('the watch equals valuing every account', () => {
 });
 
 describe('the deposit that ends a call', () => {
-  const standingOf = (currency, floatingPl, usedMargin, marginCallPct = '100') => ({
+  const valuationOf = (currency, floatingPl, usedMargin, marginCallPct = '100') => ({
     balanceMinor: 0,
     creditMinor: 0,
     currency,
@@ -158,17 +158,17 @@ describe('the deposit that ends a call', () => {
     ['JPY', '-0.5', '1100', '1101'],
     ['KWD', '0.004', '10', '10.000'],
   ])('in %s with equity %s on a margin of %s is %s', (currency, equity, margin, deposit) => {
-    expect(depositToEndCall(standingOf(currency, equity, margin))).toBe(deposit);
+    expect(depositToEndCall(valuationOf(currency, equity, margin))).toBe(deposit);
   });
 
   test('is enough, and a cent less is not', () => {
     forSeeds(300, (dice) => {
       const [pct, margin] = [dice.pick(['0', '50', '120.5']), dice.between(1, 1e6).toFixed(2)];
       const equity = ((margin * pct) / 100 - dice.between(1, 1e4)).toFixed(dice.pick([0, 2, 9]));
-      const standing = standingOf('USD', equity, margin, pct);
-      const balanceMinor = toMinor(depositToEndCall(standing), 'USD');
-      expect(marginStateOf({ ...standing, balanceMinor })).not.toBe('call');
-      expect(marginStateOf({ ...standing, balanceMinor: balanceMinor - 1 })).toBe('call');
+      const valuation = valuationOf('USD', equity, margin, pct);
+      const balanceMinor = toMinor(depositToEndCall(valuation), 'USD');
+      expect(marginStateOf({ ...valuation, balanceMinor })).not.toBe('call');
+      expect(marginStateOf({ ...valuation, balanceMinor: balanceMinor - 1 })).toBe('call');
     });
   });
 });

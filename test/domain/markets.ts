@@ -16,7 +16,7 @@ export function marketOf(prices = {}, ...specs) {
 export const leg = ({ symbol, contractSize }, side, volume, openPrice) =>
   legOf({ symbol, contractSize, side, volume, openPrice });
 
-export const situation = (fields = {}) => ({
+export const accountState = (fields = {}) => ({
   currency: 'USD',
   balanceMinor: 0,
   creditMinor: 0,

@@ -55,42 +55,42 @@ test('changing packed legs in place equals unpacking them all', () => {
 
 test('a slice equals that of the whole ranking, with ties and with prices and rates missing', () => {
   const market = marketOf({ EURUSD: '1.1', USDJPY: ['150.12', '150.14'], ZARMXN: '1.2' });
-  const books = [
+  const subledgers = [
     ['USD', 'USD'],
     ['EUR', 'JPY'],
     ['JPY', 'EUR'],
     ['KWD', 'USD'],
   ].map(([currency, baseCurrency]) => ({ group: { currency }, office: { baseCurrency } }));
-  const stake = fc.record({
-    book: fc.constantFrom(...books),
+  const account = fc.record({
+    subledger: fc.constantFrom(...subledgers),
     bookedMinor: fc.oneof(fc.constantFrom(0, 1, -1, 2 ** 53 - 1, 2 ** 53 - 2), fc.integer()),
     legs: legsOf('EURUSD', 'USDJPY', 'ZARMXN', 'GBPUSD').map((all) => addLegs([], all)),
   });
 
-  const some = fc.array(stake, { size: 'medium', maxLength: 30 });
+  const some = fc.array(account, { size: 'medium', maxLength: 30 });
   fc.assert(
     fc.property(some, fc.nat(32), fc.nat(8), (drawn, start, extra) => {
-      const stakes = drawn.map((one, number) => ({ ...one, number }));
+      const accounts = drawn.map((one, number) => ({ ...one, number }));
       const slice = [start, start + extra + 1];
-      expect(rankSlice(stakes, slice, 'USD', market)).toEqual(
-        rankAll(stakes, 'USD', market).slice(...slice),
+      expect(rankSlice(accounts, slice, 'USD', market)).toEqual(
+        rankAll(accounts, 'USD', market).slice(...slice),
       );
     }),
     SEEDED,
   );
 });
 
-test('a slice deep in a long ranking values few stakes exactly', () => {
+test('a slice deep in a long ranking values few accounts exactly', () => {
   const market = marketOf({ EURUSD: '1.1' });
-  const book = { group: { currency: 'EUR' }, office: { baseCurrency: 'EUR' } };
-  const stakes = Array.from({ length: 1000 }, (_, n) => ({
-    book,
+  const subledger = { group: { currency: 'EUR' }, office: { baseCurrency: 'EUR' } };
+  const accounts = Array.from({ length: 1000 }, (_, n) => ({
+    subledger,
     number: n,
     bookedMinor: n,
     legs: [],
   }));
   const convert = vi.spyOn(market, 'convert');
-  expect(rankSlice(stakes, [500, 502], 'USD', market)).toMatchObject([
+  expect(rankSlice(accounts, [500, 502], 'USD', market)).toMatchObject([
     { number: 499 },
     { number: 498 },
   ]);

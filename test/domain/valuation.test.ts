@@ -1,13 +1,13 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { decimal, sumDecimals } from '@/domain/decimal';
-import { totalsOf, valueBook } from '@/domain/status/totals';
+import { totalsOf, valueSubledger } from '@/domain/status/totals';
 import { floatingPlOf } from '@/domain/valuation/floating';
 import { addLegs, negateLeg, packLegs } from '@/domain/valuation/legs';
 import { usedMarginOf } from '@/domain/valuation/margin';
-import { figuresOf, marginStateOf, standingOf } from '@/domain/valuation/standing';
+import { figuresOf, marginStateOf, valuationOf } from '@/domain/valuation/account';
 import { cfd, forex } from '../support/symbols';
-import { leg, marketOf, situation } from './markets';
+import { leg, marketOf, accountState } from './markets';
 
 const EURUSD = forex('EURUSD');
 const TERMS = { currency: 'USD', leverage: 100, hedging: 'both', marginCallPct: '100' } as const;
@@ -87,7 +87,7 @@ test.for([
   ['safe', null, { usedMargin: '0', balanceMinor: -1 }],
   ['unknown', null, { floatingPl: null }],
 ] as const)('an account is %s at a printed level of %s', ([state, level, fields]) => {
-  const account = situation({ usedMargin: '1000', ...fields });
+  const account = accountState({ usedMargin: '1000', ...fields });
   expect([marginStateOf(account), figuresOf(account).marginLevelPct]).toEqual([state, level]);
 });
 
@@ -98,13 +98,13 @@ test.for([
   'with no %s, equity is n/a and never 0',
   ([, market, currency, missing, usedMargin]) => {
     const legs = packLegs([leg(EURUSD, 'buy', '1', '1.1')]);
-    const standing = standingOf(
+    const valuation = valuationOf(
       { balanceMinor: 100, creditMinor: 0, legs },
       { ...TERMS, currency },
       market,
     );
-    expect(standing.missing).toEqual(missing);
-    expect(figuresOf(standing)).toMatchObject({
+    expect(valuation.missing).toEqual(missing);
+    expect(figuresOf(valuation)).toMatchObject({
       balance: '1.00',
       floatingPl: null,
       equity: null,
@@ -114,21 +114,25 @@ test.for([
 );
 
 describe('totals', () => {
-  const bookOf = (currency, baseCurrency, legs, market) => {
-    const book = { group: { currency }, office: { baseCurrency } };
-    return valueBook({ book, legs, balanceMinor: 0, creditMinor: 0, accounts: 1 }, 0, market);
+  const subledgerOf = (currency, baseCurrency, legs, market) => {
+    const subledger = { group: { currency }, office: { baseCurrency } };
+    return valueSubledger(
+      { subledger, legs, balanceMinor: 0, creditMinor: 0, accounts: 1 },
+      0,
+      market,
+    );
   };
 
   test('go from the quote currency to the account’s, and from there to the office’s', () => {
     const market = marketOf({ EURUSD: '1.25', EURGBP: '0.5', GBPUSD: '1' });
-    const book = bookOf('EUR', 'GBP', [leg(EURUSD, 'buy', '1', '1.24')], market);
-    expect(totalsOf([book], 'GBP', market).floatingPl).toBe('400.00');
+    const subledger = subledgerOf('EUR', 'GBP', [leg(EURUSD, 'buy', '1', '1.24')], market);
+    expect(totalsOf([subledger], 'GBP', market).floatingPl).toBe('400.00');
   });
 
   test('are rounded once, after adding', () => {
     const market = marketOf({ EURUSD: '1.100004' });
-    const book = bookOf('USD', 'USD', [leg(EURUSD, 'buy', '0.01', '1.1')], market);
-    expect(totalsOf([book], 'USD', market).equity).toBe('0.00');
-    expect(totalsOf([book, book], 'USD', market).equity).toBe('0.01');
+    const subledger = subledgerOf('USD', 'USD', [leg(EURUSD, 'buy', '0.01', '1.1')], market);
+    expect(totalsOf([subledger], 'USD', market).equity).toBe('0.00');
+    expect(totalsOf([subledger, subledger], 'USD', market).equity).toBe('0.01');
   });
 });

@@ -3,9 +3,9 @@ import { decimal, roundTo } from '@/domain/decimal';
 import { toMinor } from '@/domain/money';
 import { floatingPlOf } from '@/domain/valuation/floating';
 import { usedMarginOf } from '@/domain/valuation/margin';
-import { figuresOf, marginLevelPctOf } from '@/domain/valuation/standing';
+import { figuresOf, marginLevelPctOf } from '@/domain/valuation/account';
 import { cfd, forex } from '../support/symbols';
-import { leg, marketOf, situation } from './markets';
+import { leg, marketOf, accountState } from './markets';
 
 /*
  * Figures that others have published.
@@ -78,7 +78,7 @@ test.for([
   ['SearchFX', '79.9', '10000', '-9201', '1000'],
 ] as const)('%s: a margin level of %s', (row) => {
   const [, printed, balance, floatingPl, usedMargin, equity, tolerance] = row;
-  const account = situation({ balanceMinor: toMinor(balance, 'USD'), floatingPl, usedMargin });
+  const account = accountState({ balanceMinor: toMinor(balance, 'USD'), floatingPl, usedMargin });
   if (equity) expect(figuresOf(account).equity).toBe(equity);
   expectPrinted(marginLevelPctOf(account), printed, tolerance);
 });

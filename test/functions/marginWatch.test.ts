@@ -1,7 +1,7 @@
 import { expect } from 'vitest';
-import { marginStateOf, standingOf } from '@/domain/valuation/standing';
-import { readMarket } from '@/functions/src/store/market';
-import { Reader } from '@/functions/src/store/Reader';
+import { marginStateOf, valuationOf } from '@/domain/valuation/account';
+import { readMarket } from '@/functions/src/market/read';
+import { Reader } from '@/functions/src/database/Reader';
 import { diceOf } from '../support/riskModel';
 import { test } from '../support/serverTest';
 import { cfd, forex } from '../support/symbols';
@@ -170,7 +170,7 @@ test('over a random history its pages equal valuing every account, worst first',
     const groups = await brokerage.list('groups');
     const expected = (await brokerage.list('accounts')).flatMap((account) => {
       const group = groups.find(({ id }) => id === account.groupId);
-      const state = marginStateOf(standingOf(account, group, market));
+      const state = marginStateOf(valuationOf(account, group, market));
       return state === 'safe' ? [] : `${account.number} ${state}`;
     });
     expect(rows.map(({ number, state }) => `${number} ${state}`).sort()).toEqual(expected.sort());

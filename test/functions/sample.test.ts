@@ -6,9 +6,9 @@ import { seedSample } from '@/dev/sample/seed';
 import { connectServer } from '@/dev/stack/server';
 import { unique } from '@/domain/lists';
 import { LOG_TYPES } from '@/domain/records/history';
-import { marginStateOf, standingOf } from '@/domain/valuation/standing';
-import { readMarket } from '@/functions/src/store/market';
-import { Reader } from '@/functions/src/store/Reader';
+import { marginStateOf, valuationOf } from '@/domain/valuation/account';
+import { readMarket } from '@/functions/src/market/read';
+import { Reader } from '@/functions/src/database/Reader';
 
 const NOW = '2026-03-10T00:20:00.000Z';
 const { app, server } = connectServer({
@@ -52,7 +52,7 @@ test('two sample accounts are in margin call and three are near it', async () =>
   const market = await readMarket(reader);
   const states = await Promise.all(
     accounts.map(async (account) =>
-      marginStateOf(standingOf(account, await reader.require('groups', account.groupId), market)),
+      marginStateOf(valuationOf(account, await reader.require('groups', account.groupId), market)),
     ),
   );
   expect(

@@ -1,5 +1,5 @@
 import { describe, expect } from 'vitest';
-import { figuresOf } from '@/domain/valuation/standing';
+import { figuresOf } from '@/domain/valuation/account';
 import { openBrokerage } from '../support/brokerage';
 import { test } from '../support/serverTest';
 import { allRows, times, tradingDesk } from './scenes';

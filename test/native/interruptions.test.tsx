@@ -8,9 +8,9 @@ import { useSessionStore } from '@/stores/session';
 import { useDraftStore } from '@/stores/draft';
 import { useSendPosting } from '@/hooks/postings/useSendPosting';
 import { useUnknownOutcomes } from '@/hooks/postings/useUnknownOutcomes';
-import { useServerClock } from '@/hooks/queries/useServerClock';
+import { useServerClock } from '@/hooks/time/useServerClock';
 import { queryClient } from '@/hooks/queries/queryClient';
-import { ServicesContext } from '@/hooks/useServices';
+import { ServicesContext } from '@/hooks/session/useServices';
 import { DealerContext } from '@/hooks/session/useDealer';
 import { textStore } from '../support/phoneStorage';
 

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { definedEntries, mergeRows } from '@/lib/selection';
+import { definedEntries, mergeRows } from '@/lib/lists/selection';
 import { textStore } from '../support/phoneStorage';
 
 export const book = JSON.parse(readFileSync('.cache/native-book.json', 'utf8'));

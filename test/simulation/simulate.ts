@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { marginStateOf } from '@/domain/valuation/standing';
+import { marginStateOf } from '@/domain/valuation/account';
 import { dump } from '../support/dump';
 import { cfd } from '../support/symbols';
 import { differencesIn } from '../support/verify';

@@ -1,4 +1,4 @@
-import { requireKnownFormat } from '@/functions/src/store/format';
+import { requireKnownFormat } from '@/functions/src/upgrade/format';
 
 /** An office with one of everything that an office can have, all made through the real handlers. */
 export async function furnishOffice(brokerage, code, lastName) {

@@ -1,13 +1,13 @@
 import { decimal } from '@/domain/decimal';
-import { afterMoney, afterTrade, EMPTY_BOOKS } from '@/domain/ledger/accountBooks';
+import { afterMoney, afterTrade, EMPTY_BOOKS } from '@/domain/ledger/mismatch';
 import { amountText, toMinor } from '@/domain/money';
 import { findAtRisk } from '@/domain/risk/watch';
 import { legOf, unpackLegs } from '@/domain/valuation/legs';
 import { Market } from '@/domain/valuation/Market';
-import { equityOf, marginStateOf, standingOf } from '@/domain/valuation/standing';
+import { equityOf, marginStateOf, valuationOf } from '@/domain/valuation/account';
 import { seededRandom } from '../bench/book/random';
 
-/** A book and its market, in memory. */
+/** Some accounts and their market, in memory. */
 export function riskModel(symbols) {
   const specs = new Map(symbols.map((spec) => [spec.symbol, spec]));
   const ticks = new Map();
@@ -16,7 +16,7 @@ export function riskModel(symbols) {
   let clockMs = 0;
 
   const market = () => new Market([...specs.values()], [...ticks.values()], clockMs);
-  const standingAt = (account, at) => standingOf(account, groups[account.groupId], at);
+  const valuationAt = (account, at) => valuationOf(account, groups[account.groupId], at);
   const change = (id, changes) => (accounts[id] = { ...accounts[id], ...changes });
 
   const model = {
@@ -51,25 +51,25 @@ export function riskModel(symbols) {
     },
     /** Posts what brings the account to about this margin level, if it can be valued. */
     fundTo(id, levelPct) {
-      const standing = standingAt(accounts[id], market());
-      if (marginStateOf(standing) === 'unknown') return;
-      const equity = decimal(standing.usedMargin).times(levelPct).div(100);
-      const { currency } = standing;
-      model.post(id, toMinor(amountText(equity.minus(equityOf(standing)), currency), currency));
+      const valuation = valuationAt(accounts[id], market());
+      if (marginStateOf(valuation) === 'unknown') return;
+      const equity = decimal(valuation.usedMargin).times(levelPct).div(100);
+      const { currency } = valuation;
+      model.post(id, toMinor(amountText(equity.minus(equityOf(valuation)), currency), currency));
     },
     /** What valuing every account finds. */
     everyoneAtRisk() {
       const now = market();
       return accounts
-        .map((one) => `${one.number} ${marginStateOf(standingAt(one, now))}`)
+        .map((one) => `${one.number} ${marginStateOf(valuationAt(one, now))}`)
         .filter((row) => !row.endsWith('safe'));
     },
     look() {
-      const books = groups.map((group) => ({ group }));
+      const subledgers = groups.map((group) => ({ group }));
       const listings = accounts.map((one) => ({
         ...one,
         legs: unpackLegs(one.legs),
-        book: books[one.groupId],
+        subledger: subledgers[one.groupId],
       }));
       return findAtRisk(listings, market()).map(
         ({ account, state }) => `${account.number} ${state}`,

@@ -1,10 +1,10 @@
 import { AuditView } from '@/components/audit/AuditView';
-import { AdminOnly } from '@/components/common/AdminOnly';
+import { Permitted } from '@/components/common/Permitted';
 
 export default function AuditRoute() {
   return (
-    <AdminOnly>
+    <Permitted to="manage-team">
       <AuditView />
-    </AdminOnly>
+    </Permitted>
   );
 }

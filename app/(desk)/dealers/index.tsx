@@ -1,10 +1,10 @@
-import { AdminOnly } from '@/components/common/AdminOnly';
+import { Permitted } from '@/components/common/Permitted';
 import { TeamView } from '@/components/team/TeamView';
 
 export default function TeamRoute() {
   return (
-    <AdminOnly>
+    <Permitted to="manage-team">
       <TeamView />
-    </AdminOnly>
+    </Permitted>
   );
 }

@@ -1,10 +1,10 @@
-import { AdminOnly } from '@/components/common/AdminOnly';
+import { Permitted } from '@/components/common/Permitted';
 import { DealerFormView } from '@/components/team/DealerFormView';
 
 export default function NewDealerRoute() {
   return (
-    <AdminOnly>
+    <Permitted to="manage-team">
       <DealerFormView />
-    </AdminOnly>
+    </Permitted>
   );
 }

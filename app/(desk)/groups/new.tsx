@@ -1,12 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
-import { AdminOnly } from '@/components/common/AdminOnly';
+import { Permitted } from '@/components/common/Permitted';
 import { GroupFormView } from '@/components/directory/forms/GroupFormView';
 
 export default function NewGroupRoute() {
   const { officeId } = useLocalSearchParams<{ officeId?: string }>();
   return (
-    <AdminOnly>
+    <Permitted to="manage-offices">
       <GroupFormView officeId={officeId} />
-    </AdminOnly>
+    </Permitted>
   );
 }

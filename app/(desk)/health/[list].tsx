@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { AdminOnly } from '@/components/common/AdminOnly';
+import { Permitted } from '@/components/common/Permitted';
 import { HealthListView } from '@/components/health/HealthListView';
 import { NotFoundView } from '@/components/shell/DeadEnds';
 import { keysOf } from '@/domain/lists';
@@ -8,5 +8,7 @@ import { HEALTH_LISTS } from '@/hooks/queries/health';
 export default function HealthListRoute() {
   const { list } = useLocalSearchParams<{ list: string }>();
   const name = keysOf(HEALTH_LISTS).find((known) => known === list);
-  return <AdminOnly>{name ? <HealthListView name={name} /> : <NotFoundView />}</AdminOnly>;
+  return (
+    <Permitted to="reconcile">{name ? <HealthListView name={name} /> : <NotFoundView />}</Permitted>
+  );
 }

@@ -1,10 +1,10 @@
-import { AdminOnly } from '@/components/common/AdminOnly';
+import { Permitted } from '@/components/common/Permitted';
 import { HealthView } from '@/components/health/HealthView';
 
 export default function HealthRoute() {
   return (
-    <AdminOnly>
+    <Permitted to="reconcile">
       <HealthView />
-    </AdminOnly>
+    </Permitted>
   );
 }

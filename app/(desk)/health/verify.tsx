@@ -1,10 +1,10 @@
-import { AdminOnly } from '@/components/common/AdminOnly';
+import { Permitted } from '@/components/common/Permitted';
 import { VerifyView } from '@/components/health/VerifyView';
 
 export default function VerifyRoute() {
   return (
-    <AdminOnly>
+    <Permitted to="reconcile">
       <VerifyView />
-    </AdminOnly>
+    </Permitted>
   );
 }

@@ -1,11 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
-import { AdminOnly } from '@/components/common/AdminOnly';
+import { Permitted } from '@/components/common/Permitted';
 import { HeldEventView } from '@/components/health/HeldEvents';
 
 export default function HeldEventRoute() {
   return (
-    <AdminOnly>
+    <Permitted to="reconcile">
       <HeldEventView id={useLocalSearchParams<{ id: string }>().id} />
-    </AdminOnly>
+    </Permitted>
   );
 }

@@ -1,10 +1,10 @@
-import { AdminOnly } from '@/components/common/AdminOnly';
+import { Permitted } from '@/components/common/Permitted';
 import { OfficeFormView } from '@/components/directory/forms/OfficeFormView';
 
 export default function NewOfficeRoute() {
   return (
-    <AdminOnly>
+    <Permitted to="manage-offices">
       <OfficeFormView />
-    </AdminOnly>
+    </Permitted>
   );
 }

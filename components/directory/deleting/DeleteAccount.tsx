@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { holdsNothing } from '@/domain/locks';
 import type { Account } from '@/domain/records/directory';
 import { t } from '@/i18n';
-import { accountLabel } from '@/lib/directoryLabels';
+import { accountLabel } from '@/lib/labels/directory';
 import { DeleteButton } from './DeleteButton';
 import { RefusedSheet } from './RefusedSheet';
 

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useCommand } from '@/hooks/mutations/useCommand';
-import { useAnnounce } from '@/hooks/useAnnounce';
+import { useAnnounce } from '@/hooks/device/useAnnounce';
 import { t } from '@/i18n';
-import { isRefused } from '@/lib/failures';
+import { isRefused } from '@/lib/labels/failures';
 import { ConfirmSheet } from '../../common/ConfirmSheet';
 import { Button } from '../../ui/Button';
 

@@ -1,7 +1,7 @@
 import { fullName, type Client } from '@/domain/records/directory';
 import { useLiveList } from '@/hooks/live/useLive';
 import { t } from '@/i18n';
-import { inDirectoryOrder } from '@/lib/directoryLists';
+import { inDirectoryOrder } from '@/lib/lists/directory';
 import { goBack } from '../../common/Screen';
 import { accountNumbersLabel } from '../rows';
 import { DeleteButton } from './DeleteButton';

@@ -5,7 +5,7 @@ import { lockedAccountFields } from '@/domain/locks';
 import { ACCOUNT_STATUSES } from '@/domain/records/directory';
 import { useRecordForm } from '@/hooks/forms/useRecordForm';
 import { useCommand } from '@/hooks/mutations/useCommand';
-import { useAnnounce } from '@/hooks/useAnnounce';
+import { useAnnounce } from '@/hooks/device/useAnnounce';
 import { t } from '@/i18n';
 import { accountForm } from '@/lib/forms/account';
 import { FormSegments } from '../../forms/FormSegments';

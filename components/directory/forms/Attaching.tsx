@@ -1,8 +1,8 @@
 import type { Account } from '@/domain/records/directory';
 import { usePagedList } from '@/hooks/queries/usePagedList';
 import { t } from '@/i18n';
-import { differenceLabel } from '@/lib/linkLabels';
-import { dotted, timeLabel } from '@/lib/format';
+import { differenceLabel } from '@/lib/labels/outbox';
+import { dotted, timeLabel } from '@/lib/labels/format';
 import { ConfirmSheet } from '../../common/ConfirmSheet';
 import { MoneyRow } from '../../transaction/MoneyRow';
 import { Notice } from '../../ui/Notice';

@@ -3,7 +3,7 @@ import { fullName } from '@/domain/records/directory';
 import { useRecordForm } from '@/hooks/forms/useRecordForm';
 import { useLikelyOffice } from '@/hooks/live/places';
 import { useCommand } from '@/hooks/mutations/useCommand';
-import { useAnnounce } from '@/hooks/useAnnounce';
+import { useAnnounce } from '@/hooks/device/useAnnounce';
 import { t } from '@/i18n';
 import { COUNTRY_CHOICES } from '@/lib/forms/choices';
 import { clientForm } from '@/lib/forms/client';

@@ -1,9 +1,9 @@
 import { lockedOfficeFields } from '@/domain/locks';
 import { useRecordForm } from '@/hooks/forms/useRecordForm';
 import { useCommand } from '@/hooks/mutations/useCommand';
-import { useAnnounce } from '@/hooks/useAnnounce';
+import { useAnnounce } from '@/hooks/device/useAnnounce';
 import { t } from '@/i18n';
-import { dotted } from '@/lib/format';
+import { dotted } from '@/lib/labels/format';
 import { CURRENCY_CHOICES } from '@/lib/forms/choices';
 import { officeForm } from '@/lib/forms/office';
 import { awaitAnswer } from '@/stores/awaited';

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import type { Collections } from '@/domain/records/collections';
 import { useDirectoryList } from '@/hooks/directory/useDirectoryList';
-import { useIsAdmin } from '@/hooks/session/useDealer';
-import { useDebounced } from '@/hooks/useDebounced';
-import type { Selection } from '@/lib/selection';
+import { useMay } from '@/hooks/session/useDealer';
+import { useDebounced } from '@/hooks/time/useDebounced';
+import type { Selection } from '@/lib/lists/selection';
 import { PickerField, PickerList } from '../../forms/PickerField';
 import type { FieldProps } from '../../ui/Field';
 import type { Option } from '../../ui/Segments';
@@ -31,7 +31,7 @@ function Records<Name extends Pickable>({
   typed,
   close,
 }: Props<Name> & { typed: string; close: () => void }) {
-  const isAdmin = useIsAdmin();
+  const managesOffices = useMay('manage-offices');
   const search = useDebounced(typed.trim());
   const reading = useDirectoryList(from, { officeId } as Selection<Name>['where'], search);
   const list: Pickable = from;
@@ -46,7 +46,7 @@ function Records<Name extends Pickable>({
       reading={{ ...reading, data: reading.data?.filter(accepts) }}
       optionOf={optionOf}
       value={chosen?.id ?? null}
-      empty={search === '' ? promptToCreate(from, isAdmin, create) : undefined}
+      empty={search === '' ? promptToCreate(from, managesOffices, create) : undefined}
       onPick={(record) => {
         close();
         onPick(record);

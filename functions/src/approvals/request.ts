@@ -2,9 +2,9 @@ import { minorText } from '@/domain/money';
 import type { Approval, ApprovalRequest, AuditAction } from '@/domain/records/controls';
 import type { Dealer } from '@/domain/records/people';
 import { audit } from '../audit';
-import { newId } from '../store/ids';
-import { uniqueKey } from '../store/uniqueKeys';
-import type { Work } from '../store/Work';
+import { newId } from '../database/ids';
+import { uniqueKey } from '../database/uniqueKeys';
+import type { Commit } from '../database/Commit';
 
 function factsOf(request: ApprovalRequest): Record<string, string | null> {
   if (request.kind === 'limit') return { approvalAbove: request.to, currency: request.currency };
@@ -13,13 +13,13 @@ function factsOf(request: ApprovalRequest): Record<string, string | null> {
 }
 
 export function auditApproval(
-  work: Work,
+  commit: Commit,
   dealer: Dealer,
   approval: Approval,
   action: AuditAction,
 ): void {
   const { request, state, decision } = approval;
-  audit(work, dealer, {
+  audit(commit, dealer, {
     subject: 'approval',
     subjectId: approval.id,
     label: request.kind === 'money' ? String(request.accountNumber) : request.officeCode,
@@ -36,7 +36,7 @@ export function auditApproval(
 
 /** Asking again for what is still pending gives the first request's id. */
 export async function requestApproval(
-  work: Work,
+  commit: Commit,
   maker: Dealer,
   subject: Pick<Approval, 'officeId' | 'accountId' | 'request'>,
 ): Promise<string> {
@@ -45,8 +45,8 @@ export async function requestApproval(
     request.kind === 'money'
       ? uniqueKey.request(request.order.transactionId)
       : uniqueKey.request(subject.officeId, request.from, request.to);
-  const claim = await work.get('uniqueKeys', key);
-  const earlier = claim && (await work.get('approvals', claim.ownerId));
+  const claim = await commit.get('uniqueKeys', key);
+  const earlier = claim && (await commit.get('approvals', claim.ownerId));
   if (earlier?.state === 'pending') return earlier.id;
 
   // A posting keeps one id from request to booking. A reversal can be asked for again, so cannot.
@@ -57,11 +57,11 @@ export async function requestApproval(
     state: 'pending',
     makerId: maker.id,
     makerEmail: maker.email,
-    createdAt: work.now,
+    createdAt: commit.now,
     decision: null,
   };
-  work.put('approvals', approval.id, approval);
-  work.put('uniqueKeys', key, { ownerId: approval.id });
-  auditApproval(work, maker, approval, 'request');
+  commit.put('approvals', approval.id, approval);
+  commit.put('uniqueKeys', key, { ownerId: approval.id });
+  auditApproval(commit, maker, approval, 'request');
   return approval.id;
 }

@@ -6,7 +6,7 @@ import { saveDealer } from '../directory/dealers';
 import { saveGroup } from '../directory/groups';
 import { saveOffice } from '../directory/offices';
 import { dismissHeldEvent, retryHeldEvents } from '../feed/review';
-import { markPostingEntered, resendPosting } from '../link/review';
+import { markPostingEntered, resendPosting } from '../outbox/review';
 import { postMoneyTransaction, resolvePosting } from '../postings/post';
 import { reverseTransaction } from '../postings/reverse';
 import { runReport } from '../reports/runReport';

@@ -1,11 +1,11 @@
-import { hasLiveSession, requireAdmin } from '@/domain/access';
+import { hasLiveSession, requirePermission } from '@/domain/access';
 import { CALLS, type CallName, type CallResult, type ParsedInput } from '@/domain/calls';
 import { LIMITS } from '@/domain/limits';
 import { attempt, Refusal } from '@/domain/refusal';
 import { parseOrRefuse } from '@/domain/schemas/parse';
 import { authoriseMalformedPosting } from '../postings/post';
 import type { Server } from '../server';
-import { Reader } from '../store/Reader';
+import { Reader } from '../database/Reader';
 import { HANDLERS } from './handlers';
 import { SignedOut } from './SignedOut';
 
@@ -25,7 +25,7 @@ export async function runCall<Name extends CallName>(
   const snapshot = await new Reader(server).collection('dealers').doc(caller.uid).get();
   const dealer = snapshot.data();
   if (!dealer || !hasLiveSession(dealer, caller.signedInAtSec)) throw new Refusal('not-allowed');
-  if (CALLS[name].role === 'admin') requireAdmin(dealer);
+  requirePermission(dealer, CALLS[name].permission);
 
   if (JSON.stringify(input ?? {}).length > LIMITS.requestCharacters) throw new Refusal('too-large');
   const context = { ...server, dealer, readTime: snapshot.readTime };

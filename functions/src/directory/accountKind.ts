@@ -3,20 +3,24 @@ import type { Account, AccountRef } from '@/domain/records/directory';
 import { fieldRefusal } from '@/domain/refusal';
 import { searchableClient } from '@/domain/search/tokens';
 import { changeBook } from '../ledger/membership';
-import { readdressDeliveries } from '../link/queue';
-import { uniqueKey, type Claim } from '../store/uniqueKeys';
-import type { Work } from '../store/Work';
+import { readdressDeliveries } from '../outbox/queue';
+import { uniqueKey, type Claim } from '../database/uniqueKeys';
+import type { Commit } from '../database/Commit';
 import type { RecordKind } from './save';
 
 /** A client lists its accounts, so that their numbers and logins find it. */
-async function relist(work: Work, { id, clientId }: Account, entry: AccountRef[]): Promise<void> {
-  const client = await work.require('clients', clientId);
+async function relist(
+  commit: Commit,
+  { id, clientId }: Account,
+  entry: AccountRef[],
+): Promise<void> {
+  const client = await commit.require('clients', clientId);
   const accounts = [...client.accounts.filter((other) => other.id !== id), ...entry].sort(
     (a, b) => a.number - b.number,
   );
   if (accounts.length > LIMITS.accountsPerClient)
     throw fieldRefusal('clientId', 'too-many-accounts');
-  work.patch('clients', clientId, { accounts, ...searchableClient(client, accounts) });
+  commit.patch('clients', clientId, { accounts, ...searchableClient(client, accounts) });
 }
 
 export const ACCOUNTS: RecordKind<'accounts'> = {
@@ -25,8 +29,8 @@ export const ACCOUNTS: RecordKind<'accounts'> = {
   officeOf: ({ officeId }) => officeId,
   labelOf: ({ number }) => String(number),
 
-  async auditedOf({ clientName: client, groupId, type, status, source, login }, work) {
-    const { name: group } = await work.require('groups', groupId);
+  async auditedOf({ clientName: client, groupId, type, status, source, login }, commit) {
+    const { name: group } = await commit.require('groups', groupId);
     return { client, group, type, status, source, login };
   },
 
@@ -39,15 +43,15 @@ export const ACCOUNTS: RecordKind<'accounts'> = {
     return claims;
   },
 
-  async propagate(work, before, after) {
-    await changeBook(work, before, after);
-    if (before) await relist(work, before, []);
+  async propagate(commit, before, after) {
+    await changeBook(commit, before, after);
+    if (before) await relist(commit, before, []);
     if (!after) return;
 
-    await relist(work, after, [{ id: after.id, number: after.number, login: after.login }]);
-    const group = await work.require('groups', after.groupId);
-    if (!group.hasHadAccounts) work.patch('groups', group.id, { hasHadAccounts: true });
+    await relist(commit, after, [{ id: after.id, number: after.number, login: after.login }]);
+    const group = await commit.require('groups', after.groupId);
+    if (!group.hasHadAccounts) commit.patch('groups', group.id, { hasHadAccounts: true });
     if (before && (before.source !== after.source || before.login !== after.login))
-      await readdressDeliveries(work, after);
+      await readdressDeliveries(commit, after);
   },
 };

@@ -1,27 +1,28 @@
 import { requireOffice } from '@/domain/access';
 import type { ParsedInput } from '@/domain/calls';
-import { EMPTY_BOOKS } from '@/domain/ledger/accountBooks';
+import { EMPTY_BOOKS } from '@/domain/ledger/mismatch';
 import { holdsNothing, lockedAccountFields, requireUnchanged } from '@/domain/locks';
 import { FIRST_ACCOUNT_NUMBER, fullName } from '@/domain/records/directory';
-import { bookIdOf } from '@/domain/records/totals';
+import { subledgerIdOf } from '@/domain/records/totals';
 import { fieldRefusal, mustExist, Refusal } from '@/domain/refusal';
 import { searchableAccount } from '@/domain/search/tokens';
 import type { CallContext, Handler } from '../calls/context';
-import type { Work } from '../store/Work';
+import type { Commit } from '../database/Commit';
 import { ACCOUNTS } from './accountKind';
 import { deleteRecord, saveRecord } from './save';
 
 type AccountInput = ParsedInput<'createAccount'>;
 
-const readOwners = (work: Work, input: AccountInput) =>
-  Promise.all([work.require('clients', input.clientId), work.require('groups', input.groupId)]);
+const readOwners = (commit: Commit, input: AccountInput) =>
+  Promise.all([commit.require('clients', input.clientId), commit.require('groups', input.groupId)]);
 
-const authoriseOwners = (context: CallContext, input: AccountInput) => async (work: Work) => {
-  for (const { officeId } of await readOwners(work, input)) requireOffice(context.dealer, officeId);
+const authoriseOwners = (context: CallContext, input: AccountInput) => async (commit: Commit) => {
+  for (const { officeId } of await readOwners(commit, input))
+    requireOffice(context.dealer, officeId);
 };
 
-async function placementOf(work: Work, input: AccountInput, number: number) {
-  const [client, group] = await readOwners(work, input);
+async function placementOf(commit: Commit, input: AccountInput, number: number) {
+  const [client, group] = await readOwners(commit, input);
   if (client.officeId !== group.officeId) throw fieldRefusal('groupId', 'other-office');
   return {
     ...input,
@@ -29,7 +30,7 @@ async function placementOf(work: Work, input: AccountInput, number: number) {
     clientName: fullName(client),
     officeId: group.officeId,
     currency: group.currency,
-    bookId: bookIdOf(group.id, input.type),
+    bookId: subledgerIdOf(group.id, input.type),
     ...searchableAccount(client, { ...input, number }),
   };
 }
@@ -37,12 +38,16 @@ async function placementOf(work: Work, input: AccountInput, number: number) {
 export const createAccount: Handler<'createAccount'> = (context, input) =>
   saveRecord<'accounts', { number: number }>(context, ACCOUNTS, input, {
     authorise: authoriseOwners(context, input),
-    async decide(work) {
-      const counter = await work.get('counters', 'accounts');
+    async decide(commit) {
+      const counter = await commit.get('counters', 'accounts');
       const number = (counter?.last ?? FIRST_ACCOUNT_NUMBER - 1) + 1;
-      work.put('counters', 'accounts', { last: number });
+      commit.put('counters', 'accounts', { last: number });
       return {
-        content: { ...EMPTY_BOOKS, ...(await placementOf(work, input, number)), status: 'active' },
+        content: {
+          ...EMPTY_BOOKS,
+          ...(await placementOf(commit, input, number)),
+          status: 'active',
+        },
         number,
       };
     },
@@ -51,10 +56,10 @@ export const createAccount: Handler<'createAccount'> = (context, input) =>
 export const saveAccount: Handler<'saveAccount'> = (context, input) =>
   saveRecord(context, ACCOUNTS, input, {
     authorise: authoriseOwners(context, input),
-    async decide(work, found) {
+    async decide(commit, found) {
       const before = mustExist(found);
       requireUnchanged(lockedAccountFields(before), before, input);
-      const group = await work.require('groups', input.groupId);
+      const group = await commit.require('groups', input.groupId);
       if (group.officeId !== before.officeId || group.currency !== before.currency) {
         const groupId = group.officeId === before.officeId ? 'other-currency' : 'other-office';
         throw new Refusal('field-locked', { fields: { groupId } });
@@ -62,7 +67,7 @@ export const saveAccount: Handler<'saveAccount'> = (context, input) =>
       return {
         content: {
           ...before,
-          ...(await placementOf(work, input, before.number)),
+          ...(await placementOf(commit, input, before.number)),
           status: input.status,
         },
       };
@@ -70,9 +75,9 @@ export const saveAccount: Handler<'saveAccount'> = (context, input) =>
   });
 
 export const deleteAccount: Handler<'deleteAccount'> = (context, { id }) =>
-  deleteRecord(context, ACCOUNTS, id, async (account, work) => {
+  deleteRecord(context, ACCOUNTS, id, async (account, commit) => {
     // Any trade takes the account, which is held here, so this query needs no lock.
-    const anyPosition = work.collection('positions').where('accountId', '==', id).limit(1);
-    if (!holdsNothing(account) || (await work.unlocked.list(anyPosition)).length > 0)
+    const anyPosition = commit.collection('positions').where('accountId', '==', id).limit(1);
+    if (!holdsNothing(account) || (await commit.unlocked.list(anyPosition)).length > 0)
       throw new Refusal('account-not-empty');
   });

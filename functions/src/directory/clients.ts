@@ -4,7 +4,7 @@ import { fullName } from '@/domain/records/directory';
 import { Refusal } from '@/domain/refusal';
 import { searchableAccount, searchableClient } from '@/domain/search/tokens';
 import type { Handler } from '../calls/context';
-import { uniqueKey } from '../store/uniqueKeys';
+import { uniqueKey } from '../database/uniqueKeys';
 import { deleteRecord, saveRecord, type RecordKind } from './save';
 
 const CLIENTS: RecordKind<'clients'> = {
@@ -12,17 +12,17 @@ const CLIENTS: RecordKind<'clients'> = {
   subject: 'client',
   officeOf: ({ officeId }) => officeId,
   labelOf: fullName,
-  async auditedOf({ firstName, lastName, email, phone, country, idNumber, officeId }, work) {
-    const { code: office } = await work.require('offices', officeId);
+  async auditedOf({ firstName, lastName, email, phone, country, idNumber, officeId }, commit) {
+    const { code: office } = await commit.require('offices', officeId);
     return { firstName, lastName, email, phone, country, idNumber, office };
   },
   claimsOf: ({ officeId, email }) => [
     { key: uniqueKey.clientEmail(officeId, email), field: 'email', refusal: 'email-taken' },
   ],
-  async propagate(work, _before, client) {
+  async propagate(commit, _before, client) {
     if (!client) return;
     for (const account of client.accounts) {
-      work.patch('accounts', account.id, {
+      commit.patch('accounts', account.id, {
         clientName: fullName(client),
         ...searchableAccount(client, account),
       });
@@ -33,9 +33,9 @@ const CLIENTS: RecordKind<'clients'> = {
 export const saveClient: Handler<'saveClient'> = (context, input) =>
   saveRecord(context, CLIENTS, input, {
     authorise: () => requireOffice(context.dealer, input.officeId),
-    async decide(work, before) {
+    async decide(commit, before) {
       if (before) requireUnchanged(lockedClientFields(before), before, input);
-      await work.require('offices', input.officeId);
+      await commit.require('offices', input.officeId);
       const accounts = before?.accounts ?? [];
       return { content: { ...input, accounts, ...searchableClient(input, accounts) } };
     },

@@ -2,10 +2,10 @@ import type { Dealer } from '@/domain/records/people';
 import { Refusal } from '@/domain/refusal';
 import type { Handler } from '../calls/context';
 import type { Server } from '../server';
-import { newId } from '../store/ids';
-import { Reader } from '../store/Reader';
-import { uniqueKey } from '../store/uniqueKeys';
-import { Work } from '../store/Work';
+import { newId } from '../database/ids';
+import { Reader } from '../database/Reader';
+import { uniqueKey } from '../database/uniqueKeys';
+import { Commit } from '../database/Commit';
 import { saveRecord, writeRecord, type RecordKind } from './save';
 import { requireFreeEmail, syncSignIn } from './signIns';
 
@@ -14,8 +14,8 @@ const DEALERS: RecordKind<'dealers'> = {
   subject: 'dealer',
   officeOf: () => null,
   labelOf: ({ email }) => email,
-  async auditedOf({ email, role, officeIds, active }, work) {
-    const offices = (await work.getAll('offices', officeIds)).map(({ code }) => code).sort();
+  async auditedOf({ email, role, officeIds, active }, commit) {
+    const offices = (await commit.getAll('offices', officeIds)).map(({ code }) => code).sort();
     return { email, role, offices, active };
   },
   claimsOf: ({ email }) => [
@@ -33,19 +33,19 @@ const someAdmins = (reader: Reader) =>
     reader.collection('dealers').where('role', '==', 'admin').where('active', '==', true).limit(2),
   );
 
-export const hasTwoAdmins = async (work: Work): Promise<boolean> =>
-  (await someAdmins(work)).length > 1;
+export const hasTwoAdmins = async (commit: Commit): Promise<boolean> =>
+  (await someAdmins(commit)).length > 1;
 
 export const saveDealer: Handler<'saveDealer'> = async (context, input) => {
   await requireFreeEmail(context, input);
   const saved = await saveRecord(context, DEALERS, input, {
-    async decide(work, before) {
-      await Promise.all(input.officeIds.map((id) => work.require('offices', id)));
-      if (before && administers(before) && !administers(input) && !(await hasTwoAdmins(work)))
+    async decide(commit, before) {
+      await Promise.all(input.officeIds.map((id) => commit.require('offices', id)));
+      if (before && administers(before) && !administers(input) && !(await hasTwoAdmins(commit)))
         throw new Refusal('last-admin');
       const sessionsEndedAtSec = input.active
         ? (before?.sessionsEndedAtSec ?? NEVER_ENDED)
-        : Math.floor(work.nowMs / 1000);
+        : Math.floor(commit.nowMs / 1000);
       return { content: { ...input, sessionsEndedAtSec } };
     },
   });
@@ -58,11 +58,11 @@ export async function makeFirstAdmin(server: Server, email: string): Promise<str
   const claim = await new Reader(server).get('uniqueKeys', uniqueKey.dealerEmail(email));
   const id = claim?.ownerId ?? newId();
   await requireFreeEmail(server, { id, email });
-  await Work.run(server, async (work) => {
-    const admins = await someAdmins(work);
+  await Commit.run(server, async (commit) => {
+    const admins = await someAdmins(commit);
     if (admins.some((admin) => admin.id !== id)) throw new Refusal('not-allowed');
     if (admins.length > 0) return;
-    await writeRecord(work, null, DEALERS, id, {
+    await writeRecord(commit, null, DEALERS, id, {
       email,
       role: 'admin',
       officeIds: [],

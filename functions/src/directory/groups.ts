@@ -1,14 +1,14 @@
-import { requireAdmin, requireOffice } from '@/domain/access';
+import { requireOffice, requirePermission } from '@/domain/access';
 import { lockedGroupFields, requireUnchanged } from '@/domain/locks';
 import type { Group } from '@/domain/records/directory';
 import { searchable } from '@/domain/search/tokens';
 import type { Handler } from '../calls/context';
-import type { Work } from '../store/Work';
+import type { Commit } from '../database/Commit';
 import { saveRecord, type RecordKind } from './save';
 
-async function relist(work: Work, { id, officeId }: Group, entry: string[]): Promise<void> {
-  const { groupIds } = await work.require('offices', officeId);
-  work.patch('offices', officeId, {
+async function relist(commit: Commit, { id, officeId }: Group, entry: string[]): Promise<void> {
+  const { groupIds } = await commit.require('offices', officeId);
+  commit.patch('offices', officeId, {
     groupIds: [...groupIds.filter((other) => other !== id), ...entry],
   });
 }
@@ -18,14 +18,14 @@ const GROUPS: RecordKind<'groups'> = {
   subject: 'group',
   officeOf: ({ officeId }) => officeId,
   labelOf: ({ name }) => name,
-  async auditedOf({ name, officeId, currency, leverage, marginCallPct, hedging }, work) {
-    const { code: office } = await work.require('offices', officeId);
+  async auditedOf({ name, officeId, currency, leverage, marginCallPct, hedging }, commit) {
+    const { code: office } = await commit.require('offices', officeId);
     return { name, office, currency, leverage, marginCallPct, hedging };
   },
-  async propagate(work, before, after) {
+  async propagate(commit, before, after) {
     if (after && before?.officeId !== after.officeId) {
-      if (before) await relist(work, before, []);
-      await relist(work, after, [after.id]);
+      if (before) await relist(commit, before, []);
+      await relist(commit, after, [after.id]);
     }
   },
 };
@@ -33,12 +33,12 @@ const GROUPS: RecordKind<'groups'> = {
 export const saveGroup: Handler<'saveGroup'> = (context, input) =>
   saveRecord(context, GROUPS, input, {
     authorise() {
-      if (!input.updatedAt) requireAdmin(context.dealer);
+      if (!input.updatedAt) requirePermission(context.dealer, 'manage-offices');
       requireOffice(context.dealer, input.officeId);
     },
-    async decide(work, before) {
+    async decide(commit, before) {
       if (before) requireUnchanged(lockedGroupFields(before), before, input);
-      await work.require('offices', input.officeId);
+      await commit.require('offices', input.officeId);
       const hedging = input.hedging ?? before?.hedging ?? 'both';
       return {
         content: {

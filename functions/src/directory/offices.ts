@@ -6,8 +6,8 @@ import { searchable } from '@/domain/search/tokens';
 import { requestApproval } from '../approvals/request';
 import type { Actor } from '../audit';
 import type { Handler } from '../calls/context';
-import { uniqueKey } from '../store/uniqueKeys';
-import type { Work } from '../store/Work';
+import { uniqueKey } from '../database/uniqueKeys';
+import type { Commit } from '../database/Commit';
 import { hasTwoAdmins } from './dealers';
 import { saveRecord, writeRecord, type RecordKind } from './save';
 
@@ -25,20 +25,20 @@ const OFFICES: RecordKind<'offices'> = {
   claimsOf: ({ code }) => [
     { key: uniqueKey.officeCode(code), field: 'code', refusal: 'code-taken' },
   ],
-  async propagate(work, before, after) {
+  async propagate(commit, before, after) {
     if (before || !after) return;
-    const listed = (await work.get('meta', 'offices'))?.officeIds ?? [];
-    work.put('meta', 'offices', { officeIds: [...listed, after.id] });
+    const listed = (await commit.get('meta', 'offices'))?.officeIds ?? [];
+    commit.put('meta', 'offices', { officeIds: [...listed, after.id] });
   },
 };
 
 export const saveOffice: Handler<'saveOffice'> = (context, input) =>
   saveRecord<'offices', { approvalId?: string }>(context, OFFICES, input, {
-    async decide(work, before) {
+    async decide(commit, before) {
       const { id, code, name, baseCurrency, approvalAbove: to } = input;
       if (before) requireUnchanged(lockedOfficeFields(before), before, input);
       const from = before?.approvalAbove ?? null;
-      if (from === null && to !== null && !(await hasTwoAdmins(work)))
+      if (from === null && to !== null && !(await hasTwoAdmins(commit)))
         throw fieldRefusal('approvalAbove', 'needs-two-admins');
 
       const content = {
@@ -58,7 +58,7 @@ export const saveOffice: Handler<'saveOffice'> = (context, input) =>
         from,
         to,
       } as const;
-      const approvalId = await requestApproval(work, context.dealer, {
+      const approvalId = await requestApproval(commit, context.dealer, {
         officeId: id,
         accountId: null,
         request,
@@ -68,13 +68,13 @@ export const saveOffice: Handler<'saveOffice'> = (context, input) =>
   });
 
 export async function applyApprovedLimit(
-  work: Work,
+  commit: Commit,
   approver: Actor,
   officeId: string,
   request: Extract<ApprovalRequest, { kind: 'limit' }>,
 ): Promise<void> {
-  const office = await work.require('offices', officeId);
+  const office = await commit.require('offices', officeId);
   if (office.approvalAbove !== request.from || office.baseCurrency !== request.currency)
     throw new Refusal('changed-by-someone-else');
-  await writeRecord(work, approver, OFFICES, officeId, { ...office, approvalAbove: request.to });
+  await writeRecord(commit, approver, OFFICES, officeId, { ...office, approvalAbove: request.to });
 }

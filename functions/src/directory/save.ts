@@ -9,9 +9,9 @@ import { mustExist, Refusal } from '@/domain/refusal';
 import { nextUpdatedAt, type Instant } from '@/domain/time';
 import { audit, type Actor, type AuditedFields } from '../audit';
 import type { CallContext } from '../calls/context';
-import { derivedId } from '../store/ids';
-import { moveClaims, type Claim } from '../store/uniqueKeys';
-import { Work } from '../store/Work';
+import { derivedId } from '../database/ids';
+import { moveClaims, type Claim } from '../database/uniqueKeys';
+import { Commit } from '../database/Commit';
 
 type RecordName = 'offices' | 'groups' | 'clients' | 'accounts' | 'dealers';
 export type Content<Name extends RecordName> = Omit<Collections[Name], keyof Editable>;
@@ -24,14 +24,14 @@ export interface RecordKind<Name extends RecordName, Row = Collections[Name]> {
   officeOf: (record: Row) => string | null;
   labelOf: (record: Row) => string;
   /** The fields that people set, as the audit trail shows them. */
-  auditedOf: (record: Row, work: Work) => AuditedFields | Promise<AuditedFields>;
+  auditedOf: (record: Row, commit: Commit) => AuditedFields | Promise<AuditedFields>;
   claimsOf?: (record: Row) => Claim[];
   /** Keeps other documents in step with a create, an edit or a delete. */
-  propagate?: (work: Work, before: Row | undefined, after: Row | undefined) => Promise<void>;
+  propagate?: (commit: Commit, before: Row | undefined, after: Row | undefined) => Promise<void>;
 }
 
 async function applyChange<Name extends RecordName>(
-  work: Work,
+  commit: Commit,
   actor: Actor,
   kind: RecordKind<Name>,
   before: Collections[Name] | undefined,
@@ -39,39 +39,39 @@ async function applyChange<Name extends RecordName>(
 ): Promise<void> {
   const record = mustExist(after ?? before);
   const claimsOf = (row: typeof before) => (row && kind.claimsOf?.(row)) ?? [];
-  await moveClaims(work, record.id, claimsOf(before), claimsOf(after));
-  if (after) work.put(kind.collection, record.id, after);
-  else work.remove(kind.collection, record.id);
-  await kind.propagate?.(work, before, after);
+  await moveClaims(commit, record.id, claimsOf(before), claimsOf(after));
+  if (after) commit.put(kind.collection, record.id, after);
+  else commit.remove(kind.collection, record.id);
+  await kind.propagate?.(commit, before, after);
 
-  audit(work, actor, {
+  audit(commit, actor, {
     subject: kind.subject,
     subjectId: record.id,
     label: kind.labelOf(record),
     officeId: kind.officeOf(record),
     action: !before ? 'create' : after ? 'edit' : 'delete',
-    before: before && (await kind.auditedOf(before, work)),
-    after: after && (await kind.auditedOf(after, work)),
+    before: before && (await kind.auditedOf(before, commit)),
+    after: after && (await kind.auditedOf(after, commit)),
   });
 }
 
 /** Writes a record with its unique keys, its consequences and its audit entry. Checks no rights. */
 export async function writeRecord<Name extends RecordName>(
-  work: Work,
+  commit: Commit,
   actor: Actor,
   kind: RecordKind<Name>,
   id: string,
   content: Content<Name>,
 ): Promise<Collections[Name]> {
-  const before = await work.get(kind.collection, id);
-  const updatedAt = nextUpdatedAt(before?.updatedAt, work.nowMs);
+  const before = await commit.get(kind.collection, id);
+  const updatedAt = nextUpdatedAt(before?.updatedAt, commit.nowMs);
   const after = {
     ...content,
     id,
     createdAt: before?.createdAt ?? updatedAt,
     updatedAt,
   } as Collections[Name];
-  await applyChange(work, actor, kind, before, after);
+  await applyChange(commit, actor, kind, before, after);
   return after;
 }
 
@@ -86,10 +86,10 @@ function requireRecord<Name extends RecordName>(
 
 interface Save<Name extends RecordName, Extra> {
   /** Refuses a caller who may not write what the input names. */
-  authorise?: (work: Work) => Promise<void> | void;
+  authorise?: (commit: Commit) => Promise<void> | void;
   /** The record's new content, and what the caller is told beside `id` and `updatedAt`. */
   decide: (
-    work: Work,
+    commit: Commit,
     before: Collections[Name] | undefined,
   ) => Promise<{ content: Content<Name> } & Extra>;
 }
@@ -114,13 +114,13 @@ export function saveRecord<Name extends RecordName, Extra extends object = objec
   const creationId = `${kind.collection}_${id}`;
   const inputDigest = digestOf(input);
 
-  return Work.run(context, async (work) => {
+  return Commit.run(context, async (commit) => {
     const [before, creation] = await Promise.all([
-      work.get(kind.collection, id),
-      work.get('creations', creationId),
+      commit.get(kind.collection, id),
+      commit.get('creations', creationId),
     ]);
     if (before) requireRecord(context.dealer, kind, before);
-    await authorise?.(work);
+    await authorise?.(commit);
 
     if (!input.updatedAt && creation?.inputDigest === inputDigest) return creation.result as Result;
     const isCurrent = input.updatedAt
@@ -128,10 +128,10 @@ export function saveRecord<Name extends RecordName, Extra extends object = objec
       : !before && !creation;
     if (!isCurrent) throw new Refusal('changed-by-someone-else');
 
-    const { content, ...extra } = await decide(work, before);
-    const { updatedAt } = await writeRecord(work, context.dealer, kind, id, content);
+    const { content, ...extra } = await decide(commit, before);
+    const { updatedAt } = await writeRecord(commit, context.dealer, kind, id, content);
     const result = { id, updatedAt, ...extra } as Result;
-    if (!before) work.put('creations', creationId, { inputDigest, result });
+    if (!before) commit.put('creations', creationId, { inputDigest, result });
     return result;
   });
 }
@@ -140,13 +140,13 @@ export function deleteRecord<Name extends RecordName>(
   context: CallContext,
   kind: RecordKind<Name>,
   id: string,
-  guard: (record: Collections[Name], work: Work) => Promise<void> | void,
+  guard: (record: Collections[Name], commit: Commit) => Promise<void> | void,
 ): Promise<{ id: string }> {
-  return Work.run(context, async (work) => {
-    const record = await work.require(kind.collection, id);
+  return Commit.run(context, async (commit) => {
+    const record = await commit.require(kind.collection, id);
     requireRecord(context.dealer, kind, record);
-    await guard(record, work);
-    await applyChange(work, context.dealer, kind, record, undefined);
+    await guard(record, commit);
+    await applyChange(commit, context.dealer, kind, record, undefined);
     return { id };
   });
 }

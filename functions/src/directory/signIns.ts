@@ -3,7 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { Dealer } from '@/domain/records/people';
 import { Refusal } from '@/domain/refusal';
 import type { Server } from '../server';
-import { Reader } from '../store/Reader';
+import { Reader } from '../database/Reader';
 
 /** A stranger may have signed up under an invited address, so such a user is never adopted. */
 export async function requireFreeEmail(

@@ -1,5 +1,5 @@
 import { decimal } from '@/domain/decimal';
-import { mismatchWith } from '@/domain/ledger/accountBooks';
+import { mismatchWith } from '@/domain/ledger/mismatch';
 import { postingTerms } from '@/domain/ledger/orders';
 import { LIMITS } from '@/domain/limits';
 import { toMinor } from '@/domain/money';
@@ -9,9 +9,9 @@ import { Refusal } from '@/domain/refusal';
 import type { FeedEvent, FeedEventOf } from '@/domain/schemas/feed';
 import { bookMoney } from '../ledger/money';
 import { bookClose, bookOpen } from '../ledger/trades';
-import { acceptDelivery, rejectDelivery } from '../link/queue';
-import { derivedId } from '../store/ids';
-import type { Work } from '../store/Work';
+import { acceptDelivery, rejectDelivery } from '../outbox/queue';
+import { derivedId } from '../database/ids';
+import type { Commit } from '../database/Commit';
 import { findAccount, findDelivery, positionIdOf, type Sender } from './lookup';
 import type { SymbolTable } from './market';
 
@@ -26,7 +26,7 @@ export interface Obstacle {
 }
 
 type Applier<Kind extends FeedEvent['kind']> = (
-  work: Work,
+  commit: Commit,
   context: EventContext,
   event: FeedEventOf<Kind>,
   account: Account,
@@ -34,29 +34,29 @@ type Applier<Kind extends FeedEvent['kind']> = (
 
 const isAbsurd = (minor: number) => Math.abs(minor) > LIMITS.feedAmountMinor;
 
-const open: Applier<'open'> = async (work, { source, symbols }, event, account) => {
+const open: Applier<'open'> = async (commit, { source, symbols }, event, account) => {
   const { position: ticket, symbol, side, volume, price: openPrice, time: openedAt } = event;
   const id = positionIdOf(source, ticket);
   const contractSize = symbols.get(symbol)?.contractSize;
   if (contractSize === undefined) return 'unknown-symbol';
-  if (await work.get('positions', id)) return 'duplicate-position';
+  if (await commit.get('positions', id)) return 'duplicate-position';
   await bookOpen(
-    work,
+    commit,
     account,
     { id, source, ticket, symbol, side, volume, openPrice, contractSize, openedAt },
     event.seq,
   );
 };
 
-const close: Applier<'close'> = async (work, { source }, event, account) => {
-  const position = await work.get('positions', positionIdOf(source, event.position));
+const close: Applier<'close'> = async (commit, { source }, event, account) => {
+  const position = await commit.get('positions', positionIdOf(source, event.position));
   if (position?.status !== 'open') return 'unknown-position';
   const volume = event.volume ?? position.volume;
   if (decimal(volume).gt(position.volume)) return 'volume-too-large';
   const settledPlMinor = toMinor(event.settledPl, account.currency);
   if (isAbsurd(settledPlMinor)) return 'invalid-amount';
   await bookClose(
-    work,
+    commit,
     account,
     position,
     { volume, closePrice: event.price, settledPlMinor, closedAt: event.time },
@@ -64,7 +64,7 @@ const close: Applier<'close'> = async (work, { source }, event, account) => {
   );
 };
 
-const money: Applier<'money'> = async (work, { source }, event, account) => {
+const money: Applier<'money'> = async (commit, { source }, event, account) => {
   const order = {
     ...postingTerms(event, account.currency),
     transactionId: derivedId('money', source, event.seq),
@@ -77,10 +77,10 @@ const money: Applier<'money'> = async (work, { source }, event, account) => {
     source,
     createdAt: event.time,
   };
-  await bookMoney(work, account, order, origin, event.seq);
+  await bookMoney(commit, account, order, origin, event.seq);
 };
 
-const compare: Applier<'balance'> = async (work, { source }, event, account) => {
+const compare: Applier<'balance'> = async (commit, { source }, event, account) => {
   const theirs = {
     balanceMinor: toMinor(event.balance, account.currency),
     creditMinor: toMinor(event.credit, account.currency),
@@ -88,62 +88,62 @@ const compare: Applier<'balance'> = async (work, { source }, event, account) => 
     comparedAt: event.time,
   };
   const mismatch = mismatchWith(account, theirs);
-  if (mismatch ?? account.mismatch) work.patch('accounts', account.id, { mismatch });
+  if (mismatch ?? account.mismatch) commit.patch('accounts', account.id, { mismatch });
 };
 
 async function acknowledge(
-  work: Work,
+  commit: Commit,
   sender: Sender,
   event: FeedEventOf<'ack'>,
 ): Promise<HoldReason | void> {
-  const delivery = await findDelivery(work, event);
+  const delivery = await findDelivery(commit, event);
   if (delivery?.source !== sender.source || delivery.accountType !== sender.accountType)
     return 'unknown-posting';
   const wasNeverOffered =
     delivery.type === 'reversal' && ['blocked', 'cancelled'].includes(delivery.state);
   if (wasNeverOffered) return 'unknown-posting';
   await (event.accepted
-    ? acceptDelivery(work, delivery)
-    : rejectDelivery(work, delivery, event.reason));
+    ? acceptDelivery(commit, delivery)
+    : rejectDelivery(commit, delivery, event.reason));
 }
 
 const mayTouch = (sender: Sender, account: Account) =>
   account.type === sender.accountType && (account.source ?? sender.source) === sender.source;
 
 async function dispatch(
-  work: Work,
+  commit: Commit,
   context: EventContext,
   event: FeedEvent,
   account: Account | undefined,
 ): Promise<HoldReason | void> {
-  if (event.kind === 'ack') return acknowledge(work, context, event);
+  if (event.kind === 'ack') return acknowledge(commit, context, event);
   if (!account) return event.kind === 'close' ? 'unknown-position' : 'unknown-account';
   // A source closes its own positions, even if their account has since been given to another.
   const isOwnPosition = event.kind === 'close' && account.type === context.accountType;
   if (!isOwnPosition && !mayTouch(context, account)) return 'forbidden-account';
   switch (event.kind) {
     case 'open':
-      return open(work, context, event, account);
+      return open(commit, context, event, account);
     case 'close':
-      return close(work, context, event, account);
+      return close(commit, context, event, account);
     case 'money':
-      return money(work, context, event, account);
+      return money(commit, context, event, account);
     case 'balance':
-      return compare(work, context, event, account);
+      return compare(commit, context, event, account);
   }
 }
 
 /** Applies the event whole, or writes nothing and says what is in its way. */
 export async function applyEvent(
-  work: Work,
+  commit: Commit,
   context: EventContext,
   event: FeedEvent,
 ): Promise<Obstacle | null> {
-  const account = await findAccount(work, context, event);
+  const account = await findAccount(commit, context, event);
   // A server whose clock runs ahead must not book into a day that has not begun.
-  const timely = event.time > work.now ? { ...event, time: work.now } : event;
+  const timely = event.time > commit.now ? { ...event, time: commit.now } : event;
   try {
-    const reason = await dispatch(work, context, timely, account);
+    const reason = await dispatch(commit, context, timely, account);
     return reason ? { reason, account } : null;
   } catch (error) {
     if (error instanceof Refusal) return { reason: 'invalid-amount', account };

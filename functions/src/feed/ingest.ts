@@ -1,23 +1,23 @@
 import { LIMITS } from '@/domain/limits';
 import { sourceIdOf, type Source } from '@/domain/records/market';
 import type { Batch, FeedEvent, FeedReply } from '@/domain/schemas/feed';
-import { offerPostings } from '../link/offer';
+import { offerPostings } from '../outbox/offer';
 import type { Server } from '../server';
-import { Reader } from '../store/Reader';
-import { Work } from '../store/Work';
+import { Reader } from '../database/Reader';
+import { Commit } from '../database/Commit';
 import { applySymbols, applyTicks } from './market';
 import { applyEvents } from './sequence';
 
 /** Symbols, quotes and the heartbeat. Null where the symbol table would overflow. */
 function applyMarket(server: Server, batch: Batch) {
-  return Work.run(server, async (work) => {
+  return Commit.run(server, async (commit) => {
     const sourceId = sourceIdOf(batch.source);
     const [known, symbols] = await Promise.all([
-      work.get('sources', sourceId),
-      applySymbols(work, batch.symbols),
+      commit.get('sources', sourceId),
+      applySymbols(commit, batch.symbols),
     ]);
     if (!symbols) return null;
-    const dropped = await applyTicks(work, batch.quotes, symbols);
+    const dropped = await applyTicks(commit, batch.quotes, symbols);
 
     const earlier = known ?? {
       name: batch.source,
@@ -30,10 +30,10 @@ function applyMarket(server: Server, batch: Batch) {
     const source: Source = {
       ...earlier,
       accountType: isFixed ? known.accountType : batch.demo ? 'demo' : 'live',
-      heartbeatAt: work.now,
+      heartbeatAt: commit.now,
       droppedTicks: earlier.droppedTicks + dropped,
     };
-    work.put('sources', sourceId, source);
+    commit.put('sources', sourceId, source);
     return { source, symbols };
   });
 }

@@ -4,8 +4,8 @@ import { LIMITS } from '@/domain/limits';
 import { quoteIdOf } from '@/domain/records/market';
 import { mustExist } from '@/domain/refusal';
 import type { SymbolSpec, Tick } from '@/domain/schemas/feed';
-import { bySymbol, readPrices, readSymbols } from '../store/market';
-import type { Work } from '../store/Work';
+import { bySymbol, readPrices, readSymbols } from '../market/read';
+import type { Commit } from '../database/Commit';
 
 export type SymbolTable = ReadonlyMap<string, SymbolSpec>;
 
@@ -14,36 +14,43 @@ const packTable = (rows: ReadonlyMap<string, unknown>) => ({
 });
 
 /** The table as it now stands, or null where it would hold too many. */
-export async function applySymbols(work: Work, specs: SymbolSpec[]): Promise<SymbolTable | null> {
-  const symbols = bySymbol(await readSymbols(specs.length > 0 ? work : work.unlocked));
+export async function applySymbols(
+  commit: Commit,
+  specs: SymbolSpec[],
+): Promise<SymbolTable | null> {
+  const symbols = bySymbol(await readSymbols(specs.length > 0 ? commit : commit.unlocked));
   const changed = specs.filter((spec) => !isDeepStrictEqual(spec, symbols.get(spec.symbol)));
   for (const spec of changed) symbols.set(spec.symbol, spec);
   if (symbols.size > LIMITS.symbols) return null;
-  if (changed.length > 0) work.put('market', 'symbols', packTable(symbols));
+  if (changed.length > 0) commit.put('market', 'symbols', packTable(symbols));
   return symbols;
 }
 
 /** Writes each symbol's quote once, and counts the ticks that were dropped. */
-export async function applyTicks(work: Work, ticks: Tick[], symbols: SymbolTable): Promise<number> {
+export async function applyTicks(
+  commit: Commit,
+  ticks: Tick[],
+  symbols: SymbolTable,
+): Promise<number> {
   if (ticks.length === 0) return 0;
-  const prices = bySymbol(await readPrices(work));
+  const prices = bySymbol(await readPrices(commit));
   const isKnown = (symbol: string) => symbols.has(symbol);
   const { moves, dropped } = foldTicks(ticks, {
     prices,
     isKnown,
-    now: work.now,
-    dayOf: work.server.dayOf,
+    now: commit.now,
+    dayOf: commit.server.dayOf,
   });
 
   const writes = moves.map(async ({ price, closes, startsDay }) => {
     const id = quoteIdOf(price.symbol);
     prices.set(price.symbol, price);
-    work.put('quotes', id, quoteOf(price, mustExist(symbols.get(price.symbol)).digits));
+    commit.put('quotes', id, quoteOf(price, mustExist(symbols.get(price.symbol)).digits));
     if (!startsDay && Object.keys(closes).length === 0) return;
-    const earlier = startsDay ? undefined : await work.get('quoteCloses', id);
-    work.put('quoteCloses', id, { day: price.day, closes: { ...earlier?.closes, ...closes } });
+    const earlier = startsDay ? undefined : await commit.get('quoteCloses', id);
+    commit.put('quoteCloses', id, { day: price.day, closes: { ...earlier?.closes, ...closes } });
   });
   await Promise.all(writes);
-  if (moves.length > 0) work.put('market', 'prices', packTable(prices));
+  if (moves.length > 0) commit.put('market', 'prices', packTable(prices));
   return dropped;
 }

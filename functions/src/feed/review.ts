@@ -1,4 +1,4 @@
-import { narrowMismatch } from '@/domain/ledger/accountBooks';
+import { narrowMismatch } from '@/domain/ledger/mismatch';
 import { subtractFunds } from '@/domain/ledger/funds';
 import type { Account } from '@/domain/records/directory';
 import type { HeldEvent } from '@/domain/records/market';
@@ -6,9 +6,9 @@ import type { Dealer } from '@/domain/records/people';
 import { Refusal } from '@/domain/refusal';
 import { audit } from '../audit';
 import type { Handler } from '../calls/context';
-import { bySymbol, readSymbols } from '../store/market';
-import { Reader } from '../store/Reader';
-import { Work } from '../store/Work';
+import { bySymbol, readSymbols } from '../market/read';
+import { Reader } from '../database/Reader';
+import { Commit } from '../database/Commit';
 import { applyEvent, type EventContext } from './events';
 import { holdEvent, releaseEvent } from './held';
 import { findAccount, prefetch } from './lookup';
@@ -16,13 +16,13 @@ import { findAccount, prefetch } from './lookup';
 const RETRIES_PER_CALL = 100;
 
 function auditRelease(
-  work: Work,
+  commit: Commit,
   dealer: Dealer,
   held: HeldEvent,
   state: 'applied' | 'dismissed',
   comment?: string,
 ): void {
-  audit(work, dealer, {
+  audit(commit, dealer, {
     subject: 'held-event',
     subjectId: held.id,
     label: `${held.source} #${held.seq}`,
@@ -35,21 +35,25 @@ function auditRelease(
 }
 
 /** A comparison made after the event counted it as a difference, which must not be settled twice. */
-async function explainMismatch(work: Work, before: Account, { event }: HeldEvent): Promise<void> {
+async function explainMismatch(
+  commit: Commit,
+  before: Account,
+  { event }: HeldEvent,
+): Promise<void> {
   if (!before.mismatch || before.mismatch.comparedAt < event.time) return;
-  const change = subtractFunds(await work.require('accounts', before.id), before);
-  work.patch('accounts', before.id, { mismatch: narrowMismatch(before.mismatch, change) });
+  const change = subtractFunds(await commit.require('accounts', before.id), before);
+  commit.patch('accounts', before.id, { mismatch: narrowMismatch(before.mismatch, change) });
 }
 
-async function retry(work: Work, context: EventContext, held: HeldEvent): Promise<boolean> {
+async function retry(commit: Commit, context: EventContext, held: HeldEvent): Promise<boolean> {
   const { event } = held;
-  const account = await findAccount(work, context, event);
+  const account = await findAccount(commit, context, event);
   // An old comparison says nothing of today's figures: it ends once its account can be found.
   const isSpent = event.kind === 'balance' && account;
-  await releaseEvent(work, held, 'applied');
-  const obstacle = isSpent ? null : await applyEvent(work, context, event);
-  if (obstacle) await holdEvent(work, context, event, obstacle, held.heldAt);
-  else if (account) await explainMismatch(work, account, held);
+  await releaseEvent(commit, held, 'applied');
+  const obstacle = isSpent ? null : await applyEvent(commit, context, event);
+  if (obstacle) await holdEvent(commit, context, event, obstacle, held.heldAt);
+  else if (account) await explainMismatch(commit, account, held);
   return !obstacle;
 }
 
@@ -68,20 +72,21 @@ export const retryHeldEvents: Handler<'retryHeldEvents'> = async (
   const [listed, specs] = await Promise.all([reader.list(inOrder), readSymbols(reader)]);
   const symbols = bySymbol(specs);
 
-  return Work.run(context, async (work) => {
+  return Commit.run(context, async (commit) => {
     // Read again under lock, since another administrator may be retrying the same events.
-    const current = await work.getAll(
+    const current = await commit.getAll(
       'heldEvents',
       listed.map(({ id }) => id),
     );
     const waiting = current.filter(({ state }) => state === 'held');
-    await Promise.all(waiting.map((held) => prefetch(work, held, [held.event])));
+    await Promise.all(waiting.map((held) => prefetch(commit, held, [held.event])));
 
     let applied = 0;
     for (const held of waiting) {
-      if (!(await retry(work, { source, accountType: held.accountType, symbols }, held))) continue;
+      if (!(await retry(commit, { source, accountType: held.accountType, symbols }, held)))
+        continue;
       applied += 1;
-      auditRelease(work, context.dealer, held, 'applied');
+      auditRelease(commit, context.dealer, held, 'applied');
     }
     const next = listed[RETRIES_PER_CALL - 1]?.seq;
     return { applied, stillHeld: waiting.length - applied, ...(next && { next }) };
@@ -89,10 +94,10 @@ export const retryHeldEvents: Handler<'retryHeldEvents'> = async (
 };
 
 export const dismissHeldEvent: Handler<'dismissHeldEvent'> = (context, { id, comment }) =>
-  Work.run(context, async (work) => {
-    const held = await work.require('heldEvents', id);
+  Commit.run(context, async (commit) => {
+    const held = await commit.require('heldEvents', id);
     if (held.state !== 'held') throw new Refusal('already-decided');
-    await releaseEvent(work, held, 'dismissed');
-    auditRelease(work, context.dealer, held, 'dismissed', comment);
+    await releaseEvent(commit, held, 'dismissed');
+    auditRelease(commit, context.dealer, held, 'dismissed', comment);
     return { id };
   });

@@ -4,9 +4,9 @@ import { chunk } from '@/domain/lists';
 import { sourceIdOf } from '@/domain/records/market';
 import type { FeedEvent, Hold } from '@/domain/schemas/feed';
 import type { Server } from '../server';
-import { failedWith } from '../store/failedWith';
+import { failedWith } from '../database/failedWith';
 import { runInTurn } from '../store/runInTurn';
-import type { Work } from '../store/Work';
+import type { Commit } from '../database/Commit';
 import { applyEvent, type EventContext } from './events';
 import { holdEvent } from './held';
 import { prefetch } from './lookup';
@@ -22,29 +22,29 @@ interface Progress {
 
 /** The cursor moves in the same transaction as the events' effects. */
 async function applyTogether(
-  work: Work,
+  commit: Commit,
   context: EventContext,
   events: FeedEvent[],
 ): Promise<Progress> {
   const sourceId = sourceIdOf(context.source);
   const [source] = await Promise.all([
-    work.require('sources', sourceId),
-    prefetch(work, context, events),
+    commit.require('sources', sourceId),
+    prefetch(commit, context, events),
   ]);
   let { nextSeq, newestEventAt } = source;
   const held: Hold[] = [];
 
   for (const event of events) {
     if (event.seq !== nextSeq) continue;
-    const obstacle = await applyEvent(work, context, event);
+    const obstacle = await applyEvent(commit, context, event);
     if (obstacle) {
-      await holdEvent(work, context, event, obstacle);
+      await holdEvent(commit, context, event, obstacle);
       held.push({ seq: event.seq, reason: obstacle.reason });
     }
     nextSeq += 1;
     if (newestEventAt === null || event.time > newestEventAt) newestEventAt = event.time;
   }
-  work.patch('sources', sourceId, { nextSeq, newestEventAt });
+  commit.patch('sources', sourceId, { nextSeq, newestEventAt });
   return { nextSeq, held, hasGap: events.some(({ seq }) => seq > nextSeq) };
 }
 
@@ -61,7 +61,7 @@ export async function applyEvents(
       .filter(({ seq }) => seq >= progress.nextSeq)
       .sort((a, b) => a.seq - b.seq);
     const turns = chunk(unseen, size).map(
-      (some) => (work: Work) => applyTogether(work, context, some),
+      (some) => (commit: Commit) => applyTogether(commit, context, some),
     );
     try {
       for await (const turn of runInTurn(server, turns)) {

@@ -1,14 +1,14 @@
-import { afterMoney, afterTrade } from '@/domain/ledger/accountBooks';
+import { afterMoney, afterTrade } from '@/domain/ledger/mismatch';
 import type { Flows } from '@/domain/ledger/flows';
 import { isEmpty } from '@/domain/ledger/funds';
 import { minorText } from '@/domain/money';
 import type { Account, Funds } from '@/domain/records/directory';
 import type { AccountStamp, LogEvent } from '@/domain/records/history';
-import { bookKeyOf, type Writer } from '@/domain/records/totals';
+import { subledgerKeyOf, type Writer } from '@/domain/records/totals';
 import type { Leg } from '@/domain/valuation/legs';
 import { putOnRoster } from '../rosters/write';
-import { newId } from '../store/ids';
-import type { Work } from '../store/Work';
+import { newId } from '../database/ids';
+import type { Commit } from '../database/Commit';
 import { addToDayTotals, addToDeskTotals, addToFeedTotals } from './totals';
 
 type LogLine = Omit<LogEvent, keyof AccountStamp | 'id' | 'createdAt' | 'summary'>;
@@ -32,7 +32,11 @@ function summaryOf({ type, trade, amountMinor }: LogLine, currency: string): str
  * The one path by which anything is booked: the account and its line on the roster, the totals
  * and the log move together. What can be refused is worked out before anything is written.
  */
-export async function book(work: Work, account: Account, booking: Booking): Promise<AccountStamp> {
+export async function book(
+  commit: Commit,
+  account: Account,
+  booking: Booking,
+): Promise<AccountStamp> {
   const { writer, change, leg, flows, log } = booking;
   const accountSeq = account.lastSeq + 1;
   const books = {
@@ -40,23 +44,23 @@ export async function book(work: Work, account: Account, booking: Booking): Prom
     ...(leg && afterTrade(account, leg)),
   };
 
-  if (writer === 'feed') await addToFeedTotals(work, account.bookId, change, leg ? [leg] : []);
-  else addToDeskTotals(work, account.bookId, change);
-  if (flows) addToDayTotals(work, account, writer, work.server.dayOf(log.occurredAt), flows);
-  work.patch('accounts', account.id, { lastSeq: accountSeq, ...books });
-  putOnRoster(work, { ...account, ...books });
+  if (writer === 'feed') await addToFeedTotals(commit, account.bookId, change, leg ? [leg] : []);
+  else addToDeskTotals(commit, account.bookId, change);
+  if (flows) addToDayTotals(commit, account, writer, commit.server.dayOf(log.occurredAt), flows);
+  commit.patch('accounts', account.id, { lastSeq: accountSeq, ...books });
+  putOnRoster(commit, { ...account, ...books });
 
   const { id: accountId, number: accountNumber, currency } = account;
-  const stamp = { accountId, accountNumber, currency, accountSeq, ...bookKeyOf(account) };
+  const stamp = { accountId, accountNumber, currency, accountSeq, ...subledgerKeyOf(account) };
   const id = newId();
-  work.put('logEvents', id, {
+  commit.put('logEvents', id, {
     id,
     officeId: account.officeId,
     accountNumber,
     currency,
     ...log,
     summary: summaryOf(log, currency),
-    createdAt: work.now,
+    createdAt: commit.now,
   });
   return stamp;
 }

@@ -2,7 +2,7 @@ import { netMinor } from '@/domain/ledger/funds';
 import type { MoneyOrder } from '@/domain/records/controls';
 import type { Account } from '@/domain/records/directory';
 import type { AccountStamp, MoneyTransaction } from '@/domain/records/history';
-import type { Work } from '../store/Work';
+import type { Commit } from '../database/Commit';
 import { book } from './book';
 
 type Origin = Pick<
@@ -11,7 +11,7 @@ type Origin = Pick<
 >;
 
 export async function bookMoney(
-  work: Work,
+  commit: Commit,
   account: Account,
   order: MoneyOrder,
   origin: Origin,
@@ -19,7 +19,7 @@ export async function bookMoney(
 ): Promise<AccountStamp> {
   const { transactionId: id, ...terms } = order;
   const amountMinor = netMinor(order.change);
-  const stamp = await book(work, account, {
+  const stamp = await book(commit, account, {
     writer: origin.source === null ? 'desk' : 'feed',
     change: order.change,
     flows: { [order.countsAs]: amountMinor, moneyCount: 1 },
@@ -34,12 +34,12 @@ export async function bookMoney(
       ordinal,
     },
   });
-  work.put('moneyTransactions', id, {
+  commit.put('moneyTransactions', id, {
     id,
     ...stamp,
     ...terms,
     ...origin,
-    day: work.server.dayOf(origin.createdAt),
+    day: commit.server.dayOf(origin.createdAt),
   });
   return stamp;
 }

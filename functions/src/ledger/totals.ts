@@ -5,21 +5,21 @@ import { accountMonthId, bookMonthId, type Writer } from '@/domain/records/total
 import { monthOf, type Day } from '@/domain/time';
 import { addToPacked, packLegs, type Leg } from '@/domain/valuation/legs';
 import { addToSettledRoster } from '../rosters/write';
-import type { Work } from '../store/Work';
+import type { Commit } from '../database/Commit';
 
-export function addToDeskTotals(work: Work, bookId: string, change: Funds, accounts = 0): void {
+export function addToDeskTotals(commit: Commit, bookId: string, change: Funds, accounts = 0): void {
   const { balanceMinor, creditMinor } = change;
-  work.amend('deskTotals', bookId, { bookId }, { balanceMinor, creditMinor, accounts });
+  commit.amend('deskTotals', bookId, { bookId }, { balanceMinor, creditMinor, accounts });
 }
 
 export async function addToFeedTotals(
-  work: Work,
+  commit: Commit,
   bookId: string,
   change: Funds,
   legs: Leg[],
 ): Promise<void> {
-  const totals = await work.get('feedTotals', bookId);
-  work.put('feedTotals', bookId, {
+  const totals = await commit.get('feedTotals', bookId);
+  commit.put('feedTotals', bookId, {
     bookId,
     ...addFunds(totals ?? NO_FUNDS, change),
     legs: addToPacked(totals?.legs ?? packLegs([]), legs),
@@ -27,7 +27,7 @@ export async function addToFeedTotals(
 }
 
 export function addToDayTotals(
-  work: Work,
+  commit: Commit,
   account: Account,
   writer: Writer,
   day: Day,
@@ -42,7 +42,7 @@ export function addToDayTotals(
     accountType: account.type,
   };
   const deltas = { days: { [day]: flows } };
-  work.amend('bookMonths', bookMonthId(ofBook), ofBook, deltas);
-  work.amend('accountMonths', accountMonthId(ofAccount), ofAccount, deltas);
-  if (flows.settledPl) addToSettledRoster(work, account, day, flows.settledPl);
+  commit.amend('bookMonths', bookMonthId(ofBook), ofBook, deltas);
+  commit.amend('accountMonths', accountMonthId(ofAccount), ofAccount, deltas);
+  if (flows.settledPl) addToSettledRoster(commit, account, day, flows.settledPl);
 }

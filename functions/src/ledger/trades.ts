@@ -4,8 +4,8 @@ import type { Account } from '@/domain/records/directory';
 import type { Position } from '@/domain/records/history';
 import type { Instant } from '@/domain/time';
 import { legOf, negateLeg } from '@/domain/valuation/legs';
-import { derivedId } from '../store/ids';
-import type { Work } from '../store/Work';
+import { derivedId } from '../database/ids';
+import type { Commit } from '../database/Commit';
 import { book } from './book';
 
 type Opening = Pick<
@@ -29,14 +29,14 @@ interface Closing {
 }
 
 export async function bookOpen(
-  work: Work,
+  commit: Commit,
   account: Account,
   opening: Opening,
   ordinal: number,
 ): Promise<void> {
   const { id, symbol, side, volume, openPrice: price, openedAt: occurredAt } = opening;
   const type = 'position_open';
-  const stamp = await book(work, account, {
+  const stamp = await book(commit, account, {
     writer: 'feed',
     change: NO_FUNDS,
     leg: legOf(opening),
@@ -51,7 +51,7 @@ export async function bookOpen(
       ordinal,
     },
   });
-  work.put('positions', id, {
+  commit.put('positions', id, {
     ...opening,
     ...stamp,
     status: 'open',
@@ -63,7 +63,7 @@ export async function bookOpen(
 }
 
 export async function bookClose(
-  work: Work,
+  commit: Commit,
   account: Account,
   position: Position,
   closing: Closing,
@@ -76,7 +76,7 @@ export async function bookClose(
   const trade = { symbol: position.symbol, side: position.side, volume, price };
   const type = 'position_close';
 
-  const stamp = await book(work, account, {
+  const stamp = await book(commit, account, {
     writer: 'feed',
     change: { balanceMinor: amountMinor, creditMinor: 0 },
     leg: { ...negateLeg(legOf({ ...position, volume })), positions: isPartial ? 0 : -1 },
@@ -95,9 +95,9 @@ export async function bookClose(
   const closed = {
     ...closing,
     status: 'closed',
-    closedDay: work.server.dayOf(occurredAt),
+    closedDay: commit.server.dayOf(occurredAt),
     accountSeq: stamp.accountSeq,
   } as const;
-  work.patch('positions', position.id, isPartial ? { volume: rest.toFixed() } : closed);
-  if (isPartial) work.put('positions', id, { ...position, ...closed, id });
+  commit.patch('positions', position.id, isPartial ? { volume: rest.toFixed() } : closed);
+  if (isPartial) commit.put('positions', id, { ...position, ...closed, id });
 }

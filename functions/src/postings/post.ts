@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { requireAdmin, requireOffice, seesOffice } from '@/domain/access';
+import { requireOffice, requirePermission, seesOffice } from '@/domain/access';
 import type { PostingResult } from '@/domain/calls/postings';
 import { decimal } from '@/domain/decimal';
 import { fundsText } from '@/domain/ledger/funds';
@@ -9,10 +9,10 @@ import type { Dealer } from '@/domain/records/people';
 import { mustExist, Refusal, type RefusalReason } from '@/domain/refusal';
 import { id } from '@/domain/schemas/fields';
 import type { CallContext, Handler } from '../calls/context';
-import { derivedId, newId } from '../store/ids';
-import { Reader } from '../store/Reader';
-import { readSnapshot } from '../store/snapshot';
-import { Work } from '../store/Work';
+import { derivedId, newId } from '../database/ids';
+import { Reader } from '../database/Reader';
+import { readSnapshot } from '../paging/snapshot';
+import { Commit } from '../database/Commit';
 import { submitOrder } from './orders';
 
 /** These stay with the key, so that a late copy cannot post once the obstacle has gone. */
@@ -40,7 +40,7 @@ function answerOf(key: PostingKey): PostingResult {
 /** Who is asking comes before the input's shape, as far as a malformed posting shows it. */
 export async function authoriseMalformedPosting(context: CallContext, input: unknown) {
   if (z.object({ bookOnly: z.literal(true) }).safeParse(input).success)
-    requireAdmin(context.dealer);
+    requirePermission(context.dealer, 'reconcile');
   const named = z.object({ accountId: id }).safeParse(input).data;
   const account = named && (await new Reader(context).get('accounts', named.accountId));
   if (account) requireOffice(context.dealer, account.officeId);
@@ -48,7 +48,7 @@ export async function authoriseMalformedPosting(context: CallContext, input: unk
 
 export const postMoneyTransaction: Handler<'postMoneyTransaction'> = async (context, input) => {
   const { dealer } = context;
-  if (input.bookOnly) requireAdmin(dealer);
+  if (input.bookOnly) requirePermission(dealer, 'reconcile');
   const keyId = keyIdOf(dealer, input.idempotencyKey);
   const inputDigest = derivedId(
     input.accountId,
@@ -58,10 +58,10 @@ export const postMoneyTransaction: Handler<'postMoneyTransaction'> = async (cont
     input.bookOnly,
   );
 
-  const key = await Work.run(context, async (work) => {
+  const key = await Commit.run(context, async (commit) => {
     const [used, found] = await Promise.all([
-      work.get('postingKeys', keyId),
-      work.get('accounts', input.accountId),
+      commit.get('postingKeys', keyId),
+      commit.get('accounts', input.accountId),
     ]);
     if (found) requireOffice(dealer, found.officeId);
     const terms = found && postingTerms(input, found.currency);
@@ -71,7 +71,7 @@ export const postMoneyTransaction: Handler<'postMoneyTransaction'> = async (cont
 
     const account = mustExist(found);
     const order = { ...mustExist(terms), transactionId: newId() };
-    const answer = await submitOrder(work, dealer, account, order, input.acknowledgeRisk).then(
+    const answer = await submitOrder(commit, dealer, account, order, input.acknowledgeRisk).then(
       (result): PostingKey => ({ state: 'answered', inputDigest, result }),
       (error: unknown): PostingKey => {
         if (!(error instanceof Refusal && KEPT_REFUSALS.includes(error.details.reason)))
@@ -79,7 +79,7 @@ export const postMoneyTransaction: Handler<'postMoneyTransaction'> = async (cont
         return { state: 'refused', inputDigest, refusal: error.details };
       },
     );
-    work.put('postingKeys', keyId, answer);
+    commit.put('postingKeys', keyId, answer);
     return answer;
   });
   return answerOf(key);
@@ -102,10 +102,10 @@ function followApproval(context: CallContext, first: PostingResult): Promise<Pos
 
 export const resolvePosting: Handler<'resolvePosting'> = async (context, { idempotencyKey }) => {
   const keyId = keyIdOf(context.dealer, idempotencyKey);
-  const key = await Work.run(context, async (work) => {
-    const used = await work.get('postingKeys', keyId);
+  const key = await Commit.run(context, async (commit) => {
+    const used = await commit.get('postingKeys', keyId);
     // The request may still be on its way. Voiding its key is what makes "not posted" certain.
-    if (!used || awaitsAcknowledgement(used)) work.put('postingKeys', keyId, { state: 'voided' });
+    if (!used || awaitsAcknowledgement(used)) commit.put('postingKeys', keyId, { state: 'voided' });
     return used;
   });
   if (!key || key.state === 'voided') return { outcome: 'not-posted' };

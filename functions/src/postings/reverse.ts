@@ -1,12 +1,12 @@
 import { reversalTerms } from '@/domain/ledger/orders';
 import { Refusal } from '@/domain/refusal';
 import type { Handler } from '../calls/context';
-import { reversalIdOf } from '../store/ids';
-import { Work } from '../store/Work';
+import { reversalIdOf } from '../database/ids';
+import { Commit } from '../database/Commit';
 import { submitOrder } from './orders';
 
-export async function requireUnreversed(work: Work, originalId: string): Promise<void> {
-  if (await work.get('moneyTransactions', reversalIdOf(originalId)))
+export async function requireUnreversed(commit: Commit, originalId: string): Promise<void> {
+  if (await commit.get('moneyTransactions', reversalIdOf(originalId)))
     throw new Refusal('already-reversed');
 }
 
@@ -14,14 +14,14 @@ export const reverseTransaction: Handler<'reverseTransaction'> = (
   context,
   { id, comment, acknowledgeRisk },
 ) =>
-  Work.run(context, async (work) => {
+  Commit.run(context, async (commit) => {
     const [original] = await Promise.all([
-      work.get('moneyTransactions', id),
-      requireUnreversed(work, id),
+      commit.get('moneyTransactions', id),
+      requireUnreversed(commit, id),
     ]);
     if (!original)
-      throw new Refusal((await work.get('positions', id)) ? 'not-reversible' : 'not-found');
+      throw new Refusal((await commit.get('positions', id)) ? 'not-reversible' : 'not-found');
     const order = { ...reversalTerms(original, comment), transactionId: reversalIdOf(id) };
-    const account = await work.require('accounts', original.accountId);
-    return submitOrder(work, context.dealer, account, order, acknowledgeRisk);
+    const account = await commit.require('accounts', original.accountId);
+    return submitOrder(commit, context.dealer, account, order, acknowledgeRisk);
   });

@@ -4,10 +4,10 @@ import type { ReportTables } from '@/domain/calls/reports';
 import { fieldRefusal } from '@/domain/refusal';
 import { REPORT_LIMITS, type ReportName } from '@/domain/reports/terms';
 import type { CallContext } from '../calls/context';
-import { bookIdsOf } from '../status/scope';
-import { derivedId } from '../store/ids';
-import type { Reader } from '../store/Reader';
-import { readPage } from '../store/snapshot';
+import { subledgerIdsOf } from '../scope/readScope';
+import { derivedId } from '../database/ids';
+import type { Reader } from '../database/Reader';
+import { readPage } from '../paging/snapshot';
 import { readHeading, readSubject, type Subject } from './subject';
 
 type ReadTable<Name extends ReportName, Place> = (
@@ -29,7 +29,7 @@ export function defineReport<Name extends ReportName, Place>(
       const subject = await readSubject(reader, context.dealer, request);
       const { scope, account } = subject;
       // A place carries figures, which would be wrong for any other question.
-      const question = derivedId(report, account?.id, bookIdsOf(scope), scope.range);
+      const question = derivedId(report, account?.id, subledgerIdsOf(scope), scope.range);
       if (place && place[0] !== question) throw fieldRefusal('cursor', 'invalid');
 
       const size = request.pageSize ?? REPORT_LIMITS.page;

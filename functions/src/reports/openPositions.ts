@@ -3,8 +3,8 @@ import type { Position } from '@/domain/records/history';
 import { mustExist } from '@/domain/refusal';
 import { POSITION_COLUMNS, positionRow, positionTotals } from '@/domain/reports/openPositions';
 import { unpackLegs } from '@/domain/valuation/legs';
-import { readBookTotals } from '../status/books';
-import { readMarket } from '../store/market';
+import { readSubledgerTotals } from '../totals/read';
+import { readMarket } from '../market/read';
 import { defineReport } from './define';
 import { readStream, takePage, within, type Stream } from './rows';
 import { inZoneOf } from './subject';
@@ -21,18 +21,20 @@ export const runOpenPositions = defineReport(
     const [market, holdings, found] = await Promise.all([
       readMarket(reader),
       Promise.all(
-        scope.books.map((book) =>
-          account ? { book, legs: unpackLegs(account.legs) } : readBookTotals(reader, book),
+        scope.subledgers.map((subledger) =>
+          account
+            ? { subledger, legs: unpackLegs(account.legs) }
+            : readSubledgerTotals(reader, subledger),
         ),
       ),
       readStream(reader, open, place, size),
     ]);
 
     const { entries, after } = takePage(found, size);
-    const books = new Map(scope.books.map((book) => [book.id, book]));
+    const subledgers = new Map(scope.subledgers.map((subledger) => [subledger.id, subledger]));
     const rows = entries.map((position) => {
-      const book = mustExist(books.get(position.bookId));
-      return positionRow(position, book, scope.currency, market, inZoneOf(reader));
+      const subledger = mustExist(subledgers.get(position.bookId));
+      return positionRow(position, subledger, scope.currency, market, inZoneOf(reader));
     });
     const totals = positionTotals(holdings, scope.currency, market);
     return {

@@ -4,8 +4,8 @@ import { QUERY_COMBINATIONS } from '@/domain/limits';
 import { ascending, chunk, unique } from '@/domain/lists';
 import type { AccountStamp, MoneyTransaction } from '@/domain/records/history';
 import { day, instant } from '@/domain/schemas/fields';
-import { bookIdsOf } from '../status/scope';
-import type { Reader } from '../store/Reader';
+import { subledgerIdsOf } from '../scope/readScope';
+import type { Reader } from '../database/Reader';
 import type { Subject } from './subject';
 
 type SortKey = (string | number)[];
@@ -16,17 +16,17 @@ export interface Stream<Row> {
   order: readonly (keyof Row & string)[];
 }
 
-/** Whole offices are asked for by office and not by book, which nearly always makes it one query. */
+/** Whole offices are asked for by office and not by subledger, which nearly always makes it one query. */
 export function within<Row extends AccountStamp>(subject: Subject, rows: Query<Row>): Query<Row>[] {
   const { scope, account, isOneGroup } = subject;
   if (account) return [rows.where('accountId', '==', account.id)];
-  if (scope.books.length === 0) return [];
-  if (isOneGroup) return [rows.where('bookId', 'in', bookIdsOf(scope))];
+  if (scope.subledgers.length === 0) return [];
+  if (isOneGroup) return [rows.where('bookId', 'in', subledgerIdsOf(scope))];
 
-  const types = unique(scope.books.map(({ accountType }) => accountType));
+  const types = unique(scope.subledgers.map(({ accountType }) => accountType));
   const ofTypes = rows.where('accountType', 'in', types);
   if (scope.isWhole) return [ofTypes];
-  const officeIds = unique(scope.books.map(({ office }) => office.id));
+  const officeIds = unique(scope.subledgers.map(({ office }) => office.id));
   return chunk(officeIds, QUERY_COMBINATIONS / types.length).map((some) =>
     ofTypes.where('officeId', 'in', some),
   );

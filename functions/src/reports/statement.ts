@@ -3,8 +3,8 @@ import type { MoneyTransaction, Position } from '@/domain/records/history';
 import { fieldRefusal } from '@/domain/refusal';
 import { rollForward } from '@/domain/reports/figures';
 import { STATEMENT_COLUMNS, statementRows, statementTotals } from '@/domain/reports/statement';
-import { duringRange } from '../status/books';
-import type { Reader } from '../store/Reader';
+import { duringRange } from '../totals/read';
+import type { Reader } from '../database/Reader';
 import { defineReport } from './define';
 import {
   historyKeySchema,

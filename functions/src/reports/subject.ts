@@ -5,10 +5,10 @@ import type { ReportHeading } from '@/domain/calls/reports';
 import type { Account } from '@/domain/records/directory';
 import type { Dealer } from '@/domain/records/people';
 import type { InZone } from '@/domain/reports/terms';
-import type { Scope } from '@/domain/status/scope';
-import { countHeldEvents } from '../status/heldEvents';
-import { readScope } from '../status/scope';
-import type { Reader } from '../store/Reader';
+import type { Scope } from '@/domain/scope/scope';
+import { countHeldEvents } from '../scope/heldEvents';
+import { readScope } from '../scope/readScope';
+import type { Reader } from '../database/Reader';
 
 /** What a report is about. */
 export interface Subject {
@@ -52,7 +52,7 @@ export async function readHeading(
     asOf: inZoneOf(reader)(reader.now),
     timeZone: reader.server.timeZone,
     offices: scope.offices.map(({ code, name }) => ({ code, name })),
-    group: (isOneGroup && scope.books[0]?.group.name) || null,
+    group: (isOneGroup && scope.subledgers[0]?.group.name) || null,
     account: account && {
       id: account.id,
       number: account.number,

@@ -9,16 +9,16 @@ import {
   transactionTotals,
   transactionTotalsSchema,
 } from '@/domain/reports/transactions';
-import { duringRange } from '../status/books';
-import { bookIdsOf } from '../status/scope';
-import { reversalIdOf } from '../store/ids';
-import { readMarket } from '../store/market';
-import type { Reader } from '../store/Reader';
+import { duringRange } from '../totals/read';
+import { subledgerIdsOf } from '../scope/readScope';
+import { reversalIdOf } from '../database/ids';
+import { readMarket } from '../market/read';
+import type { Reader } from '../database/Reader';
 import { defineReport } from './define';
 import { historyKeySchema, moneyStream, readStream, takePage } from './rows';
 import { inZoneOf, type Subject } from './subject';
 
-/** The totals cost a read per book and month, so the first page hands them on to the others. */
+/** The totals cost a read per subledger and month, so the first page hands them on to the others. */
 const placeSchema = z.object({ after: historyKeySchema, totals: transactionTotalsSchema });
 
 async function readTotals(reader: Reader, { scope, account }: Subject) {
@@ -31,12 +31,15 @@ async function readTotals(reader: Reader, { scope, account }: Subject) {
       : reader.listIn(
           duringRange(reader.collection('bookMonths'), scope.range),
           'bookId',
-          bookIdsOf(scope),
+          subledgerIdsOf(scope),
         ),
   ]);
-  // An account only moves within its office and currency, so its earlier books convert alike.
-  const byBook = groupBy<MonthOfDays, string>(months, ({ bookId }) => account?.bookId ?? bookId);
-  return transactionTotals(scope, ({ id }) => byBook.get(id) ?? [], market);
+  // An account only moves within its office and currency, so its earlier subledgers convert alike.
+  const bySubledger = groupBy<MonthOfDays, string>(
+    months,
+    ({ bookId }) => account?.bookId ?? bookId,
+  );
+  return transactionTotals(scope, ({ id }) => bySubledger.get(id) ?? [], market);
 }
 
 /** History is never edited, so a transaction does not itself know that it was reversed. */

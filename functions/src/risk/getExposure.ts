@@ -1,20 +1,20 @@
 import { ascending } from '@/domain/lists';
 import { bySize, exposureFigures, exposuresOf, exposureTotals } from '@/domain/risk/netExposure';
 import type { Handler } from '../calls/context';
-import { readScope } from '../status/scope';
-import { readMarket } from '../store/market';
-import { offsetSchema, pageOf } from '../store/pageOf';
-import { readPage } from '../store/snapshot';
+import { readScope } from '../scope/readScope';
+import { readMarket } from '../market/read';
+import { offsetSchema, pageOf } from '../paging/pageOf';
+import { readPage } from '../paging/snapshot';
 import { readHoldings } from './holdings';
 
-/** From the running totals: one document a book, and no account or position. */
+/** From the running totals: one document a subledger, and no account or position. */
 export const getExposure: Handler<'getExposure'> = (context, request) =>
   readPage(context, request.cursor, offsetSchema, async (reader, paging) => {
-    const [{ books, currency }, market] = await Promise.all([
+    const [{ subledgers, currency }, market] = await Promise.all([
       readScope(reader, context.dealer, request),
       readMarket(reader),
     ]);
-    const holdings = await readHoldings(reader, books, request.symbol);
+    const holdings = await readHoldings(reader, subledgers, request.symbol);
     const exposures = exposuresOf(holdings, currency, market).sort(
       (a, b) => bySize(a, b) || ascending(a.symbol, b.symbol),
     );

@@ -6,19 +6,19 @@ import {
   worstFirst,
   type Assessment,
 } from '@/domain/risk/watch';
-import type { Holding, Scope } from '@/domain/status/scope';
+import type { Holding, Scope } from '@/domain/scope/scope';
 import { floatingPlOf } from '@/domain/valuation/floating';
 import { usedMarginOf } from '@/domain/valuation/margin';
 import type { Market } from '@/domain/valuation/Market';
 import { caveatsOf } from '@/domain/valuation/valued';
 import type { Handler } from '../calls/context';
-import { readListings } from '../rosters/read';
+import { readRosterLines } from '../rosters/read';
 import { withAccountFigures } from '../status/accountRows';
-import { readScope } from '../status/scope';
-import { readMarket } from '../store/market';
-import { offsetSchema, pageOf } from '../store/pageOf';
-import type { Reader } from '../store/Reader';
-import { readPage } from '../store/snapshot';
+import { readScope } from '../scope/readScope';
+import { readMarket } from '../market/read';
+import { offsetSchema, pageOf } from '../paging/pageOf';
+import type { Reader } from '../database/Reader';
+import { readPage } from '../paging/snapshot';
 import { readHoldings } from './holdings';
 
 async function readRows(
@@ -27,11 +27,11 @@ async function readRows(
   market: Market,
   listed: Assessment[],
 ): Promise<WatchRow[]> {
-  const risks = listed.map(({ account, standing, state }) => ({
+  const risks = listed.map(({ account, valuation, state }) => ({
     accountId: account.id,
     state,
-    marginCallPct: standing.marginCallPct,
-    depositToEndCall: state === 'call' ? depositToEndCall(standing) : null,
+    marginCallPct: valuation.marginCallPct,
+    depositToEndCall: state === 'call' ? depositToEndCall(valuation) : null,
   }));
   const rows = (await withAccountFigures(reader, scope, market, risks)).map(async (row) => {
     const { phone } = await reader.require('clients', row.clientId);
@@ -42,9 +42,9 @@ async function readRows(
 
 /** Of the safe accounts too: on a dead feed, an empty list must not pass for good news. */
 function staleIn(holdings: Holding[], market: Market): string[] {
-  const figures = holdings.flatMap(({ book, legs }) => [
-    floatingPlOf(legs, book.group.currency, market),
-    usedMarginOf(legs, book.group, market),
+  const figures = holdings.flatMap(({ subledger, legs }) => [
+    floatingPlOf(legs, subledger.group.currency, market),
+    usedMarginOf(legs, subledger.group, market),
   ]);
   return caveatsOf(figures).stale;
 }
@@ -53,12 +53,12 @@ export const getMarginWatch: Handler<'getMarginWatch'> = (context, request) =>
   readPage(context, request.cursor, offsetSchema, async (reader, paging) => {
     const { countsOnly } = request;
     const scope = await readScope(reader, context.dealer, request);
-    const [market, listings, holdings] = await Promise.all([
+    const [market, lines, holdings] = await Promise.all([
       readMarket(reader),
-      readListings(reader, scope),
-      countsOnly ? [] : readHoldings(reader, scope.books),
+      readRosterLines(reader, scope),
+      countsOnly ? [] : readHoldings(reader, scope.subledgers),
     ]);
-    const atRisk = findAtRisk(listings, market);
+    const atRisk = findAtRisk(lines, market);
     const page = pageOf(countsOnly ? [] : worstFirst(atRisk), paging);
     return {
       ...page,

@@ -1,17 +1,17 @@
-import type { Book, Holding } from '@/domain/status/scope';
+import type { Subledger, Holding } from '@/domain/scope/scope';
 import { unpackLegs } from '@/domain/valuation/legs';
-import type { Reader } from '../store/Reader';
+import type { Reader } from '../database/Reader';
 
-/** What each book holds, of one symbol or of all. */
+/** What each subledger holds, of one symbol or of all. */
 export function readHoldings(
   reader: Reader,
-  books: Book[],
+  subledgers: Subledger[],
   symbol: string | null = null,
 ): Promise<Holding[]> {
-  const holdings = books.map(async (book) => {
-    const totals = await reader.get('feedTotals', book.id);
+  const holdings = subledgers.map(async (subledger) => {
+    const totals = await reader.get('feedTotals', subledger.id);
     const legs = totals ? unpackLegs(totals.legs) : [];
-    return { book, legs: legs.filter((leg) => leg.symbol === (symbol ?? leg.symbol)) };
+    return { subledger, legs: legs.filter((leg) => leg.symbol === (symbol ?? leg.symbol)) };
   });
   return Promise.all(holdings);
 }

@@ -11,8 +11,8 @@ import {
 import { groupIdOf } from '@/domain/records/totals';
 import { monthOf } from '@/domain/time';
 import type { Server } from '../server';
-import { Reader } from '../store/Reader';
-import type { Work } from '../store/Work';
+import { Reader } from '../database/Reader';
+import type { Commit } from '../database/Commit';
 import { storedLegs } from '../verify/figures';
 import { packLine, settledNameOf } from './line';
 import { countBlocks } from './read';
@@ -112,14 +112,14 @@ export async function compareRosters(reader: Reader, stretch: Stretch) {
 }
 export type RosterComparison = Awaited<ReturnType<typeof compareRosters>>;
 
-/** Writes anew each roster that differs. `comparison` must have been made under this work's locks. */
-export function rewriteRosters(work: Work, { due, lacking, stray }: RosterComparison): void {
+/** Writes anew each roster that differs. `comparison` must have been made under this commit's locks. */
+export function rewriteRosters(commit: Commit, { due, lacking, stray }: RosterComparison): void {
   const dueByRoster = groupBy(due, ({ key }) => rosterIdOf(key));
   for (const [id, [{ key }]] of groupBy([...lacking, ...stray], ({ key }) => rosterIdOf(key))) {
     const lines = Object.fromEntries(
       dueByRoster.get(id)?.map(({ name, line }) => [name, line]) ?? [],
     );
     const roster = { ...key, lines } as Roster<string> | Roster<number>;
-    work.put(rosterCollectionOf(key), id, roster);
+    commit.put(rosterCollectionOf(key), id, roster);
   }
 }

@@ -1,6 +1,6 @@
 import type { Account } from '@/domain/records/directory';
 import type { Side } from '@/domain/records/history';
-import type { Listing } from '@/domain/records/rosters';
+import type { RosterLine } from '@/domain/records/rosters';
 import { unpackLegs } from '@/domain/valuation/legs';
 
 /** A block of such lines still fits in a document. */
@@ -23,14 +23,14 @@ export function packLine(account: Account, legs = unpackLegs(account.legs)): str
   return Buffer.byteLength(whole) <= MOST_BYTES ? whole : JSON.stringify(head);
 }
 
-export function unpackLine(name: string, line: string): Listing {
+export function unpackLine(name: string, line: string): RosterLine {
   const [id, groupId, balanceMinor, creditMinor, openPositions, ...sums] = JSON.parse(line) as Line;
   const legs = sums.map(([symbol, side, units, cost]) => ({ symbol, side, units, cost }));
   return { id, number: Number(name), groupId, balanceMinor, creditMinor, openPositions, legs };
 }
 
 /** Its legs were too many for a line, and must be read from the account. */
-export const lacksLegs = ({ openPositions, legs }: Listing): boolean =>
+export const lacksLegs = ({ openPositions, legs }: RosterLine): boolean =>
   openPositions > 0 && legs.length === 0;
 
 /** Settled P/L stays with the group that booked it. */

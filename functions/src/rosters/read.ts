@@ -1,9 +1,9 @@
 import { unique } from '@/domain/lists';
 import { addMinor } from '@/domain/money';
 import { blockOf, rosterIdOf, type Roster, type RosterKey } from '@/domain/records/rosters';
-import type { Book, Scope } from '@/domain/status/scope';
+import type { Subledger, Scope } from '@/domain/scope/scope';
 import { unpackLegs } from '@/domain/valuation/legs';
-import type { Reader } from '../store/Reader';
+import type { Reader } from '../database/Reader';
 import { lacksLegs, readSettledName, unpackLine } from './line';
 
 export async function countBlocks(reader: Reader): Promise<number> {
@@ -11,7 +11,7 @@ export async function countBlocks(reader: Reader): Promise<number> {
   return last ? blockOf(last) + 1 : 0;
 }
 
-const typesOf = (scope: Scope) => unique(scope.books.map(({ accountType }) => accountType));
+const typesOf = (scope: Scope) => unique(scope.subledgers.map(({ accountType }) => accountType));
 
 async function readRosters(reader: Reader, scope: Scope): Promise<Roster<string>[]> {
   const length = await countBlocks(reader);
@@ -23,21 +23,23 @@ async function readRosters(reader: Reader, scope: Scope): Promise<Roster<string>
   return reader.getAll('rosters', ids);
 }
 
-/** A roster holds its whole office. This finds no book for a group that the scope leaves out. */
+/** A roster holds its whole office. This finds no subledger for a group that the scope leaves out. */
 function bookFinder(scope: Scope, roster: RosterKey) {
-  const books = scope.books.filter(({ accountType }) => accountType === roster.accountType);
-  const byGroup = new Map(books.map((book) => [book.group.id, book]));
+  const subledgers = scope.subledgers.filter(
+    ({ accountType }) => accountType === roster.accountType,
+  );
+  const byGroup = new Map(subledgers.map((subledger) => [subledger.group.id, subledger]));
   return (groupId: string) => byGroup.get(groupId);
 }
 
 /** Every account in the scope. */
-export async function readListings(reader: Reader, scope: Scope) {
+export async function readRosterLines(reader: Reader, scope: Scope) {
   const listings = (await readRosters(reader, scope)).flatMap((roster) => {
-    const findBook = bookFinder(scope, roster);
+    const findSubledger = bookFinder(scope, roster);
     return Object.entries(roster.lines).flatMap(([name, line]) => {
       const listing = unpackLine(name, line);
-      const book = findBook(listing.groupId);
-      return book ? Object.assign(listing, { book }) : [];
+      const subledger = findSubledger(listing.groupId);
+      return subledger ? Object.assign(listing, { subledger }) : [];
     });
   });
   const completions = listings.filter(lacksLegs).map(async (listing) => {
@@ -62,15 +64,15 @@ function readSettledRosters(reader: Reader, scope: Scope) {
 
 /** By number, what each account settled in the scope's groups and days, even if it has since left. */
 export async function readSettled(reader: Reader, scope: Scope) {
-  const settled = new Map<number, { book: Book; minor: number }>();
+  const settled = new Map<number, { subledger: Subledger; minor: number }>();
   for (const roster of (await readSettledRosters(reader, scope)).flat()) {
-    const findBook = bookFinder(scope, roster);
+    const findSubledger = bookFinder(scope, roster);
     for (const [name, line] of Object.entries(roster.lines)) {
       const { number, groupId } = readSettledName(name);
-      // An account only moves within its office and currency, so any of its books converts alike.
-      const book = findBook(groupId);
-      if (book)
-        settled.set(number, { book, minor: addMinor(settled.get(number)?.minor ?? 0, line) });
+      // An account only moves within its office and currency, so any of its subledgers converts alike.
+      const subledger = findSubledger(groupId);
+      if (subledger)
+        settled.set(number, { subledger, minor: addMinor(settled.get(number)?.minor ?? 0, line) });
     }
   }
   return settled;

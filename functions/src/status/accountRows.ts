@@ -3,15 +3,15 @@ import { sumFlows } from '@/domain/ledger/flows';
 import { minorText } from '@/domain/money';
 import type { Account } from '@/domain/records/directory';
 import { accountMonthId } from '@/domain/records/totals';
-import type { Scope } from '@/domain/status/scope';
+import type { Scope } from '@/domain/scope/scope';
 import { monthOf, type DayRange } from '@/domain/time';
 import type { Market } from '@/domain/valuation/Market';
-import { figuresOf, standingOf } from '@/domain/valuation/standing';
-import type { Reader } from '../store/Reader';
-import { duringRange } from './books';
-import { bookIdsOf } from './scope';
+import { figuresOf, valuationOf } from '@/domain/valuation/account';
+import type { Reader } from '../database/Reader';
+import { duringRange } from '../totals/read';
+import { subledgerIdsOf } from '../scope/readScope';
 
-/** An account that was never edited has had one book, so its month is found with no query. */
+/** An account that was never edited has had one subledger, so its month is found with no query. */
 async function readMonths(reader: Reader, accounts: Account[], range: DayRange) {
   const month = monthOf(range.from);
   const needsQuery = ({ createdAt, updatedAt }: Account) =>
@@ -36,12 +36,12 @@ export async function withAccountFigures<Row extends { accountId: string }>(
 ): Promise<(Row & AccountRow)[]> {
   const ids = rows.map(({ accountId }) => accountId);
   const months = await readMonths(reader, await reader.getAll('accounts', ids), scope.range);
-  const bookIds = new Set(bookIdsOf(scope));
+  const bookIds = new Set(subledgerIdsOf(scope));
 
   const filled = rows.map(async (row) => {
     const account = await reader.require('accounts', row.accountId);
     const { number, clientId, clientName, type, status, openPositions } = account;
-    const standing = standingOf(account, await reader.require('groups', account.groupId), market);
+    const valuation = valuationOf(account, await reader.require('groups', account.groupId), market);
     const own = months.filter(
       ({ accountId, bookId }) => accountId === account.id && bookIds.has(bookId),
     );
@@ -53,9 +53,9 @@ export async function withAccountFigures<Row extends { accountId: string }>(
       type,
       status,
       openPositions,
-      ...figuresOf(standing),
+      ...figuresOf(valuation),
       settledPl: minorText(sumFlows(own, scope.range).settledPl, account.currency),
-      missing: standing.missing,
+      missing: valuation.missing,
     };
   });
   return Promise.all(filled);

@@ -1,47 +1,47 @@
 import { netMinor } from '@/domain/ledger/funds';
 import { amountText } from '@/domain/money';
-import type { Listing } from '@/domain/records/rosters';
+import type { RosterLine } from '@/domain/records/rosters';
 import { mustExist } from '@/domain/refusal';
-import { rankSlice, type Stake } from '@/domain/status/ranking';
-import type { Scope } from '@/domain/status/scope';
+import { rankSlice, type FigureParts } from '@/domain/status/ranking';
+import type { Scope } from '@/domain/scope/scope';
 import type { FigureName } from '@/domain/status/totals';
-import { readListings, readSettled } from '../rosters/read';
-import { readMarket } from '../store/market';
-import type { Reader } from '../store/Reader';
-import { accountIdOf } from '../store/uniqueKeys';
+import { readRosterLines, readSettled } from '../rosters/read';
+import { readMarket } from '../market/read';
+import type { Reader } from '../database/Reader';
+import { accountIdOf } from '../database/uniqueKeys';
 
 const PARTS = {
-  balance: { booked: ({ balanceMinor }: Listing) => balanceMinor, floats: false },
-  credit: { booked: ({ creditMinor }: Listing) => creditMinor, floats: false },
+  balance: { booked: ({ balanceMinor }: RosterLine) => balanceMinor, floats: false },
+  credit: { booked: ({ creditMinor }: RosterLine) => creditMinor, floats: false },
   floatingPl: { booked: () => 0, floats: true },
   equity: { booked: netMinor, floats: true },
 };
 
-async function readStakes(reader: Reader, scope: Scope, figure: keyof typeof PARTS) {
+async function readParts(reader: Reader, scope: Scope, figure: keyof typeof PARTS) {
   const { booked, floats } = PARTS[figure];
-  return (await readListings(reader, scope)).map((listing): Stake => {
-    const { id, number, book, legs } = listing;
-    return { id, number, book, bookedMinor: booked(listing), legs: floats ? legs : [] };
+  return (await readRosterLines(reader, scope)).map((line): FigureParts => {
+    const { id, number, subledger, legs } = line;
+    return { id, number, subledger, bookedMinor: booked(line), legs: floats ? legs : [] };
   });
 }
 
-async function readSettledStakes(reader: Reader, scope: Scope): Promise<Stake[]> {
+async function readSettledParts(reader: Reader, scope: Scope): Promise<FigureParts[]> {
   const [members, settled] = await Promise.all([
-    readListings(reader, scope),
+    readRosterLines(reader, scope),
     readSettled(reader, scope),
   ]);
   const numbers = new Set(members.map(({ number }) => number));
   const leavers = [...settled]
     .filter(([number]) => !numbers.has(number))
-    .map(async ([number, { book }]) => ({
+    .map(async ([number, { subledger }]) => ({
       id: mustExist(await accountIdOf(reader, number)),
       number,
-      book,
+      subledger,
     }));
-  return [...members, ...(await Promise.all(leavers))].map(({ id, number, book }) => ({
+  return [...members, ...(await Promise.all(leavers))].map(({ id, number, subledger }) => ({
     id,
     number,
-    book,
+    subledger,
     bookedMinor: settled.get(number)?.minor ?? 0,
     legs: [],
   }));
@@ -54,12 +54,12 @@ interface RankedSlice {
 }
 
 async function rankByPositions(reader: Reader, scope: Scope, slice: [number, number]) {
-  const listings = await readListings(reader, scope);
-  const rows = listings
+  const lines = await readRosterLines(reader, scope);
+  const rows = lines
     .sort((a, b) => b.openPositions - a.openPositions || a.number - b.number)
     .slice(...slice)
     .map(({ id, openPositions }) => ({ accountId: id, value: openPositions, partial: false }));
-  return { rows, length: listings.length };
+  return { rows, length: lines.length };
 }
 
 /** A slice of the scope's accounts, largest first by one figure in the scope's currency. */
@@ -70,14 +70,14 @@ export async function rankAccounts(
   slice: [start: number, end: number],
 ): Promise<RankedSlice> {
   if (figure === 'openPositions') return rankByPositions(reader, scope, slice);
-  const [stakes, market] = await Promise.all([
-    figure === 'settledPl' ? readSettledStakes(reader, scope) : readStakes(reader, scope, figure),
+  const [accounts, market] = await Promise.all([
+    figure === 'settledPl' ? readSettledParts(reader, scope) : readParts(reader, scope, figure),
     readMarket(reader),
   ]);
-  const rows = rankSlice(stakes, slice, scope.currency, market).map(({ id, value, partial }) => ({
+  const rows = rankSlice(accounts, slice, scope.currency, market).map(({ id, value, partial }) => ({
     accountId: id,
     value: value && amountText(value, scope.currency),
     partial,
   }));
-  return { rows, length: stakes.length };
+  return { rows, length: accounts.length };
 }

@@ -3,8 +3,8 @@ import { requireOffice } from '@/domain/access';
 import { PAGE_SIZE } from '@/domain/limits';
 import { valuePosition } from '@/domain/valuation/position';
 import type { Handler } from '../calls/context';
-import { readSituation } from '../postings/situation';
-import { readPage } from '../store/snapshot';
+import { readAccountState } from '../postings/accountState';
+import { readPage } from '../paging/snapshot';
 
 export const valueAccount: Handler<'valueAccount'> = (context, { id, cursor }) =>
   readPage(context, cursor, z.int(), async (reader, { place, cursorAt }) => {
@@ -18,14 +18,14 @@ export const valueAccount: Handler<'valueAccount'> = (context, { id, cursor }) =
       .orderBy('accountSeq', 'desc')
       .startAfter(place ?? account.lastSeq + 1)
       .limit(PAGE_SIZE + 1);
-    const [{ situation, market }, positions] = await Promise.all([
-      readSituation(reader, account),
+    const [{ accountState, market }, positions] = await Promise.all([
+      readAccountState(reader, account),
       account.openPositions > 0 ? reader.list(newestFirst) : [],
     ]);
 
     const last = positions.length > PAGE_SIZE && positions[PAGE_SIZE - 1];
     return {
-      situation,
+      situation: accountState,
       legs: account.legs,
       asOf: reader.now,
       rows: positions.slice(0, PAGE_SIZE).map((position) => valuePosition(position, market)),

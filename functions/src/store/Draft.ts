@@ -8,8 +8,8 @@ import {
 } from 'firebase-admin/firestore';
 import { isDeepStrictEqual } from 'node:util';
 import type { Server } from '../server';
-import { failedWith } from './failedWith';
-import { afterWrite, Work, type Write } from './Work';
+import { failedWith } from '../database/failedWith';
+import { afterWrite, Commit, type Write } from '../database/Commit';
 
 interface Seen {
   ref: DocumentReference;
@@ -30,10 +30,10 @@ const isAsSeen = (stored: DocumentData | undefined, seen: DocumentData | undefin
   isDeepStrictEqual(stored, seen && { ...stored, ...seen });
 
 /**
- * Work that reads with no lock, so that it can be prepared while an earlier draft is being stored.
+ * Commit that reads with no lock, so that it can be prepared while an earlier draft is being stored.
  * It is stored only if all that it read still stands, which makes it equal to a transaction.
  */
-export class Draft extends Work {
+export class Draft extends Commit {
   private readonly seen = new Map<string, Seen>();
   private readonly assumed: ReadonlyMap<string, Write>;
 

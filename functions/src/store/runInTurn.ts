@@ -1,8 +1,8 @@
 import type { Server } from '../server';
 import { Draft } from './Draft';
-import { Work } from './Work';
+import { Commit } from '../database/Commit';
 
-type Body<Result> = (work: Work) => Promise<Result>;
+type Body<Result> = (commit: Commit) => Promise<Result>;
 
 /** Null where it fails: reads with no lock can contradict each other, so only locks can tell. */
 function prepare<Result>(server: Server, body: Body<Result>, earlier?: Draft) {
@@ -27,7 +27,7 @@ export async function* runInTurn<Result>(server: Server, bodies: Body<Result>[])
     if (ready && (await ready.draft.store(prepareNext))) yield ready.result;
     else {
       ahead = undefined;
-      yield await Work.run(server, body);
+      yield await Commit.run(server, body);
     }
   }
 }

@@ -1,6 +1,6 @@
 import type { VerifiedFigure } from '@/domain/calls/verify';
 import { sumDecimals } from '@/domain/decimal';
-import { afterMoney, afterTrade } from '@/domain/ledger/accountBooks';
+import { afterMoney, afterTrade } from '@/domain/ledger/mismatch';
 import type { Flows } from '@/domain/ledger/flows';
 import { negateFunds, NO_FUNDS } from '@/domain/ledger/funds';
 import { groupBy } from '@/domain/lists';
@@ -18,7 +18,7 @@ import { monthOf } from '@/domain/time';
 import { addLegs, packLegs, type Leg, type PackedLegs } from '@/domain/valuation/legs';
 import { bookMove } from '../ledger/moves';
 import { putOnRoster } from '../rosters/write';
-import type { Work } from '../store/Work';
+import type { Commit } from '../database/Commit';
 import { SECTIONS, storedLegs, storedNumber, type Discrepancy } from './figures';
 
 // Bookings only add to totals, so a figure that was off by some amount at the instant of the check
@@ -71,16 +71,16 @@ const monthsOf = (found: Discrepancy[]) =>
 const NO_TRADE: Leg = { symbol: '', side: 'buy', positions: 0, lots: '0', units: '0', cost: '0' };
 
 export async function correctAccount(
-  work: Work,
+  commit: Commit,
   { id: accountId, number }: { id: string; number: number | null },
   found: Discrepancy[],
 ): Promise<void> {
-  const account = await work.get('accounts', accountId);
+  const account = await commit.get('accounts', accountId);
   const months = monthsOf(found).map(async ({ ofMonth, share: bookId, month }) => {
     const key = { accountId, accountNumber: number ?? 0, bookId, month };
     const id = accountMonthId(key);
-    const days = correctedDays(await work.get('accountMonths', id), ofMonth);
-    work.put('accountMonths', id, { ...key, accountType: accountTypeOf(bookId), days });
+    const days = correctedDays(await commit.get('accountMonths', id), ofMonth);
+    commit.put('accountMonths', id, { ...key, accountType: accountTypeOf(bookId), days });
   });
   await Promise.all(months);
   if (!account) return;
@@ -91,45 +91,49 @@ export async function correctAccount(
     legs: correctedLegs(account.legs, found),
   };
   const books = { ...afterMoney(right, NO_FUNDS), ...afterTrade(right, NO_TRADE) };
-  work.patch('accounts', accountId, books);
-  putOnRoster(work, { ...account, ...books });
+  commit.patch('accounts', accountId, books);
+  putOnRoster(commit, { ...account, ...books });
 }
 
 /** An account that moved while its balance was wrong took the wrong amount. The rest follows it. */
-export async function bringAlong(work: Work, accountId: string, found: Discrepancy[]) {
-  const account = await work.get('accounts', accountId);
+export async function bringAlong(commit: Commit, accountId: string, found: Discrepancy[]) {
+  const account = await commit.get('accounts', accountId);
   if (!account) return;
   for (const [bookId, ofBook] of groupBy(found, ({ share }) => share)) {
     const stranded = {
       balanceMinor: corrected(0, ofBook, 'balanceLeftBehind'),
       creditMinor: corrected(0, ofBook, 'creditLeftBehind'),
     };
-    bookMove(work, { ...account, bookId }, negateFunds(stranded));
-    bookMove(work, account, stranded);
+    bookMove(commit, { ...account, bookId }, negateFunds(stranded));
+    bookMove(commit, account, stranded);
   }
 }
 
-export async function correctBook(work: Work, bookId: string, found: Discrepancy[]): Promise<void> {
+export async function correctBook(
+  commit: Commit,
+  bookId: string,
+  found: Discrepancy[],
+): Promise<void> {
   const months = monthsOf(found).map(async ({ ofMonth, share, month }) => {
     const key = { bookId, month, writer: share as Writer };
     const id = bookMonthId(key);
-    const days = correctedDays(await work.get('bookMonths', id), ofMonth);
-    work.put('bookMonths', id, { ...key, days });
+    const days = correctedDays(await commit.get('bookMonths', id), ofMonth);
+    commit.put('bookMonths', id, { ...key, days });
   });
   const [desk, feed] = await Promise.all([
-    work.get('deskTotals', bookId),
-    work.get('feedTotals', bookId),
+    commit.get('deskTotals', bookId),
+    commit.get('feedTotals', bookId),
     ...months,
   ]);
 
   const byWriter = groupBy(inSection(found, SECTIONS.running), ({ share }) => share);
   const ofDesk = byWriter.get('desk') ?? [];
-  work.put('deskTotals', bookId, {
+  commit.put('deskTotals', bookId, {
     bookId,
     ...correctedFunds(desk, ofDesk),
     accounts: corrected(desk?.accounts, ofDesk, 'accounts'),
   });
-  work.put('feedTotals', bookId, {
+  commit.put('feedTotals', bookId, {
     bookId,
     ...correctedFunds(feed, byWriter.get('feed') ?? []),
     legs: correctedLegs(feed?.legs, found),

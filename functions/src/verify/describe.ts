@@ -4,7 +4,7 @@ import { fitsDecimals, type Decimal } from '@/domain/decimal';
 import { groupBy } from '@/domain/lists';
 import type { Side } from '@/domain/records/history';
 import { accountTypeOf, groupIdOf } from '@/domain/records/totals';
-import type { Reader } from '../store/Reader';
+import type { Reader } from '../database/Reader';
 import { IS_MONEY, SECTIONS, type Discrepancy } from './figures';
 
 const LISTED_PER_SUBJECT = 20;

@@ -4,7 +4,7 @@ import type { CollectionName, Collections } from '@/domain/records/collections';
 import type { Funds } from '@/domain/records/directory';
 import type { MonthOfDays, Writer } from '@/domain/records/totals';
 import { legOf } from '@/domain/valuation/legs';
-import type { Reader } from '../store/Reader';
+import type { Reader } from '../database/Reader';
 import {
   dayFigures,
   fundsFigures,

@@ -4,9 +4,9 @@ import { Refusal } from '@/domain/refusal';
 import { audit } from '../audit';
 import { compareRosters, everyStretch, rewriteRosters, type Stretch } from '../rosters/compare';
 import type { Server } from '../server';
-import { Reader } from '../store/Reader';
-import { readSnapshot } from '../store/snapshot';
-import { Work } from '../store/Work';
+import { Reader } from '../database/Reader';
+import { readSnapshot } from '../paging/snapshot';
+import { Commit } from '../database/Commit';
 import { bringAlong, correctAccount, correctBook } from './correct';
 import { findingsOf, type Finding } from './describe';
 import { isLeftBehind } from './figures';
@@ -24,10 +24,10 @@ export const labelOf = (subject: VerifiedSubject): string =>
 export const figureLabelOf = ({ onRoster, day, leg, figure }: Difference): string =>
   [onRoster && 'roster', day, leg?.symbol, leg?.side, figure].filter(isPresent).join(' ');
 
-function auditCorrection(work: Work, { subject, listed }: Finding): void {
+function auditCorrection(commit: Commit, { subject, listed }: Finding): void {
   const side = (name: 'stored' | 'recomputed') =>
     Object.fromEntries(listed.map((difference) => [figureLabelOf(difference), difference[name]]));
-  audit(work, null, {
+  audit(commit, null, {
     subject: 'totals',
     subjectId: subject.id,
     label: labelOf(subject),
@@ -56,25 +56,25 @@ async function startRound(server: Server) {
   }
 
   /** Two rebuilds at once would each add the same correction, so the later one stops. */
-  async function write(body: (work: Work) => Promise<void>) {
-    await Work.run(server, async (work) => {
-      const latest = await work.get('counters', 'rebuilds');
+  async function write(body: (commit: Commit) => Promise<void>) {
+    await Commit.run(server, async (commit) => {
+      const latest = await commit.get('counters', 'rebuilds');
       if ((latest?.corrections ?? 0) !== corrections) throw new Refusal('changed-by-someone-else');
-      work.put('counters', 'rebuilds', { corrections: corrections + 1 });
-      await body(work);
+      commit.put('counters', 'rebuilds', { corrections: corrections + 1 });
+      await body(commit);
     });
     corrections += 1;
   }
 
   async function correct(finding: Finding) {
     const { ownerId, subject, discrepancies } = finding;
-    await write(async (work) => {
-      if (subject.kind === 'account') await correctAccount(work, subject, discrepancies);
-      else await correctBook(work, ownerId, discrepancies);
-      auditCorrection(work, finding);
+    await write(async (commit) => {
+      if (subject.kind === 'account') await correctAccount(commit, subject, discrepancies);
+      else await correctBook(commit, ownerId, discrepancies);
+      auditCorrection(commit, finding);
     });
     const leftBehind = discrepancies.filter(isLeftBehind);
-    if (leftBehind.length > 0) await write((work) => bringAlong(work, ownerId, leftBehind));
+    if (leftBehind.length > 0) await write((commit) => bringAlong(commit, ownerId, leftBehind));
   }
 
   return { findings, correct };
@@ -107,11 +107,11 @@ async function correctRosters(server: Server, stretch: Stretch): Promise<Finding
   );
   if (lacking.length + stray.length === 0) return [];
 
-  return Work.run(server, async (work) => {
-    const comparison = await compareRosters(work, stretch);
-    rewriteRosters(work, comparison);
-    const findings = await findingsOf(work, await rosterDiscrepancies(work, comparison));
-    for (const finding of findings) auditCorrection(work, finding);
+  return Commit.run(server, async (commit) => {
+    const comparison = await compareRosters(commit, stretch);
+    rewriteRosters(commit, comparison);
+    const findings = await findingsOf(commit, await rosterDiscrepancies(commit, comparison));
+    for (const finding of findings) auditCorrection(commit, finding);
     return findings;
   });
 }

@@ -1,8 +1,8 @@
 import { rosterIdOf } from '@/domain/records/rosters';
 import type { Entry, RosterComparison } from '../rosters/compare';
 import { readSettledName, unpackLine } from '../rosters/line';
-import type { Reader } from '../store/Reader';
-import { accountIdOf } from '../store/uniqueKeys';
+import type { Reader } from '../database/Reader';
+import { accountIdOf } from '../database/uniqueKeys';
 import {
   dayFigures,
   discrepanciesOf,

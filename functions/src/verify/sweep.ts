@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { decimal } from '@/domain/decimal';
 import { isPresent, keysOf } from '@/domain/lists';
 import { Refusal } from '@/domain/refusal';
-import type { Reader } from '../store/Reader';
+import type { Reader } from '../database/Reader';
 import {
   compareSpots,
   decimalText,

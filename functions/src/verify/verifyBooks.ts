@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import type { CallContext, Handler } from '../calls/context';
 import { compareRosters, FIRST_STRETCH, stretchAfter, stretchSchema } from '../rosters/compare';
-import { Reader } from '../store/Reader';
-import { readPage } from '../store/snapshot';
+import { Reader } from '../database/Reader';
+import { readPage } from '../paging/snapshot';
 import { findingsOf } from './describe';
 import type { Discrepancy } from './figures';
 import { PASSES } from './passes';

@@ -1,12 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
-import { AdminOnly } from '@/components/common/AdminOnly';
+import { Permitted } from '@/components/common/Permitted';
 import { DealerFormView } from '@/components/team/DealerFormView';
 
 export default function EditDealerRoute() {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
-    <AdminOnly>
+    <Permitted to="manage-team">
       <DealerFormView id={id} />
-    </AdminOnly>
+    </Permitted>
   );
 }

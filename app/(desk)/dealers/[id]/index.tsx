@@ -1,12 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
-import { AdminOnly } from '@/components/common/AdminOnly';
+import { Permitted } from '@/components/common/Permitted';
 import { DealerView } from '@/components/team/DealerView';
 
 export default function DealerRoute() {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
-    <AdminOnly>
+    <Permitted to="manage-team">
       <DealerView id={id} />
-    </AdminOnly>
+    </Permitted>
   );
 }

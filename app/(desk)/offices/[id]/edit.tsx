@@ -1,12 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
-import { AdminOnly } from '@/components/common/AdminOnly';
+import { Permitted } from '@/components/common/Permitted';
 import { OfficeFormView } from '@/components/directory/forms/OfficeFormView';
 
 export default function EditOfficeRoute() {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
-    <AdminOnly>
+    <Permitted to="manage-offices">
       <OfficeFormView id={id} />
-    </AdminOnly>
+    </Permitted>
   );
 }

@@ -1,0 +1,106 @@
+import { decimal, roundTo, withoutResidue, type Decimal } from '../decimal';
+import { fundsText, netMinor } from '../ledger/funds';
+import { amountText, fromMinor } from '../money';
+import type { Account, Funds } from '../records/directory';
+import { floatingPlOf } from './floating';
+import { unpackLegs, type LegSums } from './legs';
+import { usedMarginOf, type MarginTerms } from './margin';
+import type { Market } from './Market';
+import { quotient } from './quotient';
+import { caveatsOf, isPartial, type Valued } from './valued';
+
+/** An account is near margin call at or below this many times its group's level. */
+export const NEAR_CALL_FACTOR = '1.5';
+
+/** One account's money and valuation, unrounded. Null is "n/a". */
+export interface Valuation extends Funds {
+  currency: string;
+  marginCallPct: string;
+  floatingPl: string | null;
+  usedMargin: string | null;
+  missing: string[];
+  stale: string[];
+}
+
+export type MarginState = 'safe' | 'near' | 'call' | 'unknown';
+
+/** A valuation as it is printed. */
+export interface AccountFigures {
+  currency: string;
+  balance: string;
+  credit: string;
+  floatingPl: string | null;
+  equity: string | null;
+  usedMargin: string | null;
+  freeFunds: string | null;
+  /** Also null with no margin in use. */
+  marginLevelPct: string | null;
+}
+
+const wholeOrNull = (figure: Valued) => (isPartial(figure) ? null : figure.known.toFixed());
+
+export const valuationOf = (
+  account: Funds & Pick<Account, 'legs'>,
+  terms: MarginTerms,
+  market: Market,
+): Valuation => valuationWith(account, unpackLegs(account.legs), terms, market);
+
+export function valuationWith(
+  funds: Funds,
+  legs: readonly LegSums[],
+  terms: MarginTerms,
+  market: Market,
+): Valuation {
+  const floatingPl = floatingPlOf(legs, terms.currency, market);
+  const usedMargin = usedMarginOf(legs, terms, market);
+  return {
+    balanceMinor: funds.balanceMinor,
+    creditMinor: funds.creditMinor,
+    currency: terms.currency,
+    marginCallPct: terms.marginCallPct,
+    floatingPl: wholeOrNull(floatingPl),
+    usedMargin: wholeOrNull(usedMargin),
+    ...caveatsOf([floatingPl, usedMargin]),
+  };
+}
+
+export function equityOf(valuation: Valuation): Decimal | null {
+  if (valuation.floatingPl === null) return null;
+  return fromMinor(netMinor(valuation), valuation.currency).plus(valuation.floatingPl);
+}
+
+export function freeFundsOf({ balanceMinor, currency, usedMargin }: Valuation): Decimal | null {
+  if (usedMargin === null) return null;
+  return withoutResidue(fromMinor(balanceMinor, currency).minus(usedMargin));
+}
+
+export function marginLevelPctOf(valuation: Valuation): Decimal | null {
+  const equity = equityOf(valuation);
+  const margin = decimal(valuation.usedMargin ?? 0);
+  return equity === null || margin.eq(0) ? null : quotient(equity.times(100), margin);
+}
+
+export function marginStateOf(valuation: Valuation): MarginState {
+  if (valuation.floatingPl === null || valuation.usedMargin === null) return 'unknown';
+  const exactLevel = marginLevelPctOf(valuation);
+  if (exactLevel === null) return 'safe';
+  const level = withoutResidue(exactLevel);
+  if (level.lte(valuation.marginCallPct)) return 'call';
+  return level.lte(decimal(valuation.marginCallPct).times(NEAR_CALL_FACTOR)) ? 'near' : 'safe';
+}
+
+export function figuresOf(valuation: Valuation): AccountFigures {
+  const { currency } = valuation;
+  const text = (amount: Decimal | string | null) =>
+    amount === null ? null : amountText(decimal(amount), currency);
+  const level = marginLevelPctOf(valuation);
+  return {
+    currency,
+    ...fundsText(valuation, currency),
+    floatingPl: text(valuation.floatingPl),
+    equity: text(equityOf(valuation)),
+    usedMargin: text(valuation.usedMargin),
+    freeFunds: text(freeFundsOf(valuation)),
+    marginLevelPct: level && roundTo(level, 2),
+  };
+}

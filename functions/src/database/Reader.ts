@@ -1,0 +1,105 @@
+import DataLoader from 'dataloader';
+import type {
+  CollectionReference,
+  DocumentData,
+  DocumentSnapshot,
+  Query,
+  ReadOptions,
+  Transaction,
+} from 'firebase-admin/firestore';
+import { QUERY_COMBINATIONS } from '@/domain/limits';
+import { chunk, isPresent } from '@/domain/lists';
+import type { CollectionName, Collections } from '@/domain/records/collections';
+import { mustExist } from '@/domain/refusal';
+import { instantOf, type Day, type Instant } from '@/domain/time';
+import type { Server } from '../server';
+import { ACCOUNT_FIELDS } from './accountFields';
+
+/** Typed reads for one request. Documents asked for together travel together, and only once. */
+export class Reader {
+  private readonly loader = this.loaderOf();
+  private readonly accountLoader = this.loaderOf({ fieldMask: ACCOUNT_FIELDS });
+
+  constructor(
+    readonly server: Server,
+    protected readonly transaction?: Transaction,
+    private fixedNowMs?: number,
+  ) {}
+
+  private loaderOf(options: ReadOptions = {}) {
+    return new DataLoader<string, DocumentData | undefined>(async (paths) => {
+      const { db } = this.server;
+      const refs = paths.map((path) => db.doc(path));
+      const snapshots = await (this.transaction ?? db).getAll(...refs, options);
+      return snapshots.map((snapshot) => this.dataOf(snapshot));
+    });
+  }
+
+  protected dataOf(snapshot: DocumentSnapshot): DocumentData | undefined {
+    return snapshot.data();
+  }
+
+  /** Fixed at first use. In a transaction that is after its locks are held, so times follow commits. */
+  get nowMs(): number {
+    return (this.fixedNowMs ??= this.server.nowMs());
+  }
+
+  get now(): Instant {
+    return instantOf(this.nowMs);
+  }
+
+  get today(): Day {
+    return this.server.dayOf(this.now);
+  }
+
+  collection<Name extends CollectionName>(name: Name) {
+    return this.server.db.collection(name) as CollectionReference<Collections[Name]>;
+  }
+
+  get<Name extends CollectionName>(name: Name, id: string) {
+    return this.loader.load(`${name}/${id}`) as Promise<Collections[Name] | undefined>;
+  }
+
+  /**
+   * From here on, `get` gives only the ledger's fields of the account, a fraction of its bytes.
+   * Only for commit that patches accounts and never puts one back whole.
+   */
+  async preloadAccount(id: string): Promise<void> {
+    const path = `accounts/${id}`;
+    this.loader.prime(path, await this.accountLoader.load(path));
+  }
+
+  /** Refuses with `not-found`. */
+  async require<Name extends CollectionName>(name: Name, id: string): Promise<Collections[Name]> {
+    return mustExist(await this.get(name, id));
+  }
+
+  /** Those that exist, in the order asked. */
+  async getAll<Name extends CollectionName>(
+    name: Name,
+    ids: readonly string[],
+  ): Promise<Collections[Name][]> {
+    return (await Promise.all(ids.map((id) => this.get(name, id)))).filter(isPresent);
+  }
+
+  /** With each document's version, for a later write that must find it unchanged. */
+  async snapshots<Row>(query: Query<Row>) {
+    return (await (this.transaction?.get(query) ?? query.get())).docs;
+  }
+
+  async list<Row>(query: Query<Row>): Promise<Row[]> {
+    return (await this.snapshots(query)).map((document) => document.data());
+  }
+
+  /** `field in values` for any number of values. Order and limit hold within each part. */
+  async listIn<Row>(
+    query: Query<Row>,
+    field: keyof Row & string,
+    values: readonly string[],
+  ): Promise<Row[]> {
+    const parts = chunk(values, QUERY_COMBINATIONS).map((some) =>
+      this.list(query.where(field, 'in', some)),
+    );
+    return (await Promise.all(parts)).flat();
+  }
+}

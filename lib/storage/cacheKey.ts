@@ -1,0 +1,21 @@
+import { hashKey } from '@tanstack/react-query';
+import type { CallName } from '@/domain/calls';
+import type { CollectionName } from '@/domain/records/collections';
+import type { Selection } from '../lists/selection';
+
+const SEARCH = 'search';
+
+/** Every key of the query cache and of the offline copy. */
+export const cacheKey = {
+  call: (name: CallName, input: unknown) => hashKey(['call', name, input]),
+  record: (from: CollectionName, id: string) => hashKey(['record', from, id]),
+  live: <Name extends CollectionName>(selection: Selection<Name>) => hashKey(['live', selection]),
+  pages: <Name extends CollectionName>(selection: Selection<Name>, search: string) =>
+    hashKey(search ? [SEARCH, selection, search] : ['pages', selection]),
+  quotes: () => hashKey(['quotes']),
+  positionValue: (id: string, volume: string) => hashKey(['positionValue', id, volume]),
+  clock: () => hashKey(['clock']),
+};
+
+/** What was typed into a search may be an ID number. */
+export const isSearchKey = (key: string): boolean => key.startsWith(`["${SEARCH}"`);
