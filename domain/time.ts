@@ -14,6 +14,12 @@ export interface DayRange {
   to: Day;
 }
 
+/** How far the brokerage's clocks are ahead of UTC, from an instant until the next change. */
+export interface UtcOffset {
+  from: Instant;
+  minutes: number;
+}
+
 const STALE_AFTER_MS = 30_000;
 
 export const instantOf = (epochMs: number): Instant => new Date(epochMs).toISOString();

@@ -2,8 +2,9 @@ import { router } from 'expo-router';
 import { PAGE_SIZE } from '@/domain/limits';
 import type { Account } from '@/domain/records/directory';
 import { useLiveList } from '@/hooks/live/useLive';
+import { useTimeLabels } from '@/hooks/time/useTimeLabels';
 import { t } from '@/i18n';
-import { dotted, timeLabel } from '@/lib/labels/format';
+import { dotted } from '@/lib/labels/format';
 import { ApprovalRow } from '../approvals/ApprovalRow';
 import { Unloaded } from '../common/Loaded';
 import { DeliveryRow, MoneyRow } from '../transaction/MoneyRow';
@@ -48,6 +49,7 @@ export function WaitingOnAccount({ account: { id: accountId, officeId, source } 
 }
 
 export function RecentTransactions({ account: { id: accountId, officeId } }: Props) {
+  const { timeLabel } = useTimeLabels();
   const reading = useLiveList({
     from: 'moneyTransactions',
     where: { officeId, accountId },

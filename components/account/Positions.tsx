@@ -3,8 +3,9 @@ import type { ValuedPosition } from '@/domain/valuation/position';
 import { figuresOf } from '@/domain/valuation/account';
 import type { ValuedAccount } from '@/hooks/live/account';
 import { usePagedCall } from '@/hooks/queries/useCall';
+import { useTimeLabels } from '@/hooks/time/useTimeLabels';
 import { t } from '@/i18n';
-import { dotted, numberLabel, timeLabel } from '@/lib/labels/format';
+import { dotted, numberLabel } from '@/lib/labels/format';
 import { ListBody } from '../common/ListBody';
 import { RoundingRow } from '../common/RoundingRow';
 import { PushedScreen } from '../common/Screen';
@@ -43,6 +44,7 @@ export function NewestPositions({
 }: {
   valued: ValuedAccount;
 }) {
+  const { timeLabel } = useTimeLabels();
   const seeAll = {
     label: t('common.seeAll'),
     onPress: () => router.push(`/accounts/${account.id}/positions`),
@@ -76,6 +78,7 @@ export function NewestPositions({
 }
 
 export function PositionsView({ accountId }: { accountId: string }) {
+  const { timeLabel } = useTimeLabels();
   const reading = usePagedCall('valueAccount', { id: accountId });
   return (
     <PushedScreen title={t('terms.figure.openPositions')}>

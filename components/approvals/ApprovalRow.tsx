@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
 import type { Tone } from '@/constants/palette';
 import type { Approval, ApprovalRequest } from '@/domain/records/controls';
+import { useTimeLabels } from '@/hooks/time/useTimeLabels';
 import { t } from '@/i18n';
-import { dotted, timeLabel } from '@/lib/labels/format';
+import { dotted } from '@/lib/labels/format';
 import { changeFigure } from '../transaction/MoneyRow';
 import { EntryRow } from '../ui/EntryRow';
 import type { FigureProps } from '../ui/Figure';
@@ -30,6 +31,7 @@ export function ApprovalRow({
 }: {
   approval: Approval;
 }) {
+  const { timeLabel } = useTimeLabels();
   return (
     <EntryRow
       {...APPROVAL_LOOKS[state]}

@@ -1,8 +1,10 @@
 import { router } from 'expo-router';
 import type { Approval } from '@/domain/records/controls';
 import { useLiveRecord } from '@/hooks/live/useLive';
+import { useTimeLabels } from '@/hooks/time/useTimeLabels';
 import { t } from '@/i18n';
-import { instantLabel, moneyLabel } from '@/lib/labels/format';
+import { moneyLabel } from '@/lib/labels/format';
+import type { TimeLabels } from '@/lib/labels/times';
 import { DetailScreen } from '../common/DetailScreen';
 import { AmountCard } from '../ui/AmountCard';
 import { Facts, type Fact } from '../ui/Facts';
@@ -44,7 +46,10 @@ function subjectFacts({ request, accountId, officeId, state }: Approval): Fact[]
   ];
 }
 
-const peopleFacts = ({ makerEmail, createdAt, decision }: Approval): Fact[] => [
+const peopleFacts = (
+  { makerEmail, createdAt, decision }: Approval,
+  { instantLabel }: TimeLabels,
+): Fact[] => [
   { label: t('controls.approval.askedBy'), value: makerEmail },
   { label: t('terms.time'), value: instantLabel(createdAt) },
   { label: t('controls.approval.decidedBy'), value: decision?.byEmail },
@@ -53,6 +58,7 @@ const peopleFacts = ({ makerEmail, createdAt, decision }: Approval): Fact[] => [
 ];
 
 export function ApprovalView({ id }: { id: string }) {
+  const times = useTimeLabels();
   return (
     <DetailScreen title={t('controls.approval.title')} reading={useLiveRecord('approvals', id)}>
       {(approval) => (
@@ -66,7 +72,7 @@ export function ApprovalView({ id }: { id: string }) {
             caption={requestTitle(approval.request)}
           />
           <Section title={t('account.details')}>
-            <Facts facts={[...subjectFacts(approval), ...peopleFacts(approval)]} />
+            <Facts facts={[...subjectFacts(approval), ...peopleFacts(approval, times)]} />
           </Section>
           <ApprovalActions approval={approval} />
         </>

@@ -1,7 +1,8 @@
 import type { Tone } from '@/constants/palette';
 import type { AuditAction, AuditEntry, AuditValue, FieldChange } from '@/domain/records/controls';
+import { useTimeLabels } from '@/hooks/time/useTimeLabels';
 import { t } from '@/i18n';
-import { dotted, instantLabel, numberLabel } from '@/lib/labels/format';
+import { dotted, numberLabel } from '@/lib/labels/format';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/Stack';
@@ -47,6 +48,7 @@ function Change({ field, before, after, isNew }: FieldChange & { isNew: boolean 
 }
 
 export function AuditCard({ entry }: { entry: AuditEntry }) {
+  const { instantLabel } = useTimeLabels();
   return (
     <Card shape="row">
       <Row>

@@ -3,7 +3,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { GUTTER, SPACE, TOUCH_TARGET } from '@/constants/layout';
 import { DENSE_FONT_SCALE } from '@/constants/typeScale';
+import { useTimeLabels } from '@/hooks/time/useTimeLabels';
 import { t } from '@/i18n';
+import { dotted } from '@/lib/labels/format';
 import { IconButton } from '../ui/IconButton';
 import { Page } from '../ui/Page';
 import { Column, Row } from '../ui/Stack';
@@ -30,6 +32,7 @@ export function TabScreen({
   toolbar,
   children,
 }: Props & { subtitle: string }) {
+  const { zoneLabel } = useTimeLabels();
   return (
     <Page>
       <Row style={styles.header}>
@@ -38,7 +41,7 @@ export function TabScreen({
             {title}
           </Text>
           <Text variant="caption" tone="muted" maxFontSizeMultiplier={DENSE_FONT_SCALE}>
-            {subtitle}
+            {dotted(subtitle, zoneLabel)}
           </Text>
         </Column>
         {actions}
@@ -64,6 +67,7 @@ export function PushedScreen({
   onBack = goBack,
   children,
 }: Props & { onBack?: () => void }) {
+  const { zoneLabel } = useTimeLabels();
   return (
     <Page>
       <Row style={styles.header}>
@@ -78,6 +82,16 @@ export function PushedScreen({
           >
             {title}
           </Text>
+          {zoneLabel && (
+            <Text
+              variant="small"
+              tone="muted"
+              align="center"
+              maxFontSizeMultiplier={DENSE_FONT_SCALE}
+            >
+              {zoneLabel}
+            </Text>
+          )}
         </Column>
         <Row style={styles.actions}>{actions}</Row>
       </Row>

@@ -5,8 +5,9 @@ import type { Collections } from '@/domain/records/collections';
 import type { Account } from '@/domain/records/directory';
 import { HEALTH_LISTS, type HealthListName } from '@/hooks/queries/health';
 import { usePagedList } from '@/hooks/queries/usePagedList';
+import { useTimeLabels } from '@/hooks/time/useTimeLabels';
 import { t } from '@/i18n';
-import { dotted, timeLabel } from '@/lib/labels/format';
+import { dotted } from '@/lib/labels/format';
 import { asTyped } from '@/lib/forms/asTyped';
 import { differenceLabel } from '@/lib/labels/outbox';
 import type { Selection } from '@/lib/lists/selection';
@@ -23,6 +24,7 @@ function DifferenceRow({
 }: {
   account: Account;
 }) {
+  const { timeLabel } = useTimeLabels();
   if (!mismatch) return null;
   const amount = asTyped(minorText(mismatch.balanceMinor, currency));
   const settle = () =>

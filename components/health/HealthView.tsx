@@ -6,8 +6,9 @@ import { isStale } from '@/domain/time';
 import { useLiveList } from '@/hooks/live/useLive';
 import { HEALTH_LISTS, type HealthListName } from '@/hooks/queries/health';
 import { useServerNow } from '@/hooks/time/useServerClock';
+import { useTimeLabels } from '@/hooks/time/useTimeLabels';
 import { t } from '@/i18n';
-import { countLabel, MOST_COUNTED, numberLabel, timeLabel } from '@/lib/labels/format';
+import { countLabel, MOST_COUNTED, numberLabel } from '@/lib/labels/format';
 import type { Selection } from '@/lib/lists/selection';
 import { DetailScreen } from '../common/DetailScreen';
 import type { BadgeProps } from '../ui/Badge';
@@ -17,6 +18,7 @@ import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
 
 function SourceRow({ source }: { source: Source }) {
+  const { timeLabel } = useTimeLabels();
   const nowMs = useServerNow(5000);
   const badges: BadgeProps[] = [];
   if (nowMs !== undefined) {

@@ -9,9 +9,10 @@ import { useHeldRetry } from '@/hooks/mutations/health';
 import { useAttempt } from '@/hooks/mutations/useAttempt';
 import { useCommand } from '@/hooks/mutations/useCommand';
 import { useAnnounce } from '@/hooks/device/useAnnounce';
+import { useTimeLabels } from '@/hooks/time/useTimeLabels';
 import { t } from '@/i18n';
 import { writeFailureMessage } from '@/lib/labels/failures';
-import { dotted, numberLabel, timeLabel } from '@/lib/labels/format';
+import { dotted, numberLabel } from '@/lib/labels/format';
 import { goBack } from '../common/Screen';
 import { FormLoader } from '../forms/FormLoader';
 import { FormScreen } from '../forms/FormScreen';
@@ -22,6 +23,7 @@ import { Facts } from '../ui/Facts';
 import { Notice } from '../ui/Notice';
 
 export function HeldRow({ held: { id, source, seq, event, reason } }: { held: HeldEvent }) {
+  const { timeLabel } = useTimeLabels();
   const subject = dotted(
     'account' in event && (event.account ?? event.login),
     'symbol' in event && event.symbol,

@@ -2,9 +2,10 @@ import { router } from 'expo-router';
 import type { Difference, Verification } from '@/domain/calls/verify';
 import { useVerification } from '@/hooks/mutations/health';
 import { readingOf } from '@/hooks/queries/reading';
+import { useTimeLabels } from '@/hooks/time/useTimeLabels';
 import { t } from '@/i18n';
 import { readFailureMessage } from '@/lib/labels/failures';
-import { dayLabel, dotted, numberLabel, timeLabel } from '@/lib/labels/format';
+import { dayLabel, dotted, numberLabel } from '@/lib/labels/format';
 import { ListBody } from '../common/ListBody';
 import { PushedScreen } from '../common/Screen';
 import { Button } from '../ui/Button';
@@ -44,6 +45,7 @@ function FindingRow(difference: Difference) {
 }
 
 function Verdict({ rows, unlisted, next, asOf }: Verification) {
+  const { timeLabel } = useTimeLabels();
   if (next) return <Notice text={t('controls.verify.stopped')} />;
   if (rows.length === 0)
     return <Notice tone="up" text={t('controls.verify.clean', { time: timeLabel(asOf) })} />;

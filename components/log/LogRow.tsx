@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
 import { minorText } from '@/domain/money';
 import type { LogEvent } from '@/domain/records/history';
+import { useTimeLabels } from '@/hooks/time/useTimeLabels';
 import { t } from '@/i18n';
-import { dotted, numberLabel, timeLabel } from '@/lib/labels/format';
+import { dotted, numberLabel } from '@/lib/labels/format';
 import { ENTRY_LOOKS } from '../common/entryLooks';
 import { EntryRow } from '../ui/EntryRow';
 
@@ -15,6 +16,7 @@ const dealLabel = ({ side, volume, symbol, price }: NonNullable<LogEvent['trade'
   });
 
 export function LogRow({ entry }: { entry: LogEvent }) {
+  const { timeLabel } = useTimeLabels();
   const { type, trade, amountMinor, currency, refId } = entry;
   return (
     <EntryRow

@@ -4,8 +4,9 @@ import type { Position } from '@/domain/records/history';
 import { useLiveRecord } from '@/hooks/live/useLive';
 import { useValuedPosition } from '@/hooks/queries/useValuedPosition';
 import { symbolSegment } from '@/hooks/quotes/useSymbolParam';
+import { useTimeLabels } from '@/hooks/time/useTimeLabels';
 import { t } from '@/i18n';
-import { dotted, instantLabel, numberLabel, timeLabel } from '@/lib/labels/format';
+import { dotted, numberLabel } from '@/lib/labels/format';
 import { Caveats } from '../common/Caveats';
 import { DetailScreen } from '../common/DetailScreen';
 import { ENTRY_LOOKS } from '../common/entryLooks';
@@ -19,6 +20,7 @@ interface Props {
 }
 
 function TradeFacts({ position, currentPrice }: Props & { currentPrice?: string | null }) {
+  const { instantLabel } = useTimeLabels();
   const { symbol, accountId, closePrice, closedAt } = position;
   const account = useLiveRecord('accounts', accountId).data;
   return (
@@ -67,6 +69,7 @@ function TradeFacts({ position, currentPrice }: Props & { currentPrice?: string 
 }
 
 function OpenTrade({ position }: Props) {
+  const { timeLabel } = useTimeLabels();
   const valued = useValuedPosition(position).data;
   return (
     <>

@@ -2,6 +2,7 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { Stack } from 'expo-router';
 import { useResumeDraft } from '@/hooks/forms/useDraft';
 import { DealerContext } from '@/hooks/session/useDealer';
+import { useServerClock } from '@/hooks/time/useServerClock';
 import { useSessionStore } from '@/stores/session';
 import { Toasts } from '../common/Toasts';
 import { AnswerToasts } from '../posting/AnswerToasts';
@@ -12,6 +13,7 @@ import { LockGate } from '../session/LockGate';
 export function DeskStack() {
   const dealer = useSessionStore((session) => session.dealer);
   useResumeDraft();
+  useServerClock();
   if (!dealer) return null;
   return (
     <DealerContext value={dealer}>

@@ -7,8 +7,9 @@ import { useIsOnline } from '@/hooks/device/useConnection';
 import { useIsStale } from '@/hooks/time/useIsStale';
 import { paletteStyles } from '@/hooks/appearance/usePalette';
 import { symbolSegment } from '@/hooks/quotes/useSymbolParam';
+import { useTimeLabels } from '@/hooks/time/useTimeLabels';
 import { t } from '@/i18n';
-import { dotted, numberLabel, timeLabel } from '@/lib/labels/format';
+import { dotted, numberLabel } from '@/lib/labels/format';
 import { pricesOf } from '@/lib/quotes/quotes';
 import { Badge } from '../ui/Badge';
 import { Figure } from '../ui/Figure';
@@ -26,6 +27,7 @@ interface Props {
 }
 
 function Priced({ quote, clockOffsetMs }: { quote: Quote; clockOffsetMs: number }) {
+  const { timeLabel } = useTimeLabels();
   const styles = useStyles();
   const { symbol, changePct, updatedAt } = quote;
   const { bid, ask, spread } = pricesOf(quote);

@@ -1,9 +1,9 @@
-import { format } from 'date-fns/format';
 import { useId, useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Circle, Defs, Line, LinearGradient, Polygon, Polyline, Stop } from 'react-native-svg';
 import { usePalette } from '@/hooks/appearance/usePalette';
+import { useTimeLabels } from '@/hooks/time/useTimeLabels';
 import { t } from '@/i18n';
 import { dotted, numberLabel } from '@/lib/labels/format';
 import { nearestTo, plot, type Close } from '@/lib/quotes/sparkline';
@@ -16,8 +16,6 @@ const MARGIN = 6;
 const STEPS = [{ name: 'increment' }, { name: 'decrement' }];
 
 type Point = ReturnType<typeof plot>[number];
-
-const clockLabel = ({ atMs }: Close) => format(atMs, 'HH:mm');
 
 function Drawing({ points, marked, width }: { points: Point[]; marked: Point; width: number }) {
   const palette = usePalette();
@@ -45,6 +43,7 @@ function Drawing({ points, marked, width }: { points: Point[]; marked: Point; wi
 
 /** The day's closes. A touch, or a screen reader's swipe, reads one; until then it reads the latest. */
 export function Sparkline({ closes }: { closes: Close[] }) {
+  const { minuteLabel } = useTimeLabels();
   const [width, setWidth] = useState(0);
   const [chosen, setChosen] = useState<number | null>(null);
   const points = plot(closes, { width, height: HEIGHT, margin: MARGIN });
@@ -58,7 +57,7 @@ export function Sparkline({ closes }: { closes: Close[] }) {
   // Sideways only, so that the page still scrolls under the finger.
   const drag = Gesture.Pan().runOnJS(true).activeOffsetX([-4, 4]).onBegin(touch).onUpdate(touch);
   const when = t(place === last ? 'quotes.closes.latest' : 'quotes.closes.at', {
-    time: clockLabel(marked),
+    time: minuteLabel(marked.atMs),
   });
 
   return (
@@ -90,7 +89,7 @@ export function Sparkline({ closes }: { closes: Close[] }) {
       </GestureDetector>
       <Row justify="space-between">
         <Text variant="small" tone="muted">
-          {clockLabel(first)}
+          {minuteLabel(first.atMs)}
         </Text>
         <Column grow>
           <Text variant="small" tone="muted" align="center">
@@ -98,7 +97,7 @@ export function Sparkline({ closes }: { closes: Close[] }) {
           </Text>
         </Column>
         <Text variant="small" tone="muted">
-          {clockLabel(latest)}
+          {minuteLabel(latest.atMs)}
         </Text>
       </Row>
     </Column>

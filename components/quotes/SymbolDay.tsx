@@ -3,8 +3,9 @@ import { useLiveRecord } from '@/hooks/live/useLive';
 import { useServerClock } from '@/hooks/time/useServerClock';
 import { useIsOnline } from '@/hooks/device/useConnection';
 import { useIsStale } from '@/hooks/time/useIsStale';
+import { useTimeLabels } from '@/hooks/time/useTimeLabels';
 import { t } from '@/i18n';
-import { dayLabel, dotted, numberLabel, timeLabel } from '@/lib/labels/format';
+import { dayLabel, dotted, numberLabel } from '@/lib/labels/format';
 import { pricesOf } from '@/lib/quotes/quotes';
 import { closesOf } from '@/lib/quotes/sparkline';
 import { Unloaded } from '../common/Loaded';
@@ -24,6 +25,7 @@ interface Props {
 }
 
 function Latest({ quote }: Props) {
+  const { timeLabel } = useTimeLabels();
   const { symbol, changePct, updatedAt } = quote;
   const prices = pricesOf(quote);
   const isStale = useIsStale(updatedAt, useServerClock()?.offsetMs ?? 0);

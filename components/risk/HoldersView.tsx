@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
 import { useSymbolHolders } from '@/hooks/queries/risk';
+import { useTimeLabels } from '@/hooks/time/useTimeLabels';
 import { t } from '@/i18n';
 import { accountLine } from '@/lib/labels/directory';
-import { dotted, timeLabel } from '@/lib/labels/format';
+import { dotted } from '@/lib/labels/format';
 import { Caveats } from '../common/Caveats';
 import { ListBody } from '../common/ListBody';
 import { RoundingRow } from '../common/RoundingRow';
@@ -17,6 +18,7 @@ import { NetFacts } from './NetFacts';
 import { NetRow } from './NetRow';
 
 export function HoldersView({ symbol }: { symbol: string }) {
+  const { timeLabel } = useTimeLabels();
   const reading = useSymbolHolders(symbol);
   const { head, data: rows = [] } = reading;
   const header = (

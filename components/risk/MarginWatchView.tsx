@@ -1,7 +1,7 @@
 import { NEAR_CALL_FACTOR } from '@/domain/valuation/account';
 import { useMarginWatch } from '@/hooks/queries/risk';
+import { useTimeLabels } from '@/hooks/time/useTimeLabels';
 import { t } from '@/i18n';
-import { timeLabel } from '@/lib/labels/format';
 import { Caveats } from '../common/Caveats';
 import { ListBody } from '../common/ListBody';
 import { PushedScreen } from '../common/Screen';
@@ -13,6 +13,7 @@ import { StateCounts } from './StateCounts';
 import { WatchCard } from './WatchCard';
 
 export function MarginWatchView() {
+  const { timeLabel } = useTimeLabels();
   const reading = useMarginWatch();
   const { head } = reading;
   const header = (

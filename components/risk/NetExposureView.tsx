@@ -1,6 +1,7 @@
 import { useExposure } from '@/hooks/queries/risk';
+import { useTimeLabels } from '@/hooks/time/useTimeLabels';
 import { t } from '@/i18n';
-import { dotted, timeLabel } from '@/lib/labels/format';
+import { dotted } from '@/lib/labels/format';
 import { Caveats } from '../common/Caveats';
 import { ListBody } from '../common/ListBody';
 import { RoundingRow } from '../common/RoundingRow';
@@ -16,6 +17,7 @@ import { NetRow } from './NetRow';
 import { openHolders } from './openHolders';
 
 export function NetExposureView() {
+  const { timeLabel } = useTimeLabels();
   const reading = useExposure();
   const { head, data: rows = [] } = reading;
   const header = (

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useMarginCounts } from '@/hooks/queries/risk';
+import { useTimeLabels } from '@/hooks/time/useTimeLabels';
 import { t } from '@/i18n';
-import { timeLabel } from '@/lib/labels/format';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { RecordRow } from '../ui/RecordRow';
@@ -12,6 +12,7 @@ import { StateCounts } from './StateCounts';
 
 /** Status's way into the risk screens, with how many accounts need a look. */
 export function RiskSummary() {
+  const { timeLabel } = useTimeLabels();
   const { data: watch, error, copyFromMs } = useMarginCounts();
   const caveat = watch
     ? copyFromMs !== null && t('risk.watch.countsFrom', { time: timeLabel(watch.asOf) })

@@ -2,9 +2,10 @@ import { router } from 'expo-router';
 import type { BreakdownRow } from '@/domain/calls/status';
 import type { FigureName } from '@/domain/status/totals';
 import { useBreakdown } from '@/hooks/queries/status';
+import { useTimeLabels } from '@/hooks/time/useTimeLabels';
 import { t } from '@/i18n';
 import { accountLine } from '@/lib/labels/directory';
-import { dotted, moneyLabel, timeLabel } from '@/lib/labels/format';
+import { dotted, moneyLabel } from '@/lib/labels/format';
 import { Caveats } from '../common/Caveats';
 import { ListBody } from '../common/ListBody';
 import { RoundingRow } from '../common/RoundingRow';
@@ -43,6 +44,7 @@ function AccountShare({
 }
 
 export function BreakdownView({ figure }: Props) {
+  const { timeLabel } = useTimeLabels();
   const reading = useBreakdown(figure);
   const { head, data: rows = [] } = reading;
   const header = (

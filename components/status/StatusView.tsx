@@ -3,8 +3,8 @@ import type { Status } from '@/domain/calls/status';
 import { refreshAllInView } from '@/hooks/queries/queryClient';
 import { useStatus } from '@/hooks/queries/status';
 import { useMay } from '@/hooks/session/useDealer';
+import { useTimeLabels } from '@/hooks/time/useTimeLabels';
 import { t } from '@/i18n';
-import { timeLabel } from '@/lib/labels/format';
 import { InboxButton } from '../approvals/InboxButton';
 import { Caveats } from '../common/Caveats';
 import { Loaded } from '../common/Loaded';
@@ -39,6 +39,7 @@ function Book({ status, isCopy }: { status: Status; isCopy: boolean }) {
 }
 
 export function StatusView() {
+  const { timeLabel } = useTimeLabels();
   const reading = useStatus();
   const hasNoOffice = reading.data?.offices.length === 0;
   return (

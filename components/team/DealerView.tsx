@@ -2,8 +2,8 @@ import { may } from '@/domain/access';
 import { useOffices } from '@/hooks/live/places';
 import { useLiveRecord } from '@/hooks/live/useLive';
 import { useDealer } from '@/hooks/session/useDealer';
+import { useTimeLabels } from '@/hooks/time/useTimeLabels';
 import { t } from '@/i18n';
-import { instantLabel } from '@/lib/labels/format';
 import { HistoryLink } from '../audit/HistoryLink';
 import { DetailScreen } from '../common/DetailScreen';
 import { Facts } from '../ui/Facts';
@@ -13,6 +13,7 @@ import { DealerAccess } from './DealerAccess';
 import { reachOf, roleBadge, statusBadges } from './dealerLooks';
 
 export function DealerView({ id }: { id: string }) {
+  const { instantLabel } = useTimeLabels();
   const viewer = useDealer();
   const offices = useOffices().data;
   return (

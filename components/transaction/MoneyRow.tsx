@@ -4,8 +4,9 @@ import { minorText } from '@/domain/money';
 import type { Delivery } from '@/domain/records/controls';
 import type { Funds } from '@/domain/records/directory';
 import type { MoneyTransaction } from '@/domain/records/history';
+import { useTimeLabels } from '@/hooks/time/useTimeLabels';
 import { t } from '@/i18n';
-import { dotted, timeLabel } from '@/lib/labels/format';
+import { dotted } from '@/lib/labels/format';
 import { deliveryLabel } from '@/lib/labels/outbox';
 import { ENTRY_LOOKS } from '../common/entryLooks';
 import { EntryRow } from '../ui/EntryRow';
@@ -37,6 +38,7 @@ export function MoneyRow({ money: { id, type, change, currency }, lines }: Props
 }
 
 export function DeliveryRow({ delivery }: { delivery: Delivery }) {
+  const { timeLabel } = useTimeLabels();
   return (
     <MoneyRow
       money={delivery}

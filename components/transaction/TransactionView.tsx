@@ -3,8 +3,9 @@ import { isReversible } from '@/domain/ledger/orders';
 import type { MoneyTransaction } from '@/domain/records/history';
 import { useLiveList, useLiveRecord } from '@/hooks/live/useLive';
 import { useMay } from '@/hooks/session/useDealer';
+import { useTimeLabels } from '@/hooks/time/useTimeLabels';
 import { t } from '@/i18n';
-import { dotted, instantLabel } from '@/lib/labels/format';
+import { dotted } from '@/lib/labels/format';
 import { DetailScreen } from '../common/DetailScreen';
 import { ENTRY_LOOKS } from '../common/entryLooks';
 import { AmountCard } from '../ui/AmountCard';
@@ -15,6 +16,7 @@ import { changeFigure } from './MoneyRow';
 import { ReversalPanel } from './ReversalPanel';
 
 function Transaction({ transaction }: { transaction: MoneyTransaction }) {
+  const { instantLabel } = useTimeLabels();
   const { id, type, officeId, accountId, reversesId, dealerId, bookOnly } = transaction;
   const mayReverse = useMay('reverse');
   const account = useLiveRecord('accounts', accountId).data;

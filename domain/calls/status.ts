@@ -4,7 +4,7 @@ import type { Account } from '../records/directory';
 import { byId, cursor, noInput } from '../schemas/fields';
 import { scopeSchema } from '../schemas/scope';
 import { FIGURES, type Totals } from '../status/totals';
-import type { Day, DayRange, Instant } from '../time';
+import type { Day, DayRange, Instant, UtcOffset } from '../time';
 import type { ValuedPosition } from '../valuation/position';
 import type { AccountFigures } from '../valuation/account';
 import { call, type Page } from './define';
@@ -50,6 +50,8 @@ export interface ServerTime {
   now: Instant;
   today: Day;
   timeZone: string;
+  /** Oldest first. A phone's JavaScript engine has no zone data of its own. */
+  utcOffsets: UtcOffset[];
 }
 
 export const statusCalls = {

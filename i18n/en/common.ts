@@ -23,6 +23,7 @@ export const common = {
   notAvailable: 'n/a',
   dash: '—',
   partial: 'Partial',
+  zone: '{{place}} time',
   noMatches: 'No matches',
   noMatchesHint: 'Check the spelling, or type less.',
   loadFailed: 'Could not load this',

@@ -24,7 +24,7 @@ export const quotes = {
     title: 'Five-minute closes',
     latest: 'Latest bid, {{time}}',
     at: 'Close at {{time}}',
-    hint: 'BidAsk the line to read it',
+    hint: 'Touch the line to read it',
     none: 'No history yet',
     noneHint: 'The line starts with the day’s first five-minute close.',
   },

@@ -17,7 +17,7 @@ export const settings = {
   brokerage: 'Brokerage',
   yourOffices: 'Your offices',
   timeZone: 'Time zone',
-  timeZoneHint: 'Days in Status and in reports are cut in this zone.',
+  timeZoneHint: 'Every time is shown in this zone, and days are cut in it.',
   team: { title: 'Team', detail: 'Invite dealers, assign offices, suspend' },
   audit: { title: 'Audit trail', detail: 'Who changed what, and when' },
   health: { title: 'System health', detail: 'Trading servers, held events, the books' },

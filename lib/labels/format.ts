@@ -1,9 +1,8 @@
 import { format } from 'date-fns/format';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
-import { isToday } from 'date-fns/isToday';
 import { parseISO } from 'date-fns/parseISO';
 import type { Tone } from '@/constants/palette';
-import type { Day, Instant } from '@/domain/time';
+import type { Day } from '@/domain/time';
 import { t } from '@/i18n';
 
 const NAMES_SHOWN = 6;
@@ -30,15 +29,6 @@ export const toneOfSign = (plain: string): Tone =>
   (({ [-1]: 'down', 0: 'plain', 1: 'up' }) as const)[signOf(plain)];
 
 export const dayLabel = (day: Day): string => format(parseISO(day), 'd MMM yyyy');
-
-export const instantLabel = (time: Instant): string =>
-  format(parseISO(time), 'd MMM yyyy, HH:mm:ss');
-
-/** On the phone's own clock face, with the date only when it is not today's. */
-export function timeLabel(time: Instant): string {
-  const date = parseISO(time);
-  return format(date, isToday(date) ? 'HH:mm:ss' : 'd MMM, HH:mm');
-}
 
 export const ageLabel = (sinceMs: number, nowMs: number): string =>
   formatDistanceStrict(sinceMs, Math.max(nowMs, sinceMs));

@@ -1,8 +1,9 @@
 import type { Account } from '@/domain/records/directory';
 import { usePagedList } from '@/hooks/queries/usePagedList';
+import { useTimeLabels } from '@/hooks/time/useTimeLabels';
 import { t } from '@/i18n';
 import { differenceLabel } from '@/lib/labels/outbox';
-import { dotted, timeLabel } from '@/lib/labels/format';
+import { dotted } from '@/lib/labels/format';
 import { ConfirmSheet } from '../../common/ConfirmSheet';
 import { MoneyRow } from '../../transaction/MoneyRow';
 import { Notice } from '../../ui/Notice';
@@ -15,6 +16,7 @@ interface Props {
 
 /** What was posted while the account was on no server, in the order that it will be sent. */
 export function UnsentPostings({ account: { id: accountId, officeId }, source }: Props) {
+  const { timeLabel } = useTimeLabels();
   const reading = usePagedList({
     from: 'deliveries',
     where: { officeId, accountId },
