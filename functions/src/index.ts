@@ -1,9 +1,9 @@
 import { initializeApp } from 'firebase-admin/app';
-import { onCall, onRequest, type CallableOptions } from 'firebase-functions/https';
+import { onRequest, type CallableOptions } from 'firebase-functions/https';
 import { CALLS, type CallName } from '@/domain/calls';
 import { keysOf, recordOf } from '@/domain/lists';
+import { callableOf } from './calls/callable';
 import { toHttpsError } from './calls/httpsError';
-import { runCall } from './calls/runCall';
 import { receiveBatch } from './feed/receive';
 import { feedSecret, region, timeZone, warmInstances } from './params';
 import { createServer, type Server } from './server';
@@ -31,15 +31,7 @@ const SIZES: Partial<Record<CallName, CallableOptions>> = {
   runReport: { memory: '1GiB', concurrency: 16 },
 };
 
-const callable = (name: CallName) =>
-  onCall<unknown>({ ...ORDINARY, ...SIZES[name] }, async ({ auth, data }) => {
-    try {
-      const caller = auth && { uid: auth.uid, signedInAtSec: auth.token.auth_time };
-      return await runCall(await openServer(), name, caller, data);
-    } catch (error) {
-      throw toHttpsError(error);
-    }
-  });
+const callable = (name: CallName) => callableOf(name, openServer, { ...ORDINARY, ...SIZES[name] });
 
 const ingestTrading = onRequest(
   { ...ORDINARY, secrets: [feedSecret] },

@@ -31,6 +31,7 @@ async function wipe(projectId) {
 export async function openBrokerage({
   projectId = `demo-${randomUUID().slice(0, 13)}`,
   timeZone = 'UTC',
+  tenant = null,
 } = {}) {
   await wipe(projectId);
   let clockOffsetMs = 0;
@@ -39,6 +40,7 @@ export async function openBrokerage({
     timeZone,
     nowMs: () => Date.now() + clockOffsetMs,
   });
+  if (tenant) server.auth = tenant;
   const read = async (collection, id) =>
     (await server.db.collection(collection).doc(id).get()).data();
   let serial = 0;
