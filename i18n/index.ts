@@ -15,6 +15,7 @@ import { session } from './en/session';
 import { settings } from './en/settings';
 import { status } from './en/status';
 import { terms } from './en/terms';
+import { trust } from './en/trust';
 
 const translation = {
   account,
@@ -31,6 +32,7 @@ const translation = {
   settings,
   status,
   terms,
+  trust,
 };
 
 declare module 'i18next' {

@@ -14,7 +14,9 @@ export interface Listener<Data> {
   onData: (data: Data) => void;
   /** The rules refuse it: the record is gone, or no longer this dealer's. */
   onDenied: () => void;
-  onStalled: (isStalled: boolean) => void;
+  /** An error, as for an index that is still building, is an answer: the connection is fine. */
+  onTrouble: (trouble: 'stalled' | 'failing' | null) => void;
+  onError?: (error: Error) => void;
 }
 
 /** Reconnecting takes a moment, which is no reason to alarm anyone. */
@@ -31,13 +33,13 @@ export function keepListening<Data>(
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   const awaitServer = () => {
-    stallTimer ??= setTimeout(() => listener.onStalled(true), STALL_AFTER_MS);
+    stallTimer ??= setTimeout(() => listener.onTrouble('stalled'), STALL_AFTER_MS);
   };
-  const settle = (isStalled: boolean) => {
+  const settle = (trouble: 'failing' | null) => {
     clearTimeout(stallTimer);
     clearTimeout(retryTimer);
     stallTimer = undefined;
-    listener.onStalled(isStalled);
+    listener.onTrouble(trouble);
   };
 
   function start() {
@@ -46,15 +48,16 @@ export function keepListening<Data>(
       onUnconfirmed: awaitServer,
       onData(data) {
         failures = 0;
-        settle(false);
+        settle(null);
         listener.onData(data);
       },
       onError(error) {
         const isDenied = isRefused(error, 'not-allowed');
         unsubscribe();
-        settle(!isDenied);
+        settle(isDenied ? null : 'failing');
         retryTimer = setTimeout(start, backoffMs(failures++));
         if (isDenied) listener.onDenied();
+        else listener.onError?.(error);
       },
     });
   }
@@ -62,6 +65,6 @@ export function keepListening<Data>(
   start();
   return () => {
     unsubscribe();
-    settle(false);
+    settle(null);
   };
 }

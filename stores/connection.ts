@@ -1,27 +1,41 @@
 import { create } from 'zustand';
+import type { Source } from '@/domain/records/market';
 
-interface ConnectionState {
+/** `stalled`: the server does not answer. `failing`: it answers one query with an error. */
+type Trouble = 'stalled' | 'failing';
+
+/** Each trouble has the count of the listeners that are in it. */
+interface ConnectionState extends Record<Trouble, number> {
   hasNetwork: boolean;
   inForeground: boolean;
-  /** The listeners that the server has stopped answering. */
-  stalled: number;
+  /** When the connection was last proved, on the phone's clock. */
+  heardAtMs: number;
+  /** The trading servers as they were then. Null until this connection has told. */
+  sources: Source[] | null;
 }
 
 export const useConnectionStore = create<ConnectionState>(() => ({
   hasNetwork: true,
   inForeground: true,
   stalled: 0,
+  failing: 0,
+  heardAtMs: 0,
+  sources: null,
 }));
 
 export const isOnline = ({ hasNetwork, stalled }: ConnectionState): boolean =>
   hasNetwork && stalled === 0;
 
 /** Gives one listener its vote on the connection. */
-export function createStallReporter(): (isStalled: boolean) => void {
-  let wasStalled = false;
-  return (isStalled) => {
-    if (isStalled === wasStalled) return;
-    wasStalled = isStalled;
-    useConnectionStore.setState(({ stalled }) => ({ stalled: stalled + (isStalled ? 1 : -1) }));
+export function createTroubleReporter(): (trouble: Trouble | null) => void {
+  let reported: Trouble | null = null;
+  return (trouble) => {
+    if (trouble === reported) return;
+    const counts = useConnectionStore.getState();
+    const recount = (kind: Trouble) =>
+      counts[kind] + Number(trouble === kind) - Number(reported === kind);
+    const votes = { stalled: recount('stalled'), failing: recount('failing') };
+    reported = trouble;
+    useConnectionStore.setState(votes);
   };
 }

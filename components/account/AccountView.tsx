@@ -8,7 +8,6 @@ import { readFailureMessage } from '@/lib/labels/failures';
 import { dotted } from '@/lib/labels/format';
 import { differenceLabel } from '@/lib/labels/outbox';
 import { HistoryLink } from '../audit/HistoryLink';
-import { Caveats } from '../common/Caveats';
 import { DetailScreen } from '../common/DetailScreen';
 import { officeFact } from '../directory/officeFact';
 import { UnknownNotices } from '../posting/UnknownNotices';
@@ -24,7 +23,6 @@ function Warnings({ account }: { account: Account }) {
     <>
       <UnknownNotices accountId={account.id} />
       {account.status === 'disabled' && <Notice text={t('problems.refusal.account-disabled')} />}
-      {account.heldEvents > 0 && <Notice text={t('account.held', { count: account.heldEvents })} />}
       {account.mismatch && (
         <Notice
           text={t('account.mismatch', {
@@ -75,7 +73,6 @@ export function AccountView({ id }: { id: string }) {
         <>
           {reading.error && <Notice tone="down" text={readFailureMessage(reading.error)} />}
           <Warnings account={valued.account} />
-          <Caveats missing={valued.accountState.missing} stale={valued.accountState.stale} />
           <AccountHero valued={valued} />
           {valued.account.source === null && <Notice tone="muted" text={t('account.noServer')} />}
           <WaitingOnAccount account={valued.account} />

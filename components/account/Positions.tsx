@@ -1,11 +1,9 @@
 import { router } from 'expo-router';
 import type { ValuedPosition } from '@/domain/valuation/position';
 import { figuresOf } from '@/domain/valuation/account';
-import type { ValuedAccount } from '@/hooks/live/account';
-import { usePagedCall } from '@/hooks/queries/useCall';
-import { useTimeLabels } from '@/hooks/time/useTimeLabels';
+import { useOpenPositions, type ValuedAccount } from '@/hooks/live/account';
 import { t } from '@/i18n';
-import { dotted, numberLabel } from '@/lib/labels/format';
+import { numberLabel } from '@/lib/labels/format';
 import { ListBody } from '../common/ListBody';
 import { RoundingRow } from '../common/RoundingRow';
 import { PushedScreen } from '../common/Screen';
@@ -40,11 +38,10 @@ function PositionRow({ position }: { position: ValuedPosition }) {
 }
 
 export function NewestPositions({
-  valued: { account, accountState, positions, valuedAt },
+  valued: { account, accountState, positions },
 }: {
   valued: ValuedAccount;
 }) {
-  const { timeLabel } = useTimeLabels();
   const seeAll = {
     label: t('common.seeAll'),
     onPress: () => router.push(`/accounts/${account.id}/positions`),
@@ -56,10 +53,7 @@ export function NewestPositions({
     >
       <Text variant="caption" tone="muted">
         {account.hasPositions
-          ? dotted(
-              t('account.open', { count: account.openPositions }),
-              valuedAt && t('status.asOf', { time: timeLabel(valuedAt) }),
-            )
+          ? t('account.open', { count: account.openPositions })
           : t('account.noPositions')}
       </Text>
       {positions.slice(0, SHOWN_IN_DETAIL).map((position) => (
@@ -78,19 +72,11 @@ export function NewestPositions({
 }
 
 export function PositionsView({ accountId }: { accountId: string }) {
-  const { timeLabel } = useTimeLabels();
-  const reading = usePagedCall('valueAccount', { id: accountId });
+  const reading = useOpenPositions(accountId);
   return (
     <PushedScreen title={t('terms.figure.openPositions')}>
       <ListBody
         reading={reading}
-        header={
-          reading.head && (
-            <Text variant="caption" tone="muted">
-              {t('status.asOf', { time: timeLabel(reading.head.asOf) })}
-            </Text>
-          )
-        }
         keyOf={({ id }) => id}
         renderRow={(position) => <PositionRow position={position} />}
         empty={{ icon: 'layers', title: t('account.noPositions') }}

@@ -18,6 +18,7 @@ const HEIGHT = 28;
 function usePillState() {
   const isOnline = useIsOnline();
   const hasNetwork = useConnectionStore((connection) => connection.hasNetwork);
+  const isFailing = useConnectionStore((connection) => connection.failing > 0);
   const [wasDown, setWasDown] = useState(false);
   if (!isOnline && !wasDown) setWasDown(true);
 
@@ -27,6 +28,7 @@ function usePillState() {
     return () => clearTimeout(timer);
   }, [isOnline]);
 
+  if (isOnline && isFailing) return 'failing';
   if (isOnline) return wasDown ? 'recovered' : null;
   return hasNetwork ? 'reconnecting' : 'offline';
 }

@@ -5,11 +5,12 @@ import { SPACE } from '@/constants/layout';
 import type { ListReading } from '@/hooks/queries/reading';
 import { useIsOnline } from '@/hooks/device/useConnection';
 import { readFailureMessage } from '@/lib/labels/failures';
+import { TrustLine } from '../trust/TrustLine';
 import { EmptyState, type EmptyStateProps } from '../ui/EmptyState';
 import { Notice } from '../ui/Notice';
 import { Shimmer } from '../ui/Shimmer';
 import { Column } from '../ui/Stack';
-import { CopyAge, Unloaded } from './Loaded';
+import { Unloaded } from './Loaded';
 import { useBodyScroll } from './ScrollBody';
 
 interface Props<Row> extends Pick<FlashListProps<Row>, 'onScroll'> {
@@ -59,10 +60,12 @@ export function ListBody<Row>({
       onEndReached={canGrow ? loadMore : undefined}
       ItemSeparatorComponent={Gap}
       ListHeaderComponent={
-        <Column gap="row" style={(Boolean(header) || copyFromMs !== null) && styles.header}>
-          <CopyAge reading={reading} />
-          {header}
-        </Column>
+        <>
+          <TrustLine spaced reading={reading} />
+          <Column gap="row" style={Boolean(header) && styles.header}>
+            {header}
+          </Column>
+        </>
       }
       ListEmptyComponent={
         !rows ? (

@@ -1,28 +1,16 @@
 import type { ReactNode } from 'react';
 import type { Reading } from '@/hooks/queries/reading';
 import { useIsOnline } from '@/hooks/device/useConnection';
-import { useNow } from '@/hooks/time/useNow';
 import { t } from '@/i18n';
 import { readFailureMessage } from '@/lib/labels/failures';
-import { ageLabel } from '@/lib/labels/format';
+import { TrustLine } from '../trust/TrustLine';
 import { EmptyState } from '../ui/EmptyState';
-import { Notice } from '../ui/Notice';
 import { Reveal } from '../ui/Reveal';
 import { Shimmer, type ShimmerShape } from '../ui/Shimmer';
 
 interface Props<Data> {
   reading: Reading<Data>;
   shape?: ShimmerShape;
-}
-
-function AgeNotice({ sinceMs }: { sinceMs: number }) {
-  const age = ageLabel(sinceMs, useNow(5000));
-  return <Notice icon="clock" text={t('common.connection.copyAge', { age })} />;
-}
-
-/** Marks what is shown from the last copy with its age. */
-export function CopyAge({ reading }: Props<unknown>) {
-  return reading.copyFromMs === null ? null : <AgeNotice sinceMs={reading.copyFromMs} />;
 }
 
 /** Why there is nothing to show yet. */
@@ -58,7 +46,7 @@ export function Loaded<Data>({
     return <EmptyState icon="slash" title={t('common.gone')} body={t('common.goneHint')} />;
   return (
     <Reveal>
-      <CopyAge reading={reading} />
+      <TrustLine reading={reading} />
       {children(reading.data)}
     </Reveal>
   );

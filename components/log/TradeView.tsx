@@ -6,10 +6,10 @@ import { useValuedPosition } from '@/hooks/queries/useValuedPosition';
 import { symbolSegment } from '@/hooks/quotes/useSymbolParam';
 import { useTimeLabels } from '@/hooks/time/useTimeLabels';
 import { t } from '@/i18n';
-import { dotted, numberLabel } from '@/lib/labels/format';
-import { Caveats } from '../common/Caveats';
+import { numberLabel } from '@/lib/labels/format';
 import { DetailScreen } from '../common/DetailScreen';
 import { ENTRY_LOOKS } from '../common/entryLooks';
+import { TrustLine } from '../trust/TrustLine';
 import { AmountCard } from '../ui/AmountCard';
 import { Facts } from '../ui/Facts';
 import { Figure } from '../ui/Figure';
@@ -69,8 +69,8 @@ function TradeFacts({ position, currentPrice }: Props & { currentPrice?: string 
 }
 
 function OpenTrade({ position }: Props) {
-  const { timeLabel } = useTimeLabels();
-  const valued = useValuedPosition(position).data;
+  const reading = useValuedPosition(position);
+  const valued = reading.data;
   return (
     <>
       <AmountCard
@@ -81,12 +81,9 @@ function OpenTrade({ position }: Props) {
           unit: position.currency,
           signed: true,
         }}
-        caption={dotted(
-          t('terms.figure.floatingPl'),
-          valued && t('status.asOf', { time: timeLabel(valued.valuedAt) }),
-        )}
+        caption={t('terms.figure.floatingPl')}
       />
-      {valued && <Caveats missing={valued.missing} stale={valued.stale} />}
+      <TrustLine reading={reading} />
       <TradeFacts position={position} currentPrice={valued?.currentPrice} />
     </>
   );

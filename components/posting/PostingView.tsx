@@ -8,6 +8,7 @@ import { useValuedAccount, type ValuedAccount } from '@/hooks/live/account';
 import { useOutcomeToast } from '@/hooks/postings/useOutcomeToast';
 import { useSendPosting } from '@/hooks/postings/useSendPosting';
 import { useSentPostings } from '@/hooks/postings/useUnknownOutcomes';
+import type { Reading } from '@/hooks/queries/reading';
 import { t } from '@/i18n';
 import { accountLabel } from '@/lib/labels/directory';
 import { isRefused } from '@/lib/labels/failures';
@@ -16,6 +17,7 @@ import { postingFormSchema, type PostingFormValues } from '@/lib/forms/posting';
 import { hasGoneThrough } from '@/stores/sentPostings';
 import { FormLoader } from '../forms/FormLoader';
 import { FormScreen } from '../forms/FormScreen';
+import { TrustLine } from '../trust/TrustLine';
 import { RecordRow } from '../ui/RecordRow';
 import { OrderSheet } from './OrderSheet';
 import { PostingFields } from './PostingFields';
@@ -35,11 +37,11 @@ function initialValues({
 function PostingForm({
   valued,
   start,
-  revalue,
+  reading,
 }: {
   valued: ValuedAccount;
   start: Start;
-  revalue?: () => unknown;
+  reading: Reading<unknown>;
 }) {
   const { account, accountState } = valued;
   const form = useDeskForm({ schema: postingFormSchema, initial: initialValues(start) });
@@ -58,7 +60,7 @@ function PostingForm({
   }, [hasArrived, onArrived]);
 
   function review(typed: PostingEntry) {
-    revalue?.();
+    void reading.refresh?.();
     decideOrder(accountState, postingTerms(typed, account.currency));
     setEntry(typed);
   }
@@ -92,6 +94,7 @@ function PostingForm({
         )}
       />
       <PostingFields control={form.control} accountState={accountState} />
+      <TrustLine reading={reading} />
       <UnknownNotices accountId={account.id} />
       {entry && (
         <OrderSheet
@@ -109,7 +112,7 @@ export function PostingView({ accountId, start }: { accountId: string; start: St
   const reading = useValuedAccount(accountId);
   return (
     <FormLoader title={t('posting.title')} reading={reading}>
-      {(valued) => <PostingForm valued={valued} start={start} revalue={reading.refresh} />}
+      {(valued) => <PostingForm valued={valued} start={start} reading={reading} />}
     </FormLoader>
   );
 }

@@ -4,12 +4,12 @@ import { useSymbols } from '@/hooks/live/market';
 import { usePreferences } from '@/hooks/session/useDealer';
 import { t } from '@/i18n';
 import { indexSymbols, listSymbols } from '@/lib/quotes/quotes';
-import { CopyAge, Unloaded } from '../common/Loaded';
+import { Unloaded } from '../common/Loaded';
 import { TabScreen } from '../common/Screen';
 import { ScrollBody } from '../common/ScrollBody';
+import { TrustLine } from '../trust/TrustLine';
 import { EmptyState, NO_MATCHES } from '../ui/EmptyState';
 import { SearchField } from '../ui/SearchField';
-import { FeedNotice } from './FeedNotice';
 import { QuoteList } from './QuoteList';
 
 function NoRows({ reading }: { reading: ReturnType<typeof useSymbols> }) {
@@ -40,8 +40,7 @@ export function QuotesView() {
       toolbar={
         <>
           <SearchField label={t('quotes.search')} value={search} onChange={searchFor} />
-          <CopyAge reading={reading} />
-          <FeedNotice />
+          <TrustLine reading={reading} />
         </>
       }
     >

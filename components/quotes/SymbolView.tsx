@@ -13,7 +13,6 @@ import { EmptyState } from '../ui/EmptyState';
 import { Facts } from '../ui/Facts';
 import { Section } from '../ui/Section';
 import { FavouriteStar } from './FavouriteStar';
-import { FeedNotice } from './FeedNotice';
 import { SymbolDay } from './SymbolDay';
 
 function Prices({ symbol }: { symbol: string }) {
@@ -53,7 +52,6 @@ export function SymbolView({ symbol }: { symbol: string }) {
           {() =>
             spec ? (
               <>
-                <FeedNotice />
                 <Prices symbol={symbol} />
                 <SymbolExposure symbol={symbol} />
                 <Contract spec={spec} />

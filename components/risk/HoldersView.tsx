@@ -1,10 +1,7 @@
 import { router } from 'expo-router';
 import { useSymbolHolders } from '@/hooks/queries/risk';
-import { useTimeLabels } from '@/hooks/time/useTimeLabels';
 import { t } from '@/i18n';
 import { accountLine } from '@/lib/labels/directory';
-import { dotted } from '@/lib/labels/format';
-import { Caveats } from '../common/Caveats';
 import { ListBody } from '../common/ListBody';
 import { RoundingRow } from '../common/RoundingRow';
 import { PushedScreen } from '../common/Screen';
@@ -18,7 +15,6 @@ import { NetFacts } from './NetFacts';
 import { NetRow } from './NetRow';
 
 export function HoldersView({ symbol }: { symbol: string }) {
-  const { timeLabel } = useTimeLabels();
   const reading = useSymbolHolders(symbol);
   const { head, data: rows = [] } = reading;
   const header = (
@@ -26,7 +22,6 @@ export function HoldersView({ symbol }: { symbol: string }) {
       <StatusFilters />
       {head?.exposure && (
         <>
-          <Caveats missing={head.missing} stale={head.stale} />
           <Hero
             label={t('risk.exposure.netValue')}
             figure={{ value: head.exposure.netValue, unit: head.currency }}
@@ -36,10 +31,7 @@ export function HoldersView({ symbol }: { symbol: string }) {
                 label={t(`risk.exposure.clients.${leanOf(head.exposure)}`)}
               />
             }
-            caption={dotted(
-              t('status.accounts', { count: head.holders }),
-              t('status.asOf', { time: timeLabel(head.asOf) }),
-            )}
+            caption={t('status.accounts', { count: head.holders })}
           />
           <NetFacts exposure={head.exposure} currency={head.currency} />
           <Section title={t('risk.exposure.holders')} />
@@ -56,7 +48,7 @@ export function HoldersView({ symbol }: { symbol: string }) {
         currency={head.currency}
       />
       <RoundingRow
-        of={t('terms.figure.floatingPl')}
+        of={t('risk.exposure.clientsPl')}
         total={head.exposure.floatingPl}
         printed={rows.map(({ floatingPl }) => floatingPl)}
         currency={head.currency}

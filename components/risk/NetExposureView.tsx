@@ -1,8 +1,6 @@
 import { useExposure } from '@/hooks/queries/risk';
-import { useTimeLabels } from '@/hooks/time/useTimeLabels';
 import { t } from '@/i18n';
 import { dotted } from '@/lib/labels/format';
-import { Caveats } from '../common/Caveats';
 import { ListBody } from '../common/ListBody';
 import { RoundingRow } from '../common/RoundingRow';
 import { PushedScreen } from '../common/Screen';
@@ -17,7 +15,6 @@ import { NetRow } from './NetRow';
 import { openHolders } from './openHolders';
 
 export function NetExposureView() {
-  const { timeLabel } = useTimeLabels();
   const reading = useExposure();
   const { head, data: rows = [] } = reading;
   const header = (
@@ -25,7 +22,6 @@ export function NetExposureView() {
       <StatusFilters />
       {head && rows.length > 0 && (
         <>
-          <Caveats missing={head.totals.missing} stale={head.totals.stale} />
           <Hero
             label={t('risk.exposure.openValue')}
             figure={{ value: head.totals.openValue, unit: head.currency }}
@@ -34,7 +30,7 @@ export function NetExposureView() {
             }
             caption={dotted(
               t('risk.exposure.symbols', { count: head.totals.symbols }),
-              t('status.asOf', { time: timeLabel(head.asOf) }),
+              t('risk.exposure.unsigned'),
             )}
           >
             <Line label={t('risk.exposure.clientsPl')}>
@@ -55,7 +51,7 @@ export function NetExposureView() {
         currency={head.currency}
       />
       <RoundingRow
-        of={t('terms.figure.floatingPl')}
+        of={t('risk.exposure.clientsPl')}
         total={head.totals.floatingPl}
         printed={rows.map(({ floatingPl }) => floatingPl)}
         currency={head.currency}

@@ -42,7 +42,7 @@ export function NetRow({ title, line, exposure, head, onPress }: Props) {
         ))}
         <Line
           label={dotted(
-            t('terms.figure.floatingPl'),
+            t('risk.exposure.clientsPl'),
             partial && floatingPl !== null && t('common.partial'),
           )}
         >

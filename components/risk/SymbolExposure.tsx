@@ -1,6 +1,5 @@
 import { useSymbolExposure } from '@/hooks/queries/risk';
 import { t } from '@/i18n';
-import { Caveats } from '../common/Caveats';
 import { Loaded } from '../common/Loaded';
 import { StatusFilters } from '../status/StatusFilters';
 import { Notice } from '../ui/Notice';
@@ -21,12 +20,9 @@ export function SymbolExposure({ symbol }: { symbol: string }) {
     >
       <StatusFilters />
       <Loaded reading={reading} shape="row">
-        {({ currency, totals }) =>
+        {({ currency }) =>
           exposure ? (
-            <>
-              <Caveats missing={totals.missing} stale={totals.stale} />
-              <NetFacts withValue exposure={exposure} currency={currency} />
-            </>
+            <NetFacts withValue exposure={exposure} currency={currency} />
           ) : (
             <Notice tone="muted" text={t('risk.exposure.notHeldHint')} />
           )

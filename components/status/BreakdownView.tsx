@@ -2,11 +2,9 @@ import { router } from 'expo-router';
 import type { BreakdownRow } from '@/domain/calls/status';
 import type { FigureName } from '@/domain/status/totals';
 import { useBreakdown } from '@/hooks/queries/status';
-import { useTimeLabels } from '@/hooks/time/useTimeLabels';
 import { t } from '@/i18n';
 import { accountLine } from '@/lib/labels/directory';
 import { dotted, moneyLabel } from '@/lib/labels/format';
-import { Caveats } from '../common/Caveats';
 import { ListBody } from '../common/ListBody';
 import { RoundingRow } from '../common/RoundingRow';
 import { PushedScreen } from '../common/Screen';
@@ -32,25 +30,31 @@ function AccountShare({
     row.currency !== currency &&
     row[figure] !== null &&
     moneyLabel(row[figure], row.currency, { signed });
+  // The account's own screen says n/a, so this does too, and names what the total took of it.
+  const isUnknown = row[figure] === null;
+  const counted =
+    isUnknown &&
+    row.value !== null &&
+    t('status.breakdown.counted', {
+      amount: moneyLabel(String(row.value), currency ?? '', { signed }),
+    });
   return (
     <EntryRow
       title={row.clientName}
-      lines={[accountLine(row)]}
-      figure={{ value: row.value, unit: isMoney ? currency : undefined, signed }}
-      note={dotted(own, row.partial && row.value !== null && t('common.partial'))}
+      lines={[accountLine(row), dotted(counted)]}
+      figure={{ value: isUnknown ? null : row.value, unit: isMoney ? currency : undefined, signed }}
+      note={dotted(own)}
       onPress={() => router.push(`/accounts/${row.accountId}`)}
     />
   );
 }
 
 export function BreakdownView({ figure }: Props) {
-  const { timeLabel } = useTimeLabels();
   const reading = useBreakdown(figure);
   const { head, data: rows = [] } = reading;
   const header = (
     <>
       <StatusFilters withPeriod={figure === 'settledPl'} />
-      {head && <Caveats missing={head.totals.missing} stale={head.totals.stale} />}
       {head && (
         <Hero
           label={t('status.breakdown.total')}
@@ -60,7 +64,7 @@ export function BreakdownView({ figure }: Props) {
               <Badge tone="warning" label={t('common.partial')} />
             )
           }
-          caption={t('status.asOf', { time: timeLabel(head.asOf) })}
+          caption={isGainOrLoss(figure) ? t('status.clientsResult') : undefined}
         />
       )}
     </>

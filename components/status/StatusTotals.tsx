@@ -3,14 +3,15 @@ import type { Tone } from '@/constants/palette';
 import type { Status } from '@/domain/calls/status';
 import { keysOf } from '@/domain/lists';
 import type { FigureName } from '@/domain/status/totals';
+import type { Reading } from '@/hooks/queries/reading';
 import { useStatusScope } from '@/hooks/queries/status';
 import { t } from '@/i18n';
 import { dotted } from '@/lib/labels/format';
-import { Badge } from '../ui/Badge';
+import { TrustBadge } from '../trust/TrustBadge';
 import { Button } from '../ui/Button';
 import { Hero } from '../ui/Hero';
 import { Tiles } from '../ui/Tiles';
-import { isPartialTotal, totalFigure } from './totalFigure';
+import { isGainOrLoss, isPartialTotal, totalFigure } from './totalFigure';
 
 const TILE_TONES = {
   balance: 'accent',
@@ -22,15 +23,8 @@ const TILE_TONES = {
 
 const openBreakdown = (figure: FigureName) => router.push(`/breakdown/${figure}`);
 
-function freshnessOf(status: Status, isCopy: boolean) {
-  if (isCopy) return 'copy';
-  if (isPartialTotal(status, 'equity')) return 'partial';
-  return status.stale.length > 0 ? 'stale' : 'current';
-}
-
-export function StatusTotals({ status, isCopy }: { status: Status; isCopy: boolean }) {
+export function StatusTotals({ status, reading }: { status: Status; reading: Reading<Status> }) {
   const { period } = useStatusScope();
-  const freshness = freshnessOf(status, isCopy);
   const [office, otherOffice] = status.offices;
   const place = otherOffice
     ? t('status.allOfficesIn', { currency: status.currency })
@@ -40,12 +34,7 @@ export function StatusTotals({ status, isCopy }: { status: Status; isCopy: boole
       <Hero
         label={t('terms.figure.equity')}
         figure={totalFigure(status, 'equity')}
-        badge={
-          <Badge
-            label={t(`status.freshness.${freshness}`)}
-            tone={freshness === 'current' ? 'up' : 'warning'}
-          />
-        }
+        badge={<TrustBadge reading={reading} />}
         caption={dotted(place, t('status.accounts', { count: status.accounts }))}
       >
         <Button
@@ -61,6 +50,7 @@ export function StatusTotals({ status, isCopy }: { status: Status; isCopy: boole
           tone: TILE_TONES[name],
           figure: totalFigure(status, name),
           note: dotted(
+            isGainOrLoss(name) && t('status.clients'),
             name === 'settledPl' && t(`terms.period.${period}`),
             isPartialTotal(status, name) && t('common.partial'),
           ),

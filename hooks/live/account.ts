@@ -1,10 +1,12 @@
 import { useEffect } from 'react';
 import useLatestCallback from 'use-latest-callback';
+import type { CallResult } from '@/domain/calls';
 import type { AccountState } from '@/domain/ledger/decide';
 import type { Account } from '@/domain/records/directory';
 import type { Instant } from '@/domain/time';
 import type { ValuedPosition } from '@/domain/valuation/position';
-import { useCall } from '../queries/useCall';
+import type { Basis } from '@/lib/trust/doubts';
+import { useCall, usePagedCall } from '../queries/useCall';
 import type { Reading } from '../queries/reading';
 import { useRefreshMs } from '../session/useDealer';
 import { useIsOnline } from '../device/useConnection';
@@ -36,6 +38,18 @@ function stateWithoutPrices(account: Account): AccountState {
   };
 }
 
+function basisOf(account?: Account | null, valuation?: CallResult<'valueAccount'>): Basis {
+  const { missing, stale } = valuation?.situation ?? {};
+  return { accounts: account ? [account] : [], asOf: valuation?.asOf, missing, stale };
+}
+
+/** All of an account's open positions, a page at a time, at the prices of one instant. */
+export function useOpenPositions(id: string) {
+  const account = useLiveRecord('accounts', id).data;
+  const reading = usePagedCall('valueAccount', { id });
+  return { ...reading, basis: basisOf(account, reading.head) };
+}
+
 /** An account, live. The server values its positions at each booking and at the refresh interval. */
 export function useValuedAccount(id: string | null): Reading<ValuedAccount | null> {
   const record = useLiveRecord('accounts', id);
@@ -54,8 +68,9 @@ export function useValuedAccount(id: string | null): Reading<ValuedAccount | nul
   }, [account?.lastSeq, account?.updatedAt, account?.heldEvents, revalue]);
 
   const reading = {
-    error: null,
+    error: record.error,
     copyFromMs: valuation.copyFromMs ?? record.copyFromMs,
+    basis: basisOf(account, valuation.data),
     refresh: valuation.refresh,
   };
   if (!account) return { ...reading, data: account };

@@ -4,7 +4,7 @@ import { cacheKey } from '@/lib/storage/cacheKey';
 import type { OfflineCopy } from '@/lib/storage/offlineCopy';
 import { keepListening, type Subscribe } from '@/services/keepListening';
 import { remember, useCacheStore } from '@/stores/cache';
-import { createStallReporter, useConnectionStore } from '@/stores/connection';
+import { createTroubleReporter, useConnectionStore } from '@/stores/connection';
 import { useIsInView } from '../device/useConnection';
 import { useServices } from '../session/useServices';
 
@@ -27,7 +27,7 @@ function listenIntoBoard(symbol: string, subscribe: Subscribe<Quote | null>, gen
   return keepListening(subscribe, {
     onData,
     onDenied: () => onData(null),
-    onStalled: createStallReporter(),
+    onTrouble: createTroubleReporter(),
   });
 }
 

@@ -29,26 +29,30 @@ function useLive<Data>(
   const isOnline = useIsOnline();
   const nowMs = useNow(UNMARKED_COPY_MS);
   const entry = useCacheEntry<Data>(key ?? '');
-  const [confirmedKey, setConfirmedKey] = useState<string | null>(null);
+  const [answer, setAnswer] = useState<{ key: string; error: Error | null } | null>(null);
 
-  const listen = useLatestCallback((to: string) =>
-    listenIntoCache(to, subscribe(), whenDenied, () => setConfirmedKey(to)),
-  );
+  const listen = useLatestCallback((to: string) => {
+    const confirmed = { key: to, error: null };
+    const onError = (error: Error) => setAnswer({ key: to, error });
+    return listenIntoCache(to, subscribe(), whenDenied, () => setAnswer(confirmed), onError);
+  });
   useEffect(() => {
     if (!isActive || key === null) return;
     const stop = listen(key);
     return () => {
       stop();
-      setConfirmedKey(null);
+      setAnswer(null);
     };
   }, [key, isActive, generation, listen]);
 
-  const isConfirmed = key !== null && confirmedKey === key;
+  const error = answer?.key === key ? answer.error : null;
+  const isConfirmed = answer?.key === key && !error;
   const isCopy =
-    entry && (!isOnline || (!isConfirmed && nowMs - entry.savedAtMs > UNMARKED_COPY_MS));
+    entry &&
+    (!isOnline || error !== null || (!isConfirmed && nowMs - entry.savedAtMs > UNMARKED_COPY_MS));
   return {
     data: entry?.data,
-    error: null,
+    error,
     copyFromMs: isCopy ? entry.savedAtMs : null,
     isConfirmed,
   };

@@ -1,4 +1,5 @@
 import type { CacheEntry } from '@/lib/storage/offlineCopy';
+import type { Basis } from '@/lib/trust/doubts';
 import { useCacheStore } from '@/stores/cache';
 
 /** What every read and every listener gives a screen. */
@@ -8,6 +9,8 @@ export interface Reading<Data> {
   error: Error | null;
   /** Set while `data` is a kept copy that may be out of date: when the server last confirmed it. */
   copyFromMs: number | null;
+  /** Given where `data` holds figures. The trust line is drawn from it. */
+  basis?: Basis;
   /** Absent on a listener, which keeps itself current. */
   refresh?: () => Promise<unknown>;
 }
@@ -19,6 +22,9 @@ export interface ListReading<Row> extends Reading<Row[]> {
 
 /** A copy this young is not marked in the moment that it takes to confirm it. */
 export const UNMARKED_COPY_MS = 60_000;
+
+/** Figures that should renew themselves are old after missing this many refreshes. */
+export const MISSED_REFRESHES = 2;
 
 export const useCacheEntry = <Data>(key: string) =>
   useCacheStore((cache) => cache.entries[key]) as CacheEntry<Data> | undefined;

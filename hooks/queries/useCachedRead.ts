@@ -4,9 +4,9 @@ import { isRefused } from '@/lib/labels/failures';
 import { Refusal } from '@/domain/refusal';
 import { forget, remember, useCacheStore } from '@/stores/cache';
 import { useConnectionStore } from '@/stores/connection';
-import { UNMARKED_COPY_MS, useCacheEntry, type ListReading } from './reading';
+import { MISSED_REFRESHES, UNMARKED_COPY_MS, useCacheEntry, type ListReading } from './reading';
 import { useIsInView, useIsOnline } from '../device/useConnection';
-import { useNow } from '../time/useNow';
+import { useHasPassed } from '../time/useHasPassed';
 
 export interface ReadOptions {
   enabled?: boolean;
@@ -30,12 +30,11 @@ const isWithdrawn = (error: unknown) => isRefused(error, 'not-allowed', 'not-fou
 export function useCachedRead<Page, Cursor = never>(
   { key, fetchPage, nextOf }: Source<Page, Cursor>,
   { enabled = true, everyMs, isFinal = false }: ReadOptions = {},
-): Required<ListReading<Page>> {
+): Required<Omit<ListReading<Page>, 'basis'>> {
   const generation = useCacheStore((cache) => cache.generation);
   const hasNetwork = useConnectionStore((connection) => connection.hasNetwork);
   const isActive = useIsInView() && enabled && hasNetwork;
   const isOnline = useIsOnline();
-  const nowMs = useNow(UNMARKED_COPY_MS);
   const copy = useCacheEntry<Page>(key);
 
   const query = useInfiniteQuery({
@@ -68,10 +67,9 @@ export function useCachedRead<Page, Cursor = never>(
   const pages =
     !enabled || isWithdrawn(query.error) ? undefined : (query.data?.pages ?? (copy && [copy.data]));
   const confirmedAtMs = copy?.savedAtMs ?? query.dataUpdatedAt;
-  const isCatchingUp =
-    query.isFetching &&
-    !query.isFetchingNextPage &&
-    nowMs - confirmedAtMs > UNMARKED_COPY_MS + (everyMs ?? 0);
+  const oldAtMs = confirmedAtMs + (everyMs ? MISSED_REFRESHES * everyMs : UNMARKED_COPY_MS);
+  const isAwaited = pages !== undefined && query.isFetching && !query.isFetchingNextPage;
+  const isCatchingUp = useHasPassed((nowMs) => isAwaited && nowMs > oldAtMs);
   const isCopy = !isOnline || isCatchingUp || (hasFailed && !query.isFetchNextPageError);
   const last = pages?.at(-1);
   return {

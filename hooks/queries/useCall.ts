@@ -1,6 +1,7 @@
 import type { CallInput, CallName, CallResult } from '@/domain/calls';
 import type { Page } from '@/domain/calls/define';
 import { cacheKey } from '@/lib/storage/cacheKey';
+import type { Basis } from '@/lib/trust/doubts';
 import { useServices } from '../session/useServices';
 import { useCachedRead, type ReadOptions } from './useCachedRead';
 
@@ -8,6 +9,15 @@ type PagedCall = {
   [Name in CallName]: CallResult<Name> extends Page<unknown> ? Name : never;
 }[CallName];
 type RowOf<Name extends PagedCall> = CallResult<Name> extends Page<infer Row> ? Row : never;
+
+/** A result with an `asOf` holds figures. Its caveats are its own fields, or those of its totals. */
+function basisOf(input: unknown, result: unknown): Basis | undefined {
+  const { totals, ...own } = (result ?? {}) as Basis & { totals?: Basis };
+  const { asOf, missing, stale, heldEvents, accountType } = { ...totals, ...own };
+  if (!asOf) return undefined;
+  const scope = accountType ?? (input as Basis).accountType ?? 'live';
+  return { asOf, missing, stale, heldEvents, accountType: scope };
+}
 
 /** Reads a callable. Of one that pages, it reads the first page. */
 export function useCall<Name extends CallName>(
@@ -20,7 +30,7 @@ export function useCall<Name extends CallName>(
     { key: cacheKey.call(name, input), fetchPage: () => call(name, input) },
     options,
   );
-  return { data: data?.[0], error, copyFromMs, refresh };
+  return { data: data?.[0], error, copyFromMs, refresh, basis: basisOf(input, data?.[0]) };
 }
 
 /** Reads a callable that pages by cursor. `data` is the rows so far, and `head` the first page whole. */
@@ -40,5 +50,10 @@ export function usePagedCall<Name extends PagedCall>(
     options,
   );
   const pages = reading.data;
-  return { ...reading, data: pages?.flatMap((result) => pageOf(result).rows), head: pages?.[0] };
+  return {
+    ...reading,
+    data: pages?.flatMap((result) => pageOf(result).rows),
+    head: pages?.[0],
+    basis: basisOf(input, pages?.[0]),
+  };
 }

@@ -1,6 +1,6 @@
 import { PAGE_SIZE } from '@/domain/limits';
 import type { CollectionName, Collections } from '@/domain/records/collections';
-import type { Searchable } from '@/domain/records/directory';
+import type { Account, Searchable } from '@/domain/records/directory';
 import { searchQueryOf } from '@/domain/search/query';
 import { cacheKey } from '@/lib/storage/cacheKey';
 import { placeOf, withinOffices, type Place, type Selection } from '@/lib/lists/selection';
@@ -37,6 +37,7 @@ export function usePagedList<Name extends CollectionName>(
     },
     options,
   );
-  const pages = reading.data;
-  return { ...reading, data: pages?.flatMap((page) => page.rows) };
+  const data = reading.data?.flatMap((page) => page.rows);
+  const basis = selection.from === 'accounts' ? { accounts: data as Account[] } : undefined;
+  return { ...reading, data, basis };
 }

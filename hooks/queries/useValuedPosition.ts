@@ -38,5 +38,6 @@ export function useValuedPosition(position: Position) {
     { key: cacheKey.positionValue(position.id, position.volume), fetchPage },
     { enabled: clock !== undefined, everyMs },
   );
-  return { ...reading, data: data?.[0] };
+  const valued = data?.[0];
+  return { ...reading, data: valued, basis: valued && { ...valued, asOf: valued.valuedAt } };
 }

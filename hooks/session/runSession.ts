@@ -1,12 +1,14 @@
 import { cacheKey } from '@/lib/storage/cacheKey';
 import type { Services } from '@/services';
 import { isCacheAbandoned, useCacheStore } from '@/stores/cache';
-import { useConnectionStore } from '@/stores/connection';
+import { isOnline, useConnectionStore } from '@/stores/connection';
 import { NO_SESSION, useSessionStore } from '@/stores/session';
 import { listenIntoCache } from '../live/listenIntoCache';
+import { refreshAllInView } from '../queries/queryClient';
 import { restoreLock, watchAbsence } from './appLock';
 import { persistCopy, restoreCopy } from './persistCopy';
 import { forgetReads, openFromCopy, takeDealer, takePreferences, takeUser } from './transitions';
+import { watchPulse } from './watchPulse';
 
 type Stop = () => void;
 
@@ -20,7 +22,9 @@ function watchConnection({ device, database }: Services): Stop[] {
         useSessionStore.setState({ ...NO_SESSION, phase: 'opening' });
         forgetReads(useCacheStore.getState().ownerId);
       }
-      if (now.hasNetwork && (hasReturned || !before.hasNetwork)) void database.reconnect();
+      if (hasReturned || (now.hasNetwork && !before.hasNetwork)) void database.reconnect();
+      // A call that left on a dead connection would otherwise be awaited until its time-out.
+      if (isOnline(now) && before.stalled > 0) void refreshAllInView();
     }),
     device.watchNetwork((hasNetwork) => useConnectionStore.setState({ hasNetwork })),
     device.watchForeground((inForeground) => useConnectionStore.setState({ inForeground })),
@@ -74,6 +78,7 @@ export function runSession(services: Services): Stop {
     openFromCopy();
     stops.push(
       ...watchDealer(services),
+      ...watchPulse(services),
       services.auth.watchUser((uid) => takeUser(services, uid)),
     );
   });

@@ -4,7 +4,10 @@ import { useCacheEntry } from '../queries/reading';
 
 const KEY = cacheKey.clock();
 
-/** The only way to word an instant. It asks the server nothing: the desk keeps the clock current. */
+/** The clock as it was last read. It asks the server nothing: the desk keeps it current. */
+export const useKnownClock = () => useCacheEntry<BrokerageClock>(KEY)?.data;
+
+/** The only way to word an instant. */
 export function useTimeLabels(): TimeLabels {
-  return timeLabelsOf(useCacheEntry<BrokerageClock>(KEY)?.data);
+  return timeLabelsOf(useKnownClock());
 }

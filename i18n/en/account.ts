@@ -7,9 +7,6 @@ export const account = {
   open_one: '{{count}} open position',
   open_other: '{{count}} open positions',
   none: 'None',
-  held_one: '{{count}} of its trading events is held and not booked, so these figures may be off.',
-  held_other:
-    '{{count}} of its trading events are held and not booked, so these figures may be off.',
   mismatch: 'The trading system’s figures differ from ours: {{difference}}.',
   waiting: 'Waiting',
   recent: 'Recent transactions',

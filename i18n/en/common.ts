@@ -33,10 +33,10 @@ export const common = {
   connection: {
     offline: 'Offline',
     reconnecting: 'Reconnecting…',
+    failing: 'Retrying a list…',
     recovered: 'Back online',
     noCopy: 'No copy on this phone',
     noCopyHint: 'This will load when the connection is back.',
-    copyAge: 'Read-only copy from {{age}} ago',
     needed: 'This needs a connection. Nothing is queued.',
   },
   discard: {

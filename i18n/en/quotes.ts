@@ -15,8 +15,6 @@ export const quotes = {
   emptyHint: 'They appear when the trading system sends them.',
   unknown: 'No such symbol',
   unknownHint: 'The trading system has sent no symbol of this name.',
-  feedDown: 'The feed is down. Last heard {{age}} ago.',
-  sourcesDown: 'The feed from {{names}} is down.',
   favourite: 'Favourite {{symbol}}',
   tooManyFavourites: 'At most {{limit}} favourites',
   tooManyFavouritesHint: 'Remove one first.',

@@ -19,6 +19,8 @@ export const risk = {
     ring: 'Ring {{name}}',
     ringFailed: 'This device cannot make calls',
     empty: 'Nobody is near margin call',
+    unsure: 'No account is listed, but one may be at risk',
+    unsureHint: 'These figures are in doubt. Tap the warning above to see why.',
     emptyHint: 'An account shows here once its margin level falls to {{factor}} times its group’s.',
   },
   exposure: {
@@ -26,6 +28,7 @@ export const risk = {
     hint: 'What clients hold, by symbol',
     titleOf: '{{symbol}} exposure',
     openValue: 'Net open value',
+    unsigned: 'Long and short added, without their signs',
     netValue: 'Net value',
     netLots: 'Net lots',
     clientsPl: 'Clients’ floating P/L',

@@ -1,5 +1,4 @@
 export const status = {
-  asOf: 'Figures as of {{time}}',
   subtitle: 'The book at a glance',
   accountType: 'Account type',
   period: 'Period for settled P/L',
@@ -8,9 +7,10 @@ export const status = {
   accounts_other: '{{count}} accounts',
   positions_one: '{{count}} position',
   positions_other: '{{count}} positions',
+  clients: 'Clients’',
+  clientsResult: 'The clients’ profit or loss, not the house’s',
   byAccount: 'See by account',
   offices: 'Offices',
-  freshness: { current: 'Current', stale: 'Stale', partial: 'Partial', copy: 'Saved copy' },
   held_one: '{{count}} trading event is held and not booked, so these figures may be off.',
   held_other: '{{count}} trading events are held and not booked, so these figures may be off.',
   firstOffice: {
@@ -25,6 +25,7 @@ export const status = {
   breakdown: {
     title: '{{figure}} by account',
     total: 'Total',
+    counted: 'Partial: {{amount}} is in the total',
     rounding: 'Rounding',
     empty: 'No accounts here',
     emptyHint: 'No account matches these filters.',

@@ -10,6 +10,9 @@ import { moneyLabel, namesLabel } from './format';
 /** It is certain that nothing happened. The message is already in a dealer's words. */
 export class NotSent extends Error {}
 
+/** The database has yet to build the index that one query needs. */
+export class IndexNotReady extends Error {}
+
 export const isRefused = (error: unknown, ...reasons: RefusalReason[]): boolean =>
   error instanceof Refusal && reasons.includes(error.details.reason);
 
@@ -23,8 +26,10 @@ export function refusalMessage({ reason, available, missing }: RefusalDetails): 
   return sentences.filter(Boolean).join(' ');
 }
 
-export const readFailureMessage = (error: unknown): string =>
-  error instanceof Refusal ? refusalMessage(error.details) : t('problems.unreachable');
+export function readFailureMessage(error: unknown): string {
+  if (error instanceof IndexNotReady) return t('trust.indexNotReady');
+  return error instanceof Refusal ? refusalMessage(error.details) : t('problems.unreachable');
+}
 
 /** A write with no answer may have happened, so it is never called failed. */
 export function writeFailureMessage(error: unknown): string {

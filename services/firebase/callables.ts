@@ -6,6 +6,11 @@ import { Refusal, refusalDetailsSchema } from '@/domain/refusal';
 const TIMEOUTS_MS: Partial<Record<CallName, number>> = {
   postMoneyTransaction: 20_000,
   resolvePosting: 20_000,
+  // These are light, and the next refresh waits behind one that hangs.
+  getServerTime: 20_000,
+  getStatus: 20_000,
+  getExposure: 20_000,
+  valueAccount: 20_000,
 };
 
 /** Rejects with a `Refusal` where the server said no. After any other error the outcome is unknown. */

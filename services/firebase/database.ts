@@ -12,6 +12,7 @@ import { isPresent } from '@/domain/lists';
 import type { CollectionName, Collections } from '@/domain/records/collections';
 import type { Preferences } from '@/domain/records/people';
 import { Refusal } from '@/domain/refusal';
+import { IndexNotReady } from '@/lib/labels/failures';
 import { mergeRows, splitSelection, type Selection } from '@/lib/lists/selection';
 import type { Subscribe } from '../keepListening';
 import { toQuery } from './toQuery';
@@ -19,8 +20,10 @@ import { toQuery } from './toQuery';
 // A dropped network raises no error: it shows only as a change of metadata.
 const WITH_METADATA = { includeMetadataChanges: true };
 
-const translate = (error: FirestoreError): Error =>
-  error.code === 'permission-denied' ? new Refusal('not-allowed') : error;
+function translate(error: FirestoreError): Error {
+  if (error.code === 'failed-precondition') return new IndexNotReady(error.message);
+  return error.code === 'permission-denied' ? new Refusal('not-allowed') : error;
+}
 
 export const createDatabase = (firestore: Firestore) => ({
   async fetch<Name extends CollectionName>(

@@ -15,7 +15,7 @@ function listen() {
   };
   const stop = keepListening(subscribe, {
     onData: (data) => heard.data.push(data),
-    onStalled: (isStalled) => (heard.isStalled = isStalled),
+    onTrouble: (trouble) => (heard.isStalled = trouble === 'stalled'),
     onDenied: () => (heard.denials += 1),
   });
   return { observers, heard, stop };

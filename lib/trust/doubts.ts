@@ -1,0 +1,85 @@
+import type { Account } from '@/domain/records/directory';
+import type { Source } from '@/domain/records/market';
+import type { AccountTypeChoice } from '@/domain/schemas/scope';
+import { isStale, type Instant } from '@/domain/time';
+import { t } from '@/i18n';
+import { ageLabel, namesLabel } from '../labels/format';
+
+/** What some figures rest on. A callable's result gives it by having these fields. */
+export interface Basis {
+  /** When they were valued. Absent where a listener keeps them current. */
+  asOf?: Instant;
+  missing?: readonly string[];
+  stale?: readonly string[];
+  heldEvents?: number;
+  /** The figures are fed by every trading server of this type, */
+  accountType?: AccountTypeChoice;
+  /** or else are those of these accounts. */
+  accounts?: readonly Pick<Account, 'type' | 'source' | 'hasPositions' | 'heldEvents'>[];
+}
+
+/** The trading servers as they were when last looked at, by the server's clock. */
+export interface Heartbeats {
+  sources: readonly Source[];
+  atMs: number;
+}
+
+interface Circumstances {
+  isOnline: boolean;
+  heartbeats: Heartbeats | null;
+  /** When the server last confirmed the figures, if they may have changed since. */
+  copyFromMs: number | null;
+  nowMs: number;
+}
+
+export interface Doubt {
+  kind: 'copy' | 'old' | 'silent' | 'held' | 'missing' | 'stale';
+  brief: string;
+  meaning: string;
+}
+
+const feeds = ({ name, accountType }: Source, basis: Basis) =>
+  basis.accounts?.some(({ source, type, hasPositions }) =>
+    source === null ? hasPositions && type === accountType : source === name,
+  ) ??
+  (basis.accountType === 'all' || basis.accountType === accountType);
+
+const doubt = (kind: Doubt['kind'], brief: string, ...facts: string[]): Doubt => ({
+  kind,
+  brief,
+  meaning: [...facts, t(`trust.${kind}Means`)].join(' '),
+});
+
+function silenceOf(basis: Basis, { sources, atMs }: Heartbeats): Doubt | false {
+  const silent = sources.filter(
+    (source) => feeds(source, basis) && isStale(source.heartbeatAt, atMs),
+  );
+  if (silent.length === 0) return false;
+  const heardMs = ({ heartbeatAt }: Source) => Date.parse(heartbeatAt);
+  return doubt(
+    'silent',
+    silent.length === sources.length
+      ? t('trust.feedDown', { age: ageLabel(Math.max(...silent.map(heardMs)), atMs) })
+      : t('trust.silent', { names: namesLabel(silent.map(({ name }) => name)) }),
+    ...silent.map((source) =>
+      t('trust.lastHeard', { name: source.name, age: ageLabel(heardMs(source), atMs) }),
+    ),
+  );
+}
+
+/** Every reason not to rely on some figures, the gravest first. */
+export function doubtsAbout(
+  basis: Basis,
+  { isOnline, heartbeats, copyFromMs, nowMs }: Circumstances,
+): Doubt[] {
+  const { missing = [], stale = [], accounts = [] } = basis;
+  const count = basis.heldEvents ?? accounts.reduce((sum, { heldEvents }) => sum + heldEvents, 0);
+  const aged = isOnline ? 'old' : 'copy';
+  return [
+    copyFromMs !== null && doubt(aged, t(`trust.${aged}`, { age: ageLabel(copyFromMs, nowMs) })),
+    heartbeats !== null && silenceOf(basis, heartbeats),
+    count > 0 && doubt('held', t('trust.held', { count })),
+    missing.length > 0 && doubt('missing', t('trust.missing', { names: missing.join(', ') })),
+    stale.length > 0 && doubt('stale', t('terms.stale', { names: namesLabel(stale) })),
+  ].filter((found) => found !== false);
+}
