@@ -1,5 +1,12 @@
+import { router, type Href } from 'expo-router';
 import type { Tone } from '@/constants/palette';
-import type { AuditAction, AuditEntry, AuditValue, FieldChange } from '@/domain/records/controls';
+import type {
+  AuditAction,
+  AuditEntry,
+  AuditSubject,
+  AuditValue,
+  FieldChange,
+} from '@/domain/records/controls';
 import { useTimeLabels } from '@/hooks/time/useTimeLabels';
 import { t } from '@/i18n';
 import { dotted, numberLabel } from '@/lib/labels/format';
@@ -17,10 +24,26 @@ const TONES: Partial<Record<AuditAction, Tone>> = {
   request: 'warning',
 };
 
+const PLACES: Partial<Record<AuditSubject, (id: string) => Href>> = {
+  office: (id) => `/offices/${id}`,
+  group: (id) => `/groups/${id}`,
+  client: (id) => `/clients/${id}`,
+  account: (id) => `/accounts/${id}`,
+  dealer: (id) => `/dealers/${id}`,
+  approval: (id) => `/approvals/${id}`,
+  delivery: (id) => `/transactions/${id}`,
+  'held-event': (id) => `/held-events/${id}`,
+};
+
+/** What is deleted, or has no screen of its own, still has its history. */
+const placeOf = ({ subject, subjectId, action }: AuditEntry): Href =>
+  (action !== 'delete' && PLACES[subject]?.(subjectId)) || `/audit/${subjectId}`;
+
 /** The fields whose stored text is not how the other screens put it. */
 const WORDINGS: Record<string, (stored: string) => string> = {
   amount: numberLabel,
   approvalAbove: numberLabel,
+  lots: numberLabel,
   transactionType: (type) => t(`terms.entry.${type}`, type),
 };
 
@@ -47,14 +70,18 @@ function Change({ field, before, after, isNew }: FieldChange & { isNew: boolean 
   );
 }
 
-export function AuditCard({ entry }: { entry: AuditEntry }) {
+export function AuditCard({ entry, officeCode }: { entry: AuditEntry; officeCode?: string }) {
   const { instantLabel } = useTimeLabels();
   return (
-    <Card shape="row">
+    <Card shape="row" onPress={() => router.navigate(placeOf(entry))}>
       <Row>
         <Column grow>
           <Text variant="row">
-            {dotted(t(`controls.audit.subject.${entry.subject}`), entry.label)}
+            {dotted(
+              t(`controls.audit.subject.${entry.subject}`),
+              entry.label,
+              entry.label !== officeCode && officeCode,
+            )}
           </Text>
         </Column>
         <Badge label={t(`controls.audit.action.${entry.action}`)} tone={TONES[entry.action]} />

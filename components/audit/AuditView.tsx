@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import type { Day } from '@/domain/time';
+import { useOffices } from '@/hooks/live/places';
 import { useLiveList } from '@/hooks/live/useLive';
 import { usePagedList } from '@/hooks/queries/usePagedList';
 import { useServerClock } from '@/hooks/time/useServerClock';
@@ -16,11 +17,14 @@ import { Sheet } from '../ui/Sheet';
 import { AuditCard } from './AuditCard';
 
 function AuditList({ where }: Pick<Selection<'auditEntries'>, 'where'>) {
+  const codes = new Map(useOffices().data?.map(({ id, code }) => [id, code]));
   return (
     <ListBody
       reading={usePagedList({ from: 'auditEntries', where, orderBy: [['createdAt', 'desc']] })}
       keyOf={({ id }) => id}
-      renderRow={(entry) => <AuditCard entry={entry} />}
+      renderRow={(entry) => (
+        <AuditCard entry={entry} officeCode={codes.get(entry.officeId ?? '')} />
+      )}
       empty={{
         icon: 'book-open',
         title: t('controls.audit.empty'),

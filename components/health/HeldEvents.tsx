@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { z } from 'zod';
+import { amountOf } from '@/domain/feed/amountOf';
 import { unique } from '@/domain/lists';
 import type { HeldEvent } from '@/domain/records/market';
 import { requiredComment } from '@/domain/schemas/fields';
@@ -22,10 +23,15 @@ import { EntryRow } from '../ui/EntryRow';
 import { Facts } from '../ui/Facts';
 import { Notice } from '../ui/Notice';
 
-export function HeldRow({ held: { id, source, seq, event, reason } }: { held: HeldEvent }) {
+export function HeldRow({ held }: { held: HeldEvent }) {
+  const { id, source, seq, event, reason } = held;
+  const account = useLiveRecord('accounts', held.accountId).data;
+  const amount = amountOf(event);
+  const size = amount ?? ('volume' in event ? event.volume : null);
   const { timeLabel } = useTimeLabels();
   const subject = dotted(
-    'account' in event && (event.account ?? event.login),
+    account?.number ?? ('account' in event && (event.account ?? event.login)),
+    event.kind === 'money' && t(`terms.entry.${event.type}`),
     'symbol' in event && event.symbol,
     timeLabel(event.time),
   );
@@ -35,6 +41,8 @@ export function HeldRow({ held: { id, source, seq, event, reason } }: { held: He
       tone="warning"
       title={dotted(t(`controls.held.kind.${event.kind}`), `${source} #${seq}`)}
       lines={[t(`controls.held.reason.${reason}`), subject]}
+      figure={size === null ? undefined : { value: size }}
+      note={amount === null ? dotted(size && t('log.trade.volume')) : account?.currency}
       onPress={() => router.push(`/held-events/${id}`)}
     />
   );

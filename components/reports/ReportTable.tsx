@@ -1,10 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Animated, {
+  useAnimatedReaction,
   useAnimatedScrollHandler,
   useAnimatedStyle,
   useSharedValue,
 } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 import { GUTTER, RADIUS, SPACE } from '@/constants/layout';
 import { Refusal } from '@/domain/refusal';
 import type { ReportReading } from '@/hooks/queries/reports';
@@ -36,6 +39,27 @@ function MoreRows({ reading: { error, loadMore, refresh } }: Pick<Props, 'readin
   return <Notice tone="down" text={readFailureMessage(error)} onPress={retry} />;
 }
 
+function passed(edges: number[], x: number) {
+  'worklet';
+  return edges.filter((edge) => edge < x).length;
+}
+
+/** The first and last columns that are whole in the `room` beside the pinned one. */
+function useWholeColumns({ widths, scrollX }: Pick<Grid, 'widths' | 'scrollX'>, room: number) {
+  const [scrolled, setScrolled] = useState(0);
+  const startOf = (index: number) => widths.slice(0, index).reduce((sum, each) => sum + each, 0);
+  const comeIn = widths.map((_, index) => startOf(index + 1) - CELL_PADDING - room);
+  const goOut = widths.map((_, index) => startOf(index) + CELL_PADDING);
+  // The rows are drawn again as an edge passes, and not at each frame.
+  useAnimatedReaction(
+    () => passed(comeIn, scrollX.get()) + passed(goOut, scrollX.get()),
+    (now, before) => {
+      if (now !== before) scheduleOnRN(setScrolled, scrollX.get());
+    },
+  );
+  return { firstWhole: passed(goOut, scrolled), lastWhole: passed(comeIn, scrolled) - 1 };
+}
+
 /** Scrolls both ways. The head stands outside the list, and the first column rides with the view. */
 export function ReportTable({ table, reading }: Props) {
   const styles = useStyles();
@@ -47,13 +71,17 @@ export function ReportTable({ table, reading }: Props) {
   const viewWidth = screen.width - 2 * GUTTER - 2;
   const scale = useFontScale();
   const pinnedNeeds = table.pinned.map((key) => (key ? contentWidth(table, key) : 0));
-  const pinnedWidth = Math.min(PINNED_WIDTH.most, Math.max(PINNED_WIDTH.least, ...pinnedNeeds));
-  const grid: Grid = {
-    table,
-    scrollX,
-    pinnedWidth: Math.min(pinnedWidth * scale, viewWidth * PINNED_WIDTH.largestShare),
-    widths: table.columns.map((key) => contentWidth(table, key) * scale + 2 * CELL_PADDING),
-  };
+  const pinnedWidth = Math.min(
+    Math.min(PINNED_WIDTH.most, Math.max(PINNED_WIDTH.least, ...pinnedNeeds)) * scale,
+    viewWidth * PINNED_WIDTH.largestShare,
+  );
+  // Every column can be brought whole into view, with some play for the finger.
+  const widest = viewWidth - pinnedWidth - SPACE.md;
+  const widths = table.columns.map((key) =>
+    Math.min(widest, contentWidth(table, key) * scale + 2 * CELL_PADDING),
+  );
+  const whole = useWholeColumns({ widths, scrollX }, viewWidth - pinnedWidth);
+  const grid: Grid = { table, scrollX, pinnedWidth, widths, widest, ...whole };
   const width = grid.widths.reduce((sum, each) => sum + each, grid.pinnedWidth + CELL_PADDING);
   const hiddenWidth = width - viewWidth - 2 * CELL_PADDING;
   const untilEnd = useAnimatedStyle(() => ({ opacity: scrollX.get() < hiddenWidth ? 1 : 0 }));

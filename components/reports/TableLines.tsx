@@ -20,6 +20,10 @@ export interface Grid {
   table: Table;
   pinnedWidth: number;
   widths: number[];
+  /** A figure in a column of this width shrinks to fit it. */
+  widest: number;
+  firstWhole: number;
+  lastWhole: number;
   scrollX: SharedValue<number>;
 }
 
@@ -57,7 +61,9 @@ function remarkOn({ cells, partial }: Line, key: ColumnKey): string | undefined 
   return cells[key] !== null && partial?.includes(key) ? t('common.partial') : undefined;
 }
 
-function Cell({ table, line, column }: { table: Table; line: Line; column: ColumnKey }) {
+function Cell({ grid, line, column }: { grid: Grid; line: Line; column: ColumnKey }) {
+  const { table, widths, widest, firstWhole, lastWhole } = grid;
+  const index = table.columns.indexOf(column);
   const value = line.cells[column];
   const remark = remarkOn(line, column);
   if (!isFigure(column)) {
@@ -68,10 +74,19 @@ function Cell({ table, line, column }: { table: Table; line: Line; column: Colum
     );
   }
   if (value === undefined) return null;
+  // Cut by either edge, 353,000.00 would read as 353 or as 3,000.00.
+  if (index < firstWhole || index > lastWhole) {
+    return (
+      <Text variant="chip" tone="accent" align={index < firstWhole ? 'right' : 'left'}>
+        {t(index < firstWhole ? 'reports.runsOn.left' : 'reports.runsOn.right')}
+      </Text>
+    );
+  }
   return (
     <>
       <Figure
         variant="chip"
+        fit={widths[index] === widest}
         value={value}
         unit={unitOf(table, line, column)}
         signed={kindOf(column) === 'gain'}
@@ -120,7 +135,7 @@ export function TableLine({ line, grid }: { line: Line; grid: Grid }) {
         </Pinned>
         {table.columns.map((column, index) => (
           <View key={column} style={[styles.cell, { width: widths[index] }]}>
-            <Cell table={table} line={line} column={column} />
+            <Cell grid={grid} line={line} column={column} />
           </View>
         ))}
       </View>

@@ -30,6 +30,7 @@ function Transaction({ transaction }: { transaction: MoneyTransaction }) {
     <>
       <AmountCard
         badge={{ label: t(`terms.entry.${type}`), tone: ENTRY_LOOKS[type].tone }}
+        isDemo={transaction.accountType === 'demo'}
         figure={changeFigure(transaction.change, transaction.currency)}
         caption={instantLabel(transaction.createdAt)}
       />

@@ -104,6 +104,9 @@ export const controls = {
       transactionType: 'Type',
       amount: 'Amount',
       rejection: 'Rejection',
+      account: 'Account',
+      symbol: 'Symbol',
+      lots: 'Lots',
     },
   },
   health: {

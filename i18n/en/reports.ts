@@ -94,6 +94,7 @@ export const reports = {
   inCurrency: '{{currency}} accounts',
   asOfNow: 'As of now, whatever the range',
   rounding: 'Rounding',
+  runsOn: { left: '‹ …', right: '… ›' },
   reversed: 'Reversed',
   moreWhenOnline: 'The other rows will load when the connection is back.',
   partly: '{{label}} (partial)',

@@ -1,3 +1,4 @@
+import { amountOf } from '@/domain/feed/amountOf';
 import { narrowMismatch } from '@/domain/ledger/mismatch';
 import { subtractFunds } from '@/domain/ledger/funds';
 import type { Account } from '@/domain/records/directory';
@@ -15,13 +16,15 @@ import { findAccount, prefetch } from './lookup';
 
 const RETRIES_PER_CALL = 100;
 
-function auditRelease(
+async function auditRelease(
   commit: Commit,
   dealer: Dealer,
   held: HeldEvent,
   state: 'applied' | 'dismissed',
   comment?: string,
-): void {
+): Promise<void> {
+  const { event, accountId } = held;
+  const account = accountId ? await commit.get('accounts', accountId) : undefined;
   audit(commit, dealer, {
     subject: 'held-event',
     subjectId: held.id,
@@ -29,7 +32,15 @@ function auditRelease(
     officeId: null,
     action: state === 'applied' ? 'retry' : 'dismiss',
     before: { state: 'held' },
-    after: { state },
+    after: {
+      state,
+      account: account?.number ?? ('account' in event ? (event.account ?? event.login) : null),
+      transactionType: event.kind === 'money' ? event.type : null,
+      symbol: 'symbol' in event ? event.symbol : null,
+      lots: 'volume' in event ? event.volume : null,
+      amount: amountOf(event),
+      currency: account?.currency ?? null,
+    },
     comment,
   });
 }
@@ -86,7 +97,7 @@ export const retryHeldEvents: Handler<'retryHeldEvents'> = async (
       if (!(await retry(commit, { source, accountType: held.accountType, symbols }, held)))
         continue;
       applied += 1;
-      auditRelease(commit, context.dealer, held, 'applied');
+      await auditRelease(commit, context.dealer, held, 'applied');
     }
     const next = listed[RETRIES_PER_CALL - 1]?.seq;
     return { applied, stillHeld: waiting.length - applied, ...(next && { next }) };
@@ -98,6 +109,6 @@ export const dismissHeldEvent: Handler<'dismissHeldEvent'> = (context, { id, com
     const held = await commit.require('heldEvents', id);
     if (held.state !== 'held') throw new Refusal('already-decided');
     await releaseEvent(commit, held, 'dismissed');
-    auditRelease(commit, context.dealer, held, 'dismissed', comment);
+    await auditRelease(commit, context.dealer, held, 'dismissed', comment);
     return { id };
   });
