@@ -34,10 +34,27 @@ export function wordsOf(text: string): string[] {
     .filter(Boolean);
 }
 
+const SPELLED_OUT: Record<string, string> = { ä: 'ae', ö: 'oe', ü: 'ue', å: 'aa', ø: 'oe' };
+/** "Abd" and "Abu", where they are run together with the word that they belong to. */
+const ARABIC_COMPOUND = /^(\u0639\u0628\u062f|\u0627\u0628\u0648)(.{3,})/;
+const ARABIC_ARTICLE = /^\u0627\u0644(?=.{3})/;
+
+/** A name's words as it is also written: Müller as Mueller, an Arabic one apart and without "al". */
+export const respelledWordsOf = (text: string): string[] =>
+  wordsOf(
+    text
+      .normalize('NFC')
+      .toLowerCase()
+      .replace(/[äöüåø]/g, (letter) => SPELLED_OUT[letter] ?? letter),
+  )
+    .flatMap((word) => ARABIC_COMPOUND.exec(word)?.slice(1) ?? word)
+    .map((word) => word.replace(ARABIC_ARTICLE, ''));
+
 export const compact = (text: string): string => wordsOf(text).join('');
 
 const WORD_LETTERS = 32;
-export const PAIR_LETTERS = 10;
+/** Two words cost the square of this in tokens. Further letters are compared on the phone. */
+export const PAIR_LETTERS = 6;
 
 /** Cuts between characters, never inside a surrogate pair. */
 export const clip = (word: string, letters = WORD_LETTERS): string =>

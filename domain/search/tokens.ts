@@ -1,9 +1,11 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 import { unique } from '../lists';
 import type { AccountRef, Client, Searchable } from '../records/directory';
-import { clip, compact, PAIR_LETTERS, pairToken, wordsOf } from './normalise';
+import { clip, compact, PAIR_LETTERS, pairToken, respelledWordsOf, wordsOf } from './normalise';
 
-const PAIRED_WORDS = 8;
+const PAIRED_WORDS = 12;
+/** How many of a phone's last digits people read out. */
+const PHONE_ENDINGS = [4, 6, 7];
 
 type Person = Pick<Client, 'firstName' | 'lastName' | 'email' | 'phone' | 'idNumber'>;
 
@@ -12,25 +14,37 @@ function startsOf(word: string, letters?: number): string[] {
   return characters.map((_, index) => characters.slice(0, index + 1).join(''));
 }
 
+/** Each way to type each written word, in its parts: O'Brien is "o brien" and "obrien". */
+const partsOf = (name: string) =>
+  name.split(/\s+/).flatMap((written, place) => {
+    const spellings = [wordsOf(written), [compact(written)], respelledWordsOf(written)];
+    return unique(spellings.map((words) => words.join(' '))).flatMap((spelling) =>
+      spelling.split(' ').map((word) => ({ word, place, spelling })),
+    );
+  });
+
 // A query can ask for only one token, so "jo sm" needs a token of its own to stay cheap.
 function nameTokens(name: string): string[] {
-  const parts = wordsOf(name);
-  const joined = name
-    .split(/\s+/)
-    .map(compact)
-    .filter((word) => !parts.includes(word));
-  const words = [...parts, ...joined];
-  const starts = [...words]
-    .sort((a, b) => b.length - a.length)
+  const parts = partsOf(name);
+  const paired = [...parts]
+    .sort((a, b) => b.word.length - a.word.length)
     .slice(0, PAIRED_WORDS)
-    .map((word) => startsOf(word, PAIR_LETTERS));
-  const pairs = starts.flatMap((own, index) =>
-    starts
+    .map((part) => ({ ...part, starts: startsOf(part.word, PAIR_LETTERS) }));
+  const pairs = paired.flatMap((own, index) =>
+    paired
       .slice(index + 1)
-      .flat()
-      .flatMap((other) => own.map((start) => pairToken(start, other))),
+      // Nobody types one word in two spellings.
+      .filter(({ place, spelling }) => place !== own.place || spelling === own.spelling)
+      .flatMap(({ starts }) => starts)
+      .flatMap((other) => own.starts.map((start) => pairToken(start, other))),
   );
-  return [...words.flatMap((word) => startsOf(word)), ...pairs];
+  return [...parts.flatMap(({ word }) => startsOf(word)), ...pairs];
+}
+
+/** A client on the line gives only a login's number: 7001 for MT5-7001, and 50216 for 0050216. */
+function loginSpellings(login: string): string[] {
+  const [digits = ''] = login.split(/\D+/).sort((a, b) => b.length - a.length);
+  return [login, digits, digits.replace(/^0+/, '')];
 }
 
 function phoneSpellings(phone: string): string[] {
@@ -48,13 +62,15 @@ export function searchable(name: string, codes: readonly string[] = []): Searcha
 }
 
 export function searchableClient(person: Person, accounts: readonly AccountRef[]): Searchable {
-  return searchable(`${person.lastName} ${person.firstName}`, [
+  const { sortKey, searchTokens } = searchable(`${person.lastName} ${person.firstName}`, [
     `${person.firstName} ${person.lastName}`,
     person.email,
     person.idNumber,
     ...phoneSpellings(person.phone),
-    ...accounts.flatMap(({ number, login }) => [String(number), login ?? '']),
+    ...accounts.flatMap(({ number, login }) => [String(number), ...loginSpellings(login ?? '')]),
   ]);
+  const endings = PHONE_ENDINGS.map((digits) => person.phone.slice(-digits)).filter(Boolean);
+  return { sortKey, searchTokens: unique([...searchTokens, ...endings]) };
 }
 
 export function searchableAccount(person: Person, account: AccountRef): Searchable {

@@ -1,4 +1,4 @@
-import { compact, wordsOf } from '@/domain/search/normalise';
+import { compact, respelledWordsOf, wordsOf } from '@/domain/search/normalise';
 
 /** Searches a list that is already whole on the phone. A row named exactly comes first. */
 export function matching<Row>(
@@ -10,7 +10,11 @@ export function matching<Row>(
   if (typed.length === 0) return [...rows];
 
   const found = rows.filter((row) => {
-    const words = namesOf(row).flatMap((name) => [...wordsOf(name), compact(name)]);
+    const words = namesOf(row).flatMap((name) => [
+      ...wordsOf(name),
+      ...respelledWordsOf(name),
+      compact(name),
+    ]);
     return typed.every((start) => words.some((word) => word.startsWith(start)));
   });
   const isExact = (row: Row) => namesOf(row).map(compact).includes(typed.join(''));
