@@ -8,6 +8,7 @@ export const REFUSAL_REASONS = [
   'code-taken',
   'email-taken',
   'login-taken',
+  'name-taken',
   'field-locked',
   'client-has-accounts',
   'account-not-empty',

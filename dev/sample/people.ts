@@ -3,7 +3,7 @@ import { mustExist } from '@/domain/refusal';
 /** Names are `as written/in an address`, or one word where dropping accents gives the address. */
 const ORIGINS = {
   GB: {
-    phone: '+447700900',
+    phone: '+442079460',
     first: 'Oliver Amelia Harriet Callum Priya Imogen Tobias Niamh Marcus Eleanor Kwame',
     last: "Whitfield O'Brien Ashworth Okafor Pemberton Nair Lloyd-Hughes MacAllister Thornton",
   },

@@ -1,6 +1,6 @@
+import { clientSchema } from '../schemas/client';
 import {
   accountSchema,
-  clientSchema,
   dealerSchema,
   groupSchema,
   newAccountSchema,

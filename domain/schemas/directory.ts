@@ -1,5 +1,3 @@
-import { countries } from 'countries-list';
-import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js/min';
 import { z } from 'zod';
 import { decimalsOf } from '../currency';
 import { decimal, fitsDecimals } from '../decimal';
@@ -8,18 +6,9 @@ import { unique } from '../lists';
 import { amountText } from '../money';
 import { ACCOUNT_STATUSES, ACCOUNT_TYPES, HEDGING_RULES } from '../records/directory';
 import { ROLES } from '../records/people';
-import type { FieldProblem } from '../refusal';
 import * as field from './fields';
 
-const { optional, problem } = field;
-
-/** `updatedAt` is absent to create, and is the loaded value to edit. */
-const saved = { id: field.id, updatedAt: optional(field.instant) };
-
-function reject(context: z.RefinementCtx, path: string, message: FieldProblem): never {
-  context.addIssue({ code: 'custom', path: [path], message });
-  return z.NEVER;
-}
+const { optional, problem, reject, saved } = field;
 
 export const officeSchema = z
   .object({
@@ -56,37 +45,6 @@ export const groupSchema = z.object({
     .transform((level) => decimal(level).toFixed()),
   hedging: optional(z.enum(HEDGING_RULES)),
 });
-
-/** A national number is read as the client's country's. The result is E.164. */
-function internationalPhone(typed: string, country: string): string | null {
-  const phone = parsePhoneNumberFromString(
-    typed.replace(/^00/, '+'),
-    isSupportedCountry(country) ? country : undefined,
-  );
-  return phone?.isPossible() && !phone.ext ? phone.number : null;
-}
-
-const phoneInCountry = z
-  .object({
-    phone: field.line(40),
-    country: field.line(2).refine((code) => code in countries, problem('invalid')),
-  })
-  .transform(({ phone, country }, context) => ({
-    phone: internationalPhone(phone, country) ?? reject(context, 'phone', 'phone'),
-    country,
-  }));
-
-// Two halves, so that a fault in another field does not hide one in the phone number.
-export const clientSchema = z
-  .object({
-    ...saved,
-    officeId: field.id,
-    firstName: field.name,
-    lastName: field.name,
-    email: field.email,
-    idNumber: field.line(40),
-  })
-  .and(phoneInCountry);
 
 export const newAccountSchema = z
   .object({

@@ -4,9 +4,15 @@ import { LIMITS } from '../limits';
 import type { FieldProblem } from '../refusal';
 import { instantOf } from '../time';
 import { readTypedNumber } from '../typedNumber';
+import { visibleText } from '../visibleText';
 
 /** Gives a check its message, from the closed list that the app can word. */
 export const problem = (error: FieldProblem) => ({ error, abort: true });
+
+export function reject(context: z.RefinementCtx, path: string, message: FieldProblem): never {
+  context.addIssue({ code: 'custom', path: [path], message });
+  return z.NEVER;
+}
 
 /** The callable protocol turns `undefined` into `null`, so both mean "absent". */
 export const optional = <Schema extends z.ZodType>(schema: Schema) =>
@@ -25,10 +31,11 @@ export const line = (maxLength: number) =>
     .max(maxLength, problem('too-long'))
     .refine((text) => isWhole(text) && !/\p{Cc}/u.test(text), problem('invalid'));
 
+/** Its invisible characters stay: Persian and Indic names are spelled with them. */
 export const name = z
   .string(problem('required'))
   .overwrite((text) => text.normalize('NFC').replace(/\s+/g, ' '))
-  .pipe(line(LIMITS.nameLength));
+  .pipe(line(LIMITS.nameLength).refine((text) => visibleText(text) !== '', problem('required')));
 
 /** A name that becomes a document's id, where Firestore reserves dots and `__x__`. */
 const documentName = (maxLength: number) =>
@@ -42,8 +49,10 @@ export const id = present.pipe(z.guid(problem('invalid')));
 
 export const dealerId = present.regex(/^[a-z0-9][\w-]{0,127}$/i, problem('invalid'));
 
-export const email = line(254)
-  .toLowerCase()
+export const email = z
+  .string(problem('required'))
+  .overwrite(visibleText)
+  .pipe(line(254).toLowerCase())
   .pipe(z.email({ pattern: /^[^\s@,;<>]+@[^\s@.,;<>]+(\.[^\s@.,;<>]+)+$/, ...problem('email') }));
 
 export const currency = present.refine(isCurrency, problem('invalid'));
@@ -77,6 +86,9 @@ export const instant = z.iso
   .datetime({ offset: true, abort: true })
   .refine((time) => time > FIRST_DAY && time < LAST_DAY, problem('invalid'))
   .transform((text) => instantOf(Date.parse(text)));
+
+/** `updatedAt` is absent to create, and is the loaded value to edit. */
+export const saved = { id, updatedAt: optional(instant) };
 
 /** Nothing is booked beyond these days, so a range up to `9999-12-31` loses nothing by ending there. */
 export const day = z.iso

@@ -8,6 +8,7 @@ const refusal = {
   'code-taken': 'Another office has this code.',
   'email-taken': 'This e-mail is already in use.',
   'login-taken': 'Another account has this login on that server.',
+  'name-taken': 'Another group of this office has this name.',
   'field-locked': 'A field that you changed is locked.',
   'client-has-accounts': 'This client has accounts, so cannot be deleted.',
   'account-not-empty':
@@ -48,7 +49,8 @@ const field = {
   'comment-required': 'A comment is required.',
   'office-code': 'Use 3 to 8 letters or digits.',
   email: 'Enter an e-mail such as name@example.com.',
-  phone: 'Enter a number of the client’s country, or start with + and the country code.',
+  phone:
+    'Check the digits. Enter a number of the client’s country, or start with + and the country code.',
   leverage: 'Enter a whole number from 1 to 1000.',
   'margin-call-level': 'Enter a level from 0 to 1000%.',
   'other-office': 'This belongs to another office.',

@@ -1,10 +1,10 @@
 import type { Client } from '@/domain/records/directory';
-import { clientSchema } from '@/domain/schemas/directory';
+import { enteredClientSchema } from '@/domain/schemas/client';
 import { phoneLabel } from '../labels/directory';
 import { stampOf, type Start } from './recordForm';
 
-export const clientForm = {
-  schema: clientSchema,
+export const clientForm = (stored?: Client) => ({
+  schema: enteredClientSchema(stored),
 
   valuesOf: (client: Start<Client>) => ({
     ...stampOf(client),
@@ -16,4 +16,4 @@ export const clientForm = {
     idNumber: client.idNumber ?? '',
     officeId: client.officeId ?? '',
   }),
-};
+});

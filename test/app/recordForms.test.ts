@@ -17,9 +17,8 @@ const FORMS = {
     { name: 'Retail', officeId: id, currency: 'GBP', leverage: 30, marginCallPct: '100' },
   ],
   client: [
-    clientForm,
+    clientForm(),
     {
-      firstName: 'Ada',
       lastName: 'Byron',
       email: 'ada@example.com',
       phone: '+442079460958',
@@ -67,6 +66,8 @@ test.each([
   ['group', 'leverage', '2,5', 'leverage'],
   ['group', 'marginCallPct', 'half', 'not-a-number'],
   ['client', 'phone', '12', 'phone'],
+  ['client', 'phone', '07911 12345', 'phone'],
+  ['client', 'phone', '+971 50 123 456', 'phone'],
   ['dealer', 'officeIds', Array.from({ length: 25 }, () => randomUUID()), 'too-many-offices'],
 ])('%s %s is refused at its field (%#)', (name, field, typed, problem) => {
   expect(problemsOf(submit(name, { [field]: typed }))).toEqual([`${field}: ${problem}`]);
@@ -115,6 +116,7 @@ test.each([
   ['kingdom united', 'GB', COUNTRY_CHOICES],
   ['de', 'DE', COUNTRY_CHOICES],
   ['osterreich', 'AT', COUNTRY_CHOICES],
+  ['oesterreich', 'AT', COUNTRY_CHOICES],
   [' gbp ', 'GBP', CURRENCY_CHOICES],
   ['yen', 'JPY', CURRENCY_CHOICES],
 ])('a picker searched for "%s" offers %s first', (search, value, choices) => {

@@ -25,7 +25,7 @@ export function requestsAbout(brokerage, { office, group, client, account, deale
   return {
     'saveOffice: create': () => copyOf('offices', office, { code: unique().toUpperCase() }),
     'saveOffice: edit': () => read('offices', office.id),
-    'saveGroup: create': () => copyOf('groups', group),
+    'saveGroup: create': () => copyOf('groups', group, { name: unique() }),
     'saveGroup: edit': () => read('groups', group.id),
     'saveClient: create': () => copyOf('clients', client, { email: `${unique()}@example.com` }),
     'saveClient: edit': () => read('clients', client.id),

@@ -45,6 +45,13 @@ export async function openBrokerage({
     (await server.db.collection(collection).doc(id).get()).data();
   let serial = 0;
 
+  const officesWithStandard = new Set();
+  function freeGroupName({ id }) {
+    if (officesWithStandard.has(id)) return `Tier ${++serial}`;
+    officesWithStandard.add(id);
+    return 'Standard';
+  }
+
   async function personOf(id) {
     const { email } = await server.auth.updateUser(id, { password: logins.admin.password });
     const caller = { uid: id, signedInAtSec: Math.floor(server.nowMs() / 1000) };
@@ -93,7 +100,7 @@ export async function openBrokerage({
     group: (office, fields = {}) =>
       create('groups', {
         officeId: office.id,
-        name: 'Standard',
+        name: fields.name ?? freeGroupName(office),
         currency: office.baseCurrency,
         leverage: 100,
         marginCallPct: '100',

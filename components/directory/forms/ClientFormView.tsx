@@ -17,7 +17,7 @@ function ClientForm({ title, record, officeId }: Opened<'clients'> & { officeId?
   const send = useCommand('saveClient');
   const form = useRecordForm({
     from: 'clients',
-    kind: clientForm,
+    kind: clientForm(record),
     record,
     start: { officeId: useLikelyOffice(officeId)?.id },
     send,

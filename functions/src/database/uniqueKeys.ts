@@ -1,12 +1,16 @@
 import { Refusal, type RefusalReason } from '@/domain/refusal';
+import { comparableText } from '@/domain/visibleText';
 import { derivedId } from './ids';
 import type { Reader } from './Reader';
 import type { Commit } from './Commit';
 
 export const uniqueKey = {
   officeCode: (code: string) => derivedId('office-code', code),
-  clientEmail: (officeId: string, email: string) => derivedId('client-email', officeId, email),
-  dealerEmail: (email: string) => derivedId('dealer-email', email),
+  groupName: (officeId: string, name: string) =>
+    derivedId('group-name', officeId, comparableText(name)),
+  clientEmail: (officeId: string, email: string) =>
+    derivedId('client-email', officeId, comparableText(email)),
+  dealerEmail: (email: string) => derivedId('dealer-email', comparableText(email)),
   accountNumber: (number: number) => derivedId('account-number', number),
   login: (source: string, login: string) => derivedId('login', source, login),
   request: (...subject: unknown[]) => derivedId('request', ...subject),

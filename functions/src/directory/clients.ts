@@ -2,6 +2,8 @@ import { requireOffice } from '@/domain/access';
 import { lockedClientFields, requireUnchanged } from '@/domain/locks';
 import { fullName } from '@/domain/records/directory';
 import { Refusal } from '@/domain/refusal';
+import { enteredClientSchema } from '@/domain/schemas/client';
+import { parseOrRefuse } from '@/domain/schemas/parse';
 import { searchableAccount, searchableClient } from '@/domain/search/tokens';
 import type { Handler } from '../calls/context';
 import { uniqueKey } from '../database/uniqueKeys';
@@ -16,9 +18,10 @@ const CLIENTS: RecordKind<'clients'> = {
     const { code: office } = await commit.require('offices', officeId);
     return { firstName, lastName, email, phone, country, idNumber, office };
   },
-  claimsOf: ({ officeId, email }) => [
-    { key: uniqueKey.clientEmail(officeId, email), field: 'email', refusal: 'email-taken' },
-  ],
+  claimsOf: ({ officeId, email }) =>
+    email === ''
+      ? []
+      : [{ key: uniqueKey.clientEmail(officeId, email), field: 'email', refusal: 'email-taken' }],
   async propagate(commit, _before, client) {
     if (!client) return;
     for (const account of client.accounts) {
@@ -34,6 +37,7 @@ export const saveClient: Handler<'saveClient'> = (context, input) =>
   saveRecord(context, CLIENTS, input, {
     authorise: () => requireOffice(context.dealer, input.officeId),
     async decide(commit, before) {
+      parseOrRefuse(enteredClientSchema(before), input);
       if (before) requireUnchanged(lockedClientFields(before), before, input);
       await commit.require('offices', input.officeId);
       const accounts = before?.accounts ?? [];

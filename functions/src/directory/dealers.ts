@@ -43,9 +43,10 @@ export const saveDealer: Handler<'saveDealer'> = async (context, input) => {
       await Promise.all(input.officeIds.map((id) => commit.require('offices', id)));
       if (before && administers(before) && !administers(input) && !(await hasTwoAdmins(commit)))
         throw new Refusal('last-admin');
-      const sessionsEndedAtSec = input.active
-        ? (before?.sessionsEndedAtSec ?? NEVER_ENDED)
-        : Math.floor(commit.nowMs / 1000);
+      const suspends = !input.active && before?.active !== false;
+      const sessionsEndedAtSec = suspends
+        ? Math.floor(commit.nowMs / 1000)
+        : (before?.sessionsEndedAtSec ?? NEVER_ENDED);
       return { content: { ...input, sessionsEndedAtSec } };
     },
   });

@@ -4,6 +4,7 @@ import type { Group } from '@/domain/records/directory';
 import { searchable } from '@/domain/search/tokens';
 import type { Handler } from '../calls/context';
 import type { Commit } from '../database/Commit';
+import { uniqueKey } from '../database/uniqueKeys';
 import { saveRecord, type RecordKind } from './save';
 
 async function relist(commit: Commit, { id, officeId }: Group, entry: string[]): Promise<void> {
@@ -22,6 +23,9 @@ const GROUPS: RecordKind<'groups'> = {
     const { code: office } = await commit.require('offices', officeId);
     return { name, office, currency, leverage, marginCallPct, hedging };
   },
+  claimsOf: ({ officeId, name }) => [
+    { key: uniqueKey.groupName(officeId, name), field: 'name', refusal: 'name-taken' },
+  ],
   async propagate(commit, before, after) {
     if (after && before?.officeId !== after.officeId) {
       if (before) await relist(commit, before, []);

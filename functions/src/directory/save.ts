@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { requireOffice } from '@/domain/access';
 import type { Saved } from '@/domain/calls/directory';
 import { ascending, isPresent } from '@/domain/lists';
@@ -55,7 +56,10 @@ async function applyChange<Name extends RecordName>(
   });
 }
 
-/** Writes a record with its unique keys, its consequences and its audit entry. Checks no rights. */
+/**
+ * Writes a record with its unique keys, its consequences and its audit entry, unless it is already
+ * stored just so. Checks no rights.
+ */
 export async function writeRecord<Name extends RecordName>(
   commit: Commit,
   actor: Actor,
@@ -71,6 +75,7 @@ export async function writeRecord<Name extends RecordName>(
     createdAt: before?.createdAt ?? updatedAt,
     updatedAt,
   } as Collections[Name];
+  if (before && isDeepStrictEqual({ ...before, updatedAt }, after)) return before;
   await applyChange(commit, actor, kind, before, after);
   return after;
 }
