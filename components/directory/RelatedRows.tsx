@@ -4,6 +4,7 @@ import { useIsOnline } from '@/hooks/device/useConnection';
 import { t } from '@/i18n';
 import { readFailureMessage } from '@/lib/labels/failures';
 import { Unloaded } from '../common/Loaded';
+import { TrustLine } from '../trust/TrustLine';
 import { Button, type ButtonProps } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { Section } from '../ui/Section';
@@ -29,6 +30,8 @@ export function RelatedRows<Row extends { id: string }>({
   const isOnline = useIsOnline();
   return (
     <Section title={title} action={add && { ...add, writes: true }}>
+      {/* Offline, the screen's own line speaks for all of it. */}
+      {isOnline && <TrustLine reading={reading} />}
       {!rows && <Unloaded reading={reading} shape="row" />}
       {rows?.length === 0 && (
         <Text variant="caption" tone="muted">
