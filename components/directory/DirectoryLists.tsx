@@ -59,7 +59,14 @@ export function RecordList<Name extends PagedList>({
   return (
     <ListBody
       reading={reading}
-      header={reading.isPartial && <Notice tone="muted" text={t('directory.partialSearch')} />}
+      header={
+        reading.isPartial && (
+          <Notice
+            tone="muted"
+            text={t(search ? 'directory.partialSearch' : 'directory.partialList')}
+          />
+        )
+      }
       keyOf={({ id }) => id}
       renderRow={(record) => <ListRow record={record} officeCode={codes.get(record.officeId)} />}
       empty={search === '' ? promptToCreate(nextStep, managesOffices) : NO_MATCHES}

@@ -1,28 +1,42 @@
-import type { Collections } from '@/domain/records/collections';
-import { searchQueryOf } from '@/domain/search/query';
-import { searchable, searchableClient } from '@/domain/search/tokens';
-import { inDirectoryOrder, type PagedList } from '@/lib/lists/directory';
-import { usePagedList } from '../queries/usePagedList';
+import type { InfiniteData } from '@tanstack/react-query';
+import type { Account } from '@/domain/records/directory';
+import type { PagedList } from '@/lib/lists/directory';
+import { searchHeldRecords } from '@/lib/lists/heldRecords';
+import type { CacheEntry } from '@/lib/storage/offlineCopy';
+import { useCacheStore } from '@/stores/cache';
 import { useIsOnline } from '../device/useConnection';
+import { queryClient } from '../queries/queryClient';
 import { useDirectoryList } from './useDirectoryList';
 
-/** The offline copy holds no search tokens, since they spell out ID numbers. */
-function tokensOf(record: Collections[PagedList]) {
-  if ('firstName' in record) return searchableClient(record, record.accounts);
-  if ('name' in record) return searchable(record.name);
-  return searchable(record.clientName, [String(record.number), record.login ?? '']);
-}
+/** The cache keeps only a list's first page. The others are here until the app is closed. */
+const pagesInMemory = () =>
+  queryClient
+    .getQueryCache()
+    .getAll()
+    .flatMap(({ queryKey: [key], state }) =>
+      ((state.data as InfiniteData<unknown> | undefined)?.pages ?? []).map(
+        (data): [string, CacheEntry] => [String(key), { data, savedAtMs: state.dataUpdatedAt }],
+      ),
+    );
 
-/** Searches the whole book or, while offline, the rows of it that are on the phone. */
+/** Lists and searches the whole book or, while offline, all of it that is on the phone. */
 export function useDirectorySearch<Name extends PagedList>(list: Name, search: string) {
   const isOnline = useIsOnline();
   const reading = useDirectoryList(list, undefined, search);
-  const query = isOnline || reading.data ? null : searchQueryOf(search);
-  const copy = usePagedList(inDirectoryOrder(list), { enabled: query !== null });
-  const found = copy.data?.filter((record) => query?.matches(tokensOf(record)));
+  const isAnswered = isOnline || (reading.data !== undefined && !reading.hasMore);
+  const entries = useCacheStore((cache) => (isAnswered ? null : cache.entries));
+  const found = entries
+    ? searchHeldRecords(list, [...pagesInMemory(), ...Object.entries(entries)], search)
+    : [];
 
   // To find nothing in a part of the book is no answer.
-  return found?.length
-    ? { ...copy, data: found, isPartial: copy.hasMore }
-    : { ...reading, isPartial: false };
+  if (found.length === 0) return { ...reading, isPartial: false };
+  const data = found.map((entry) => entry.data);
+  return {
+    ...reading,
+    data,
+    basis: reading.basis && { accounts: data as Account[] },
+    copyFromMs: Math.min(...found.map(({ savedAtMs }) => savedAtMs)),
+    isPartial: true,
+  };
 }

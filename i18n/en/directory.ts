@@ -2,6 +2,7 @@ export const directory = {
   subtitle: 'Everyone on the book',
   lists: 'List',
   showMore: 'Show more',
+  partialList: 'Only the rows on this phone are listed. The book may have more.',
   partialSearch: 'Only the rows on this phone were searched. The book may have more.',
   offices: {
     title: 'Offices',
@@ -58,6 +59,7 @@ export const directory = {
     noneHint: 'Add a client first, then open their account.',
     add: '+ Add a client',
     firstName: 'First name',
+    firstNameHint: 'For a company, or a person with one name, fill in only the last name.',
     lastName: 'Last name',
     email: 'E-mail',
     phone: 'Phone',

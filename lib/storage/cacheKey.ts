@@ -17,5 +17,13 @@ export const cacheKey = {
   clock: () => hashKey(['clock']),
 };
 
+/** The collection whose documents a key holds, if it holds any, and the id if it is just one. */
+export function subjectOfKey(key: string): { from?: unknown; id?: string } {
+  const [kind, subject, id] = JSON.parse(key) as [string, unknown, string];
+  if (kind === 'record') return { from: subject, id };
+  const isList = ['live', 'pages', SEARCH].includes(kind);
+  return isList ? { from: (subject as Selection<CollectionName>).from } : {};
+}
+
 /** What was typed into a search may be an ID number. */
 export const isSearchKey = (key: string): boolean => key.startsWith(`["${SEARCH}"`);
