@@ -1,5 +1,7 @@
 import type { Preferences } from '@/domain/records/people';
 import { writeFailureMessage } from '@/lib/labels/failures';
+import { useSessionStore } from '@/stores/session';
+import { takeKeptPreferences, takePreferences } from '../session/transitions';
 import { useDealer } from '../session/useDealer';
 import { useAnnounce } from '../device/useAnnounce';
 import { useServices } from '../session/useServices';
@@ -9,8 +11,12 @@ export function usePreferenceSaver() {
   const { database } = useServices();
   const { id } = useDealer();
   const announce = useAnnounce();
-  return (changes: Partial<Preferences>) =>
-    void database
-      .savePreferences(id, changes)
-      .catch((error: unknown) => announce('error', writeFailureMessage(error)));
+  return (changes: Partial<Preferences>, write?: (uid: string) => Promise<void>) => {
+    // A listener that is still reconnecting reports nothing, not even this phone's own writes.
+    takePreferences({ ...useSessionStore.getState().preferences, ...changes });
+    (write ?? database.savePreferences)(id, changes).catch((error: unknown) => {
+      takeKeptPreferences(id);
+      announce('error', writeFailureMessage(error));
+    });
+  };
 }

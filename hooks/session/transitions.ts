@@ -27,12 +27,18 @@ export function takePreferences(stored: Partial<Preferences> | null): void {
   useSessionStore.setState({ preferences });
 }
 
+/** Goes back to the preferences as the server last gave them. */
+export const takeKeptPreferences = (uid: string): void =>
+  takePreferences(
+    useCacheStore.getState().entries[cacheKey.record('preferences', uid)]?.data ?? null,
+  );
+
 /** On a stalled connection Firebase can take a minute to say who is signed in, so this does not wait. */
 export function openFromCopy(): void {
   const { ownerId, entries } = useCacheStore.getState();
   const dealer = ownerId && entries[cacheKey.record('dealers', ownerId)]?.data;
   if (!ownerId || !dealerSchema.safeParse(dealer).success) return resetCache(null);
-  takePreferences(entries[cacheKey.record('preferences', ownerId)]?.data ?? null);
+  takeKeptPreferences(ownerId);
   useSessionStore.setState({ phase: 'signed-in', dealer: dealer as Dealer });
 }
 

@@ -1,4 +1,6 @@
 import {
+  arrayRemove,
+  arrayUnion,
   disableNetwork,
   doc,
   enableNetwork,
@@ -85,6 +87,14 @@ export const createDatabase = (firestore: Firestore) => ({
 
   savePreferences: (uid: string, changes: Partial<Preferences>) =>
     setDoc(doc(firestore, 'preferences', uid), changes, { merge: true }),
+
+  /** Sends the one symbol, so that it cannot undo a star that this phone has yet to hear of. */
+  saveFavourite: (uid: string, symbol: string, isFavourite: boolean) =>
+    setDoc(
+      doc(firestore, 'preferences', uid),
+      { favourites: (isFavourite ? arrayUnion : arrayRemove)(symbol) },
+      { merge: true },
+    ),
 
   /** On a phone the SDK misses the network's return, and would wait up to a minute. */
   async reconnect() {
