@@ -1,11 +1,12 @@
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
-import { RADIUS, SPACE } from '@/constants/layout';
+import { RADIUS, SPACE, TAB_BAR } from '@/constants/layout';
 import { MOTION } from '@/constants/motion';
 import type { Tone } from '@/constants/palette';
 import { keysOf, recordOf } from '@/domain/lists';
 import type { Announcement } from '@/hooks/device/useAnnounce';
 import { paletteStyles } from '@/hooks/appearance/usePalette';
+import { useTabBarLift } from '../navigation/useBottomClearance';
 import { Icon, type IconName } from '../ui/Icon';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
@@ -48,19 +49,24 @@ const RENDERERS = recordOf(
     },
 );
 
+/** At the foot, above the tab bar, where it hides no title and no screen's leading figure. */
 export function Toasts() {
   return (
-    <Toast
-      config={RENDERERS}
-      topOffset={useSafeAreaInsets().top + SPACE.sm}
-      visibilityTime={MOTION.toastMs}
-    />
+    <View style={useStyles().layer}>
+      <Toast
+        config={RENDERERS}
+        position="bottom"
+        bottomOffset={useTabBarLift() + TAB_BAR.height + SPACE.sm}
+        visibilityTime={MOTION.toastMs}
+      />
+    </View>
   );
 }
 
 const useStyles = paletteStyles((palette) => ({
+  layer: { ...StyleSheet.absoluteFillObject, overflow: 'hidden', pointerEvents: 'none' },
   toast: {
-    // It covers the back button, which must still take a tap.
+    // What lies beneath it must still take a tap.
     pointerEvents: 'none',
     width: '90%',
     padding: SPACE.row,

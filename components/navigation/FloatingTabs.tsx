@@ -1,13 +1,14 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { LinearGradient } from 'expo-linear-gradient';
 import { Tabs } from 'expo-router';
 import { useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
-import { RADIUS, TAB_BAR } from '@/constants/layout';
+import { RADIUS, SPACE, TAB_BAR } from '@/constants/layout';
 import { MOTION } from '@/constants/motion';
 import { tintOf } from '@/constants/palette';
 import { keysOf } from '@/domain/lists';
 import { useInboxCount } from '@/hooks/live/inbox';
-import { paletteStyles } from '@/hooks/appearance/usePalette';
+import { paletteStyles, usePalette } from '@/hooks/appearance/usePalette';
 import { t } from '@/i18n';
 import { Count } from '../ui/Count';
 import { Icon, type IconName } from '../ui/Icon';
@@ -24,6 +25,17 @@ const ICONS = {
 } as const satisfies Record<string, IconName>;
 const NAMES = keysOf(ICONS);
 const PADDING = 7;
+
+/** Rows fade out above the bar, so that none shows, or takes a tap, beside or beneath it. */
+function Ground() {
+  const styles = useStyles();
+  const { page } = usePalette();
+  return (
+    <View style={[styles.ground, { height: useTabBarLift() + TAB_BAR.height }]}>
+      <LinearGradient colors={[`${page}00`, page]} style={styles.fade} />
+    </View>
+  );
+}
 
 function Bar({ state, navigation }: BottomTabBarProps) {
   const styles = useStyles();
@@ -67,7 +79,15 @@ function Bar({ state, navigation }: BottomTabBarProps) {
 
 export function FloatingTabs() {
   return (
-    <Tabs tabBar={(props) => <Bar {...props} />} screenOptions={{ headerShown: false }}>
+    <Tabs
+      tabBar={(props) => (
+        <>
+          <Ground />
+          <Bar {...props} />
+        </>
+      )}
+      screenOptions={{ headerShown: false }}
+    >
       {NAMES.map((name) => (
         <Tabs.Screen key={name} name={name} />
       ))}
@@ -76,6 +96,8 @@ export function FloatingTabs() {
 }
 
 const useStyles = paletteStyles((palette) => ({
+  ground: { position: 'absolute', left: 0, right: 0, bottom: 0, backgroundColor: palette.page },
+  fade: { height: SPACE.md, marginTop: -SPACE.md, pointerEvents: 'none' },
   bar: {
     position: 'absolute',
     left: TAB_BAR.inset,
@@ -87,7 +109,6 @@ const useStyles = paletteStyles((palette) => ({
     borderWidth: 1,
     borderColor: palette.border.normal,
     backgroundColor: palette.card,
-    boxShadow: `0 8px 24px ${palette.page}`,
   },
   pill: {
     ...tintOf(palette.tone.accent),
