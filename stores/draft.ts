@@ -5,6 +5,8 @@ interface Draft {
   pathname: string;
   params: Record<string, string | string[]>;
   values: unknown;
+  /** What the form opened with, which tells the dealer's changes from someone else's. */
+  opened: unknown;
 }
 
 /** What is typed into the open form. In memory only, to outlive an expired session. */

@@ -1,4 +1,5 @@
-import { fullName } from '@/domain/records/directory';
+import { fullName, type Client } from '@/domain/records/directory';
+import { missingDetailsOf } from '@/domain/schemas/client';
 import { useOffice } from '@/hooks/live/places';
 import { useLiveRecord } from '@/hooks/live/useLive';
 import { useDialler } from '@/hooks/device/useDialler';
@@ -8,12 +9,22 @@ import { COUNTRY_CHOICES, labelOfChoice } from '@/lib/forms/choices';
 import { HistoryLink } from '../audit/HistoryLink';
 import { DetailScreen } from '../common/DetailScreen';
 import { Facts } from '../ui/Facts';
+import { Notice } from '../ui/Notice';
 import { RecordHead } from '../ui/RecordHead';
 import { Column } from '../ui/Stack';
 import { AccountsOf } from './AccountsOf';
 import { DeleteClient } from './deleting/DeleteClient';
 import { LIST_ICONS } from './emptyStates';
 import { officeFact } from './officeFact';
+
+/** The offline copy has no ID numbers, so only the server can say that one is missing. */
+function MissingDetails({ client, isConfirmed }: { client: Client; isConfirmed: boolean }) {
+  const names = missingDetailsOf(client)
+    .filter((name) => isConfirmed || name !== 'idNumber')
+    .map((name) => t(`directory.clients.${name}`))
+    .join(', ');
+  return names === '' ? null : <Notice text={t('problems.missing', { names })} />;
+}
 
 export function ClientView({ id }: { id: string }) {
   const reading = useLiveRecord('clients', id);
@@ -28,6 +39,7 @@ export function ClientView({ id }: { id: string }) {
       {(client) => (
         <>
           <RecordHead icon={LIST_ICONS.clients} title={fullName(client)} />
+          <MissingDetails client={client} isConfirmed={reading.isConfirmed} />
           <Facts
             facts={[
               {
@@ -42,7 +54,8 @@ export function ClientView({ id }: { id: string }) {
               },
               {
                 label: t('directory.clients.idNumber'),
-                value: client.idNumber || t('directory.clients.idNotKept'),
+                value:
+                  client.idNumber || (!reading.isConfirmed && t('directory.clients.idNotKept')),
               },
               officeFact(office),
             ]}

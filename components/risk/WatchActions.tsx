@@ -39,12 +39,14 @@ export function WatchActions({ row }: { row: WatchRow }) {
             />
           )}
         </Column>
-        <IconButton
-          icon="phone"
-          tone="accent"
-          label={t('risk.watch.ring', { name: row.clientName })}
-          onPress={() => ring(phone)}
-        />
+        {phone !== '' && (
+          <IconButton
+            icon="phone"
+            tone="accent"
+            label={t('risk.watch.ring', { name: row.clientName })}
+            onPress={() => ring(phone)}
+          />
+        )}
       </Row>
       {isAboveLimit && row.status === 'active' && (
         <Text variant="small" tone="muted">

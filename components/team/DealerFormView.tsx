@@ -1,13 +1,12 @@
-import { useFormState } from 'react-hook-form';
 import { LIMITS } from '@/domain/limits';
 import { ROLES } from '@/domain/records/people';
 import { useInvitation } from '@/hooks/directory/useInvitation';
+import { useFormField } from '@/hooks/forms/useFormField';
 import { useRecordForm } from '@/hooks/forms/useRecordForm';
 import { useOffices } from '@/hooks/live/places';
 import { useCommand } from '@/hooks/mutations/useCommand';
 import { useAnnounce } from '@/hooks/device/useAnnounce';
 import { t } from '@/i18n';
-import { fieldMessage } from '@/lib/labels/failures';
 import { dealerForm } from '@/lib/forms/dealer';
 import { FormSegments } from '../forms/FormSegments';
 import { FormText } from '../forms/FormText';
@@ -73,7 +72,7 @@ function DealerForm({ title, record }: Opened<'dealers'>) {
     },
   });
   const { control, values } = form;
-  const officesError = useFormState({ control }).errors.officeIds;
+  const officesError = useFormField({ control, name: 'officeIds' }).error;
 
   return (
     <RecordFormScreen
@@ -100,7 +99,7 @@ function DealerForm({ title, record }: Opened<'dealers'>) {
       {(values.role === 'dealer' || officesError) && (
         <OfficeChecks
           chosen={values.officeIds}
-          error={officesError && fieldMessage(officesError.message)}
+          error={officesError}
           onChange={(officeIds) =>
             form.setValue('officeIds', officeIds, { shouldDirty: true, shouldValidate: true })
           }

@@ -9,7 +9,7 @@ export interface FieldProps {
   label: string;
   error?: string;
   hint?: string;
-  /** Why it cannot be changed. Giving this locks the field. */
+  /** Why it cannot be changed. Giving this locks the field; it is empty where the form says why. */
   lockedBecause?: string;
 }
 
@@ -33,7 +33,7 @@ export function Field({
           {error}
         </Text>
       )}
-      {error === undefined && note !== undefined && (
+      {error === undefined && Boolean(note) && (
         <Text variant="small" tone="muted">
           {note}
         </Text>
@@ -61,6 +61,6 @@ export function useFieldFrame(
       : isFocused
         ? palette.tone.accent
         : palette.border.normal,
-    backgroundColor: lockedBecause ? palette.surface : palette.card,
+    backgroundColor: lockedBecause === undefined ? palette.card : palette.surface,
   };
 }

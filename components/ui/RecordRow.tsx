@@ -10,11 +10,13 @@ interface Props {
   title: string;
   badges?: BadgeProps[];
   subtitle?: string;
+  /** A fact with no text is left out. */
   facts?: { icon: IconName; text: string }[];
   onPress?: () => unknown;
 }
 
 export function RecordRow({ title, badges = [], subtitle, facts = [], onPress }: Props) {
+  const known = facts.filter(({ text }) => text !== '');
   return (
     <Card shape="row" onPress={onPress}>
       <Row>
@@ -32,9 +34,9 @@ export function RecordRow({ title, badges = [], subtitle, facts = [], onPress }:
               {subtitle}
             </Text>
           )}
-          {facts.length > 0 && (
+          {known.length > 0 && (
             <Row wrap gap="xs">
-              {facts.map(({ icon, text }) => (
+              {known.map(({ icon, text }) => (
                 <Row key={icon} gap="xs" style={styles.fact}>
                   <Icon name={icon} size={12} tone="muted" />
                   <Text variant="small" tone="muted" style={styles.shrinks}>

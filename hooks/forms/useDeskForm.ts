@@ -9,9 +9,13 @@ import {
 } from 'react-hook-form';
 import type { z } from 'zod';
 import { Refusal } from '@/domain/refusal';
+import { mergeEdits } from '@/lib/forms/merge';
+import { isRefused } from '@/lib/labels/failures';
 import { useAttempt } from '../mutations/useAttempt';
 import { useHaptics } from '../session/useServices';
 import { useDraft } from './useDraft';
+import { REPLACED } from './useFormField';
+import { useOutcome } from './useOutcome';
 
 interface Options<Values extends FieldValues, Output> {
   /** From what is typed to what is sent. Its messages are field problems. */
@@ -29,10 +33,10 @@ export function useDeskForm<Values extends FieldValues, Output>({
     resolver: zodResolver(schema),
     defaultValues: initial as DefaultValues<Values>,
   });
-  const { isDirty } = useFormState({ control: form.control });
+  const { isDirty, defaultValues: opened } = useFormState({ control: form.control });
   const { run, isBusy } = useAttempt();
   const feel = useHaptics();
-  const [failure, setFailure] = useState<Error | null>(null);
+  const { outcome: failure, show, clear } = useOutcome<Error, Values>(form);
   const [exit, setExit] = useState<{ go: () => void } | null>(null);
   useDraft(form);
 
@@ -45,7 +49,10 @@ export function useDeskForm<Values extends FieldValues, Output>({
     const placed = problems.filter(([name]) => name in initial);
     for (const [name, message] of placed)
       form.setError(name as Path<Values>, { message }, { shouldFocus: true });
-    setFailure(error);
+    // No typing settles a conflict, or a call that got no answer.
+    const isCorrectable = error instanceof Refusal && !isRefused(error, 'changed-by-someone-else');
+    const named = placed.length > 0 ? placed.map(([name]) => name) : Object.keys(initial);
+    show(error, isCorrectable ? named : []);
   }
 
   return {
@@ -59,15 +66,19 @@ export function useDeskForm<Values extends FieldValues, Output>({
     submit: (send: (output: Output) => unknown) =>
       run(async () => {
         if (exit) return;
-        setFailure(null);
+        clear();
         await form
           .handleSubmit((output) => send(output))()
           .catch(fail);
       }),
-    /** Starts over from newer values. */
-    reload(values: Values) {
-      setFailure(null);
-      form.reset(values);
+    /** Takes in what someone else saved, marks those fields, and keeps the rest as it was typed. */
+    reload(saved: Values) {
+      const { values, replaced } = mergeEdits(opened as Values, form.getValues(), saved);
+      clear();
+      form.reset(saved, { keepIsSubmitted: true });
+      form.reset(values, { keepIsSubmitted: true, keepDefaultValues: true });
+      for (const { name, lostText } of replaced)
+        form.setError(name as Path<Values>, { type: REPLACED, message: lostText });
     },
     /** Navigates away with no question about unsaved changes. */
     leave: (go: () => void) => setExit((earlier) => earlier ?? { go }),

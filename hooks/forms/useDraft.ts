@@ -23,12 +23,17 @@ export function useDraft<Values extends FieldValues>({
       return draft?.pathname === pathname && draft.ownerId === ownerId ? draft : null;
     };
     const kept = ownDraft();
-    if (kept) reset(kept.values as Values, { keepDefaultValues: true });
+    if (kept) {
+      reset(kept.opened as Values);
+      reset(kept.values as Values, { keepDefaultValues: true });
+    }
 
     const unsubscribe = subscribe({
       formState: { values: true },
-      callback: ({ values }) =>
-        useDraftStore.setState({ draft: { ownerId, pathname, params, values: { ...values } } }),
+      callback: ({ values, defaultValues: opened }) =>
+        useDraftStore.setState({
+          draft: { ownerId, pathname, params, values: { ...values }, opened },
+        }),
     });
     return () => {
       unsubscribe();

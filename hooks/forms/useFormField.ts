@@ -1,4 +1,5 @@
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
+import { t } from '@/i18n';
 import { fieldMessage } from '@/lib/labels/failures';
 
 export interface Bound<Values extends FieldValues, Output> {
@@ -6,15 +7,21 @@ export interface Bound<Values extends FieldValues, Output> {
   name: FieldPath<Values>;
 }
 
+/** Marks a field that a reload filled. The message is what had been typed there, if anything. */
+export const REPLACED = 'replaced';
+
 /** One field of a form, with its problem put into words. */
 export function useFormField<Values extends FieldValues, Output>(bound: Bound<Values, Output>) {
   const { field, fieldState } = useController(bound);
   const { value, onChange, onBlur, ref: attach } = field;
+  const { error } = fieldState;
+  const isReplaced = error?.type === REPLACED;
   return {
     value,
     onChange,
     onBlur,
     attach,
-    error: fieldState.error && fieldMessage(fieldState.error.message),
+    error: isReplaced ? t('problems.replaced') : error && fieldMessage(error.message),
+    lostText: isReplaced ? error.message : undefined,
   };
 }

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useWatch, type FieldValues } from 'react-hook-form';
 import type { Collections } from '@/domain/records/collections';
@@ -6,6 +6,7 @@ import type { RecordName } from '@/lib/lists/directory';
 import { isRefused } from '@/lib/labels/failures';
 import { safeVersion, type RecordForm, type SaveInput, type Start } from '@/lib/forms/recordForm';
 import { withinOffices, type Selection } from '@/lib/lists/selection';
+import { useCreatedStore } from '@/stores/created';
 import { useDealer } from '../session/useDealer';
 import { useServices } from '../session/useServices';
 import { useDeskForm } from './useDeskForm';
@@ -21,7 +22,7 @@ interface Options<Name extends RecordName, Values, Input extends SaveInput, Resu
   onSaved: (result: Result, input: NoInfer<Input>) => unknown;
 }
 
-/** Creates or edits one record, and ends on its detail view. */
+/** Creates or edits one record. It ends on its detail view, or on the form that asked for it. */
 export function useRecordForm<
   Name extends RecordName,
   Values extends FieldValues,
@@ -30,6 +31,7 @@ export function useRecordForm<
 >({ from, kind, record, start, send, onSaved }: Options<Name, Values, Input, Result>) {
   const { database, device } = useServices();
   const dealer = useDealer();
+  const { forPicker } = useLocalSearchParams<{ forPicker?: string }>();
   // One id for every attempt, so that trying again cannot create a second record.
   const [initial] = useState(() =>
     kind.valuesOf((record ?? { ...start, id: device.newId() }) as Start<Collections[Name]>),
@@ -37,7 +39,7 @@ export function useRecordForm<
   const form = useDeskForm({ schema: kind.schema, initial });
   const values = useWatch({ control: form.control }) as Values;
   const [conflicting, setConflicting] = useState<Collections[Name]>();
-  const newest = record ?? conflicting;
+  const newest = (record?.updatedAt ?? '') < (conflicting?.updatedAt ?? '') ? conflicting : record;
 
   async function settleConflict(input: Input, refusal: unknown) {
     const own = { from, where: { id: input.id } } as Selection<Name>;
@@ -54,8 +56,10 @@ export function useRecordForm<
         : Promise.reject(error),
     );
     await onSaved(result, input);
+    if (forPicker) useCreatedStore.setState({ request: forPicker, id: input.id });
     const list: RecordName = from;
-    form.leave(() => router[record ? 'dismissTo' : 'replace'](`/${list}/${input.id}`));
+    const showRecord = () => router[record ? 'dismissTo' : 'replace'](`/${list}/${input.id}`);
+    form.leave(forPicker && router.canGoBack() ? router.back : showRecord);
   }
 
   return {

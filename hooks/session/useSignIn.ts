@@ -1,17 +1,20 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { email, problem } from '@/domain/schemas/fields';
+import { visibleText } from '@/domain/visibleText';
 import type { AuthFailure } from '@/services/firebase/auth';
 import { useSessionStore } from '@/stores/session';
+import { useOutcome } from '../forms/useOutcome';
 import { useAttempt } from '../mutations/useAttempt';
 import { useServices } from './useServices';
 
 const credentialsSchema = z.object({
-  email: z.string().trim().min(1, problem('required')),
+  email: z.string().overwrite(visibleText).min(1, problem('required')),
   password: z.string().min(1, problem('required')),
 });
+
+type Outcome = AuthFailure | 'reset-sent' | 'reset-not-sent' | null;
 
 export function useSignIn() {
   const { auth } = useServices();
@@ -20,13 +23,13 @@ export function useSignIn() {
     defaultValues: { email: '', password: '' },
   });
   const { run, isBusy } = useAttempt();
-  const [outcome, setOutcome] = useState<AuthFailure | 'reset-sent' | null>(null);
+  const { outcome, show, clear } = useOutcome<Outcome, z.input<typeof credentialsSchema>>(form);
 
-  const ask = (request: () => Promise<typeof outcome>) =>
+  const ask = (request: () => Promise<Outcome>) =>
     run(async () => {
-      setOutcome(null);
+      clear();
       useSessionStore.setState({ endedBy: null });
-      setOutcome(await request());
+      show(await request(), ['email', 'password']);
     });
 
   async function resetPassword() {
@@ -34,7 +37,11 @@ export function useSignIn() {
     form.clearErrors();
     if (!address.success)
       return form.setError('email', { message: 'email' }, { shouldFocus: true });
-    await ask(async () => (await auth.sendPasswordLink(address.data)) ?? 'reset-sent');
+    await ask(async () => {
+      const failure = await auth.sendPasswordLink(address.data);
+      if (failure === null) return 'reset-sent';
+      return failure === 'no-network' ? failure : 'reset-not-sent';
+    });
   }
 
   const signIn = form.handleSubmit((typed) => ask(() => auth.signIn(typed.email, typed.password)));

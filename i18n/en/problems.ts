@@ -73,6 +73,8 @@ export const problems = {
   refusal,
   field,
   risk,
+  replaced: 'Someone else changed this.',
+  replacedText: 'Someone else changed this. You had typed “{{text}}”.',
   available: 'At most {{amount}} is available.',
   missing: 'Missing: {{names}}.',
   unreachable: 'The server did not answer. Check the connection and try again.',

@@ -17,6 +17,8 @@ export const session = {
     'too-many-attempts': 'Too many attempts. Wait a few minutes, or reset your password.',
     suspended: 'Your access is suspended. Ask your administrator.',
     unexpected: 'Signing in did not work. Try again.',
+    'reset-not-sent':
+      'The e-mail to reset your password did not go out. Try again in a few minutes.',
   },
   ended: {
     expired: 'Your session has ended. Sign in to carry on.',

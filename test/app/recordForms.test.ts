@@ -5,6 +5,7 @@ import { COUNTRY_CHOICES, CURRENCY_CHOICES } from '@/lib/forms/choices';
 import { clientForm } from '@/lib/forms/client';
 import { dealerForm } from '@/lib/forms/dealer';
 import { groupForm } from '@/lib/forms/group';
+import { mergeEdits } from '@/lib/forms/merge';
 import { officeForm } from '@/lib/forms/office';
 import { safeVersion } from '@/lib/forms/recordForm';
 import { matching } from '@/lib/lists/matching';
@@ -89,6 +90,28 @@ test.each(['5000.000', '1.234', '250.120', '0.000'])(
     expect(officeForm.schema.parse(officeForm.valuesOf(office))).toMatchObject(office);
   },
 );
+
+test('a stored client is saved again with its gaps, and with a phone that is no real number', () => {
+  const gaps = { firstName: '', email: '', country: '', idNumber: '' };
+  for (const phone of ['+44791112345', '']) {
+    const stored = { id, ...FORMS.client[1], ...gaps, phone };
+    const { schema, valuesOf } = clientForm(stored);
+    expect(schema.parse(valuesOf(stored))).toMatchObject(stored);
+  }
+});
+
+test('a reload keeps what only the dealer changed, and names what it replaced', () => {
+  const opened = { mine: 'a', theirs: ['a'], both: 'a', alike: 'a' };
+  const typed = { mine: 'm', theirs: ['a'], both: 'm', alike: 'x' };
+  const saved = { mine: 'a', theirs: ['t'], both: 't', alike: 'x' };
+  expect(mergeEdits(opened, typed, saved)).toEqual({
+    values: { ...saved, mine: 'm' },
+    replaced: [
+      { name: 'theirs', lostText: '' },
+      { name: 'both', lostText: 'm' },
+    ],
+  });
+});
 
 describe('a save that met a conflict', () => {
   const [createdAt, editedAt] = ['2026-01-05T10:00:00.000Z', '2026-01-05T11:00:00.000Z'];

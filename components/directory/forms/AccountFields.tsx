@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import type { Control } from 'react-hook-form';
 import type { lockedAccountFields } from '@/domain/locks';
 import { ACCOUNT_TYPES, fullName, type Account } from '@/domain/records/directory';
@@ -94,6 +95,17 @@ export function ServerFields({ control, lockOf }: Props) {
   // An account can name a server that has yet to connect.
   const names = new Set([chosen, ...(servers ?? []).map(({ name }) => name)].filter(Boolean));
 
+  const [ofOtherType, setOfOtherType] = useState({ source: '', login: '' });
+
+  // A server has accounts of one type, so its name and the login wait for that type to come back.
+  function switchType(value: typeof type.value) {
+    if (value === type.value) return;
+    setOfOtherType({ source: chosen, login: login.value ?? '' });
+    type.onChange(value);
+    source.onChange(ofOtherType.source);
+    login.onChange(ofOtherType.login);
+  }
+
   function moveTo(name: string) {
     source.onChange(name);
     if (name === '') login.onChange('');
@@ -107,10 +119,7 @@ export function ServerFields({ control, lockOf }: Props) {
           options={TYPE_OPTIONS}
           value={type.value}
           disabled={lockOf('type') !== undefined}
-          onChange={(value) => {
-            if (value !== type.value) moveTo('');
-            type.onChange(value);
-          }}
+          onChange={switchType}
         />
       </Field>
       <ChoicePicker

@@ -30,7 +30,11 @@ function ClientForm({ title, record, officeId }: Opened<'clients'> & { officeId?
 
   return (
     <RecordFormScreen title={title} form={form}>
-      <FormText {...text('firstName')} autoCapitalize="words" />
+      <FormText
+        {...text('firstName')}
+        hint={t('directory.clients.firstNameHint')}
+        autoCapitalize="words"
+      />
       <FormText {...text('lastName')} autoCapitalize="words" />
       <FormText {...text('email')} autoCapitalize="none" inputMode="email" />
       <FormChoice
