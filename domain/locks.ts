@@ -17,9 +17,9 @@ export const lockedClientFields = (client: Pick<Client, 'accounts'>): 'officeId'
   client.accounts.length > 0 ? ['officeId'] : [];
 
 export function lockedAccountFields(
-  account: Pick<Account, 'lastSeq' | 'source' | 'login'>,
+  account: Pick<Account, 'hasHistory' | 'source' | 'login'>,
 ): ('type' | 'clientId' | 'source' | 'login')[] {
-  if (account.lastSeq === 0) return [];
+  if (!account.hasHistory) return [];
   const link = (['source', 'login'] as const).filter((name) => account[name] !== null);
   return ['type', 'clientId', ...link];
 }

@@ -11,6 +11,10 @@ export function guardMinor(minor: number): number {
 export const addMinor = (...terms: number[]): number =>
   terms.reduce((sum, term) => guardMinor(sum + guardMinor(term)), 0);
 
+/** A sum for showing, which may pass the safe range. An absent term is 0. */
+export const sumMinor = (terms: readonly (number | bigint | undefined)[]): bigint =>
+  terms.reduce<bigint>((sum, term) => (term ? sum + BigInt(term) : sum), BigInt(0));
+
 export const negateMinor = (minor: number): number => guardMinor(-minor);
 
 export function toMinor(amount: string, currency: string): number {
@@ -21,12 +25,12 @@ export function toMinor(amount: string, currency: string): number {
   return guardMinor(minor.toNumber());
 }
 
-export const fromMinor = (minor: number, currency: string): Decimal =>
-  decimal(`${guardMinor(minor)}e-${decimalsOf(currency)}`);
+export const fromMinor = (minor: number | bigint, currency: string): Decimal =>
+  decimal(`${typeof minor === 'bigint' ? minor : guardMinor(minor)}e-${decimalsOf(currency)}`);
 
 /** An amount as it goes on the wire: a plain decimal with its currency's own decimals. */
 export const amountText = (amount: Decimal, currency: string, rounding?: Rounding): string =>
   roundTo(amount, decimalsOf(currency), rounding);
 
-export const minorText = (minor: number, currency: string): string =>
+export const minorText = (minor: number | bigint, currency: string): string =>
   amountText(fromMinor(minor, currency), currency);

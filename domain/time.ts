@@ -8,6 +8,9 @@ export type Instant = string;
 /** `YYYY-MM-DD` in the brokerage's time zone. */
 export type Day = string;
 
+/** `YYYY-MM`. */
+export type Month = string;
+
 export interface DayRange {
   from: Day;
   /** Included. */
@@ -31,7 +34,7 @@ export const isStale = (lastHeard: Instant, nowMs: number): boolean =>
 export const nextUpdatedAt = (previous: Instant | undefined, nowMs: number): Instant =>
   instantOf(previous ? Math.max(nowMs, Date.parse(previous) + 1) : nowMs);
 
-export const monthOf = (day: Day): string => day.slice(0, 7);
+export const monthOf = (day: Day): Month => day.slice(0, 7);
 
 const toDay = (date: Date): Day => lightFormat(date, 'yyyy-MM-dd');
 

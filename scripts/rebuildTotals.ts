@@ -3,7 +3,7 @@ import { figureLabelOf, labelOf, rebuildTotals } from '@/functions/src/verify/re
 import { OperatorError, runOperatorCommand } from './operator';
 
 const lineOf = (difference: Difference) =>
-  `${labelOf(difference.subject)}, ${figureLabelOf(difference)}: stored ${difference.stored}, by history ${difference.recomputed}`;
+  `${labelOf(difference.subject)}, ${figureLabelOf(difference)}: stored ${difference.stored}, by the journal ${difference.recomputed}`;
 
 function requireTimeZone(timeZone = ''): string {
   try {
@@ -23,7 +23,7 @@ runOperatorCommand({
     });
     for (const difference of remaining) console.error(`Still wrong: ${lineOf(difference)}`);
     if (remaining.length > 0)
-      throw new OperatorError('History cannot put these right. Restore them from a backup.');
-    console.log('Every balance and total agrees with history.');
+      throw new OperatorError('The journal cannot put these right. Restore them from a backup.');
+    console.log('Every balance and total agrees with the journal.');
   },
 });

@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import type { LogType } from '@/domain/records/history';
+import type { LogType } from '@/domain/records/journal';
 
 /** An empty list filters nothing. */
 export interface LogFilters {

@@ -1,9 +1,9 @@
 import type { Tone } from '@/constants/palette';
-import type { LogType } from '@/domain/records/history';
+import type { EntryType } from '@/domain/records/journal';
 import type { IconName } from '../ui/Icon';
 
 /** Each kind of entry has one icon and one colour, wherever it is shown. */
-export const ENTRY_LOOKS: Record<LogType, { icon: IconName; tone: Tone }> = {
+export const ENTRY_LOOKS: Record<EntryType, { icon: IconName; tone: Tone }> = {
   deposit: { icon: 'arrow-down-left', tone: 'up' },
   withdrawal: { icon: 'arrow-up-right', tone: 'down' },
   adjustment: { icon: 'sliders', tone: 'warning' },
@@ -12,4 +12,7 @@ export const ENTRY_LOOKS: Record<LogType, { icon: IconName; tone: Tone }> = {
   reversal: { icon: 'rotate-ccw', tone: 'warning' },
   position_open: { icon: 'log-in', tone: 'accent' },
   position_close: { icon: 'log-out', tone: 'muted' },
+  accrual: { icon: 'moon', tone: 'muted' },
+  joined: { icon: 'layers', tone: 'muted' },
+  left: { icon: 'layers', tone: 'muted' },
 };

@@ -20,7 +20,9 @@ function FindingRow(difference: Difference) {
   const title =
     subject.kind === 'account'
       ? t('terms.accountNumber', { number: String(subject.number ?? subject.id) })
-      : dotted(subject.officeCode, subject.name, t(`terms.accountType.${subject.accountType}`));
+      : subject.kind === 'office'
+        ? subject.officeCode
+        : dotted(subject.officeCode, subject.name, t(`terms.accountType.${subject.accountType}`));
   return (
     <EntryRow
       icon="alert-circle"
@@ -66,7 +68,15 @@ export function VerifyView() {
       {isBusy ? (
         <Button kind="outline" label={t('controls.verify.stop')} onPress={stop} />
       ) : (
-        <Button writes label={t('controls.verify.start')} onPress={start} />
+        <>
+          <Button writes label={t('controls.verify.start')} onPress={() => start(false)} />
+          <Button
+            writes
+            kind="outline"
+            label={t('controls.verify.fromStart')}
+            onPress={() => start(true)}
+          />
+        </>
       )}
       {(isBusy || progress) && <ProgressBar label={label} done={done} total={total} />}
       {error && <Notice tone="down" text={readFailureMessage(error)} />}
@@ -76,10 +86,10 @@ export function VerifyView() {
   return (
     <PushedScreen title={t('controls.verify.title')}>
       <ListBody
-        reading={readingOf(progress?.rows ?? [])}
+        reading={readingOf([...(progress?.rows ?? []).entries()])}
         header={header}
-        keyOf={(finding) => JSON.stringify(finding)}
-        renderRow={(finding) => <FindingRow {...finding} />}
+        keyOf={([index]) => String(index)}
+        renderRow={([, finding]) => <FindingRow {...finding} />}
       />
     </PushedScreen>
   );

@@ -1,4 +1,4 @@
-import { LOG_TYPES } from '@/domain/records/history';
+import { LOG_TYPES } from '@/domain/records/journal';
 import { useLogFilters } from '@/hooks/live/log';
 import { useOffices } from '@/hooks/live/places';
 import { t } from '@/i18n';

@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import { minorText } from '@/domain/money';
-import type { LogEvent } from '@/domain/records/history';
+import type { Entry } from '@/domain/records/journal';
 import { useTimeLabels } from '@/hooks/time/useTimeLabels';
 import { t } from '@/i18n';
 import { dotted, numberLabel } from '@/lib/labels/format';
 import { ENTRY_LOOKS } from '../common/entryLooks';
 import { EntryRow } from '../ui/EntryRow';
 
-const dealLabel = ({ side, volume, symbol, price }: NonNullable<LogEvent['trade']>) =>
+const dealLabel = ({ side, volume, symbol, price }: NonNullable<Entry['trade']>) =>
   t('log.deal', {
     side: t(`terms.side.${side}`),
     volume: numberLabel(volume),
@@ -15,7 +15,7 @@ const dealLabel = ({ side, volume, symbol, price }: NonNullable<LogEvent['trade'
     price: numberLabel(price),
   });
 
-export function LogRow({ entry }: { entry: LogEvent }) {
+export function LogRow({ entry }: { entry: Entry }) {
   const { timeLabel } = useTimeLabels();
   const { type, trade, amountMinor, currency, refId } = entry;
   return (

@@ -1,6 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, useState } from 'react';
-import type { LogEvent } from '@/domain/records/history';
+import type { Entry } from '@/domain/records/journal';
 import { useLog, useLogFilters } from '@/hooks/live/log';
 import { t } from '@/i18n';
 import { countLabel, dotted } from '@/lib/labels/format';
@@ -29,7 +29,7 @@ function useEmptyState(): EmptyStateProps {
 }
 
 export function LogView() {
-  const list = useRef<FlashListRef<LogEvent>>(null);
+  const list = useRef<FlashListRef<Entry>>(null);
   const [isPaused, setPaused] = useState(false);
   const [isScrolled, setScrolled] = useState(false);
   const { reading, arrivals } = useLog({ isPaused, isScrolled });

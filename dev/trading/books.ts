@@ -4,7 +4,7 @@ import type { Funds } from '@/domain/records/directory';
 import type { Position } from '@/domain/records/history';
 import { mustExist } from '@/domain/refusal';
 import { floatingPlOf } from '@/domain/valuation/floating';
-import { addLegs, legOf } from '@/domain/valuation/legs';
+import { legOf, sumLegs } from '@/domain/valuation/legs';
 import { usedMarginOf, type MarginTerms } from '@/domain/valuation/margin';
 import type { Market } from '@/domain/valuation/Market';
 
@@ -32,7 +32,7 @@ export const fillOf = (order: Order, market: Market): Fill => ({
 });
 
 export function valueFills(fills: Fill[], terms: MarginTerms, market: Market) {
-  const legs = addLegs([], fills.map(legOf));
+  const legs = sumLegs(fills.map((fill) => legOf({ ...fill, source: '' })));
   return {
     profit: floatingPlOf(legs, terms.currency, market).known,
     margin: usedMarginOf(legs, terms, market).known,

@@ -1,5 +1,5 @@
 import { decimal, roundTo, type Decimal } from '@/domain/decimal';
-import { SIDES } from '@/domain/records/history';
+import { SIDES } from '@/domain/records/legs';
 import { fillOf, fundsOf, valueFills, type TradingAccount } from './books';
 import type { Dice } from './Dice';
 import { SYMBOLS } from './instruments';

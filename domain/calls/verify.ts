@@ -1,31 +1,48 @@
 import { z } from 'zod';
-import type { Flows } from '../ledger/flows';
 import type { AccountType } from '../records/directory';
-import type { Side } from '../records/history';
-import { cursor } from '../schemas/fields';
+import type { Side } from '../records/legs';
+import { BALANCE_FLOWS, COUNTS, CREDIT_FLOWS } from '../records/totals';
+import { cursor, flag } from '../schemas/fields';
 import type { Day, Instant } from '../time';
 import { call, type Page } from './define';
 
-/** `…LeftBehind` is what an account has in a group that it left. */
-export type RunningFigure =
-  'balance' | 'credit' | 'balanceLeftBehind' | 'creditLeftBehind' | 'openPositions' | 'accounts';
-export type LegFigure = 'positions' | 'lots' | 'units' | 'cost';
-export type VerifiedFigure = RunningFigure | LegFigure | keyof Flows;
+export const VERIFIED_AMOUNTS = [
+  'balance',
+  'credit',
+  'amount',
+  'accrued',
+  ...BALANCE_FLOWS,
+  ...CREDIT_FLOWS,
+] as const;
+/** `legs` cannot be read at all, `journal` is an entry that is missing or altered. */
+export const VERIFIED_FIGURES = [
+  ...VERIFIED_AMOUNTS,
+  ...COUNTS,
+  'openPositions',
+  'positions',
+  'lots',
+  'units',
+  'cost',
+  'legs',
+  'journal',
+  'other',
+] as const;
+export type VerifiedFigure = (typeof VERIFIED_FIGURES)[number];
 
 export type VerifiedSubject =
-  /** `number` is null where neither the account nor any trace of its number is left. */
-  | { kind: 'account'; id: string; number: number | null }
-  | { kind: 'group'; id: string; name: string; officeCode: string; accountType: AccountType };
+  | { kind: 'account'; id: string; number: number }
+  | { kind: 'group'; id: string; name: string; officeCode: string; accountType: AccountType }
+  | { kind: 'office'; id: string; officeCode: string };
 
-/** A stored figure that history does not bear out. */
+/** A stored figure that the journal does not bear out. */
 export interface Difference {
   subject: VerifiedSubject;
   figure: VerifiedFigure;
-  /** Set for a day total. */
+  /** Set for a day's total, and for a transaction. */
   day: Day | null;
   /** Set for a sum of open positions. */
   leg: { symbol: string; side: Side } | null;
-  /** Set where the account is right, and the copy that rankings and the margin watch read is not. */
+  /** Set for the copy that rankings and the margin watch read. */
   onRoster?: true;
   /** Null where the figure is no amount of money. */
   currency: string | null;
@@ -35,7 +52,6 @@ export interface Difference {
 
 /** One page of a check. The books are right if no page, up to the one without `next`, has rows. */
 export interface Verification extends Page<Difference> {
-  /** The one instant at which every page reads the books. */
   asOf: Instant;
   done: number;
   total: number;
@@ -44,5 +60,6 @@ export interface Verification extends Page<Difference> {
 }
 
 export const verifyCalls = {
-  verifyBooks: call('reconcile', z.object({ cursor })).returns<Verification>(),
+  /** `fromStart` forgets what has agreed before, and so reads the whole journal again. */
+  verifyBooks: call('reconcile', z.object({ cursor, fromStart: flag })).returns<Verification>(),
 };

@@ -1,50 +1,36 @@
-import { keysOf, recordOf } from '../lists';
-import { addMinor } from '../money';
-import type { Funds } from '../records/directory';
-import { POSTING_TYPES } from '../records/history';
-import type { MonthOfDays } from '../records/totals';
+import { recordOf } from '../lists';
+import { sumMinor } from '../money';
+import {
+  BALANCE_FLOWS,
+  CREDIT_FLOWS,
+  FLOWS,
+  type FlowName,
+  type Flows,
+  type MonthOfDays,
+} from '../records/totals';
 import type { Day } from '../time';
 
-const FLOW_NAMES = [
-  ...POSTING_TYPES,
-  'settledPl',
-  'movedBalance',
-  'movedCredit',
-  'moneyCount',
-  'tradeCount',
-] as const;
+/** Each day's figures are safe integers, but their sum need not be. */
+export type FlowSums = Record<FlowName, bigint>;
 
-/**
- * What happened over some days. Money is in minor units and signed like its effect, so withdrawals
- * are negative. `moved…` came or left with an account, and `…Count` counts rows.
- */
-export type Flows = Record<(typeof FLOW_NAMES)[number], number>;
+type Months = readonly Pick<MonthOfDays, 'days'>[];
 
-export function accumulateFlows(sum: Partial<Flows>, flows: Partial<Flows>): void {
-  for (const name of keysOf(flows)) sum[name] = addMinor(sum[name] ?? 0, flows[name] ?? 0);
+/** With no `to`, every day from `from` on. A day is listed once for each month that has it. */
+export const daysWithin = (months: Months, { from, to }: { from: Day; to?: Day }) =>
+  months
+    .flatMap(({ days = {} }) => Object.entries(days))
+    .filter(([day]) => day >= from && day <= (to ?? day))
+    .map(([day, flows]) => ({ day, flows }));
+
+export const sumOfFlow = (days: readonly { flows: Flows }[], name: FlowName): bigint =>
+  sumMinor(days.map(({ flows }) => flows[name]));
+
+export function sumFlows(months: Months, range: { from: Day; to?: Day }): FlowSums {
+  const days = daysWithin(months, range);
+  return recordOf(FLOWS, (name) => sumOfFlow(days, name));
 }
 
-/** With no `to`, every day from `from` on. */
-export function sumFlows(
-  months: readonly Pick<MonthOfDays, 'days'>[],
-  range: { from: Day; to?: Day },
-): Flows {
-  const sum = recordOf(FLOW_NAMES, () => 0);
-  for (const { days } of months) {
-    for (const [day, flows] of Object.entries(days)) {
-      if (day >= range.from && day <= (range.to ?? day)) accumulateFlows(sum, flows);
-    }
-  }
-  return sum;
-}
-
-export const changeOfFlows = (flows: Flows): Funds => ({
-  balanceMinor: addMinor(
-    flows.deposit,
-    flows.withdrawal,
-    flows.adjustment,
-    flows.settledPl,
-    flows.movedBalance,
-  ),
-  creditMinor: addMinor(flows.credit_in, flows.credit_out, flows.movedCredit),
+export const changeOfFlows = (flows: Flows | FlowSums) => ({
+  balanceMinor: sumMinor(BALANCE_FLOWS.map((name) => flows[name])),
+  creditMinor: sumMinor(CREDIT_FLOWS.map((name) => flows[name])),
 });

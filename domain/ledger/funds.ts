@@ -27,9 +27,15 @@ export const fundsText = (funds: Funds, currency: string) => ({
   credit: minorText(funds.creditMinor, currency),
 });
 
+/** A withdrawal and a credit out are entered without their minus. */
+const signedBy = (type: string, minor: number) =>
+  type === 'withdrawal' || type === 'credit_out' ? negateMinor(minor) : minor;
+
+export const enteredAmountOf = (type: string, change: Funds): number =>
+  signedBy(type, netMinor(change));
+
 export function changeOf(type: PostingType, amountMinor: number): Funds {
-  const signedMinor =
-    type === 'withdrawal' || type === 'credit_out' ? negateMinor(amountMinor) : amountMinor;
+  const signedMinor = signedBy(type, amountMinor);
   return type === 'credit_in' || type === 'credit_out'
     ? { balanceMinor: 0, creditMinor: signedMinor }
     : { balanceMinor: signedMinor, creditMinor: 0 };

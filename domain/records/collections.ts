@@ -3,20 +3,32 @@ import type { RefusalDetails } from '../refusal';
 import type { Instant } from '../time';
 import type { Approval, AuditEntry, Delivery } from './controls';
 import type { Account, Client, Group, Office } from './directory';
-import type { AccountMove, LogEvent, MoneyTransaction, Position } from './history';
+import type { MoneyTransaction, Position } from './history';
+import type { Entry } from './journal';
 import type { HeldEvent, PackedTable, Quote, QuoteCloses, Source } from './market';
 import type { Dealer, Preferences } from './people';
-import type { Roster } from './rosters';
-import type { AccountMonth, BookMonth, DeskTotals, FeedTotals } from './totals';
+import type { Roster, RosterVersions, SettledRoster } from './rosters';
+import type { AccountMonth, MonthOfDays, RunningTotals, Share, ShareLegs } from './totals';
 
 /** The version of the stored shapes, kept in `meta/format`. */
-export const FORMAT_VERSION = 2;
+export const FORMAT_VERSION = 3;
 
 /** What became of one dealer's idempotency key. */
 export type PostingKey =
   | { state: 'voided' }
   | { state: 'refused'; inputDigest: string; refusal: RefusalDetails }
   | { state: 'answered'; inputDigest: string; result: PostingResult };
+
+/** What Verify books has worked out from the journal for one stored document. */
+export interface Recomputed {
+  /** One of an earlier pass counts as absent. */
+  pass: number;
+  /** The office, or its page of accounts, with which it is compared. */
+  area: string;
+  /** It has changed, or has not agreed, since it was last compared. */
+  isDue: boolean;
+  json: string;
+}
 
 /** Every collection, and the shape of its documents. */
 export interface Collections {
@@ -26,10 +38,12 @@ export interface Collections {
   groups: Group;
   clients: Client;
   accounts: Account;
+  /** Kept for their transactions and statements. */
+  deletedAccounts: Account;
   moneyTransactions: MoneyTransaction;
   positions: Position;
-  accountMoves: AccountMove;
-  logEvents: LogEvent;
+  /** The journal. */
+  logEvents: Entry;
   quotes: Quote;
   quoteCloses: QuoteCloses;
   /** `symbols` and `prices`. */
@@ -39,23 +53,28 @@ export interface Collections {
   deliveries: Delivery;
   approvals: Approval;
   auditEntries: AuditEntry;
-  deskTotals: DeskTotals;
-  feedTotals: FeedTotals;
-  bookMonths: BookMonth;
+  runningTotals: RunningTotals;
+  subledgerMonths: MonthOfDays & Share;
   accountMonths: AccountMonth;
-  /** A line is an account's money and legs, as JSON. */
-  rosters: Roster<string>;
-  /** A line is what an account settled on one day, in minor units. */
-  settledRosters: Roster<number>;
+  /** How a day changed a share's legs. */
+  dayLegs: ShareLegs;
+  /** A share's legs at the end of a month in which they changed. */
+  monthEndLegs: ShareLegs;
+  rosters: Roster;
+  rosterVersions: RosterVersions;
+  settledRosters: SettledRoster;
   postingKeys: PostingKey;
   /** Who holds a value that must be unique. */
   uniqueKeys: { ownerId: string };
   /** Answers a retried create, also after the record was edited or deleted. */
   creations: { inputDigest: string; result: { id: string; updatedAt: Instant; number?: number } };
-  /** `accounts` holds the last number given; `heldEvents` holds a count per office. */
+  /** `accounts` holds the last number given and a count per office; `heldEvents` a count per office. */
   counters: Record<string, number>;
   /** `format` holds the version; `offices` lists them all, so that Status needs no query. */
-  meta: { version?: number; officeIds?: string[] };
+  meta: { version?: number; upgradedBelow?: number; officeIds?: string[] };
+  recomputed: Recomputed;
+  /** `progress` numbers the pass, and lists the offices that it has searched for stray documents. */
+  verification: { pass: number; steps: number; searchedOfficeIds: string[] };
 }
 
 export type CollectionName = keyof Collections;

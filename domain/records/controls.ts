@@ -1,6 +1,6 @@
 import type { Day, Instant } from '../time';
 import type { Funds } from './directory';
-import type { AccountStamp, PostingType, TransactionType } from './history';
+import type { AccountStamp, MoneyFlow, TransactionType } from './history';
 
 /**
  * `blocked`: a reversal whose original is still waiting.
@@ -37,7 +37,7 @@ export interface MoneyOrder {
   /** The id that the transaction gets. */
   transactionId: string;
   type: TransactionType;
-  countsAs: PostingType;
+  countsAs: MoneyFlow;
   amountMinor: number;
   change: Funds;
   comment: string;

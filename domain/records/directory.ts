@@ -1,5 +1,5 @@
-import type { Instant } from '../time';
-import type { PackedLegs } from '../valuation/legs';
+import type { Day, Instant } from '../time';
+import type { PackedLegs } from './legs';
 
 export const ACCOUNT_TYPES = ['live', 'demo'] as const;
 export type AccountType = (typeof ACCOUNT_TYPES)[number];
@@ -26,6 +26,8 @@ export interface Office extends Editable, Searchable {
   approvalAbove: string | null;
   /** So that a scope finds its groups with no query. */
   groupIds: string[];
+  /** The sources that have booked to its accounts, and so have a share in its totals. */
+  sources: Record<AccountType, string[]>;
 }
 
 export interface Group extends Editable, Searchable {
@@ -64,26 +66,45 @@ export interface Mismatch extends Funds {
   comparedAt: Instant;
 }
 
-/** What the ledger keeps on an account. A change to it is no edit, and leaves `updatedAt` alone. */
-export interface AccountBooks extends Funds {
+/** An account's time in one group, which lasts until its next stay. */
+export interface Stay {
+  groupId: string;
+  accountType: AccountType;
+  since: Instant;
+  day: Day;
+}
+
+/** What an account's entries add up to. A booking is no edit, and leaves `updatedAt` alone. */
+export interface AccountLedger extends Funds {
   legs: PackedLegs;
   openPositions: number;
   hasPositions: boolean;
-  /** Numbers the account's transactions and trades; 0 until the first. */
+  /** The number of its latest entry. */
   lastSeq: number;
+  /** It has had an entry other than joining or leaving a group. */
+  hasHistory: boolean;
+  /** Its own; null where its group's applies. */
+  leverage: number | null;
+  /** Oldest first. */
+  stays: Stay[];
+}
+
+/** Where an account and its trading server may be apart. */
+interface ServerGaps {
   heldEvents: number;
   /** The sum of our postings that the trading system has not accepted. */
   undelivered: Funds;
   mismatch: Mismatch | null;
 }
 
-export interface Account extends Editable, Searchable, AccountBooks {
+export interface Account extends Editable, Searchable, AccountLedger, ServerGaps {
   number: number;
   clientId: string;
   clientName: string;
   groupId: string;
   officeId: string;
-  bookId: string;
+  /** Its page of the office's rosters, for good. */
+  rosterPage: number;
   currency: string;
   type: AccountType;
   status: (typeof ACCOUNT_STATUSES)[number];

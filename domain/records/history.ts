@@ -1,5 +1,6 @@
 import type { Day, Instant } from '../time';
 import type { Funds } from './directory';
+import type { Side } from './legs';
 import type { SubledgerKey } from './totals';
 
 export const POSTING_TYPES = [
@@ -12,13 +13,10 @@ export const POSTING_TYPES = [
 export type PostingType = (typeof POSTING_TYPES)[number];
 export type TransactionType = PostingType | 'reversal';
 
-export const LOG_TYPES = [...POSTING_TYPES, 'reversal', 'position_open', 'position_close'] as const;
-export type LogType = (typeof LOG_TYPES)[number];
+/** The total that a transaction counts in. */
+export type MoneyFlow = PostingType | 'transfers';
 
-export const SIDES = ['buy', 'sell'] as const;
-export type Side = (typeof SIDES)[number];
-
-/** Whose a row is, and which book holds it. */
+/** Whose a row is, and which subledger holds it. */
 export interface AccountStamp extends SubledgerKey {
   accountId: string;
   accountNumber: number;
@@ -31,7 +29,7 @@ export interface MoneyTransaction extends AccountStamp {
   id: string;
   type: TransactionType;
   /** The type whose totals it counts in: for a reversal, the original's. */
-  countsAs: PostingType;
+  countsAs: MoneyFlow;
   /** As entered. A reversal's is signed like its effect. */
   amountMinor: number;
   change: Funds;
@@ -63,31 +61,6 @@ export interface Position extends AccountStamp {
   closedAt: Instant | null;
   closedDay: Day | null;
   settledPlMinor: number | null;
-}
-
-export interface LogEvent extends Pick<AccountStamp, 'officeId' | 'accountNumber' | 'currency'> {
-  id: string;
-  kind: 'money' | 'position_open' | 'position_close';
-  type: LogType;
-  /** The money transaction or the position. */
-  refId: string;
-  summary: string;
-  /** The signed effect on the account; null for an opened position. */
-  amountMinor: number | null;
-  trade: { symbol: string; side: Side; volume: string; price: string } | null;
-  dealerEmail: string | null;
-  occurredAt: Instant;
-  /** When it was booked here, so that a late event still arrives at the top of the log. */
-  createdAt: Instant;
-  /** Orders the entries of one commit. */
-  ordinal: number;
-}
-
-/** One side of an account's move between books. Without it, totals could not be recomputed. */
-export interface AccountMove {
-  accountId: string;
-  bookId: string;
-  change: Funds;
-  createdAt: Instant;
-  day: Day;
+  /** Swap and commission that the server has not booked yet. */
+  accruedMinor?: number;
 }

@@ -1,47 +1,45 @@
-import type { Day } from '../time';
-import type { LegSums } from '../valuation/legs';
-import { FIRST_ACCOUNT_NUMBER, type Account, type AccountType } from './directory';
+import type { Account } from './directory';
+import type { Leg } from './legs';
+import { writerIdOf, type Share } from './totals';
 
-const NUMBERS_PER_BLOCK = 1000;
+/** Few enough that a posting writes little, and that a refresh reads little again. */
+export const ACCOUNTS_PER_ROSTER_PAGE = 50;
+const PAGES_PER_SETTLED_ROSTER = 40;
 
-/**
- * A roster packs the figures of one office's accounts of one type, from one block of numbers.
- * Rankings read these, and no account but those that they show.
- */
-export interface RosterKey {
-  officeId: string;
-  accountType: AccountType;
-  block: number;
-  /** Set where the roster holds that day's settled P/L. */
-  day?: Day;
+/** One writer's rosters of an office's accounts of one type. */
+export type RosterKey = Omit<Share, 'groupId'>;
+
+/** Rankings and the margin watch read these, and no account but those that they show. */
+export interface Roster extends RosterKey {
+  /** By account number: the account as this writer last left it. The newest of its lines stands. */
+  lines: Record<string, string>;
 }
 
-export interface Roster<Line> extends RosterKey {
-  /** Each is named for its account's number. */
-  lines: Record<string, Line>;
+export interface RosterVersions extends RosterKey {
+  /** By page: a number that rises with each write, so that a warm function knows what to read again. */
+  pages: Record<string, number>;
+}
+
+export interface SettledRoster extends Share {
+  /** A year, a month or a day. */
+  period: string;
+  /** By account number: what it settled, in minor units. */
+  lines: Record<string, number>;
 }
 
 /** What a roster says of an account. */
 export interface RosterLine extends Pick<
   Account,
-  'id' | 'number' | 'groupId' | 'balanceMinor' | 'creditMinor' | 'openPositions'
+  'id' | 'number' | 'balanceMinor' | 'creditMinor' | 'openPositions' | 'leverage' | 'lastSeq'
 > {
-  legs: LegSums[];
+  /** Empty once the account has left these rosters. */
+  groupId: string;
+  legs: Leg[];
 }
 
-export const blockOf = (accountNumber: number): number =>
-  Math.floor((accountNumber - FIRST_ACCOUNT_NUMBER) / NUMBERS_PER_BLOCK);
+/** The id of a roster's page or, with none, of the pages' versions. */
+export const rosterIdOf = ({ officeId, accountType, source }: RosterKey, page?: number): string =>
+  `${officeId}_${accountType}_${writerIdOf(source)}${page === undefined ? '' : `_${page}`}`;
 
-export const firstNumberOf = (block: number): number =>
-  FIRST_ACCOUNT_NUMBER + block * NUMBERS_PER_BLOCK;
-
-export const rosterKeyOf = (account: Pick<Account, 'officeId' | 'type' | 'number'>): RosterKey => ({
-  officeId: account.officeId,
-  accountType: account.type,
-  block: blockOf(account.number),
-});
-
-export const rosterCollectionOf = ({ day }: RosterKey) => (day ? 'settledRosters' : 'rosters');
-
-export const rosterIdOf = ({ officeId, accountType, block, day }: RosterKey): string =>
-  `${officeId}_${accountType}_${block}${day ? `_${day}` : ''}`;
+export const settledBlockOf = (rosterPage: number): number =>
+  Math.floor(rosterPage / PAGES_PER_SETTLED_ROSTER);

@@ -1,63 +1,79 @@
-import type { Flows } from '../ledger/flows';
-import type { Day } from '../time';
-import type { PackedLegs } from '../valuation/legs';
-import type { Account, AccountType, Funds } from './directory';
+import type { Day, Month } from '../time';
+import type { AccountType, Funds } from './directory';
+import type { PackedLegs } from './legs';
 
-/** A book is one group's accounts of one type. Running totals are kept per book. */
+/** A subledger is one group's accounts of one type. Totals are kept for each. */
 export interface SubledgerKey {
-  bookId: string;
   officeId: string;
   groupId: string;
   accountType: AccountType;
 }
 
-export const subledgerIdOf = (groupId: string, type: AccountType): string => `${groupId}_${type}`;
-
-export const groupIdOf = (bookId: string): string => bookId.replace(/_.*/, '');
-
-export const accountTypeOf = (bookId: string): AccountType =>
-  bookId.endsWith('_demo') ? 'demo' : 'live';
-
-export function subledgerKeyOf(
-  account: Pick<Account, 'officeId' | 'groupId' | 'type'>,
-): SubledgerKey {
-  const { officeId, groupId, type } = account;
-  return { bookId: subledgerIdOf(groupId, type), officeId, groupId, accountType: type };
+/** Each source adds to a share of its own, and dealers to that of `null`, so none waits for another. */
+export interface Share extends SubledgerKey {
+  source: string | null;
 }
 
-/** Dealers and the feed write separate totals, so that neither waits for the other. */
-export type Writer = 'desk' | 'feed';
+/** These add up to a change of balance. `moved…` came or left with an account. */
+export const BALANCE_FLOWS = [
+  'broughtIn',
+  'deposit',
+  'withdrawal',
+  'adjustment',
+  'transfers',
+  'charges',
+  'settledPl',
+  'movedBalance',
+] as const;
+/** These add up to a change of credit. */
+export const CREDIT_FLOWS = ['broughtInCredit', 'credit_in', 'credit_out', 'movedCredit'] as const;
+/** `otherCount` counts the rows of a statement that are neither transactions nor trades. */
+export const COUNTS = ['accounts', 'moneyCount', 'tradeCount', 'otherCount'] as const;
+export const FLOWS = [...BALANCE_FLOWS, ...CREDIT_FLOWS, ...COUNTS] as const;
+export type FlowName = (typeof FLOWS)[number];
 
-/** The dealers' share of a book. Its balance is this plus the feed's share. */
-export interface DeskTotals extends Funds {
-  bookId: string;
-  accounts: number;
+/** What happened on a day. Money is in minor units and signed like its effect. */
+export type Flows = Partial<Record<FlowName, number>>;
+
+/** What one month changed. A figure that is absent is 0, here and in all totals. */
+export interface MonthChange extends Partial<Funds>, Pick<Flows, 'accounts' | 'settledPl'> {
+  entries: number;
+  /** Those of them that changed a leg. */
+  legEntries?: number;
 }
 
-export interface FeedTotals extends Funds {
-  bookId: string;
-  legs: PackedLegs;
+export interface RunningTotals extends Share, Partial<Funds> {
+  accounts?: number;
+  legs?: PackedLegs;
+  months: Record<Month, MonthChange>;
 }
 
-export interface MonthOfDays {
-  bookId: string;
-  /** `YYYY-MM`. */
-  month: string;
-  days: Record<Day, Partial<Flows>>;
-}
-
-export interface BookMonth extends MonthOfDays {
-  writer: Writer;
+export interface MonthOfDays extends SubledgerKey {
+  month: Month;
+  days?: Record<Day, Flows>;
 }
 
 export interface AccountMonth extends MonthOfDays {
   accountId: string;
   accountNumber: number;
-  accountType: AccountType;
+  /** How each day changed the account's legs in this subledger. */
+  legs?: Record<Day, PackedLegs>;
 }
 
-export const bookMonthId = ({ bookId, month, writer }: Omit<BookMonth, 'days'>): string =>
-  `${bookId}_${month}_${writer}`;
+export interface ShareLegs extends Share {
+  period: Day | Month;
+  legs: PackedLegs;
+}
 
-export const accountMonthId = (key: Pick<AccountMonth, 'accountId' | 'bookId' | 'month'>): string =>
-  `${key.accountId}_${key.month}_${key.bookId}`;
+export const subledgerIdOf = ({ groupId, accountType }: Omit<SubledgerKey, 'officeId'>): string =>
+  `${groupId}_${accountType}`;
+
+export const writerIdOf = (source: string | null): string =>
+  source === null ? 'desk' : `source-${encodeURIComponent(source)}`;
+
+/** The id of a share's running totals or, with `parts`, of another of its documents. */
+export const shareIdOf = (share: Share, ...parts: (string | number)[]): string =>
+  [subledgerIdOf(share), writerIdOf(share.source), ...parts].join('_');
+
+export const accountMonthIdOf = (key: SubledgerKey & { accountId: string }, month: Month): string =>
+  `${key.accountId}_${month}_${subledgerIdOf(key)}`;

@@ -1,9 +1,9 @@
-import { accumulateFlows, type Flows } from '../ledger/flows';
-import { ascending, groupBy } from '../lists';
-import { addMinor, fromMinor } from '../money';
+import { daysWithin, sumOfFlow } from '../ledger/flows';
+import { ascending, groupBy, keysOf } from '../lists';
+import { fromMinor } from '../money';
 import type { MonthOfDays } from '../records/totals';
 import { conversionOf, type Subledger, type Scope } from '../scope/scope';
-import type { Day, DayRange } from '../time';
+import type { Day } from '../time';
 import type { Market } from '../valuation/Market';
 import { exactly } from '../valuation/valued';
 import { printKnown, sumConverted } from './figures';
@@ -12,16 +12,6 @@ export const DAY_FIGURES = ['netDeposits', 'settledPl'] as const;
 
 export interface DayFigures extends Record<(typeof DAY_FIGURES)[number], string | null> {
   day: Day;
-}
-
-function flowsByDay(months: readonly MonthOfDays[], { from, to }: DayRange) {
-  const sums: Record<Day, Partial<Flows>> = {};
-  for (const { days } of months) {
-    for (const [day, flows] of Object.entries(days)) {
-      if (day >= from && day <= to) accumulateFlows((sums[day] ??= {}), flows);
-    }
-  }
-  return Object.entries(sums);
 }
 
 /** The days of the range on which anything was booked, in order and in the scope's currency. */
@@ -34,18 +24,20 @@ export function figuresByDay(
   const alike = groupBy(subledgers, ({ subledger }) => conversionOf(subledger));
   const parts = [...alike.values()].flatMap((some) => {
     const { subledger } = some[0];
-    const booked = (minor: number) => exactly(fromMinor(minor, subledger.group.currency));
+    const booked = (minor: bigint) => exactly(fromMinor(minor, subledger.group.currency));
     const months = some.flatMap((each) => each.months);
-    return flowsByDay(months, range).map(
-      ([day, { deposit = 0, withdrawal = 0, settledPl = 0 }]) => ({
+    return [...groupBy(daysWithin(months, range), ({ day }) => day)]
+      .filter(([, ofDay]) =>
+        ofDay.some(({ flows }) => keysOf(flows).some((name) => name !== 'accounts')),
+      )
+      .map(([day, ofDay]) => ({
         day,
         subledger,
         figures: {
-          netDeposits: booked(addMinor(deposit, withdrawal)),
-          settledPl: booked(settledPl),
+          netDeposits: booked(sumOfFlow(ofDay, 'deposit') + sumOfFlow(ofDay, 'withdrawal')),
+          settledPl: booked(sumOfFlow(ofDay, 'settledPl')),
         },
-      }),
-    );
+      }));
   });
 
   return [...groupBy(parts, ({ day }) => day)]

@@ -1,6 +1,5 @@
 import { decimal, sumDecimals } from '../decimal';
 import { changeOfFlows, sumFlows } from '../ledger/flows';
-import { addFunds, subtractFunds } from '../ledger/funds';
 import { keysOf, recordOf } from '../lists';
 import { amountText } from '../money';
 import type { Funds } from '../records/directory';
@@ -11,22 +10,28 @@ import type { Market } from '../valuation/Market';
 import { caveatsOf, isPartial, sumValued, type Valued } from '../valuation/valued';
 
 /**
- * A range's opening, flows and closing, in minor units. The opening is today's funds less all that
- * has happened since, so it stays right when an event arrives late.
+ * A range's opening, flows and closing, in minor units. The opening is the funds after the last of
+ * the months, less all that has happened since, so it stays right when an event arrives late.
  */
-export function rollForward(fundsNow: Funds, monthsSince: readonly MonthOfDays[], range: DayRange) {
-  const since = sumFlows(monthsSince, { from: range.from });
-  const flows = sumFlows(monthsSince, range);
-  const opening = subtractFunds(fundsNow, changeOfFlows(since));
-  const closing = addFunds(opening, changeOfFlows(flows));
+export function rollForward(
+  fundsAfter: Record<keyof Funds, number | bigint>,
+  months: readonly MonthOfDays[],
+  range: DayRange,
+) {
+  const since = changeOfFlows(sumFlows(months, { from: range.from }));
+  const flows = sumFlows(months, range);
+  const during = changeOfFlows(flows);
+  const openingBalance = BigInt(fundsAfter.balanceMinor) - since.balanceMinor;
+  const openingCredit = BigInt(fundsAfter.creditMinor) - since.creditMinor;
   return {
     ...flows,
-    openingBalance: opening.balanceMinor,
-    openingCredit: opening.creditMinor,
-    closingBalance: closing.balanceMinor,
-    closingCredit: closing.creditMinor,
+    openingBalance,
+    openingCredit,
+    closingBalance: openingBalance + during.balanceMinor,
+    closingCredit: openingCredit + during.creditMinor,
   };
 }
+
 export type RolledForward = ReturnType<typeof rollForward>;
 
 export interface SubledgerFigures<Name extends string> {

@@ -1,6 +1,7 @@
 import { groupBy, recordOf } from '../lists';
 import { fromMinor } from '../money';
-import type { MonthOfDays } from '../records/totals';
+import type { Funds } from '../records/directory';
+import { BALANCE_FLOWS, CREDIT_FLOWS, type MonthOfDays } from '../records/totals';
 import type { Scope } from '../scope/scope';
 import { countAccounts, valueSubledger, type SubledgerTotals } from '../status/totals';
 import type { DayRange } from '../time';
@@ -17,16 +18,9 @@ import {
 } from './figures';
 
 /** These add up to the closing balance. */
-export const BALANCE_STEPS = [
-  'openingBalance',
-  'deposit',
-  'withdrawal',
-  'adjustment',
-  'settledPl',
-  'movedBalance',
-] as const;
+export const BALANCE_STEPS = ['openingBalance', ...BALANCE_FLOWS] as const;
 /** These add up to the closing credit. */
-export const CREDIT_STEPS = ['openingCredit', 'credit_in', 'credit_out', 'movedCredit'] as const;
+export const CREDIT_STEPS = ['openingCredit', ...CREDIT_FLOWS] as const;
 
 const BOOKED = [...BALANCE_STEPS, 'closingBalance', ...CREDIT_STEPS, 'closingCredit'] as const;
 /** Floating P/L and equity are as of now, whatever the range. */
@@ -78,13 +72,14 @@ export const SUMMARY_COLUMNS = [
 ] as const;
 
 interface SubledgerHistory extends SubledgerTotals {
-  /** From the range's first month until today. */
+  /** Those that the range touches. */
   months: MonthOfDays[];
+  fundsAfter: Record<keyof Funds, bigint>;
 }
 
 function summariseSubledger(history: SubledgerHistory, range: DayRange, market: Market) {
   const { subledger, accounts, months } = history;
-  const rolled = rollForward(history, months, range);
+  const rolled = rollForward(history.fundsAfter, months, range);
   const { floatingPl, equity } = valueSubledger(history, rolled.settledPl, market).figures;
   const booked = recordOf(BOOKED, (name) =>
     exactly(fromMinor(rolled[name], subledger.group.currency)),

@@ -2,13 +2,8 @@ import { addFunds, fundsText, netMinor } from '../ledger/funds';
 import { recordOf } from '../lists';
 import { fromMinor, minorText } from '../money';
 import type { Funds } from '../records/directory';
-import {
-  POSTING_TYPES,
-  type MoneyTransaction,
-  type Position,
-  type TransactionType,
-} from '../records/history';
-import { mustExist } from '../refusal';
+import { POSTING_TYPES, type Position } from '../records/history';
+import type { Entry } from '../records/journal';
 import { exactly } from '../valuation/valued';
 import { printTotals, type PrintedTotals, type RolledForward } from './figures';
 import type { InZone, ZonedTime } from './terms';
@@ -18,7 +13,7 @@ type Trade = Pick<Position, 'ticket' | 'symbol' | 'side' | 'volume' | 'openPrice
 export interface StatementRow extends Partial<Trade> {
   id: string;
   time: ZonedTime;
-  type: TransactionType | 'position_close';
+  type: Entry['type'];
   /** Signed like its effect on the balance or the credit. */
   amount: string;
   /** This and `credit` are as they stood after the row. */
@@ -50,7 +45,11 @@ export const STATEMENT_COLUMNS = [
 const FIGURES = [
   'openingBalance',
   'openingCredit',
+  'broughtIn',
+  'broughtInCredit',
   ...POSTING_TYPES,
+  'transfers',
+  'charges',
   'settledPl',
   'closingBalance',
   'closingCredit',
@@ -64,33 +63,29 @@ export const statementTotals = (rolled: RolledForward, currency: string): Statem
     currency,
   );
 
-function describe(entry: MoneyTransaction | Position) {
-  if ('change' in entry) {
-    const { type, comment, reversesId, change, createdAt } = entry;
-    return { at: createdAt, change, facts: { type, comment, ...(reversesId && { reversesId }) } };
-  }
-  const { ticket, symbol, side, volume, openPrice, closePrice } = entry;
-  const type = 'position_close' as const;
-  return {
-    at: mustExist(entry.closedAt),
-    change: { balanceMinor: mustExist(entry.settledPlMinor), creditMinor: 0 },
-    facts: { type, comment: '', ticket, symbol, side, volume, openPrice, closePrice },
-  };
+function tradeOf({ trade }: Entry): Partial<Trade> {
+  if (!trade) return {};
+  const { price: closePrice, ...rest } = trade;
+  return { ...rest, closePrice };
 }
 
 /** Runs the balance down some entries, and gives what is carried to the next page. */
-export function statementRows(
-  entries: readonly (MoneyTransaction | Position)[],
-  broughtForward: Funds,
-  inZone: InZone,
-) {
+export function statementRows(entries: readonly Entry[], broughtForward: Funds, inZone: InZone) {
   let funds = broughtForward;
   const rows = entries.map((entry): StatementRow => {
-    const { id, currency } = entry;
-    const { at, change, facts } = describe(entry);
+    const { refId: id, type, comment, reversesId, change, currency } = entry;
     funds = addFunds(funds, change);
-    const amount = minorText(netMinor(change), currency);
-    return { id, time: inZone(at), ...facts, amount, currency, ...fundsText(funds, currency) };
+    return {
+      id,
+      time: inZone(entry.occurredAt),
+      type,
+      comment,
+      ...(reversesId && { reversesId }),
+      ...tradeOf(entry),
+      amount: minorText(netMinor(change), currency),
+      currency,
+      ...fundsText(funds, currency),
+    };
   });
   return { rows, carriedForward: funds };
 }

@@ -89,7 +89,7 @@ export function transactionTotals(
     .map(([own, alike]) => {
       const flows = sumFlows(alike.flatMap(monthsOf), range);
       const money = recordOf(POSTING_TYPES, (type) => minorText(flows[type], own));
-      return { currency: own, count: flows.moneyCount, ...money };
+      return { currency: own, count: Number(flows.moneyCount), ...money };
     })
     .filter(({ count }) => count > 0)
     .sort((a, b) => ascending(a.currency, b.currency));

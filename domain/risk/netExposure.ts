@@ -1,10 +1,11 @@
 import { decimal, roundTo, sumDecimals, type Decimal } from '../decimal';
 import { groupBy } from '../lists';
-import type { Side } from '../records/history';
+import type { Side } from '../records/legs';
 import { printKnown } from '../reports/figures';
 import { conversionOf, convertFromSubledger, type Holding } from '../scope/scope';
 import { floatingPlOf } from '../valuation/floating';
-import { addLegs, countPositions, type Leg } from '../valuation/legs';
+import { countPositions, sumLegs } from '../valuation/legs';
+import type { Leg } from '../records/legs';
 import type { Market } from '../valuation/Market';
 import { caveatsOf, isPartial, sumValued, unknown, type Valued } from '../valuation/valued';
 
@@ -50,11 +51,7 @@ export const netOf = <Size extends 'lots' | 'units'>(
   size: Size,
 ): Decimal => sumDecimals(legs.map((leg) => decimal(leg[size]).times(leg.side === 'buy' ? 1 : -1)));
 
-const sumLegs = (parts: readonly { legs: Leg[] }[]) =>
-  addLegs(
-    [],
-    parts.flatMap(({ legs }) => legs),
-  );
+const legsOf = (parts: readonly { legs: Leg[] }[]) => sumLegs(parts.flatMap(({ legs }) => legs));
 
 function netValueOf(symbol: string, legs: Leg[], currency: string, market: Market): Valued {
   const spec = market.spec(symbol);
@@ -73,7 +70,7 @@ export function exposuresOf(
   // Subledgers that convert alike are added first, since dividing is what valuation spends its time on.
   const lanes = groupBy(holdings, ({ subledger }) => conversionOf(subledger));
   const parts = [...lanes.values()].flatMap((lane) =>
-    [...groupBy(sumLegs(lane), (leg) => leg.symbol)].map(([symbol, legs]) => {
+    [...groupBy(legsOf(lane), (leg) => leg.symbol)].map(([symbol, legs]) => {
       const { subledger } = lane[0];
       const inSubledger = floatingPlOf(legs, subledger.group.currency, market);
       return {
@@ -84,7 +81,7 @@ export function exposuresOf(
     }),
   );
   return [...groupBy(parts, (part) => part.symbol)].map(([symbol, ofSymbol]) => {
-    const legs = sumLegs(ofSymbol);
+    const legs = legsOf(ofSymbol);
     return {
       symbol,
       legs,
@@ -99,7 +96,8 @@ export const bySize = ({ netValue: a }: Exposure, { netValue: b }: Exposure): nu
   Number(isPartial(a)) - Number(isPartial(b)) || b.known.abs().cmp(a.known.abs());
 
 function sideFigures({ legs, symbol }: Exposure, side: Side, market: Market): SideFigures {
-  const leg = legs.find((candidate) => candidate.side === side);
+  const ofSide = legs.filter((candidate) => candidate.side === side);
+  const [leg] = sumLegs(ofSide.map((one) => ({ ...one, source: '' })));
   const spec = market.spec(symbol);
   return {
     lots: leg?.lots ?? '0',

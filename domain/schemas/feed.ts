@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { decimal } from '../decimal';
-import { POSTING_TYPES, SIDES, type TransactionType } from '../records/history';
+import { POSTING_TYPES, type TransactionType } from '../records/history';
+import { SIDES } from '../records/legs';
 import type { HoldReason } from '../records/market';
 import * as field from './fields';
 

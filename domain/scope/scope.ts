@@ -1,12 +1,13 @@
 import type { Decimal } from '../decimal';
 import { ACCOUNT_TYPES, type AccountType, type Group, type Office } from '../records/directory';
-import { subledgerIdOf } from '../records/totals';
+import { subledgerIdOf, type Share } from '../records/totals';
 import type { AccountTypeChoice } from '../schemas/scope';
 import type { DayRange } from '../time';
-import type { Leg } from '../valuation/legs';
+import type { Leg } from '../records/legs';
 import type { Market } from '../valuation/Market';
 import { exactly, type Valued } from '../valuation/valued';
 
+/** One group's accounts of one type. */
 export interface Subledger {
   id: string;
   office: Office;
@@ -44,7 +45,7 @@ export function subledgersOf(
       .filter((group) => group.officeId === office.id)
       .flatMap((group) =>
         types.map((accountType) => ({
-          id: subledgerIdOf(group.id, accountType),
+          id: subledgerIdOf({ groupId: group.id, accountType }),
           office,
           group,
           accountType,
@@ -52,6 +53,14 @@ export function subledgersOf(
       ),
   );
 }
+
+export const sharesOf = ({ office, group, accountType }: Subledger): Share[] =>
+  [null, ...office.sources[accountType]].map((source) => ({
+    officeId: office.id,
+    groupId: group.id,
+    accountType,
+    source,
+  }));
 
 /** The same for subledgers that convert alike. */
 export const conversionOf = ({ group, office }: Subledger): string =>

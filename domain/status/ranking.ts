@@ -3,18 +3,17 @@ import { memoised } from '../memoised';
 import { fromMinor } from '../money';
 import { estimatorOf, floatOf, type Bounds } from '../valuation/estimate';
 import { floatingPlOf } from '../valuation/floating';
-import type { LegSums } from '../valuation/legs';
+import type { Leg } from '../records/legs';
 import type { Market } from '../valuation/Market';
 import { addValued, exactly, isPartial } from '../valuation/valued';
 import { convertFromSubledger, type Subledger } from '../scope/scope';
 
 /** What a figure of one account is made of: booked money, and the floating P/L of some legs. */
 export interface FigureParts {
-  id: string;
   number: number;
   subledger: Subledger;
   bookedMinor: number;
-  legs: LegSums[];
+  legs: Leg[];
 }
 
 interface Worth {
@@ -23,12 +22,12 @@ interface Worth {
   partial: boolean;
 }
 
-type Ranked = Worth & Pick<FigureParts, 'id' | 'number'>;
+type Ranked = Worth & Pick<FigureParts, 'number'>;
 
 function worthOf(
   subledger: Subledger,
   bookedMinor: number,
-  legs: LegSums[],
+  legs: Leg[],
   to: string,
   market: Market,
 ) {
@@ -57,12 +56,12 @@ export function rankAll(
     memoised((minor: number) => worthOf(subledger, minor, [], currency, market)),
   );
   return accounts
-    .map(({ id, number, subledger, bookedMinor, legs }) => {
+    .map(({ number, subledger, bookedMinor, legs }) => {
       const { value, partial } =
         legs.length > 0
           ? worthOf(subledger, bookedMinor, legs, currency, market)
           : worthOfSum(subledger)(bookedMinor);
-      return { id, number, value, partial };
+      return { number, value, partial };
     })
     .sort(byRank);
 }

@@ -1,8 +1,8 @@
 import { fromMinor } from '../money';
-import type { Funds } from '../records/directory';
 import { printTotals, sumConverted, type PrintedTotals } from '../reports/figures';
 import { floatingPlOf } from '../valuation/floating';
-import { countPositions, type Leg } from '../valuation/legs';
+import { countPositions } from '../valuation/legs';
+import type { Leg } from '../records/legs';
 import type { Market } from '../valuation/Market';
 import { exactly, sumValued, type Valued } from '../valuation/valued';
 import type { Subledger } from '../scope/scope';
@@ -13,9 +13,11 @@ export type MoneyFigure = (typeof MONEY_FIGURES)[number];
 export const FIGURES = [...MONEY_FIGURES, 'openPositions'] as const;
 export type FigureName = (typeof FIGURES)[number];
 
-/** A subledger's running totals, the dealers' share and the feed's together. */
-export interface SubledgerTotals extends Funds {
+/** A subledger's running totals, all its shares together. */
+export interface SubledgerTotals {
   subledger: Subledger;
+  balanceMinor: bigint;
+  creditMinor: bigint;
   accounts: number;
   legs: Leg[];
 }
@@ -32,11 +34,11 @@ export interface Totals extends PrintedTotals<MoneyFigure> {
 
 export function valueSubledger(
   totals: SubledgerTotals,
-  settledPlMinor: number,
+  settledPlMinor: bigint,
   market: Market,
 ): ValuedSubledger {
   const { currency } = totals.subledger.group;
-  const booked = (minor: number) => exactly(fromMinor(minor, currency));
+  const booked = (minor: bigint) => exactly(fromMinor(minor, currency));
   const balance = booked(totals.balanceMinor);
   const credit = booked(totals.creditMinor);
   const floatingPl = floatingPlOf(totals.legs, currency, market);

@@ -3,7 +3,7 @@ import { fundsText, netMinor } from '../ledger/funds';
 import { amountText, fromMinor } from '../money';
 import type { Account, Funds } from '../records/directory';
 import { floatingPlOf } from './floating';
-import { unpackLegs, type LegSums } from './legs';
+import { unpackLegs, type Leg } from '../records/legs';
 import { usedMarginOf, type MarginTerms } from './margin';
 import type { Market } from './Market';
 import { quotient } from './quotient';
@@ -47,7 +47,7 @@ export const valuationOf = (
 
 export function valuationWith(
   funds: Funds,
-  legs: readonly LegSums[],
+  legs: readonly Leg[],
   terms: MarginTerms,
   market: Market,
 ): Valuation {

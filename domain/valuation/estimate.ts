@@ -1,7 +1,7 @@
 import { memoised } from '../memoised';
 import { fromMinor } from '../money';
 import { floatingPlOf } from './floating';
-import type { LegSums } from './legs';
+import type { Leg } from '../records/legs';
 import { usedMarginOf, type MarginTerms } from './margin';
 import type { Market } from './Market';
 import { isPartial, type Valued } from './valued';
@@ -20,16 +20,18 @@ const SLACK = 1e-10;
 export const floatOf = (figure: Valued): number =>
   isPartial(figure) ? NaN : figure.known.toNumber();
 
+const NO_SUMS = { source: '', positions: 0, lots: '0', units: '0', cost: '0', accruedMinor: 0 };
+
 /** A figure is linear in a leg's units and cost, so valuing one of each gives their weights. */
-function boundsBy(value: (legs: LegSums[]) => Valued) {
-  const weigher = (side: LegSums['side']) =>
+function boundsBy(value: (legs: Leg[]) => Valued) {
+  const weigher = (side: Leg['side']) =>
     memoised((symbol: string) => ({
-      unit: floatOf(value([{ symbol, side, units: '1', cost: '0' }])),
-      cost: floatOf(value([{ symbol, side, units: '0', cost: '1' }])),
+      unit: floatOf(value([{ ...NO_SUMS, symbol, side, units: '1' }])),
+      cost: floatOf(value([{ ...NO_SUMS, symbol, side, cost: '1' }])),
     }));
   const weigh = { buy: weigher('buy'), sell: weigher('sell') };
 
-  return (legs: readonly LegSums[], start = 0): Bounds => {
+  return (legs: readonly Leg[], start = 0): Bounds => {
     let sum = start;
     let size = Math.abs(start);
     for (const leg of legs) {
@@ -50,7 +52,7 @@ export function estimatorOf(terms: MarginTerms, market: Market) {
   const marginOfBothSides = boundsBy((legs) => usedMarginOf(legs, terms, market));
   return {
     /** Booked money plus floating P/L. */
-    worth: (bookedMinor: number, legs: readonly LegSums[]) => floatingPl(legs, bookedMinor * minor),
-    mostMargin: (legs: readonly LegSums[]) => marginOfBothSides(legs).atMost,
+    worth: (bookedMinor: number, legs: readonly Leg[]) => floatingPl(legs, bookedMinor * minor),
+    mostMargin: (legs: readonly Leg[]) => marginOfBothSides(legs).atMost,
   };
 }

@@ -1,10 +1,10 @@
 import { decimal } from '../decimal';
-import type { LegSums } from './legs';
+import type { Leg } from '../records/legs';
 import type { Market } from './Market';
 import { addValued, sumValued, unknown, type Valued } from './valued';
 
 /** The floating P/L of some legs, in the currency of the account or group that holds them. */
-export function floatingPlOf(legs: readonly LegSums[], currency: string, market: Market): Valued {
+export function floatingPlOf(legs: readonly Leg[], currency: string, market: Market): Valued {
   const unpriced: Valued[] = [];
   // Summed per quote currency first, since dividing is what valuation spends its time on.
   const byQuoteCurrency = new Map<string, Valued>();

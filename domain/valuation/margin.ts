@@ -1,18 +1,13 @@
 import { decimal, sumDecimals } from '../decimal';
 import { groupBy } from '../lists';
 import type { Group } from '../records/directory';
-import type { LegSums } from './legs';
+import type { Leg } from '../records/legs';
 import type { Market } from './Market';
 import { sumValued, unknown, type Valued } from './valued';
 
 export type MarginTerms = Pick<Group, 'currency' | 'leverage' | 'hedging' | 'marginCallPct'>;
 
-function symbolMargin(
-  symbol: string,
-  sides: LegSums[],
-  terms: MarginTerms,
-  market: Market,
-): Valued {
+function symbolMargin(symbol: string, sides: Leg[], terms: MarginTerms, market: Market): Valued {
   const spec = market.spec(symbol);
   if (!spec) return unknown(symbol);
 
@@ -27,7 +22,7 @@ function symbolMargin(
   return { ...converted, known: converted.known.div(leverage) };
 }
 
-export function usedMarginOf(legs: readonly LegSums[], terms: MarginTerms, market: Market): Valued {
+export function usedMarginOf(legs: readonly Leg[], terms: MarginTerms, market: Market): Valued {
   const bySymbol = [...groupBy(legs, (leg) => leg.symbol)];
   return sumValued(bySymbol.map(([symbol, sides]) => symbolMargin(symbol, sides, terms, market)));
 }

@@ -3,14 +3,16 @@ import type { App } from 'firebase-admin/app';
 import { getAuth, type Auth } from 'firebase-admin/auth';
 import { getFirestore, type Firestore } from 'firebase-admin/firestore';
 import { instantOf, type Day, type Instant } from '@/domain/time';
+import type { RosterCache } from './rosters/read';
 
-/** All that the handlers take from outside. */
+/** All that the handlers take from outside, and what a warm function remembers. */
 export interface Server {
   db: Firestore;
   auth: Auth;
   timeZone: string;
   nowMs: () => number;
   dayOf: (time: Instant) => Day;
+  rosters: RosterCache;
 }
 
 /** Looking up an offset is slow, and a batch's ticks and events mostly share their minute. */
@@ -34,5 +36,6 @@ export function createServer(app: App, timeZone: string, nowMs = Date.now): Serv
     timeZone,
     nowMs,
     dayOf: dayCutter(timeZone),
+    rosters: new Map(),
   };
 }

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { seesOffice } from '@/domain/access';
 import { PAGE_SIZE } from '@/domain/limits';
-import type { LogEvent } from '@/domain/records/history';
+import type { Entry } from '@/domain/records/journal';
 import { cacheKey } from '@/lib/storage/cacheKey';
 import { MOST_COUNTED } from '@/lib/labels/format';
 import { placeOf, withinOffices, type Selection } from '@/lib/lists/selection';
@@ -18,7 +18,7 @@ type LogSelection = Selection<'logEvents'>;
 /** The first page, as it stood when the list stopped following the server. */
 interface Frozen {
   key: string;
-  rows: LogEvent[];
+  rows: Entry[];
 }
 
 /** The chosen chips, less any office that the dealer has since lost. */
@@ -102,7 +102,7 @@ export function useLog({ isPaused, isScrolled }: { isPaused: boolean; isScrolled
 
   const arrivals = useArrivals(selection, frozen);
   const older = useOlder(selection, frozen, isScrolled);
-  const reading: ListReading<LogEvent> = frozen
+  const reading: ListReading<Entry> = frozen
     ? {
         ...older,
         data: [...frozen.rows, ...(older.data ?? [])],

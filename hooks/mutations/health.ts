@@ -32,10 +32,10 @@ export function useVerification() {
   };
   useEffect(() => stop, []);
 
-  async function verify() {
+  async function verify(fromStart: boolean) {
     isWanted.current = true;
     setProgress(null);
-    let sum = await call('verifyBooks', {});
+    let sum = await call('verifyBooks', { fromStart });
     setProgress(sum);
     while (sum.next && isWanted.current) {
       const page = await call('verifyBooks', { cursor: sum.next });
@@ -44,5 +44,11 @@ export function useVerification() {
     }
   }
 
-  return { start: () => run(verify), stop, isBusy, error, progress };
+  return {
+    start: (fromStart: boolean) => run(() => verify(fromStart)),
+    stop,
+    isBusy,
+    error,
+    progress,
+  };
 }

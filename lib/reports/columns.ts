@@ -1,5 +1,7 @@
 import { recordOf } from '@/domain/lists';
-import { LOG_TYPES, SIDES, type LogType, type Side } from '@/domain/records/history';
+import type { MoneyFlow } from '@/domain/records/history';
+import type { EntryType } from '@/domain/records/journal';
+import { SIDES, type Side } from '@/domain/records/legs';
 import { t } from '@/i18n';
 
 /** Every column of every report, and what it holds. A `gain` is money that shows its sign. */
@@ -33,13 +35,17 @@ const KINDS = {
   credit: 'money',
   equity: 'money',
   openingBalance: 'money',
+  broughtIn: 'money',
   deposit: 'money',
   withdrawal: 'money',
   adjustment: 'money',
+  transfers: 'money',
+  charges: 'money',
   movedBalance: 'money',
   balanceRounding: 'money',
   closingBalance: 'money',
   openingCredit: 'money',
+  broughtInCredit: 'money',
   credit_in: 'money',
   credit_out: 'money',
   movedCredit: 'money',
@@ -56,8 +62,8 @@ export type ColumnKey = keyof typeof KINDS;
 
 /** A cell that is absent is blank, and one that is null is "n/a". */
 export type Cells = Partial<Record<ColumnKey, string | number | null>> & {
-  type?: LogType;
-  countsAs?: LogType;
+  type?: EntryType;
+  countsAs?: MoneyFlow;
   side?: Side;
   currency?: string;
   accountId?: string;
@@ -74,7 +80,7 @@ export const columnLabel = (key: ColumnKey, currency = ''): string =>
   t(`reports.column.${key}`, { currency });
 
 // Looked up once, since an export words them on each of its rows.
-const ENTRY_WORDS = recordOf(LOG_TYPES, (type) => t(`terms.entry.${type}`));
+const ENTRY_WORDS = t('terms.entry', { returnObjects: true });
 const SIDE_WORDS = recordOf(SIDES, (side) => t(`terms.side.${side}`));
 const NO_DEALER = t('terms.tradingSystem');
 

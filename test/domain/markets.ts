@@ -14,7 +14,7 @@ export function marketOf(prices = {}, ...specs) {
 }
 
 export const leg = ({ symbol, contractSize }, side, volume, openPrice) =>
-  legOf({ symbol, contractSize, side, volume, openPrice });
+  legOf({ source: 'live-1', symbol, contractSize, side, volume, openPrice });
 
 export const accountState = (fields = {}) => ({
   currency: 'USD',

@@ -3,7 +3,8 @@ import { describe, expect, test } from 'vitest';
 import { decimal, sumDecimals } from '@/domain/decimal';
 import { totalsOf, valueSubledger } from '@/domain/status/totals';
 import { floatingPlOf } from '@/domain/valuation/floating';
-import { addLegs, negateLeg, packLegs } from '@/domain/valuation/legs';
+import { negateLeg, sumLegs } from '@/domain/valuation/legs';
+import { packLegs } from '@/domain/records/legs';
 import { usedMarginOf } from '@/domain/valuation/margin';
 import { figuresOf, marginStateOf, valuationOf } from '@/domain/valuation/account';
 import { cfd, forex } from '../support/symbols';
@@ -52,13 +53,13 @@ test('summed legs give the P/L of their positions one by one, and close to nothi
   const [bid, ask] = ['1.10500', '1.10512'];
   const property = fc.property(trades, (positions) => {
     const legs = positions.map((position) => leg(EURUSD, ...position));
-    const summed = addLegs([], legs);
+    const summed = sumLegs(legs);
     const each = positions.map(([side, lots, open]) =>
       (side === 'buy' ? decimal(bid).minus(open) : decimal(open).minus(ask)).times(lots).times(1e5),
     );
     const { known } = floatingPlOf(summed, 'USD', marketOf({ EURUSD: [bid, ask] }));
     expect(known.toFixed()).toBe(sumDecimals(each).toFixed());
-    expect(addLegs(summed, legs.map(negateLeg))).toEqual([]);
+    expect(sumLegs([...summed, ...legs.map(negateLeg)])).toEqual([]);
   });
   fc.assert(property, { seed: 1 });
 });

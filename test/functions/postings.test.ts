@@ -45,7 +45,7 @@ describe.concurrent('a posting', () => {
         reversesId: null,
       },
     ]);
-    expect(await brokerage.list('logEvents')).toMatchObject([
+    expect(await brokerage.list('logEvents', { kind: 'money' })).toMatchObject([
       { ...stamp, kind: 'money', refId: id },
     ]);
   });
@@ -114,7 +114,7 @@ describe.concurrent('a posting', () => {
     ] as const) {
       expect(await reasonOf(person.post(account, type, amount, rest))).toBe(reason);
     }
-    expect(await brokerage.list('logEvents')).toHaveLength(1);
+    expect(await brokerage.list('logEvents', { kind: 'money' })).toHaveLength(1);
   });
 
   test('cannot overdraw by racing another', async ({ brokerage }) => {

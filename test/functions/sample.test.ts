@@ -5,7 +5,7 @@ import logins from '@/dev/logins.json';
 import { seedSample } from '@/dev/sample/seed';
 import { connectServer } from '@/dev/stack/server';
 import { unique } from '@/domain/lists';
-import { LOG_TYPES } from '@/domain/records/history';
+import { LOG_TYPES } from '@/domain/records/journal';
 import { marginStateOf, valuationOf } from '@/domain/valuation/account';
 import { readMarket } from '@/functions/src/market/read';
 import { Reader } from '@/functions/src/database/Reader';

@@ -1,4 +1,4 @@
-import { EVENTS_PER_TRANSACTION } from '@/functions/src/feed/sequence';
+import { EVENTS_PER_COMMIT } from '@/functions/src/feed/sequence';
 import { cfd } from '../support/symbols';
 import { post, reverse } from './moneyOperations';
 import { moveAccount } from './recordOperations';
@@ -21,7 +21,7 @@ function leaveGap(branch) {
 
 /** A batch of more than one transaction, of which the server finishes only the first. */
 export async function failInMidBatch(branch) {
-  for (let count = 0; count < EVENTS_PER_TRANSACTION + 10; count++)
+  for (let count = 0; count < EVENTS_PER_COMMIT + 10; count++)
     branch.system.moveMoney(anyAccount(branch));
   const afterCommit = branch.dice.oneIn(2);
   await branch.sync({}, { transaction: afterCommit ? 2 : 3, afterCommit });

@@ -1,8 +1,9 @@
 import { decimal } from '@/domain/decimal';
-import { afterMoney, afterTrade, EMPTY_BOOKS } from '@/domain/ledger/mismatch';
+import { BEFORE_ANY_ENTRY } from '@/domain/ledger/effects';
 import { amountText, toMinor } from '@/domain/money';
 import { findAtRisk } from '@/domain/risk/watch';
-import { legOf, unpackLegs } from '@/domain/valuation/legs';
+import { addToPacked, legOf } from '@/domain/valuation/legs';
+import { unpackLegs } from '@/domain/records/legs';
 import { Market } from '@/domain/valuation/Market';
 import { equityOf, marginStateOf, valuationOf } from '@/domain/valuation/account';
 import { seededRandom } from '../bench/book/random';
@@ -41,13 +42,25 @@ export function riskModel(symbols) {
       groups[id] = { ...groups[id], ...terms };
     },
     addAccount: (groupId) =>
-      accounts.push({ ...EMPTY_BOOKS, id: accounts.length, number: accounts.length, groupId }) - 1,
+      accounts.push({
+        ...BEFORE_ANY_ENTRY,
+        id: accounts.length,
+        number: accounts.length,
+        groupId,
+      }) - 1,
     post: (id, balanceMinor) =>
-      change(id, afterMoney(accounts[id], { balanceMinor, creditMinor: 0 })),
+      change(id, { balanceMinor: accounts[id].balanceMinor + balanceMinor }),
     open(id, symbol, side, volume, price) {
       const { contractSize } = specs.get(symbol);
-      const leg = legOf({ symbol, side, volume, contractSize, openPrice: price.toFixed(10) });
-      change(id, afterTrade(accounts[id], leg));
+      const leg = legOf({
+        source: 'live-1',
+        symbol,
+        side,
+        volume,
+        contractSize,
+        openPrice: price.toFixed(10),
+      });
+      change(id, { legs: addToPacked(accounts[id].legs, leg) });
     },
     /** Posts what brings the account to about this margin level, if it can be valued. */
     fundTo(id, levelPct) {

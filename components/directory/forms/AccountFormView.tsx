@@ -54,7 +54,7 @@ function AccountForm({ title, record, start, onDeleted }: Props) {
   const locked = record && lockedAccountFields(record);
   const lockOf = (name: NonNullable<typeof locked>[number]) =>
     form.lockedBecause(locked, name, t('directory.accounts.locked'));
-  const attachesWithHistory = record?.source === null && record.lastSeq > 0 && values.source !== '';
+  const attachesWithHistory = record?.source === null && record.hasHistory && values.source !== '';
 
   return (
     <RecordFormScreen

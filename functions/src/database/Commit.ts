@@ -1,30 +1,25 @@
 import type { DocumentData, Transaction } from 'firebase-admin/firestore';
 import type { CollectionName, Collections } from '@/domain/records/collections';
 import type { Server } from '../server';
-import { gather, toFieldValues, type Amendments } from './increments';
+import { toFieldValues, withIncrements, type Increments } from './increments';
 import { Reader } from './Reader';
 
-export type Write =
-  | { kind: 'put' | 'patch'; data: DocumentData }
-  | { kind: 'amend'; data: DocumentData; changes: Amendments }
+type Write =
+  | { kind: 'create' | 'put' | 'patch'; data: DocumentData }
+  | { kind: 'add'; data: DocumentData; increments: Increments }
   | { kind: 'remove'; data?: undefined };
-
-/** What an amendment makes of a document is known only once it is stored. */
-export function afterWrite(stored: DocumentData | undefined, write: Write | undefined) {
-  if (!write || write.kind === 'amend') return stored;
-  return write.kind === 'patch' ? { ...stored, ...write.data } : write.data;
-}
 
 const MAX_ATTEMPTS = 12;
 
 /**
- * One transaction. Its writes wait until the end, so reads may follow them, `get` sees them
- * (queries do not), and a document is written once however often it changed.
+ * One database transaction. Its writes wait until the end, so reads may follow them, `get` sees
+ * them (queries do not), and a document is written once however often it changed.
  */
 export class Commit extends Reader {
   /** For what the feed writes all the time: reading it under lock would make the two wait in turn. */
   readonly unlocked = new Reader(this.server);
-  protected readonly writes = new Map<string, Write>();
+  private readonly writes = new Map<string, Write>();
+  private readonly replaced: [path: string, earlier: Write | undefined][] = [];
 
   static run<Result>(server: Server, body: (commit: Commit) => Promise<Result>): Promise<Result> {
     const attempt = async (transaction: Transaction) => {
@@ -38,13 +33,20 @@ export class Commit extends Reader {
 
   override async get<Name extends CollectionName>(name: Name, id: string) {
     const write = this.writes.get(`${name}/${id}`);
-    const isWhole = write?.kind === 'put' || write?.kind === 'remove';
-    const data = isWhole ? write.data : afterWrite(await super.get(name, id), write);
-    return data as Collections[Name] | undefined;
+    if (!write) return super.get(name, id);
+    const isPart = write.kind === 'patch' || write.kind === 'add';
+    const data = isPart ? { ...(await super.get(name, id)), ...write.data } : write.data;
+    const sum = write.kind === 'add' ? withIncrements(data, write.increments) : data;
+    return sum as Collections[Name] | undefined;
+  }
+
+  /** The commit fails if the document exists. */
+  create<Name extends CollectionName>(name: Name, id: string, data: Collections[Name]): void {
+    this.write(`${name}/${id}`, () => ({ kind: 'create', data }));
   }
 
   put<Name extends CollectionName>(name: Name, id: string, data: Collections[Name]): void {
-    this.writes.set(`${name}/${id}`, { kind: 'put', data });
+    this.write(`${name}/${id}`, () => ({ kind: 'put', data }));
   }
 
   patch<Name extends CollectionName>(
@@ -52,37 +54,60 @@ export class Commit extends Reader {
     id: string,
     changes: Partial<Collections[Name]>,
   ): void {
-    const earlier = this.writes.get(`${name}/${id}`);
-    const kind = earlier?.kind === 'put' ? 'put' : 'patch';
-    this.writes.set(`${name}/${id}`, { kind, data: { ...earlier?.data, ...changes } });
+    this.write(`${name}/${id}`, (earlier) => ({
+      kind: earlier?.kind === 'put' ? 'put' : 'patch',
+      data: { ...earlier?.data, ...changes },
+    }));
   }
 
   /** Writes without reading, so that concurrent writers never conflict. `data` is set as it is. */
-  amend<Name extends CollectionName>(
+  add<Name extends CollectionName>(
     name: Name,
     id: string,
     data: Partial<Collections[Name]>,
-    changes: Amendments,
+    more: Increments,
   ): void {
-    const earlier = this.writes.get(`${name}/${id}`);
-    const sum = gather(earlier?.kind === 'amend' ? earlier.changes : {}, changes);
-    this.writes.set(`${name}/${id}`, { kind: 'amend', data, changes: sum });
+    this.write(`${name}/${id}`, (earlier) => ({
+      kind: 'add',
+      data,
+      increments: withIncrements(earlier?.kind === 'add' ? earlier.increments : {}, more),
+    }));
   }
 
   remove(name: CollectionName, id: string): void {
-    this.writes.set(`${name}/${id}`, { kind: 'remove' });
+    this.write(`${name}/${id}`, () => ({ kind: 'remove' }));
   }
 
-  protected flush(transaction: Transaction): void {
-    for (const [path, write] of this.writes) this.send(transaction, path, write);
+  /** If `part` throws, its writes are taken back and the commit can go on. Run one at a time. */
+  async wholly<Result>(part: () => Promise<Result>): Promise<Result> {
+    const start = this.replaced.length;
+    try {
+      return await part();
+    } catch (error) {
+      for (const [path, earlier] of this.replaced.splice(start).reverse()) {
+        if (earlier) this.writes.set(path, earlier);
+        else this.writes.delete(path);
+      }
+      throw error;
+    }
   }
 
-  protected send(transaction: Transaction, path: string, write: Write): void {
-    const ref = this.server.db.doc(path);
-    if (write.kind === 'remove') transaction.delete(ref);
-    else if (write.kind === 'amend')
-      transaction.set(ref, { ...write.data, ...toFieldValues(write.changes) }, { merge: true });
-    else if (write.kind === 'patch') transaction.update(ref, write.data);
-    else transaction.set(ref, write.data);
+  private write(path: string, after: (earlier: Write | undefined) => Write): void {
+    const earlier = this.writes.get(path);
+    this.writes.set(path, after(earlier));
+    this.replaced.push([path, earlier]);
+  }
+
+  private flush(transaction: Transaction): void {
+    for (const [path, write] of this.writes) {
+      const ref = this.server.db.doc(path);
+      if (write.kind === 'remove') transaction.delete(ref);
+      else if (write.kind === 'add') {
+        const fields = { ...write.data, ...toFieldValues(write.increments) };
+        transaction.set(ref, fields, { merge: true });
+      } else if (write.kind === 'patch') transaction.update(ref, write.data);
+      else if (write.kind === 'create') transaction.create(ref, write.data);
+      else transaction.set(ref, write.data);
+    }
   }
 }

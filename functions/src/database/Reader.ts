@@ -1,11 +1,11 @@
 import DataLoader from 'dataloader';
-import type {
-  CollectionReference,
-  DocumentData,
-  DocumentSnapshot,
-  Query,
-  ReadOptions,
-  Transaction,
+import {
+  FieldPath,
+  type CollectionReference,
+  type DocumentData,
+  type Query,
+  type ReadOptions,
+  type Transaction,
 } from 'firebase-admin/firestore';
 import { QUERY_COMBINATIONS } from '@/domain/limits';
 import { chunk, isPresent } from '@/domain/lists';
@@ -22,7 +22,7 @@ export class Reader {
 
   constructor(
     readonly server: Server,
-    protected readonly transaction?: Transaction,
+    private readonly transaction?: Transaction,
     private fixedNowMs?: number,
   ) {}
 
@@ -31,12 +31,8 @@ export class Reader {
       const { db } = this.server;
       const refs = paths.map((path) => db.doc(path));
       const snapshots = await (this.transaction ?? db).getAll(...refs, options);
-      return snapshots.map((snapshot) => this.dataOf(snapshot));
+      return snapshots.map((snapshot) => snapshot.data());
     });
-  }
-
-  protected dataOf(snapshot: DocumentSnapshot): DocumentData | undefined {
-    return snapshot.data();
   }
 
   /** Fixed at first use. In a transaction that is after its locks are held, so times follow commits. */
@@ -62,7 +58,7 @@ export class Reader {
 
   /**
    * From here on, `get` gives only the ledger's fields of the account, a fraction of its bytes.
-   * Only for commit that patches accounts and never puts one back whole.
+   * Only for a commit that patches accounts and never puts one back whole.
    */
   async preloadAccount(id: string): Promise<void> {
     const path = `accounts/${id}`;
@@ -82,13 +78,19 @@ export class Reader {
     return (await Promise.all(ids.map((id) => this.get(name, id)))).filter(isPresent);
   }
 
-  /** With each document's version, for a later write that must find it unchanged. */
-  async snapshots<Row>(query: Query<Row>) {
+  private async snapshots<Row>(query: Query<Row>) {
     return (await (this.transaction?.get(query) ?? query.get())).docs;
   }
 
   async list<Row>(query: Query<Row>): Promise<Row[]> {
     return (await this.snapshots(query)).map((document) => document.data());
+  }
+
+  /** The ids of a query's first documents after one, or from the start. */
+  async idsAfter(query: Query<unknown>, afterId: string, most: number): Promise<string[]> {
+    const inOrder = query.orderBy(FieldPath.documentId()).select().limit(most);
+    const found = await this.snapshots(afterId ? inOrder.startAfter(afterId) : inOrder);
+    return found.map(({ id }) => id);
   }
 
   /** `field in values` for any number of values. Order and limit hold within each part. */

@@ -1,19 +1,24 @@
-import { EMPTY_BOOKS } from '@/domain/ledger/mismatch';
+import { BEFORE_ANY_ENTRY } from '@/domain/ledger/effects';
 import type { Account, Searchable } from '@/domain/records/directory';
 
-type UnusedByLedger = keyof Searchable | 'clientId' | 'clientName' | 'createdAt' | 'updatedAt';
+type UnusedByLedger = keyof Searchable | 'createdAt' | 'updatedAt';
 
 /** A read can only name the fields that it wants. The type keeps this list complete. */
 export const ACCOUNT_FIELDS = Object.keys({
-  ...EMPTY_BOOKS,
+  ...BEFORE_ANY_ENTRY,
   id: true,
   number: true,
+  clientId: true,
+  clientName: true,
   groupId: true,
   officeId: true,
-  bookId: true,
+  rosterPage: true,
   currency: true,
   type: true,
   status: true,
   source: true,
   login: true,
+  heldEvents: true,
+  undelivered: true,
+  mismatch: true,
 } satisfies Record<Exclude<keyof Account, UnusedByLedger>, unknown>);

@@ -10,3 +10,7 @@ export const derivedId = (...parts: unknown[]): string =>
   v5(Buffer.from(JSON.stringify(parts)), NAMESPACE);
 
 export const reversalIdOf = (transactionId: string): string => derivedId('reversal', transactionId);
+
+/** An account's entries are found by their numbers, with no query, and none can be written twice. */
+export const entryIdOf = (accountId: string, accountSeq: number): string =>
+  derivedId('entry', accountId, accountSeq);

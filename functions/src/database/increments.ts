@@ -1,33 +1,39 @@
 import { FieldValue, type DocumentData } from 'firebase-admin/firestore';
-import { addMinor } from '@/domain/money';
+import { Refusal } from '@/domain/refusal';
 
-/** Changes to a document's fields, at any depth: a number is added, a text replaces, null removes. */
-export interface Amendments {
-  [field: string]: number | string | null | Amendments;
+/** Changes to a document's fields, at any depth: a number is added, and a text replaces. */
+export interface Increments {
+  [field: string]: number | string | undefined | Increments;
 }
 
-const isNested = (change: Amendments[string] | undefined): change is Amendments =>
-  typeof change === 'object' && change !== null;
+/** What is left of the safe integers is room for the small amounts that are added unread. */
+const LARGEST_SUM = 8e15;
 
-/** Changes `sum` in place, and gives it. */
-export function gather(sum: Amendments, changes: Amendments): Amendments {
-  for (const [field, change] of Object.entries(changes)) {
+/** Gives a copy. Refuses with `too-large`. */
+export function withIncrements(fields: DocumentData | undefined, increments: Increments) {
+  const sum: Increments = { ...fields };
+  for (const [field, change] of Object.entries(increments)) {
     const earlier = sum[field];
-    if (isNested(change)) sum[field] = gather(isNested(earlier) ? earlier : {}, change);
-    else if (typeof change !== 'number') sum[field] = change;
-    else sum[field] = addMinor(typeof earlier === 'number' ? earlier : 0, change);
+    if (typeof change === 'string') sum[field] = change;
+    else if (typeof change === 'object') {
+      const nested = withIncrements(typeof earlier === 'object' ? earlier : {}, change);
+      // Firestore would put an empty map in the place of the stored one.
+      if (earlier ?? Object.keys(nested).length > 0) sum[field] = nested;
+    } else if (change) {
+      const total = change + (typeof earlier === 'number' ? earlier : 0);
+      if (Math.abs(total) > LARGEST_SUM) throw new Refusal('too-large');
+      sum[field] = total;
+    }
   }
   return sum;
 }
 
-function toFieldValue(change: Amendments[string]) {
-  if (isNested(change)) return toFieldValues(change);
-  return typeof change === 'number'
-    ? FieldValue.increment(change)
-    : (change ?? FieldValue.delete());
+function toFieldValue(change: Increments[string]) {
+  if (typeof change === 'object') return toFieldValues(change);
+  return typeof change === 'number' ? FieldValue.increment(change) : change;
 }
 
-export const toFieldValues = (changes: Amendments): DocumentData =>
+export const toFieldValues = (increments: Increments): DocumentData =>
   Object.fromEntries(
-    Object.entries(changes).map(([field, change]) => [field, toFieldValue(change)]),
+    Object.entries(increments).map(([field, change]) => [field, toFieldValue(change)]),
   );

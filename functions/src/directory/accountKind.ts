@@ -2,7 +2,7 @@ import { LIMITS } from '@/domain/limits';
 import type { Account, AccountRef } from '@/domain/records/directory';
 import { fieldRefusal } from '@/domain/refusal';
 import { searchableClient } from '@/domain/search/tokens';
-import { changeBook } from '../ledger/membership';
+import { bookMembership } from '../ledger/membership';
 import { readdressDeliveries } from '../outbox/queue';
 import { uniqueKey, type Claim } from '../database/uniqueKeys';
 import type { Commit } from '../database/Commit';
@@ -44,9 +44,9 @@ export const ACCOUNTS: RecordKind<'accounts'> = {
   },
 
   async propagate(commit, before, after) {
-    await changeBook(commit, before, after);
     if (before) await relist(commit, before, []);
     if (!after) return;
+    await bookMembership(commit, before, after);
 
     await relist(commit, after, [{ id: after.id, number: after.number, login: after.login }]);
     const group = await commit.require('groups', after.groupId);

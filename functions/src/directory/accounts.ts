@@ -1,15 +1,17 @@
 import { requireOffice } from '@/domain/access';
 import type { ParsedInput } from '@/domain/calls';
-import { EMPTY_BOOKS } from '@/domain/ledger/mismatch';
+import { BEFORE_ANY_ENTRY } from '@/domain/ledger/effects';
+import { NO_FUNDS } from '@/domain/ledger/funds';
 import { holdsNothing, lockedAccountFields, requireUnchanged } from '@/domain/locks';
-import { FIRST_ACCOUNT_NUMBER, fullName } from '@/domain/records/directory';
-import { subledgerIdOf } from '@/domain/records/totals';
+import { fullName } from '@/domain/records/directory';
 import { fieldRefusal, mustExist, Refusal } from '@/domain/refusal';
 import { searchableAccount } from '@/domain/search/tokens';
 import type { CallContext, Handler } from '../calls/context';
 import type { Commit } from '../database/Commit';
+import { bookDeletion } from '../ledger/membership';
 import { ACCOUNTS } from './accountKind';
-import { deleteRecord, saveRecord } from './save';
+import { takeAccountNumber, takeRosterPage } from './numbering';
+import { deleteRecord, saveRecord, type Content } from './save';
 
 type AccountInput = ParsedInput<'createAccount'>;
 
@@ -30,8 +32,20 @@ async function placementOf(commit: Commit, input: AccountInput, number: number) 
     clientName: fullName(client),
     officeId: group.officeId,
     currency: group.currency,
-    bookId: subledgerIdOf(group.id, input.type),
     ...searchableAccount(client, { ...input, number }),
+  };
+}
+
+async function newAccount(commit: Commit, input: AccountInput): Promise<Content<'accounts'>> {
+  const placement = await placementOf(commit, input, await takeAccountNumber(commit));
+  return {
+    ...BEFORE_ANY_ENTRY,
+    ...placement,
+    rosterPage: await takeRosterPage(commit, placement.officeId),
+    status: 'active',
+    heldEvents: 0,
+    undelivered: NO_FUNDS,
+    mismatch: null,
   };
 }
 
@@ -39,17 +53,8 @@ export const createAccount: Handler<'createAccount'> = (context, input) =>
   saveRecord<'accounts', { number: number }>(context, ACCOUNTS, input, {
     authorise: authoriseOwners(context, input),
     async decide(commit) {
-      const counter = await commit.get('counters', 'accounts');
-      const number = (counter?.last ?? FIRST_ACCOUNT_NUMBER - 1) + 1;
-      commit.put('counters', 'accounts', { last: number });
-      return {
-        content: {
-          ...EMPTY_BOOKS,
-          ...(await placementOf(commit, input, number)),
-          status: 'active',
-        },
-        number,
-      };
+      const content = await newAccount(commit, input);
+      return { content, number: content.number };
     },
   });
 
@@ -80,4 +85,5 @@ export const deleteAccount: Handler<'deleteAccount'> = (context, { id }) =>
     const anyPosition = commit.collection('positions').where('accountId', '==', id).limit(1);
     if (!holdsNothing(account) || (await commit.unlocked.list(anyPosition)).length > 0)
       throw new Refusal('account-not-empty');
+    await bookDeletion(commit, id);
   });

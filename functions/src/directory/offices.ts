@@ -47,6 +47,7 @@ export const saveOffice: Handler<'saveOffice'> = (context, input) =>
         baseCurrency,
         approvalAbove: to,
         groupIds: before?.groupIds ?? [],
+        sources: before?.sources ?? { live: [], demo: [] },
         ...searchable(`${code} ${name}`, [name]),
       };
       if (from === null || (to !== null && decimal(to).lte(from))) return { content };

@@ -57,7 +57,6 @@ const close: Applier<'close'> = async (commit, { source }, event, account) => {
   if (isAbsurd(settledPlMinor)) return 'invalid-amount';
   await bookClose(
     commit,
-    account,
     position,
     { volume, closePrice: event.price, settledPlMinor, closedAt: event.time },
     event.seq,
@@ -75,9 +74,11 @@ const money: Applier<'money'> = async (commit, { source }, event, account) => {
     dealerEmail: null,
     approverEmail: null,
     source,
-    createdAt: event.time,
   };
-  await bookMoney(commit, account, order, origin, event.seq);
+  await bookMoney(commit, account.id, order, origin, {
+    occurredAt: event.time,
+    ordinal: event.seq,
+  });
 };
 
 const compare: Applier<'balance'> = async (commit, { source }, event, account) => {
@@ -143,7 +144,7 @@ export async function applyEvent(
   // A server whose clock runs ahead must not book into a day that has not begun.
   const timely = event.time > commit.now ? { ...event, time: commit.now } : event;
   try {
-    const reason = await dispatch(commit, context, timely, account);
+    const reason = await commit.wholly(() => dispatch(commit, context, timely, account));
     return reason ? { reason, account } : null;
   } catch (error) {
     if (error instanceof Refusal) return { reason: 'invalid-amount', account };

@@ -11,7 +11,7 @@ async function count(
   { officeId, accountId }: HeldEvent,
   change: 1 | -1,
 ): Promise<void> {
-  commit.amend('counters', 'heldEvents', {}, { [officeId ?? UNKNOWN_OFFICE]: change });
+  commit.add('counters', 'heldEvents', {}, { [officeId ?? UNKNOWN_OFFICE]: change });
   const account = accountId && (await commit.get('accounts', accountId));
   if (account) commit.patch('accounts', account.id, { heldEvents: account.heldEvents + change });
 }

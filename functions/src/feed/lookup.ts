@@ -5,6 +5,7 @@ import { readAffected } from '../outbox/queue';
 import { derivedId } from '../database/ids';
 import { accountIdOf, uniqueKey } from '../database/uniqueKeys';
 import type { Commit } from '../database/Commit';
+import { readLegTotals } from '../totals/legs';
 
 export interface Sender {
   source: string;
@@ -51,7 +52,13 @@ export async function prefetch(commit: Commit, sender: Sender, events: FeedEvent
       event.kind === 'open' && commit.get('positions', positionIdOf(sender.source, event.position)),
     ]);
     if (delivery) await readAffected(commit, delivery);
-    else if (account && event.kind !== 'balance') await commit.get('feedTotals', account.bookId);
+    if (!account || event.kind === 'ack' || event.kind === 'balance') return;
+    const { id: accountId, officeId, groupId } = account;
+    const trade = { ...sender, accountId, officeId, groupId, day: commit.server.dayOf(event.time) };
+    await Promise.all([
+      commit.get('offices', officeId),
+      event.kind !== 'money' && readLegTotals(commit, trade),
+    ]);
   });
   await Promise.all(loads);
 }

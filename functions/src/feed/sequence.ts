@@ -1,18 +1,15 @@
 import { GrpcStatus } from 'firebase-admin/firestore';
-import { LIMITS } from '@/domain/limits';
-import { chunk } from '@/domain/lists';
 import { sourceIdOf } from '@/domain/records/market';
 import type { FeedEvent, Hold } from '@/domain/schemas/feed';
 import type { Server } from '../server';
 import { failedWith } from '../database/failedWith';
-import { runInTurn } from '../store/runInTurn';
-import type { Commit } from '../database/Commit';
+import { Commit } from '../database/Commit';
 import { applyEvent, type EventContext } from './events';
 import { holdEvent } from './held';
 import { prefetch } from './lookup';
 
-/** Enough to share the writes of the totals, and few enough for a full batch's commits to overlap. */
-export const EVENTS_PER_TRANSACTION = Math.ceil(LIMITS.batchEvents / 3);
+/** One commit may add to 500 fields of a document, and a settled roster has a field an account. */
+export const EVENTS_PER_COMMIT = 500;
 
 interface Progress {
   nextSeq: number;
@@ -56,22 +53,19 @@ export async function applyEvents(
   nextSeq: number,
 ): Promise<Progress> {
   let progress: Progress = { nextSeq, held: [], hasGap: false };
-  for (let size = EVENTS_PER_TRANSACTION; ; size = Math.ceil(size / 3)) {
-    const unseen = events
-      .filter(({ seq }) => seq >= progress.nextSeq)
-      .sort((a, b) => a.seq - b.seq);
-    const turns = chunk(unseen, size).map(
-      (some) => (commit: Commit) => applyTogether(commit, context, some),
-    );
+  let size = EVENTS_PER_COMMIT;
+  let unseen = [...events].sort((a, b) => a.seq - b.seq);
+  for (;;) {
+    unseen = unseen.filter(({ seq }) => seq >= progress.nextSeq);
+    if (unseen.length === 0 || progress.hasGap) return progress;
+    const some = unseen.slice(0, size);
     try {
-      for await (const turn of runInTurn(server, turns)) {
-        progress = { ...turn, held: [...progress.held, ...turn.held] };
-        if (turn.hasGap) break;
-      }
-      return progress;
+      const part = await Commit.run(server, (commit) => applyTogether(commit, context, some));
+      progress = { ...part, held: [...progress.held, ...part.held] };
     } catch (error) {
-      // This is how Firestore refuses a transaction past 10 MiB, which a resent batch would be too.
+      // This is how Firestore refuses a commit past 10 MiB, which a resent batch would be too.
       if (size === 1 || !failedWith(error, GrpcStatus.INVALID_ARGUMENT)) throw error;
+      size = Math.ceil(size / 3);
     }
   }
 }

@@ -1,66 +1,111 @@
-import { afterMoney, afterTrade } from '@/domain/ledger/mismatch';
-import type { Flows } from '@/domain/ledger/flows';
-import { isEmpty } from '@/domain/ledger/funds';
+import { netMinor, NO_FUNDS } from '@/domain/ledger/funds';
 import { minorText } from '@/domain/money';
-import type { Account, Funds } from '@/domain/records/directory';
-import type { AccountStamp, LogEvent } from '@/domain/records/history';
-import { subledgerKeyOf, type Writer } from '@/domain/records/totals';
-import type { Leg } from '@/domain/valuation/legs';
-import { putOnRoster } from '../rosters/write';
-import { newId } from '../database/ids';
+import type { Account } from '@/domain/records/directory';
+import type { AccountStamp } from '@/domain/records/history';
+import { LOG_TYPES, type Entry } from '@/domain/records/journal';
+import { packLegs, type Leg } from '@/domain/records/legs';
+import { mustExist } from '@/domain/refusal';
 import type { Commit } from '../database/Commit';
-import { addToDayTotals, addToDeskTotals, addToFeedTotals } from './totals';
+import { entryIdOf } from '../database/ids';
+import { applyEntry } from '../totals/applyEntry';
+import { sealOf } from './seal';
 
-type LogLine = Omit<LogEvent, keyof AccountStamp | 'id' | 'createdAt' | 'summary'>;
+type WorkedOut =
+  | keyof AccountStamp
+  | 'id'
+  | 'legs'
+  | 'amountMinor'
+  | 'movesMoney'
+  | 'clientName'
+  | 'rosterPage'
+  | 'summary'
+  | 'seal';
 
-interface Booking {
-  writer: Writer;
-  change: Funds;
-  leg?: Leg;
-  /** Counts on the day that the log line says it occurred. */
-  flows?: Partial<Flows>;
-  log: LogLine;
+/** What happened. With no `occurredAt` it happens now, and with no `change` it moves no money. */
+export type Booking = Pick<Entry, 'accountId' | 'kind' | 'type'> &
+  Partial<Omit<Entry, WorkedOut>> & { legs?: Leg[] };
+
+/** An entry counts in the group that held the account when it happened, or else in its first. */
+function subledgerOf(account: Account, { type, occurredAt, movesSince }: Booking) {
+  if (type === 'joined') return { groupId: account.groupId, accountType: account.type };
+  const later = account.stays.slice(1).filter(({ since }) => occurredAt && since > occurredAt);
+  const moves = movesSince ?? later.length;
+  const { groupId, accountType } = mustExist(account.stays.at(-1 - moves));
+  return { groupId, accountType, ...(moves > 0 && { movesSince: moves }) };
 }
 
-function summaryOf({ type, trade, amountMinor }: LogLine, currency: string): string {
+function summaryOf({ type, trade, change }: Booking, currency: string): string {
   const deal = trade ? ` ${trade.side} ${trade.volume} ${trade.symbol} @ ${trade.price}` : '';
-  const amount = amountMinor === null ? '' : ` ${minorText(amountMinor, currency)} ${currency}`;
+  const amount = change ? ` ${minorText(netMinor(change), currency)} ${currency}` : '';
   return `${type}${deal}${amount}`;
 }
 
-/**
- * The one path by which anything is booked: the account and its line on the roster, the totals
- * and the log move together. What can be refused is worked out before anything is written.
- */
-export async function book(
-  commit: Commit,
-  account: Account,
-  booking: Booking,
-): Promise<AccountStamp> {
-  const { writer, change, leg, flows, log } = booking;
+function entryOf(commit: Commit, account: Account, booking: Booking): Entry {
+  const { change, legs = [], occurredAt = commit.now, createdAt = commit.now, ...facts } = booking;
+  const { officeId, currency, clientName, rosterPage } = account;
   const accountSeq = account.lastSeq + 1;
-  const books = {
-    ...(!isEmpty(change) && afterMoney(account, change)),
-    ...(leg && afterTrade(account, leg)),
-  };
-
-  if (writer === 'feed') await addToFeedTotals(commit, account.bookId, change, leg ? [leg] : []);
-  else addToDeskTotals(commit, account.bookId, change);
-  if (flows) addToDayTotals(commit, account, writer, commit.server.dayOf(log.occurredAt), flows);
-  commit.patch('accounts', account.id, { lastSeq: accountSeq, ...books });
-  putOnRoster(commit, { ...account, ...books });
-
-  const { id: accountId, number: accountNumber, currency } = account;
-  const stamp = { accountId, accountNumber, currency, accountSeq, ...subledgerKeyOf(account) };
-  const id = newId();
-  commit.put('logEvents', id, {
-    id,
-    officeId: account.officeId,
-    accountNumber,
+  const entry = {
+    refId: account.id,
+    source: null,
+    trade: null,
+    comment: '',
+    dealerEmail: null,
+    ordinal: 0,
+    day: commit.server.dayOf(occurredAt),
+    ...facts,
+    ...subledgerOf(account, booking),
+    id: entryIdOf(account.id, accountSeq),
+    accountNumber: account.number,
+    accountSeq,
+    officeId,
     currency,
-    ...log,
-    summary: summaryOf(log, currency),
-    createdAt: commit.now,
+    clientName,
+    rosterPage,
+    change: change ?? NO_FUNDS,
+    legs: packLegs(legs),
+    amountMinor: change ? netMinor(change) : null,
+    movesMoney: change !== undefined,
+    occurredAt,
+    ...(LOG_TYPES.some((type) => type === booking.type) && { createdAt }),
+    summary: summaryOf(booking, currency),
+  };
+  return { ...entry, seal: sealOf(entry) };
+}
+
+/** An office lists the sources that have a share in its totals, so that those are read by id. */
+async function listSource(commit: Commit, { officeId, accountType, source }: Entry) {
+  if (source === null) return;
+  const { sources } = await commit.require('offices', officeId);
+  if (sources[accountType].includes(source)) return;
+  commit.patch('offices', officeId, {
+    sources: { ...sources, [accountType]: [...sources[accountType], source] },
   });
-  return stamp;
+}
+
+async function append(commit: Commit, booking: Booking): Promise<Entry> {
+  const account = await commit.require('accounts', booking.accountId);
+  const entry = entryOf(commit, account, booking);
+  commit.create('logEvents', entry.id, entry);
+  commit.patch('accounts', account.id, await applyEntry(commit, entry, account));
+  await listSource(commit, entry);
+  return entry;
+}
+
+const lastBookings = new WeakMap<Commit, Promise<unknown>>();
+
+/**
+ * The one path by which anything is booked: the entry joins the journal, and the account, the
+ * totals and the rosters follow from it. A commit's bookings take turns, each on top of the last.
+ */
+export function book(commit: Commit, booking: Booking): Promise<Entry> {
+  const next = () => append(commit, booking);
+  const booked = lastBookings.get(commit)?.then(next, next) ?? next();
+  lastBookings.set(commit, booked);
+  return booked;
+}
+
+/** Whose an entry is, for the record that it points to. */
+export function stampOf(entry: Entry): AccountStamp {
+  const { accountId, accountNumber, accountSeq, currency, officeId, groupId, accountType } = entry;
+  return { accountId, accountNumber, accountSeq, currency, officeId, groupId, accountType };
 }

@@ -1,45 +1,38 @@
-import { netMinor } from '@/domain/ledger/funds';
 import type { MoneyOrder } from '@/domain/records/controls';
-import type { Account } from '@/domain/records/directory';
-import type { AccountStamp, MoneyTransaction } from '@/domain/records/history';
+import type { MoneyTransaction } from '@/domain/records/history';
+import type { Entry } from '@/domain/records/journal';
 import type { Commit } from '../database/Commit';
-import { book } from './book';
+import { book, stampOf, type Booking } from './book';
 
-type Origin = Pick<
-  MoneyTransaction,
-  'dealerId' | 'dealerEmail' | 'approverEmail' | 'source' | 'createdAt'
->;
+type Origin = Pick<MoneyTransaction, 'dealerId' | 'dealerEmail' | 'approverEmail' | 'source'>;
+type Facts = Pick<MoneyTransaction, 'id' | 'accountId'> &
+  Omit<MoneyOrder, 'transactionId'> &
+  Origin;
+
+export function moneyBooking(transaction: Facts): Booking {
+  const { accountId, type, countsAs, change, comment, source, dealerEmail } = transaction;
+  const { id: refId, reversesId } = transaction;
+  return {
+    kind: 'money',
+    ...{ accountId, type, countsAs, change, comment, source, dealerEmail, refId },
+    ...(reversesId && { reversesId }),
+  };
+}
 
 export async function bookMoney(
   commit: Commit,
-  account: Account,
-  order: MoneyOrder,
+  accountId: string,
+  { transactionId: id, ...terms }: MoneyOrder,
   origin: Origin,
-  ordinal = 0,
-): Promise<AccountStamp> {
-  const { transactionId: id, ...terms } = order;
-  const amountMinor = netMinor(order.change);
-  const stamp = await book(commit, account, {
-    writer: origin.source === null ? 'desk' : 'feed',
-    change: order.change,
-    flows: { [order.countsAs]: amountMinor, moneyCount: 1 },
-    log: {
-      kind: 'money',
-      type: order.type,
-      refId: id,
-      amountMinor,
-      trade: null,
-      dealerEmail: origin.dealerEmail,
-      occurredAt: origin.createdAt,
-      ordinal,
-    },
-  });
+  timing: Pick<Booking, 'occurredAt' | 'ordinal'> = {},
+): Promise<Entry> {
+  const facts = { id, accountId, ...terms, ...origin };
+  const entry = await book(commit, { ...moneyBooking(facts), ...timing });
   commit.put('moneyTransactions', id, {
-    id,
-    ...stamp,
-    ...terms,
-    ...origin,
-    day: commit.server.dayOf(origin.createdAt),
+    ...facts,
+    ...stampOf(entry),
+    createdAt: entry.occurredAt,
+    day: entry.day,
   });
-  return stamp;
+  return entry;
 }

@@ -1,16 +1,16 @@
 import { decimal } from '@/domain/decimal';
-import { NO_FUNDS } from '@/domain/ledger/funds';
 import type { Account } from '@/domain/records/directory';
 import type { Position } from '@/domain/records/history';
 import type { Instant } from '@/domain/time';
 import { legOf, negateLeg } from '@/domain/valuation/legs';
-import { derivedId } from '../database/ids';
 import type { Commit } from '../database/Commit';
-import { book } from './book';
+import { derivedId } from '../database/ids';
+import { book, stampOf, type Booking } from './book';
 
 type Opening = Pick<
   Position,
   | 'id'
+  | 'accountId'
   | 'source'
   | 'ticket'
   | 'symbol'
@@ -28,32 +28,53 @@ interface Closing {
   closedAt: Instant;
 }
 
+export function openBooking(opening: Opening): Booking {
+  const { id, accountId, source, ticket, symbol, side, volume, openPrice: price } = opening;
+  return {
+    kind: 'position_open',
+    type: 'position_open',
+    accountId,
+    source,
+    refId: id,
+    positionId: id,
+    legs: [legOf(opening)],
+    trade: { ticket, symbol, side, volume, price },
+    occurredAt: opening.openedAt,
+  };
+}
+
+/** `refId` is the position's own id, unless some of its lots stay open. */
+export function closeBooking(position: Opening, closing: Closing, refId: string): Booking {
+  const { id: positionId, accountId, source, ticket, symbol, side, openPrice } = position;
+  const { volume, closePrice: price } = closing;
+  const positions = refId === positionId ? -1 : 0;
+  return {
+    kind: 'position_close',
+    type: 'position_close',
+    accountId,
+    source,
+    refId,
+    positionId,
+    change: { balanceMinor: closing.settledPlMinor, creditMinor: 0 },
+    legs: [{ ...negateLeg(legOf({ ...position, volume })), positions }],
+    trade: { ticket, symbol, side, volume, price, openPrice },
+    occurredAt: closing.closedAt,
+  };
+}
+
 export async function bookOpen(
   commit: Commit,
   account: Account,
-  opening: Opening,
+  opening: Omit<Opening, 'accountId'>,
   ordinal: number,
 ): Promise<void> {
-  const { id, symbol, side, volume, openPrice: price, openedAt: occurredAt } = opening;
-  const type = 'position_open';
-  const stamp = await book(commit, account, {
-    writer: 'feed',
-    change: NO_FUNDS,
-    leg: legOf(opening),
-    log: {
-      kind: type,
-      type,
-      refId: id,
-      amountMinor: null,
-      trade: { symbol, side, volume, price },
-      dealerEmail: null,
-      occurredAt,
-      ordinal,
-    },
-  });
-  commit.put('positions', id, {
+  const booking = openBooking({ ...opening, accountId: account.id });
+  const entry = await book(commit, { ...booking, ordinal });
+  commit.put('positions', opening.id, {
     ...opening,
-    ...stamp,
+    ...stampOf(entry),
+    // An open position is where its account is now, however late it arrived.
+    groupId: account.groupId,
     status: 'open',
     closePrice: null,
     closedAt: null,
@@ -64,40 +85,17 @@ export async function bookOpen(
 
 export async function bookClose(
   commit: Commit,
-  account: Account,
   position: Position,
   closing: Closing,
   ordinal: number,
 ): Promise<void> {
-  const { volume, closePrice: price, settledPlMinor: amountMinor, closedAt: occurredAt } = closing;
-  const rest = decimal(position.volume).minus(volume);
+  const rest = decimal(position.volume).minus(closing.volume);
   const isPartial = rest.gt(0);
   const id = isPartial ? derivedId('partial-close', position.id, ordinal) : position.id;
-  const trade = { symbol: position.symbol, side: position.side, volume, price };
-  const type = 'position_close';
+  const entry = await book(commit, { ...closeBooking(position, closing, id), ordinal });
 
-  const stamp = await book(commit, account, {
-    writer: 'feed',
-    change: { balanceMinor: amountMinor, creditMinor: 0 },
-    leg: { ...negateLeg(legOf({ ...position, volume })), positions: isPartial ? 0 : -1 },
-    flows: { settledPl: amountMinor, tradeCount: 1 },
-    log: {
-      kind: type,
-      type,
-      refId: id,
-      amountMinor,
-      trade,
-      dealerEmail: null,
-      occurredAt,
-      ordinal,
-    },
-  });
-  const closed = {
-    ...closing,
-    status: 'closed',
-    closedDay: commit.server.dayOf(occurredAt),
-    accountSeq: stamp.accountSeq,
-  } as const;
+  const { groupId, accountSeq, day: closedDay } = entry;
+  const closed = { ...closing, status: 'closed', groupId, accountSeq, closedDay } as const;
   commit.patch('positions', position.id, isPartial ? { volume: rest.toFixed() } : closed);
   if (isPartial) commit.put('positions', id, { ...position, ...closed, id });
 }

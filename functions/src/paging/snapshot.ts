@@ -1,9 +1,10 @@
 import { Timestamp } from 'firebase-admin/firestore';
 import { z } from 'zod';
-import { fieldRefusal, Refusal } from '@/domain/refusal';
+import { Refusal } from '@/domain/refusal';
 import type { CallContext } from '../calls/context';
 import type { Server } from '../server';
 import { Reader } from '../database/Reader';
+import { decodeCursor, encodeCursor } from './cursor';
 
 /** Firestore keeps old versions for an hour. */
 const CURSOR_LIFE_MICROS = 55 * 60 * 1e6;
@@ -28,15 +29,6 @@ export interface Paging<Place> {
   cursorAt: (place: Place) => string;
 }
 
-function decodeCursor<Place>(cursor: string, place: z.ZodType<Place>, nowMicros: number) {
-  try {
-    const content: unknown = JSON.parse(Buffer.from(cursor, 'base64url').toString());
-    return z.tuple([z.int().max(nowMicros), place]).parse(content);
-  } catch {
-    throw fieldRefusal('cursor', 'invalid');
-  }
-}
-
 /**
  * Reads one page at the instant of the first. A cursor holds only that instant and a place:
  * rights and scope come from each request, so altering one opens nothing.
@@ -49,11 +41,12 @@ export async function readPage<Place, Result>(
 ): Promise<Result> {
   const nowMicros = microsOf(context.readTime);
   const [micros, place] =
-    cursor === null ? [nowMicros, null] : decodeCursor(cursor, placeSchema, nowMicros);
+    cursor === null
+      ? [nowMicros, null]
+      : decodeCursor(cursor, z.tuple([z.int().max(nowMicros), placeSchema]));
   if (nowMicros - micros > CURSOR_LIFE_MICROS) throw new Refusal('cursor-expired');
 
   const readTime = new Timestamp(Math.floor(micros / 1e6), (micros % 1e6) * 1000);
-  const cursorAt = (next: Place) =>
-    Buffer.from(JSON.stringify([micros, next])).toString('base64url');
+  const cursorAt = (next: Place) => encodeCursor([micros, next]);
   return readSnapshot({ ...context, readTime }, (reader) => read(reader, { place, cursorAt }));
 }

@@ -7,6 +7,7 @@ import type { Account } from '@/domain/records/directory';
 import type { Dealer } from '@/domain/records/people';
 import { Refusal } from '@/domain/refusal';
 import { requestApproval } from '../approvals/request';
+import { stampOf } from '../ledger/book';
 import { bookMoney } from '../ledger/money';
 import { queueDelivery } from '../outbox/queue';
 import type { Commit } from '../database/Commit';
@@ -42,9 +43,8 @@ export async function bookOrder(
     dealerEmail: maker.email,
     approverEmail,
     source: null,
-    createdAt: commit.now,
   };
-  const stamp = await bookMoney(commit, account, order, origin);
+  const stamp = stampOf(await bookMoney(commit, account.id, order, origin));
   if (!order.bookOnly)
     await queueDelivery(commit, account, order, { ...stamp, dealerId: maker.id });
   else if (account.mismatch)

@@ -1,12 +1,13 @@
 import { z } from 'zod';
 import type { Position } from '@/domain/records/history';
+import { subledgerIdOf } from '@/domain/records/totals';
 import { mustExist } from '@/domain/refusal';
 import { POSITION_COLUMNS, positionRow, positionTotals } from '@/domain/reports/openPositions';
-import { unpackLegs } from '@/domain/valuation/legs';
+import { unpackLegs } from '@/domain/records/legs';
 import { readSubledgerTotals } from '../totals/read';
 import { readMarket } from '../market/read';
 import { defineReport } from './define';
-import { readStream, takePage, within, type Stream } from './rows';
+import { readRows, within, type Stream } from './rows';
 import { inZoneOf } from './subject';
 
 export const runOpenPositions = defineReport(
@@ -18,7 +19,7 @@ export const runOpenPositions = defineReport(
       queries: within(subject, reader.collection('positions').where('status', '==', 'open')),
       order: ['accountNumber', 'accountSeq'],
     };
-    const [market, holdings, found] = await Promise.all([
+    const [market, holdings, { found, after }] = await Promise.all([
       readMarket(reader),
       Promise.all(
         scope.subledgers.map((subledger) =>
@@ -27,13 +28,12 @@ export const runOpenPositions = defineReport(
             : readSubledgerTotals(reader, subledger),
         ),
       ),
-      readStream(reader, open, place, size),
+      readRows(reader, open, place, size),
     ]);
 
-    const { entries, after } = takePage(found, size);
     const subledgers = new Map(scope.subledgers.map((subledger) => [subledger.id, subledger]));
-    const rows = entries.map((position) => {
-      const subledger = mustExist(subledgers.get(position.bookId));
+    const rows = found.map((position) => {
+      const subledger = mustExist(subledgers.get(subledgerIdOf(position)));
       return positionRow(position, subledger, scope.currency, market, inZoneOf(reader));
     });
     const totals = positionTotals(holdings, scope.currency, market);

@@ -24,7 +24,10 @@ export async function readSubject(
   request: ParsedInput<'runReport'>,
 ): Promise<Subject> {
   const { report, accountId, officeId, groupId } = request;
-  const account = accountId ? await reader.require('accounts', accountId) : null;
+  const account = accountId
+    ? ((await reader.get('accounts', accountId)) ??
+      (await reader.require('deletedAccounts', accountId)))
+    : null;
   if (account) requireOffice(dealer, account.officeId);
   if (!account || report === 'office-summary') {
     const scope = await readScope(reader, dealer, request);

@@ -2,44 +2,43 @@ import { z } from 'zod';
 import { isReversible } from '@/domain/ledger/orders';
 import { groupBy } from '@/domain/lists';
 import type { MoneyTransaction } from '@/domain/records/history';
-import type { MonthOfDays } from '@/domain/records/totals';
+import { subledgerIdOf, type MonthOfDays } from '@/domain/records/totals';
 import {
   TRANSACTION_COLUMNS,
   transactionRow,
   transactionTotals,
   transactionTotalsSchema,
 } from '@/domain/reports/transactions';
-import { duringRange } from '../totals/read';
-import { subledgerIdsOf } from '../scope/readScope';
+import { day, instant } from '@/domain/schemas/fields';
+import { duringRange, readSubledgerMonths } from '../totals/read';
 import { reversalIdOf } from '../database/ids';
 import { readMarket } from '../market/read';
 import type { Reader } from '../database/Reader';
 import { defineReport } from './define';
-import { historyKeySchema, moneyStream, readStream, takePage } from './rows';
+import { onDays, readRows, within, type Stream } from './rows';
 import { inZoneOf, type Subject } from './subject';
 
 /** The totals cost a read per subledger and month, so the first page hands them on to the others. */
-const placeSchema = z.object({ after: historyKeySchema, totals: transactionTotalsSchema });
+const placeSchema = z.object({
+  after: z.tuple([day, instant, z.int(), z.int()]),
+  totals: transactionTotalsSchema,
+});
 
-async function readTotals(reader: Reader, { scope, account }: Subject) {
-  const [market, months] = await Promise.all([
-    readMarket(reader),
-    account
-      ? reader.listIn(duringRange(reader.collection('accountMonths'), scope.range), 'accountId', [
-          account.id,
-        ])
-      : reader.listIn(
-          duringRange(reader.collection('bookMonths'), scope.range),
-          'bookId',
-          subledgerIdsOf(scope),
-        ),
-  ]);
-  // An account only moves within its office and currency, so its earlier subledgers convert alike.
-  const bySubledger = groupBy<MonthOfDays, string>(
-    months,
-    ({ bookId }) => account?.bookId ?? bookId,
-  );
-  return transactionTotals(scope, ({ id }) => bySubledger.get(id) ?? [], market);
+async function readMonths(reader: Reader, { scope, account }: Subject) {
+  if (account) {
+    const own = reader.collection('accountMonths').where('accountId', '==', account.id);
+    // An account only moves within its office and currency, so its earlier groups convert alike.
+    const months = await reader.list(duringRange(own, scope.range));
+    return months.map((month) => ({ ...month, groupId: account.groupId }));
+  }
+  const reads = scope.subledgers.map((one) => readSubledgerMonths(reader, one, scope.range));
+  return (await Promise.all(reads)).flatMap(({ months }) => months);
+}
+
+async function readTotals(reader: Reader, subject: Subject) {
+  const [market, months] = await Promise.all([readMarket(reader), readMonths(reader, subject)]);
+  const bySubledger = groupBy<MonthOfDays, string>(months, subledgerIdOf);
+  return transactionTotals(subject.scope, ({ id }) => bySubledger.get(id) ?? [], market);
 }
 
 /** History is never edited, so a transaction does not itself know that it was reversed. */
@@ -53,14 +52,17 @@ export const runTransactions = defineReport(
   'transactions',
   placeSchema,
   async (reader, subject, { place, size }) => {
-    const [totals, found] = await Promise.all([
+    const stream: Stream<MoneyTransaction> = {
+      queries: within(subject, onDays(reader.collection('moneyTransactions'), subject.scope.range)),
+      order: ['day', 'createdAt', 'accountNumber', 'accountSeq'],
+    };
+    const [totals, { found, after }] = await Promise.all([
       place?.totals ?? readTotals(reader, subject),
-      readStream(reader, moneyStream(reader, subject), place?.after, size),
+      readRows(reader, stream, place?.after, size),
     ]);
-    const { entries, after } = takePage(found, size);
-    const reversalIds = await readReversalIds(reader, entries);
-    const rows = entries.map((entry) =>
-      transactionRow(entry, reversalIds.get(entry.id), inZoneOf(reader)),
+    const reversalIds = await readReversalIds(reader, found);
+    const rows = found.map((transaction) =>
+      transactionRow(transaction, reversalIds.get(transaction.id), inZoneOf(reader)),
     );
     return {
       table: { columns: TRANSACTION_COLUMNS, rows, rowCount: totals.count, totals },

@@ -1,6 +1,6 @@
 import { mustExist } from '@/domain/refusal';
 import { exposureFigures, exposuresOf, netOf } from '@/domain/risk/netExposure';
-import { unpackLegs, type LegSums } from '@/domain/valuation/legs';
+import { unpackLegs, type Leg } from '@/domain/records/legs';
 import { caveatsOf } from '@/domain/valuation/valued';
 import type { Handler } from '../calls/context';
 import { readRosterLines } from '../rosters/read';
@@ -19,7 +19,7 @@ export const getSymbolHolders: Handler<'getSymbolHolders'> = (context, request) 
       readRosterLines(reader, scope),
       readHoldings(reader, scope.subledgers, request.symbol),
     ]);
-    const isOfSymbol = ({ symbol }: LegSums) => symbol === request.symbol;
+    const isOfSymbol = ({ symbol }: Leg) => symbol === request.symbol;
 
     const ranked = lines
       .filter(({ legs }) => legs.some(isOfSymbol))

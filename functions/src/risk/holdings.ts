@@ -1,6 +1,6 @@
 import type { Subledger, Holding } from '@/domain/scope/scope';
-import { unpackLegs } from '@/domain/valuation/legs';
 import type { Reader } from '../database/Reader';
+import { readSubledgerTotals } from '../totals/read';
 
 /** What each subledger holds, of one symbol or of all. */
 export function readHoldings(
@@ -9,8 +9,7 @@ export function readHoldings(
   symbol: string | null = null,
 ): Promise<Holding[]> {
   const holdings = subledgers.map(async (subledger) => {
-    const totals = await reader.get('feedTotals', subledger.id);
-    const legs = totals ? unpackLegs(totals.legs) : [];
+    const { legs } = await readSubledgerTotals(reader, subledger);
     return { subledger, legs: legs.filter((leg) => leg.symbol === (symbol ?? leg.symbol)) };
   });
   return Promise.all(holdings);

@@ -1,42 +1,38 @@
-import type { Account } from '@/domain/records/directory';
-import type { Side } from '@/domain/records/history';
+import type { AccountLedger } from '@/domain/records/directory';
+import type { Entry } from '@/domain/records/journal';
+import { unpackLegs } from '@/domain/records/legs';
 import type { RosterLine } from '@/domain/records/rosters';
-import { unpackLegs } from '@/domain/valuation/legs';
 
-/** A block of such lines still fits in a document. */
-const MOST_BYTES = 1000;
+/** About 40 legs. An account with more is read itself, so that it does not swell its page. */
+const MOST_LEG_CHARACTERS = 2000;
 
-type Line = [
-  id: string,
-  groupId: string,
-  balanceMinor: number,
-  creditMinor: number,
-  openPositions: number,
-  ...legs: [symbol: string, side: Side, units: string, cost: string][],
-];
-
-export function packLine(account: Account, legs = unpackLegs(account.legs)): string {
-  const { id, groupId, balanceMinor, creditMinor, openPositions } = account;
-  const head: Line = [id, groupId, balanceMinor, creditMinor, openPositions];
-  const sums = legs.map((leg) => [leg.symbol, leg.side, leg.units, leg.cost]);
-  const whole = JSON.stringify([...head, ...sums]);
-  return Buffer.byteLength(whole) <= MOST_BYTES ? whole : JSON.stringify(head);
+export function packLine({ accountId, type }: Entry, account: AccountLedger): string {
+  const { lastSeq, balanceMinor, creditMinor, openPositions, leverage, legs, stays } = account;
+  const groupId = type === 'left' ? '' : stays.at(-1)?.groupId;
+  const head = [accountId, groupId, lastSeq, balanceMinor, creditMinor, openPositions, leverage];
+  return head.join('\t') + (legs.length <= MOST_LEG_CHARACTERS ? legs : '');
 }
 
-export function unpackLine(name: string, line: string): RosterLine {
-  const [id, groupId, balanceMinor, creditMinor, openPositions, ...sums] = JSON.parse(line) as Line;
-  const legs = sums.map(([symbol, side, units, cost]) => ({ symbol, side, units, cost }));
-  return { id, number: Number(name), groupId, balanceMinor, creditMinor, openPositions, legs };
+export function unpackHead(number: string, line: string): Omit<RosterLine, 'legs'> {
+  const [head = ''] = line.split('\n', 1);
+  const [id = '', groupId = '', lastSeq, balance, credit, positions, leverage] = head.split('\t');
+  return {
+    id,
+    number: Number(number),
+    groupId,
+    lastSeq: Number(lastSeq),
+    balanceMinor: Number(balance),
+    creditMinor: Number(credit),
+    openPositions: Number(positions),
+    leverage: leverage ? Number(leverage) : null,
+  };
 }
+
+export const unpackLine = (number: string, line: string): RosterLine => ({
+  ...unpackHead(number, line),
+  legs: unpackLegs(line.replace(/^[^\n]*/, '')),
+});
 
 /** Its legs were too many for a line, and must be read from the account. */
 export const lacksLegs = ({ openPositions, legs }: RosterLine): boolean =>
   openPositions > 0 && legs.length === 0;
-
-/** Settled P/L stays with the group that booked it. */
-export const settledNameOf = (number: number, groupId: string): string => `${number}_${groupId}`;
-
-export function readSettledName(name: string) {
-  const [number, groupId = ''] = name.split('_');
-  return { number: Number(number), groupId };
-}

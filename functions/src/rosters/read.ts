@@ -1,79 +1,71 @@
-import { unique } from '@/domain/lists';
-import { addMinor } from '@/domain/money';
-import { blockOf, rosterIdOf, type Roster, type RosterKey } from '@/domain/records/rosters';
-import type { Subledger, Scope } from '@/domain/scope/scope';
-import { unpackLegs } from '@/domain/valuation/legs';
+import { groupBy, unique } from '@/domain/lists';
+import { unpackLegs } from '@/domain/records/legs';
+import { rosterIdOf, type RosterKey, type RosterLine } from '@/domain/records/rosters';
+import { sharesOf, type Scope, type Subledger } from '@/domain/scope/scope';
 import type { Reader } from '../database/Reader';
-import { lacksLegs, readSettledName, unpackLine } from './line';
+import { lacksLegs, unpackLine } from './line';
 
-export async function countBlocks(reader: Reader): Promise<number> {
-  const last = (await reader.get('counters', 'accounts'))?.last;
-  return last ? blockOf(last) + 1 : 0;
+/** The pages that a warm function has unpacked, by id. It holds no more than one ranking needs. */
+export type RosterCache = Map<string, { version: string; lines: RosterLine[] }>;
+
+async function readPage(reader: Reader, id: string, version: string): Promise<RosterLine[]> {
+  const { rosters } = reader.server;
+  const known = rosters.get(id);
+  if (known?.version === version) return known.lines;
+  const roster = await reader.get('rosters', id);
+  const lines = Object.entries(roster?.lines ?? {}).map((line) => unpackLine(...line));
+  rosters.set(id, { version, lines });
+  return lines;
 }
 
-const typesOf = (scope: Scope) => unique(scope.subledgers.map(({ accountType }) => accountType));
+const readVersions = (reader: Reader, writers: RosterKey[]) =>
+  reader.getAll(
+    'rosterVersions',
+    writers.map((writer) => rosterIdOf(writer)),
+  );
 
-async function readRosters(reader: Reader, scope: Scope): Promise<Roster<string>[]> {
-  const length = await countBlocks(reader);
-  const ids = scope.offices.flatMap(({ id: officeId }) =>
-    typesOf(scope).flatMap((accountType) =>
-      Array.from({ length }, (_, block) => rosterIdOf({ officeId, accountType, block })),
+/** The pages that these writers have written. */
+export async function readPageNumbers(reader: Reader, writers: RosterKey[]): Promise<number[]> {
+  const versions = await readVersions(reader, writers);
+  return unique(versions.flatMap(({ pages }) => Object.keys(pages).map(Number)));
+}
+
+/** Each account's newest line, among all writers' rosters of one office and type. */
+async function readNewestLines(reader: Reader, writers: RosterKey[]): Promise<RosterLine[]> {
+  const [versions, rebuilds] = await Promise.all([
+    readVersions(reader, writers),
+    reader.get('counters', 'rebuilds'),
+  ]);
+  const pages = versions.flatMap((writer) =>
+    Object.entries(writer.pages).map(([page, version]) =>
+      readPage(reader, rosterIdOf(writer, Number(page)), `${version} ${rebuilds?.corrections}`),
     ),
   );
-  return reader.getAll('rosters', ids);
-}
-
-/** A roster holds its whole office. This finds no subledger for a group that the scope leaves out. */
-function bookFinder(scope: Scope, roster: RosterKey) {
-  const subledgers = scope.subledgers.filter(
-    ({ accountType }) => accountType === roster.accountType,
-  );
-  const byGroup = new Map(subledgers.map((subledger) => [subledger.group.id, subledger]));
-  return (groupId: string) => byGroup.get(groupId);
+  const newest = new Map<number, RosterLine>();
+  for (const lines of await Promise.all(pages)) {
+    for (const line of lines)
+      if (line.lastSeq > (newest.get(line.number)?.lastSeq ?? 0)) newest.set(line.number, line);
+  }
+  return [...newest.values()];
 }
 
 /** Every account in the scope. */
 export async function readRosterLines(reader: Reader, scope: Scope) {
-  const listings = (await readRosters(reader, scope)).flatMap((roster) => {
-    const findSubledger = bookFinder(scope, roster);
-    return Object.entries(roster.lines).flatMap(([name, line]) => {
-      const listing = unpackLine(name, line);
-      const subledger = findSubledger(listing.groupId);
-      return subledger ? Object.assign(listing, { subledger }) : [];
-    });
+  const alike = groupBy(scope.subledgers, ({ office, accountType }) => office.id + accountType);
+  const found: (RosterLine & { subledger: Subledger })[] = [];
+  const reads = [...alike.values()].map(async (subledgers) => {
+    const byGroup = new Map(subledgers.map((subledger) => [subledger.group.id, subledger]));
+    for (const line of await readNewestLines(reader, sharesOf(subledgers[0]))) {
+      const subledger = byGroup.get(line.groupId);
+      if (subledger) found.push({ subledger, ...line });
+    }
   });
-  const completions = listings.filter(lacksLegs).map(async (listing) => {
-    listing.legs = unpackLegs((await reader.require('accounts', listing.id)).legs);
+  await Promise.all(reads);
+
+  const completions = found.filter(lacksLegs).map(async (line) => {
+    await reader.preloadAccount(line.id);
+    line.legs = unpackLegs((await reader.require('accounts', line.id)).legs);
   });
   await Promise.all(completions);
-  return listings;
-}
-
-function readSettledRosters(reader: Reader, scope: Scope) {
-  const officeIds = scope.offices.map(({ id }) => id);
-  const ofTypes = typesOf(scope).map((accountType) => {
-    const inRange = reader
-      .collection('settledRosters')
-      .where('accountType', '==', accountType)
-      .where('day', '>=', scope.range.from)
-      .where('day', '<=', scope.range.to);
-    return scope.isWhole ? reader.list(inRange) : reader.listIn(inRange, 'officeId', officeIds);
-  });
-  return Promise.all(ofTypes);
-}
-
-/** By number, what each account settled in the scope's groups and days, even if it has since left. */
-export async function readSettled(reader: Reader, scope: Scope) {
-  const settled = new Map<number, { subledger: Subledger; minor: number }>();
-  for (const roster of (await readSettledRosters(reader, scope)).flat()) {
-    const findSubledger = bookFinder(scope, roster);
-    for (const [name, line] of Object.entries(roster.lines)) {
-      const { number, groupId } = readSettledName(name);
-      // An account only moves within its office and currency, so any of its subledgers converts alike.
-      const subledger = findSubledger(groupId);
-      if (subledger)
-        settled.set(number, { subledger, minor: addMinor(settled.get(number)?.minor ?? 0, line) });
-    }
-  }
-  return settled;
+  return found;
 }

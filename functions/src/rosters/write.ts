@@ -1,31 +1,15 @@
-import type { Account } from '@/domain/records/directory';
-import {
-  rosterCollectionOf,
-  rosterIdOf,
-  rosterKeyOf,
-  type RosterKey,
-} from '@/domain/records/rosters';
-import type { Day } from '@/domain/time';
-import type { Amendments } from '../database/increments';
+import type { AccountLedger } from '@/domain/records/directory';
+import type { Entry } from '@/domain/records/journal';
+import { rosterIdOf } from '@/domain/records/rosters';
 import type { Commit } from '../database/Commit';
-import { packLine, settledNameOf } from './line';
+import { packLine } from './line';
 
 /** Writes without reading the roster. Whoever writes a line also writes its account, so none races. */
-const amend = (commit: Commit, key: RosterKey, lines: Amendments) =>
-  commit.amend(rosterCollectionOf(key), rosterIdOf(key), key, { lines });
-
-export const putOnRoster = (commit: Commit, account: Account): void =>
-  amend(commit, rosterKeyOf(account), { [account.number]: packLine(account) });
-
-export const takeOffRoster = (commit: Commit, account: Account): void =>
-  amend(commit, rosterKeyOf(account), { [account.number]: null });
-
-export function addToSettledRoster(
-  commit: Commit,
-  account: Account,
-  day: Day,
-  minor: number,
-): void {
-  const name = settledNameOf(account.number, account.groupId);
-  amend(commit, { day, ...rosterKeyOf(account) }, { [name]: minor });
+export function putOnRoster(store: Pick<Commit, 'add'>, entry: Entry, after: AccountLedger): void {
+  const { officeId, accountType, source, rosterPage, accountNumber, seal } = entry;
+  const key = { officeId, accountType, source };
+  const lines = { [accountNumber]: packLine(entry, after) };
+  store.add('rosters', rosterIdOf(key, rosterPage), key, { lines });
+  // Steps of one would reach a version again, with other lines, after a backup was restored.
+  store.add('rosterVersions', rosterIdOf(key), key, { pages: { [rosterPage]: 1 + (seal >>> 12) } });
 }

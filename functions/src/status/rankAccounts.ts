@@ -2,13 +2,47 @@ import { netMinor } from '@/domain/ledger/funds';
 import { amountText } from '@/domain/money';
 import type { RosterLine } from '@/domain/records/rosters';
 import { mustExist } from '@/domain/refusal';
-import { rankSlice, type FigureParts } from '@/domain/status/ranking';
 import type { Scope } from '@/domain/scope/scope';
+import { rankSlice, type FigureParts } from '@/domain/status/ranking';
 import type { FigureName } from '@/domain/status/totals';
-import { readRosterLines, readSettled } from '../rosters/read';
-import { readMarket } from '../market/read';
 import type { Reader } from '../database/Reader';
 import { accountIdOf } from '../database/uniqueKeys';
+import { readMarket } from '../market/read';
+import { readRosterLines } from '../rosters/read';
+import { readSettled } from '../rosters/settled';
+
+type Slice = [start: number, end: number];
+
+interface RankedSlice {
+  rows: { accountId: string; value: string | number | null; partial: boolean }[];
+  /** The whole ranking has at least this many accounts. */
+  length: number;
+}
+
+async function rankParts(reader: Reader, { currency }: Scope, parts: FigureParts[], slice: Slice) {
+  const ranked = rankSlice(parts, slice, currency, await readMarket(reader));
+  const rows = ranked.map(async ({ number, value, partial }) => ({
+    accountId: mustExist(await accountIdOf(reader, number)),
+    value: value && amountText(value, currency),
+    partial,
+  }));
+  return { rows: await Promise.all(rows), length: parts.length };
+}
+
+async function rankBySettled(reader: Reader, scope: Scope, slice: Slice): Promise<RankedSlice> {
+  const settled = await readSettled(reader, scope);
+  const traders = [...settled]
+    .filter(([, { minor }]) => minor !== 0)
+    .map(([number, { subledger, minor }]) => ({ number, subledger, bookedMinor: minor, legs: [] }));
+  const ofTraders = await rankParts(reader, scope, traders, slice);
+  // Those who settled nothing come after every profit, so a page of profits needs no roster.
+  if (traders.length > slice[1] && Number(ofTraders.rows.at(-1)?.value) > 0) return ofTraders;
+
+  const others = (await readRosterLines(reader, scope))
+    .filter(({ number }) => !settled.get(number)?.minor)
+    .map(({ number, subledger }) => ({ number, subledger, bookedMinor: 0, legs: [] }));
+  return rankParts(reader, scope, [...traders, ...others], slice);
+}
 
 const PARTS = {
   balance: { booked: ({ balanceMinor }: RosterLine) => balanceMinor, floats: false },
@@ -17,67 +51,27 @@ const PARTS = {
   equity: { booked: netMinor, floats: true },
 };
 
-async function readParts(reader: Reader, scope: Scope, figure: keyof typeof PARTS) {
-  const { booked, floats } = PARTS[figure];
-  return (await readRosterLines(reader, scope)).map((line): FigureParts => {
-    const { id, number, subledger, legs } = line;
-    return { id, number, subledger, bookedMinor: booked(line), legs: floats ? legs : [] };
-  });
-}
-
-async function readSettledParts(reader: Reader, scope: Scope): Promise<FigureParts[]> {
-  const [members, settled] = await Promise.all([
-    readRosterLines(reader, scope),
-    readSettled(reader, scope),
-  ]);
-  const numbers = new Set(members.map(({ number }) => number));
-  const leavers = [...settled]
-    .filter(([number]) => !numbers.has(number))
-    .map(async ([number, { subledger }]) => ({
-      id: mustExist(await accountIdOf(reader, number)),
-      number,
-      subledger,
-    }));
-  return [...members, ...(await Promise.all(leavers))].map(({ id, number, subledger }) => ({
-    id,
-    number,
-    subledger,
-    bookedMinor: settled.get(number)?.minor ?? 0,
-    legs: [],
-  }));
-}
-
-interface RankedSlice {
-  rows: { accountId: string; value: string | number | null; partial: boolean }[];
-  /** How many accounts the whole ranking has. */
-  length: number;
-}
-
-async function rankByPositions(reader: Reader, scope: Scope, slice: [number, number]) {
-  const lines = await readRosterLines(reader, scope);
-  const rows = lines
-    .sort((a, b) => b.openPositions - a.openPositions || a.number - b.number)
-    .slice(...slice)
-    .map(({ id, openPositions }) => ({ accountId: id, value: openPositions, partial: false }));
-  return { rows, length: lines.length };
-}
-
 /** A slice of the scope's accounts, largest first by one figure in the scope's currency. */
 export async function rankAccounts(
   reader: Reader,
   scope: Scope,
   figure: FigureName,
-  slice: [start: number, end: number],
+  slice: Slice,
 ): Promise<RankedSlice> {
-  if (figure === 'openPositions') return rankByPositions(reader, scope, slice);
-  const [accounts, market] = await Promise.all([
-    figure === 'settledPl' ? readSettledParts(reader, scope) : readParts(reader, scope, figure),
-    readMarket(reader),
-  ]);
-  const rows = rankSlice(accounts, slice, scope.currency, market).map(({ id, value, partial }) => ({
-    accountId: id,
-    value: value && amountText(value, scope.currency),
-    partial,
-  }));
-  return { rows, length: accounts.length };
+  if (figure === 'settledPl') return rankBySettled(reader, scope, slice);
+  const lines = await readRosterLines(reader, scope);
+  if (figure === 'openPositions') {
+    const rows = lines
+      .sort((a, b) => b.openPositions - a.openPositions || a.number - b.number)
+      .slice(...slice)
+      .map(({ id, openPositions }) => ({ accountId: id, value: openPositions, partial: false }));
+    return { rows, length: lines.length };
+  }
+
+  const { booked, floats } = PARTS[figure];
+  const parts = lines.map((line): FigureParts => {
+    const { number, subledger, legs } = line;
+    return { number, subledger, bookedMinor: booked(line), legs: floats ? legs : [] };
+  });
+  return rankParts(reader, scope, parts, slice);
 }

@@ -1,15 +1,15 @@
 import type { Query } from 'firebase-admin/firestore';
-import { sumFlows } from '@/domain/ledger/flows';
-import { addFunds, NO_FUNDS } from '@/domain/ledger/funds';
-import { groupBy } from '@/domain/lists';
-import { bookMonthId, type MonthOfDays } from '@/domain/records/totals';
-import type { Subledger, Scope } from '@/domain/scope/scope';
+import { daysWithin, sumOfFlow } from '@/domain/ledger/flows';
+import { unique } from '@/domain/lists';
+import { sumMinor } from '@/domain/money';
+import { unpackLegs } from '@/domain/records/legs';
+import { shareIdOf, type MonthOfDays } from '@/domain/records/totals';
+import { sharesOf, type Scope, type Subledger } from '@/domain/scope/scope';
 import { valueSubledger, type SubledgerTotals } from '@/domain/status/totals';
-import { monthOf, type Day } from '@/domain/time';
-import { unpackLegs } from '@/domain/valuation/legs';
-import { readMarket } from '../market/read';
+import { monthOf, type Day, type DayRange } from '@/domain/time';
+import { sumLegs } from '@/domain/valuation/legs';
 import type { Reader } from '../database/Reader';
-import { subledgerIdsOf } from '../scope/readScope';
+import { readMarket } from '../market/read';
 
 /** Narrows day totals to the months that a range touches. */
 export function duringRange<Row extends MonthOfDays>(
@@ -20,49 +20,78 @@ export function duringRange<Row extends MonthOfDays>(
   return range.to ? since.where('month', '<=', monthOf(range.to)) : since;
 }
 
+export const readShares = (reader: Reader, subledger: Subledger) =>
+  reader.getAll(
+    'runningTotals',
+    sharesOf(subledger).map((share) => shareIdOf(share)),
+  );
+
+/** What each month changed, once for each share that it changed. */
+async function readMonthChanges(reader: Reader, subledger: Subledger) {
+  return (await readShares(reader, subledger)).flatMap((share) =>
+    Object.entries(share.months).map(([month, change]) => ({ ...change, share, month })),
+  );
+}
+
 export async function readSubledgerTotals(
   reader: Reader,
   subledger: Subledger,
 ): Promise<SubledgerTotals> {
-  const [desk, feed] = await Promise.all([
-    reader.get('deskTotals', subledger.id),
-    reader.get('feedTotals', subledger.id),
-  ]);
+  const shares = await readShares(reader, subledger);
   return {
     subledger,
-    ...addFunds(desk ?? NO_FUNDS, feed ?? NO_FUNDS),
-    accounts: desk?.accounts ?? 0,
-    legs: feed ? unpackLegs(feed.legs) : [],
+    balanceMinor: sumMinor(shares.map(({ balanceMinor }) => balanceMinor)),
+    creditMinor: sumMinor(shares.map(({ creditMinor }) => creditMinor)),
+    accounts: shares.reduce((count, { accounts = 0 }) => count + accounts, 0),
+    legs: sumLegs(shares.flatMap(({ legs = '' }) => unpackLegs(legs))),
   };
 }
 
-/** One month's are asked for by id, so that they travel with the running totals. */
-function readFeedMonths(reader: Reader, scope: Scope) {
-  const month = monthOf(scope.range.from);
-  if (month === monthOf(scope.range.to)) {
-    const ids = subledgerIdsOf(scope).map((bookId) =>
-      bookMonthId({ bookId, month, writer: 'feed' }),
-    );
-    return reader.getAll('bookMonths', ids);
-  }
-  const ofFeed = reader.collection('bookMonths').where('writer', '==', 'feed');
-  return reader.listIn(duringRange(ofFeed, scope.range), 'bookId', subledgerIdsOf(scope));
+/** The day totals of the months that a range touches, and the funds at the end of the last. */
+export async function readSubledgerMonths(reader: Reader, subledger: Subledger, range: DayRange) {
+  const changes = await readMonthChanges(reader, subledger);
+  const untilEnd = changes.filter(({ month }) => month <= monthOf(range.to));
+  const ids = untilEnd
+    .filter(({ month }) => month >= monthOf(range.from))
+    .map(({ share, month }) => shareIdOf(share, month));
+  return {
+    months: await reader.getAll('subledgerMonths', ids),
+    fundsAfter: {
+      balanceMinor: sumMinor(untilEnd.map(({ balanceMinor }) => balanceMinor)),
+      creditMinor: sumMinor(untilEnd.map(({ creditMinor }) => creditMinor)),
+    },
+  };
 }
 
-/** Values a scope from its running totals: three documents a subledger, and no account or position. */
-export async function readValuedSubledgers(reader: Reader, scope: Scope) {
-  const [market, totals, months] = await Promise.all([
-    readMarket(reader),
-    Promise.all(scope.subledgers.map((subledger) => readSubledgerTotals(reader, subledger))),
-    readFeedMonths(reader, scope),
+/** Only sources settle trades, and only the range's first and last month need their days. */
+async function readSettledPl(reader: Reader, subledger: Subledger, range: DayRange) {
+  const [first, last] = [monthOf(range.from), monthOf(range.to)];
+  const ids = sharesOf(subledger)
+    .filter(({ source }) => source !== null)
+    .flatMap((share) => unique([first, last]).map((month) => shareIdOf(share, month)));
+  const [ends, changes] = await Promise.all([
+    reader.getAll('subledgerMonths', ids),
+    readMonthChanges(reader, subledger),
   ]);
-  const monthsBySubledger = groupBy(months, ({ bookId }) => bookId);
-  const subledgers = totals.map((ofSubledger) => {
-    const { settledPl } = sumFlows(
-      monthsBySubledger.get(ofSubledger.subledger.id) ?? [],
-      scope.range,
-    );
-    return valueSubledger(ofSubledger, settledPl, market);
-  });
+  const between = changes.filter(({ month }) => month > first && month < last);
+  return (
+    sumOfFlow(daysWithin(ends, range), 'settledPl') +
+    sumMinor(between.map(({ settledPl }) => settledPl))
+  );
+}
+
+/** Values a scope from its running totals: a few documents a group, and no account or position. */
+export async function readValuedSubledgers(reader: Reader, scope: Scope) {
+  const reading = readMarket(reader);
+  const valued = scope.subledgers.map(async (subledger) =>
+    valueSubledger(
+      ...(await Promise.all([
+        readSubledgerTotals(reader, subledger),
+        readSettledPl(reader, subledger, scope.range),
+        reading,
+      ])),
+    ),
+  );
+  const [subledgers, market] = await Promise.all([Promise.all(valued), reading]);
   return { subledgers, market };
 }

@@ -1,132 +1,74 @@
 import type { Difference, VerifiedSubject } from '@/domain/calls/verify';
-import { isPresent } from '@/domain/lists';
-import { Refusal } from '@/domain/refusal';
+import { groupBy, isPresent } from '@/domain/lists';
 import { audit } from '../audit';
-import { compareRosters, everyStretch, rewriteRosters, type Stretch } from '../rosters/compare';
-import type { Server } from '../server';
-import { Reader } from '../database/Reader';
-import { readSnapshot } from '../paging/snapshot';
 import { Commit } from '../database/Commit';
-import { bringAlong, correctAccount, correctBook } from './correct';
-import { findingsOf, type Finding } from './describe';
-import { isLeftBehind } from './figures';
-import { rosterDiscrepancies } from './rosters';
-import { START, sweep, type SweepPlace } from './sweep';
+import { Reader } from '../database/Reader';
+import type { Server } from '../server';
+import { NOT_BEGUN, readAreas, takeStep, takeStepLocked, type Progress } from './step';
+import type { Area } from './Recomputation';
 
-/** A correction can need another, as when an account moves between the check and its correction. */
-const MOST_ROUNDS = 3;
+const AUDITED_PER_SUBJECT = 20;
 
-export const labelOf = (subject: VerifiedSubject): string =>
-  subject.kind === 'account'
-    ? String(subject.number ?? subject.id)
-    : `${subject.officeCode} ${subject.name} (${subject.accountType})`;
+export function labelOf(subject: VerifiedSubject): string {
+  if (subject.kind === 'account') return String(subject.number);
+  if (subject.kind === 'office') return subject.officeCode;
+  return `${subject.officeCode} ${subject.name} (${subject.accountType})`;
+}
 
 export const figureLabelOf = ({ onRoster, day, leg, figure }: Difference): string =>
   [onRoster && 'roster', day, leg?.symbol, leg?.side, figure].filter(isPresent).join(' ');
 
-function auditCorrection(commit: Commit, { subject, listed }: Finding): void {
-  const side = (name: 'stored' | 'recomputed') =>
-    Object.fromEntries(listed.map((difference) => [figureLabelOf(difference), difference[name]]));
-  audit(commit, null, {
-    subject: 'totals',
-    subjectId: subject.id,
-    label: labelOf(subject),
-    officeId: null,
-    action: 'rebuild',
-    before: side('stored'),
-    after: side('recomputed'),
-  });
-}
-
-/** A check of the books as they stand, and the only way to write what follows from it. */
-async function startRound(server: Server) {
-  const counter = await new Reader(server).collection('counters').doc('rebuilds').get();
-  let corrections = counter.data()?.corrections ?? 0;
-
-  async function* findings() {
-    for (let place: SweepPlace | null = START; place;) {
-      const from: SweepPlace = place;
-      const page = await readSnapshot({ ...server, readTime: counter.readTime }, async (reader) => {
-        const { discrepancies, next } = await sweep(reader, from);
-        return { found: await findingsOf(reader, discrepancies), next };
-      });
-      yield* page.found;
-      place = page.next;
-    }
-  }
-
-  /** Two rebuilds at once would each add the same correction, so the later one stops. */
-  async function write(body: (commit: Commit) => Promise<void>) {
-    await Commit.run(server, async (commit) => {
-      const latest = await commit.get('counters', 'rebuilds');
-      if ((latest?.corrections ?? 0) !== corrections) throw new Refusal('changed-by-someone-else');
-      commit.put('counters', 'rebuilds', { corrections: corrections + 1 });
-      await body(commit);
+function auditCorrections(commit: Commit, corrected: Difference[]): void {
+  for (const own of groupBy(corrected, ({ subject }) => labelOf(subject)).values()) {
+    const listed = own.slice(0, AUDITED_PER_SUBJECT);
+    const side = (name: 'stored' | 'recomputed') =>
+      Object.fromEntries(listed.map((difference) => [figureLabelOf(difference), difference[name]]));
+    audit(commit, null, {
+      subject: 'totals',
+      subjectId: own[0].subject.id,
+      label: labelOf(own[0].subject),
+      officeId: null,
+      action: 'rebuild',
+      before: side('stored'),
+      after: side('recomputed'),
     });
-    corrections += 1;
-  }
-
-  async function correct(finding: Finding) {
-    const { ownerId, subject, discrepancies } = finding;
-    await write(async (commit) => {
-      if (subject.kind === 'account') await correctAccount(commit, subject, discrepancies);
-      else await correctBook(commit, ownerId, discrepancies);
-      auditCorrection(commit, finding);
-    });
-    const leftBehind = discrepancies.filter(isLeftBehind);
-    if (leftBehind.length > 0) await write((commit) => bringAlong(commit, ownerId, leftBehind));
-  }
-
-  return { findings, correct };
-}
-
-type OnCorrected = (differences: Difference[]) => unknown;
-
-async function correctTotals(server: Server, onCorrected: OnCorrected): Promise<Difference[]> {
-  for (let count = 0; ; count += 1) {
-    const round = await startRound(server);
-    const remaining: Difference[] = [];
-    let hasCorrected = false;
-    for await (const finding of round.findings()) {
-      if (count === MOST_ROUNDS || !finding.isCorrectable) remaining.push(...finding.listed);
-      else {
-        await round.correct(finding);
-        await onCorrected(finding.listed);
-        hasCorrected = true;
-      }
-    }
-    if (!hasCorrected) return remaining;
   }
 }
 
-/** Looks before it locks, since the locks hold up the trading of a whole block of accounts. */
-async function correctRosters(server: Server, stretch: Stretch): Promise<Finding[]> {
-  const { lacking, stray } = await server.db.runTransaction(
-    (transaction) => compareRosters(new Reader(server, transaction), stretch),
-    { readOnly: true },
-  );
-  if (lacking.length + stray.length === 0) return [];
-
-  return Commit.run(server, async (commit) => {
-    const comparison = await compareRosters(commit, stretch);
-    rewriteRosters(commit, comparison);
-    const findings = await findingsOf(commit, await rosterDiscrepancies(commit, comparison));
-    for (const finding of findings) auditCorrection(commit, finding);
-    return findings;
+const correctStep = (server: Server, area: Area, progress: Progress) =>
+  Commit.run(server, async (commit) => {
+    const step = await takeStepLocked(commit, area, progress);
+    for (const { correct } of step.findings) correct?.(commit);
+    auditCorrections(
+      commit,
+      step.findings.flatMap(({ correct, differences }) => (correct ? differences : [])),
+    );
+    // Warm functions then read the rosters again.
+    commit.add('counters', 'rebuilds', {}, { corrections: 1 });
+    return step;
   });
-}
 
 /**
- * Brings every balance, total and roster in line with history, while trading goes on.
- * Gives what is still wrong, such as money in the history of an account that is gone.
+ * Brings every balance, total and roster in line with the journal, while trading goes on. It can be
+ * stopped and run again. Gives what is still wrong, such as an account that was removed by hand.
  */
 export async function rebuildTotals(
   server: Server,
-  onCorrected: OnCorrected = () => {},
+  onCorrected: (differences: Difference[]) => unknown = () => {},
 ): Promise<Difference[]> {
-  const remaining = await correctTotals(server, onCorrected);
-  for await (const stretch of everyStretch(server)) {
-    for (const { listed } of await correctRosters(server, stretch)) await onCorrected(listed);
+  const remaining: Difference[] = [];
+  for (const area of await readAreas(new Reader(server))) {
+    for (let progress: Progress | null = NOT_BEGUN; progress;) {
+      // It looks before it locks, since the locks hold up the area's trading.
+      let step = await takeStep(server, area, progress);
+      if (step.findings.some(({ correct }) => correct))
+        step = await correctStep(server, area, progress);
+      for (const { correct, differences } of step.findings) {
+        if (correct) await onCorrected(differences);
+        else remaining.push(...differences);
+      }
+      progress = step.next;
+    }
   }
   return remaining;
 }

@@ -1,0 +1,26 @@
+import { FieldPath, type DocumentData } from 'firebase-admin/firestore';
+import type { CollectionName, Collections } from '@/domain/records/collections';
+import { Reader } from '../database/Reader';
+import type { Server } from '../server';
+
+const DOCUMENTS_PER_COMMIT = 300;
+
+/** Goes through a collection in pages. `changesOf` gives the fields to set, null to delete, or nothing. */
+export async function rewriteEach<Name extends CollectionName>(
+  server: Server,
+  name: Name,
+  changesOf: (stored: Collections[Name]) => DocumentData | null | undefined,
+): Promise<void> {
+  const inOrder = new Reader(server).collection(name).orderBy(FieldPath.documentId());
+  let { docs } = await inOrder.limit(DOCUMENTS_PER_COMMIT).get();
+  while (docs.length > 0) {
+    const batch = server.db.batch();
+    for (const document of docs) {
+      const changes = changesOf(document.data());
+      if (changes === null) batch.delete(document.ref);
+      else if (changes) batch.update(document.ref, changes);
+    }
+    await batch.commit();
+    ({ docs } = await inOrder.startAfter(docs.at(-1)).limit(DOCUMENTS_PER_COMMIT).get());
+  }
+}
