@@ -18,8 +18,8 @@ const office = { id: 'o', code: 'NYC', name: 'New York', baseCurrency: 'USD' };
 const tick = { symbol: 'EURUSD', bid: '1.105', ask: '1.105', updatedAt: TIME };
 const market = new Market([forex('EURUSD')], [tick], Date.parse(TIME));
 
-const bookOf = (name, currency) => ({ id: name, office, group: { id: name, name, currency } });
-const scopeOf = (books) => ({ offices: [office], books, currency: 'USD', range });
+const subledgerOf = (name, currency) => ({ id: name, office, group: { id: name, name, currency } });
+const scopeOf = (subledgers) => ({ offices: [office], subledgers, currency: 'USD', range });
 const deposited = [{ days: { [range.to]: { deposit: 100, moneyCount: 1 } } }];
 /** It gains half a cent, which prints as a whole one. */
 const position = {
@@ -37,7 +37,7 @@ function exported(report, columns, { rows, totals }) {
 }
 
 function exportedTransactions(currencies, rows = []) {
-  const scope = scopeOf(currencies.map((currency) => bookOf(currency, currency)));
+  const scope = scopeOf(currencies.map((currency) => subledgerOf(currency, currency)));
   const totals = transactionTotals(scope, () => deposited, market);
   return exported('transactions', TRANSACTION_COLUMNS, { rows, totals });
 }
@@ -86,9 +86,13 @@ test('a statement’s table closes only after its last row', () => {
 });
 
 test('positions that miss their total get a Rounding row', () => {
-  const book = bookOf('Standard', 'USD');
-  const row = positionRow(position, book, 'USD', market, String);
-  const totals = positionTotals([{ book, legs: [position, position].map(legOf) }], 'USD', market);
+  const subledger = subledgerOf('Standard', 'USD');
+  const row = positionRow(position, subledger, 'USD', market, String);
+  const totals = positionTotals(
+    [{ subledger, legs: [position, position].map(legOf) }],
+    'USD',
+    market,
+  );
   const lines = exported('open-positions', POSITION_COLUMNS, { rows: [row, row], totals });
 
   expect(lines.slice(0, 5).map((line) => [line.Account, line['P/L in USD']])).toEqual([
@@ -102,7 +106,11 @@ test('positions that miss their total get a Rounding row', () => {
 
 test('the positions’ CSV holds each symbol’s count and lots, as the screen does', () => {
   const legs = [position, { ...position, side: 'sell', volume: '2.5' }].map(legOf);
-  const totals = positionTotals([{ book: bookOf('Standard', 'USD'), legs }], 'USD', market);
+  const totals = positionTotals(
+    [{ subledger: subledgerOf('Standard', 'USD'), legs }],
+    'USD',
+    market,
+  );
   const lines = exported('open-positions', POSITION_COLUMNS, { rows: [], totals });
 
   expect(lines.find((line) => line.Account === 'EURUSD total')).toMatchObject({
@@ -113,12 +121,13 @@ test('the positions’ CSV holds each symbol’s count and lots, as the screen d
 });
 
 test('a group whose equity leaves out a part is marked in the CSV', () => {
-  const books = [bookOf('Priced', 'USD'), bookOf('Unpriced', 'USD')];
+  const subledgers = [subledgerOf('Priced', 'USD'), subledgerOf('Unpriced', 'USD')];
   const histories = ['EURUSD', 'USDJPY'].map((symbol, index) => ({
-    ...{ book: books[index], balanceMinor: 100, creditMinor: 0, accounts: 1 },
+    ...{ subledger: subledgers[index], balanceMinor: 100, creditMinor: 0, accounts: 1 },
     ...{ legs: [legOf({ ...position, symbol })], months: deposited },
+    fundsAfter: { balanceMinor: 100, creditMinor: 0 },
   }));
-  const table = officeSummary(scopeOf(books), histories, market);
+  const table = officeSummary(scopeOf(subledgers), histories, market);
 
   expect(exported('office-summary', SUMMARY_COLUMNS, table).slice(0, 2)).toMatchObject([
     { Group: 'Priced', 'Equity now': '1.01' },
@@ -128,10 +137,15 @@ test('a group whose equity leaves out a part is marked in the CSV', () => {
 
 test('groups get a Rounding row only where they share their office’s currency', () => {
   function summarise(currency) {
-    const books = [bookOf('=A', 'USD'), bookOf('B', currency)];
+    const subledgers = [subledgerOf('=A', 'USD'), subledgerOf('B', currency)];
     const held = { balanceMinor: 100, creditMinor: 0, accounts: 1, legs: [legOf(position)] };
-    const histories = books.map((book) => ({ book, ...held, months: deposited }));
-    const table = officeSummary(scopeOf(books), histories, market);
+    const histories = subledgers.map((subledger) => ({
+      subledger,
+      ...held,
+      fundsAfter: held,
+      months: deposited,
+    }));
+    const table = officeSummary(scopeOf(subledgers), histories, market);
     return exported('office-summary', SUMMARY_COLUMNS, table)
       .filter((line) => line.Currency)
       .map((line) => [line.Office, line.Group, line['Equity now'], line.Currency].join(' '));

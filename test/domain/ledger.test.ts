@@ -49,8 +49,8 @@ test('day totals add up over a range that includes both its ends', () => {
   ];
   const changeIn = (range) => changeOfFlows(sumFlows(months, range));
   expect(changeIn({ from: '2024-02-29', to: '2024-03-01' })).toEqual({
-    balanceMinor: 315,
-    creditMinor: 7,
+    balanceMinor: 315n,
+    creditMinor: 7n,
   });
-  expect(changeIn({ from: '2024-03-01' })).toEqual({ balanceMinor: 4295, creditMinor: 0 });
+  expect(changeIn({ from: '2024-03-01' })).toEqual({ balanceMinor: 4295n, creditMinor: 0n });
 });

@@ -145,7 +145,7 @@ base("format 1 is refused until the operator's command has upgraded it", async (
   const logOf = ({ logEvents }) =>
     Object.values(logEvents)
       .filter(({ createdAt }) => createdAt)
-      .map(({ id, ...line }) => line)
+      .map(({ id, accountSeq, bookId, ...line }) => line)
       .sort((a, b) => a.createdAt.localeCompare(b.createdAt));
   expect(logOf(after)).toMatchObject(logOf(before));
 });

@@ -146,14 +146,16 @@ test('a login that is corrected just before its event gets no money', async ({ b
   expect(await balanceOf(brokerage, account)).toBe(0);
 });
 
-test('a close books in the group that its account has just moved to', async ({ brokerage }) => {
+test('a close follows its account to the group that it has just moved to', async ({
+  brokerage,
+}) => {
   const { office, account, ticket } = await tradingDesk(brokerage);
   const { id: groupId } = await brokerage.group(office);
   const move = () => brokerage.admin.edit('accounts', account, { groupId });
   await overtaken(brokerage, 1, move, 'live-1').close(ticket, '9', { seq: 2 });
   expect(await brokerage.admin.call('getStatus', { groupId })).toMatchObject({
     balance: '5009.00',
-    settledPl: '9.00',
+    openPositions: 0,
   });
   expect(await differencesIn(brokerage)).toEqual([]);
 });

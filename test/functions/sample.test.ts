@@ -64,7 +64,7 @@ test('two sample accounts are in margin call and three are near it', async () =>
 });
 
 test('the sample has a month of every kind of entry, and some even just after midnight', async () => {
-  const log = await all('logEvents');
+  const log = (await all('logEvents')).filter(({ createdAt }) => createdAt);
   expect(valuesOf(log, 'type')).toEqual([...LOG_TYPES].sort());
   expect(unique(log.map(({ occurredAt }) => occurredAt.slice(0, 10))).length).toBeGreaterThan(30);
   expect(log.filter(({ occurredAt }) => occurredAt > NOW)).toEqual([]);
