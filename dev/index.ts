@@ -7,19 +7,25 @@ import { startApp } from '@/components/shell/startApp';
 import { createServices } from '@/services';
 import { openFirebase, securePersistence } from '@/services/firebase/open';
 import { phone, secureStorage } from '@/services/phone';
-import { HOST, PORTS, PROJECT_ID, REGION } from './settings';
+import { BACKEND, HOST, PORTS, REGION } from './settings';
 import { browserPhone } from './standIns/browserPhone';
 import './standIns/coveredScreens.css';
 
+declare global {
+  var offdeskBackend: typeof BACKEND | undefined;
+}
+
+const { projectId, tenantId, functionsPort } = globalThis.offdeskBackend ?? BACKEND;
 const host = process.env.EXPO_PUBLIC_EMULATOR_HOST ?? HOST;
 const inBrowser = Platform.OS === 'web';
 
 const firebase = openFirebase(
-  { firebase: { apiKey: 'dev', projectId: PROJECT_ID }, region: REGION },
+  { firebase: { apiKey: 'dev', projectId }, region: REGION },
   inBrowser ? browserLocalPersistence : securePersistence(secureStorage),
 );
+firebase.auth.tenantId = tenantId;
 connectAuthEmulator(firebase.auth, `http://${host}:${PORTS.auth}`, { disableWarnings: true });
 connectFirestoreEmulator(firebase.firestore, host, PORTS.firestore);
-connectFunctionsEmulator(firebase.functions, host, PORTS.functions);
+connectFunctionsEmulator(firebase.functions, host, functionsPort);
 
 startApp(createServices(firebase, inBrowser ? browserPhone : phone));

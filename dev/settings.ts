@@ -17,4 +17,12 @@ export const PORTS = {
   functions: functions.port,
   hub: hub.port,
   logging: logging.port,
+  inspector: 9339,
+};
+
+/** What the dev entry talks to, unless a browser test hands it another. */
+export const BACKEND = {
+  projectId: PROJECT_ID,
+  tenantId: null as string | null,
+  functionsPort: PORTS.functions,
 };

@@ -19,10 +19,14 @@ async function prepareFunctions(): Promise<void> {
   if ((await build.exitCode) !== 0) throw new PlainError('The functions did not build.');
 }
 
-/** Resolves once Auth, Firestore and Functions serve. `stopped` rejects if they end by themselves. */
-export async function startEmulators(
-  config = 'firebase.json',
-): Promise<{ stopped: Promise<never> }> {
+/** The emulator otherwise keeps a process for each function. With this they share one, and take turns. */
+const IN_ONE_PROCESS = ['--inspect-functions', String(PORTS.inspector)];
+
+/**
+ * Resolves once Auth, Firestore and Functions serve. `stopped` rejects if they end by themselves.
+ * The benchmarks bring a configuration of their own, and their functions run side by side.
+ */
+export async function startEmulators(benchConfig?: string): Promise<{ stopped: Promise<never> }> {
   isolateFirebaseCli();
   pointAtEmulators();
   requirePrograms();
@@ -30,12 +34,11 @@ export async function startEmulators(
   await prepareFunctions();
 
   const args = ['emulators:start', '--only', 'auth,firestore,functions', '--project', PROJECT_ID];
+  const flags = benchConfig ? ['--config', benchConfig] : IN_ONE_PROCESS;
   // The CLI asks npm for newer versions as it starts, which stalls with no internet.
   const env = { ...process.env, FUNCTIONS_DISCOVERY_TIMEOUT: '120', npm_config_offline: 'true' };
   const service = { name: 'The emulators', log: 'emulators.log' };
-  const { child, stopped } = startService(service, 'firebase', [...args, '--config', config], {
-    env,
-  });
+  const { child, stopped } = startService(service, 'firebase', [...args, ...flags], { env });
   const ready = new Promise<void>((resolve) => {
     child.stdout?.on(
       'data',

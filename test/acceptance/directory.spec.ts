@@ -2,7 +2,7 @@ import { expect, test } from '../support/browserTest';
 import { fill, pick, setPasswordByLink } from '../support/formSteps';
 
 test('check 2: First office', async ({ brokerage, phone }) => {
-  await phone.signIn(brokerage.admin);
+  await phone.signInByForm(brokerage.admin);
   await phone.tab('Directory').click();
   await phone.tap('Create your first office');
   await fill(phone, { Name: 'London', Code: 'ldn' });
@@ -49,7 +49,9 @@ test('from an empty database to a first deposit, by the screens', async ({
   await phone.tap('Send invitation');
   await phone.expectToast('Invitation sent');
 
-  await dealer.signIn(await setPasswordByLink('niamh@example.com', 'her-own-password'));
+  await dealer.signInByForm(
+    await setPasswordByLink(brokerage, 'niamh@example.com', 'her-own-password'),
+  );
   await dealer.tab('Directory').click();
   await dealer.radio('Accounts').click();
   await dealer.tap('+ Add a client');

@@ -1,5 +1,4 @@
-import { callOverHttp } from '@/dev/stack/wire';
-import { expect, test } from '../support/browserTest';
+import { expect, test, withMotion } from '../support/browserTest';
 
 async function openAccount({ brokerage, phone }, ...postings) {
   const { office, account } = await brokerage.desk();
@@ -10,7 +9,6 @@ async function openAccount({ brokerage, phone }, ...postings) {
 
 test('check 3: Deposit', async ({ brokerage, phone }) => {
   await brokerage.desk();
-  await callOverHttp(null, 'postMoneyTransaction', {}).catch(() => 'now warm');
   await phone.signIn(brokerage.admin);
   await phone.figure('Balance').click();
   await phone.tap(/100001/);
@@ -85,19 +83,21 @@ test('check 8: Reversal', async ({ brokerage, phone, secondPhone }) => {
   await expect(secondPhone.sheet()).toContainText('Already reversed');
 });
 
-test('a double tap posts once, also after the sheet was cancelled and opened again', async ({
-  brokerage,
-  phone,
-}) => {
-  await openAccount({ brokerage, phone });
-  await phone.review('Deposit', '1.234,50');
-  await phone.tap('Cancel');
-  await expect(phone.sheet()).toHaveCount(0);
-  await phone.tap('Review');
-  await phone.expectAccessible();
-  await phone.button('Confirm').click({ clickCount: 3 });
-  await expect(phone.figure('Balance')).toContainText('1,234.50 USD');
-  expect(await brokerage.list('moneyTransactions')).toHaveLength(1);
+withMotion(() => {
+  test('a double tap posts once, also after the sheet was cancelled and opened again', async ({
+    brokerage,
+    phone,
+  }) => {
+    await openAccount({ brokerage, phone });
+    await phone.review('Deposit', '1.234,50');
+    await phone.tap('Cancel');
+    await expect(phone.sheet()).toHaveCount(0);
+    await phone.tap('Review');
+    await phone.expectAccessible();
+    await phone.button('Confirm').click({ clickCount: 3 });
+    await expect(phone.figure('Balance')).toContainText('1,234.50 USD');
+    expect(await brokerage.list('moneyTransactions')).toHaveLength(1);
+  });
 });
 
 test('the server’s refusal is worded plainly and keeps what was typed', async ({

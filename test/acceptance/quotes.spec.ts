@@ -1,6 +1,6 @@
 import { LIMITS } from '@/domain/limits';
 import { instantOf } from '@/domain/time';
-import { expect, test } from '../support/browserTest';
+import { expect, test, withMotion } from '../support/browserTest';
 import { listShares, openQuotesWithSpy, rowsRenderedByTick } from '../support/quoteRows';
 import { cfd } from '../support/symbols';
 import { wiretap } from '../support/wiretap';
@@ -60,45 +60,47 @@ test('check 10: Stale quotes', async ({ brokerage, phone, context }) => {
   });
 });
 
-test('a row has its symbol’s digits, and each price flashes the way it went', async ({
-  brokerage,
-  phone,
-  page,
-}) => {
-  const { feed } = brokerage;
-  await phone.signIn(await brokerage.dealer(), '/quotes');
-  await expect(phone.text('No symbols yet')).toBeVisible();
+withMotion(() => {
+  test('a row has its symbol’s digits, and each price flashes the way it went', async ({
+    brokerage,
+    phone,
+    page,
+  }) => {
+    const { feed } = brokerage;
+    await phone.signIn(await brokerage.dealer(), '/quotes');
+    await expect(phone.text('No symbols yet')).toBeVisible();
 
-  await feed.symbols('EURUSD', 'USDJPY', cfd('JP225', 'JPY', { digits: 0 }));
-  await expect(page.getByText('No price yet')).toHaveCount(3);
-  await feed.quote(
-    { EURUSD: ['1.1', '1.1004'], JP225: ['38000', '38012'] },
-    '2024-03-05T09:30:00Z',
-  );
-  await expect(rowOf(page, 'EURUSD')).toHaveText(
-    /1\.100001\.100400\.00%StaleSpread 0\.00040 · 5 Mar.* 09:30/,
-  );
-  await expect(rowOf(page, 'JP225')).toContainText(/38,00038,012.*Spread 12 /);
-  await expect(rowOf(page, 'USDJPY')).toContainText('No price yet');
-  await expect(page.getByText(/is down/)).toHaveCount(0);
-  await expect(page.getByTestId(/^flash:/)).toHaveCount(0);
+    await feed.symbols('EURUSD', 'USDJPY', cfd('JP225', 'JPY', { digits: 0 }));
+    await expect(page.getByText('No price yet')).toHaveCount(3);
+    await feed.quote(
+      { EURUSD: ['1.1', '1.1004'], JP225: ['38000', '38012'] },
+      '2024-03-05T09:30:00Z',
+    );
+    await expect(rowOf(page, 'EURUSD')).toHaveText(
+      /1\.100001\.100400\.00%StaleSpread 0\.00040 · 5 Mar.* 09:30/,
+    );
+    await expect(rowOf(page, 'JP225')).toContainText(/38,00038,012.*Spread 12 /);
+    await expect(rowOf(page, 'USDJPY')).toContainText('No price yet');
+    await expect(page.getByText(/is down/)).toHaveCount(0);
+    await expect(page.getByTestId(/^flash:/)).toHaveCount(0);
 
-  await page.evaluate(() =>
-    new MutationObserver(() => {
-      const flash = document.querySelector('[data-testid="flash:up"]');
-      if (flash && Number(getComputedStyle(flash).opacity) > 0) globalThis.hasFlashed = true;
-    }).observe(document.body, { subtree: true, attributes: true }),
-  );
-  await feed.quote({ EURUSD: ['1.10022', '1.1003'] });
-  await expect(rowOf(page, 'EURUSD')).toContainText(/\+0\.02%Spread 0\.00008 · \d\d:\d\d:\d\d/);
-  await expect(page.getByTestId('flash:up').locator('..')).toContainText('1.10022');
-  await expect(page.getByTestId('flash:down').locator('..')).toContainText('1.10030');
-  await expect.poll(() => page.evaluate('globalThis.hasFlashed')).toBe(true);
-  await expect(page.getByTestId('flash:up')).toHaveCSS('opacity', '0');
+    await page.evaluate(() =>
+      new MutationObserver(() => {
+        const flash = document.querySelector('[data-testid="flash:up"]');
+        if (flash && Number(getComputedStyle(flash).opacity) > 0) globalThis.hasFlashed = true;
+      }).observe(document.body, { subtree: true, attributes: true }),
+    );
+    await feed.quote({ EURUSD: ['1.10022', '1.1003'] });
+    await expect(rowOf(page, 'EURUSD')).toContainText(/\+0\.02%Spread 0\.00008 · \d\d:\d\d:\d\d/);
+    await expect(page.getByTestId('flash:up').locator('..')).toContainText('1.10022');
+    await expect(page.getByTestId('flash:down').locator('..')).toContainText('1.10030');
+    await expect.poll(() => page.evaluate('globalThis.hasFlashed')).toBe(true);
+    await expect(page.getByTestId('flash:up')).toHaveCSS('opacity', '0');
 
-  brokerage.setClock(ago(MINUTE));
-  await brokerage.otherFeed('live-2').send();
-  await expect(phone.text('The feed from live-2 is down.')).toBeVisible();
+    brokerage.setClock(ago(MINUTE));
+    await brokerage.otherFeed('live-2').send();
+    await expect(phone.text('The feed from live-2 is down.')).toBeVisible();
+  });
 });
 
 test('search narrows the list, and favourites stay at the top, up to their limit', async ({

@@ -18,7 +18,10 @@ test('a kept session skips Sign-in, and signing out wipes the copy', async ({
   phone,
 }) => {
   await brokerage.desk({ office: { name: 'Limassol' } });
-  await phone.signIn({ ...brokerage.admin, email: ` ${brokerage.admin.email.toUpperCase()} ` });
+  await phone.signInByForm({
+    ...brokerage.admin,
+    email: ` ${brokerage.admin.email.toUpperCase()} `,
+  });
   await phone.page.reload();
   await expect(phone.figure('Equity')).toBeVisible();
   await expect.poll(() => storedCopy(phone)).toContain('Limassol');
@@ -93,7 +96,7 @@ test('the app locks after minutes away and at a cold start, but not after a glan
   page.on('dialog', (dialog) => (isOwner ? dialog.accept() : dialog.dismiss()));
   await page.addInitScript((flag) => localStorage.setItem(flag, 'yes'), PASSCODE_FLAG);
   await page.clock.install();
-  await phone.signIn(brokerage.admin);
+  await phone.signInByForm(brokerage.admin);
 
   await phone.setInBackground(true);
   await phone.setInBackground(false);

@@ -75,13 +75,13 @@ test('the theme changes at once, and follows the dealer through a sign-out', asy
 
   await phone.tap('Sign out');
   await expect(phone.button('Sign in')).toBeVisible();
-  await phone.signIn(dealer);
+  await phone.signInByForm(dealer);
   await expect(phone.heading('Status')).toHaveCSS('color', DARK_INK);
 });
 
 test('the app lock can be turned off, and on again', async ({ brokerage, phone }) => {
   await phone.page.addInitScript((flag) => localStorage.setItem(flag, 'yes'), PASSCODE_FLAG);
-  await phone.signIn(brokerage.admin);
+  await phone.signInByForm(brokerage.admin);
   await phone.tap('Settings');
   const lock = phone.checkbox(/^App lock/);
   await lock.click();

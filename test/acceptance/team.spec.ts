@@ -59,7 +59,7 @@ test('suspending signs a dealer out, and reinstating lets them sign in again', a
   await admin.tap('Resend invitation');
   await admin.expectToast('Invitation sent');
   await admin.expectAccessible();
-  await phone.submitSignIn(await setPasswordByLink(dealer.email, 'a-new-password'));
+  await phone.submitSignIn(await setPasswordByLink(brokerage, dealer.email, 'a-new-password'));
   await expect(phone.heading('Status')).toBeVisible();
 });
 
@@ -81,6 +81,8 @@ test('"Forgot password" answers alike for any address, and its link works', asyn
     await phone.tap('Forgot password');
     await expect(phone.text(/^If that address belongs to a dealer/)).toBeVisible();
   }
-  expect((await mailedLinks()).map((mail) => mail.email)).not.toContain('stranger@example.com');
-  await phone.signIn(await setPasswordByLink(email, 'a-new-password'));
+  expect((await mailedLinks(brokerage)).map((mail) => mail.email)).not.toContain(
+    'stranger@example.com',
+  );
+  await phone.signInByForm(await setPasswordByLink(brokerage, email, 'a-new-password'));
 });

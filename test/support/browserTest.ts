@@ -1,10 +1,13 @@
 import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect } from '@playwright/test';
-import { PROJECT_ID } from '@/dev/settings';
+import { BACKEND } from '@/dev/settings';
 import { openBrokerage } from './brokerage';
+import { keepSession } from './browser/keptSession';
+import { separateListenersFromWrites } from './browser/listenerRace';
+import { openOwnBackend } from './browser/ownBackend';
 
 /** The app as a dealer uses it. Screens beneath the top one stay in the page, so it looks past them. */
-export function phoneOf(page) {
+export function phoneOf(page, backend = BACKEND) {
   const onTop = (locator) => locator.and(page.locator(':visible:not([aria-hidden="true"] *)'));
   const byRole = (role) => (name) => page.getByRole(role, { name, exact: true });
   const phone = {
@@ -30,11 +33,16 @@ export function phoneOf(page) {
       await phone.field('Password').fill(password);
       await phone.tap('Sign in');
     },
-    async signIn(person, path = '/') {
+    async signInByForm(person) {
       await page.goto('/');
       await phone.submitSignIn(person);
       await expect(phone.heading('Status')).toBeVisible();
-      if (path !== '/') await page.goto(path);
+    },
+    /** Starts the app with this person's session already on the phone. */
+    async signIn(person, path = '/') {
+      await keepSession(page, backend, person);
+      await page.goto(path);
+      if (path === '/') await expect(phone.heading('Status')).toBeVisible();
     },
     /** From Account Detail as far as the confirmation sheet. */
     async review(type, amount, comment = '') {
@@ -74,24 +82,44 @@ export function phoneOf(page) {
   return phone;
 }
 
+async function openSharedBackend() {
+  const brokerage = await openBrokerage({ projectId: BACKEND.projectId });
+  return { address: BACKEND, brokerage, close: brokerage.close };
+}
+
 export const test = base.extend({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
-  brokerage: async ({}, provide) => {
-    const brokerage = await openBrokerage({ projectId: PROJECT_ID });
-    await provide(brokerage);
-    await brokerage.close();
+  onFunctionsEmulator: [false, { option: true }],
+  backend: async ({ onFunctionsEmulator }, provide) => {
+    const backend = await (onFunctionsEmulator ? openSharedBackend() : openOwnBackend());
+    await provide(backend);
+    await backend.close();
   },
-  phone: async ({ page }, provide) => {
+  brokerage: ({ backend }, provide) => provide(backend.brokerage),
+  /** Turns the first page of a browser context into a phone of this test's brokerage. */
+  connectPhone: async ({ backend: { address, brokerage } }, provide) => {
+    const watchListeners = separateListenersFromWrites(brokerage.server.db);
     const crashes = [];
-    page.on('pageerror', (error) => crashes.push(error.stack));
-    await provide(phoneOf(page));
+    await provide(async (page) => {
+      page.on('pageerror', (error) => crashes.push(error.stack));
+      await page.context().addInitScript((to) => (globalThis.offdeskBackend = to), address);
+      await watchListeners(page.context());
+      return phoneOf(page, address);
+    });
     expect(crashes).toEqual([]);
   },
-  secondPhone: async ({ browser }, provide) => {
+  phone: async ({ connectPhone, page }, provide) => provide(await connectPhone(page)),
+  secondPhone: async ({ connectPhone, browser }, provide) => {
     const context = await browser.newContext();
-    await provide(phoneOf(await context.newPage()));
+    await provide(await connectPhone(await context.newPage()));
     await context.close();
   },
 });
+
+/** Declares tests in which the app animates, as it does in the acceptance checks. */
+export const withMotion = (declare) =>
+  test.describe(() => {
+    test.use({ reducedMotion: 'no-preference' });
+    declare();
+  });
 
 export { expect };

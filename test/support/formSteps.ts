@@ -27,13 +27,15 @@ export const loseNextAnswer = (phone, callable) =>
   );
 
 /** The password links that the Auth emulator would have mailed. */
-export async function mailedLinks() {
-  const response = await fetch(`${AUTH}/emulator/v1/projects/${PROJECT_ID}/oobCodes`);
+export async function mailedLinks({ server }) {
+  const tenant = `projects/${PROJECT_ID}/tenants/${server.auth.tenantId}`;
+  const response = await fetch(`${AUTH}/emulator/v1/${tenant}/oobCodes`);
   return (await response.json()).oobCodes;
 }
 
-export async function setPasswordByLink(email, password) {
-  const link = new URL((await mailedLinks()).findLast((mail) => mail.email === email).oobLink);
+export async function setPasswordByLink(brokerage, email, password) {
+  const mails = await mailedLinks(brokerage);
+  const link = new URL(mails.findLast((mail) => mail.email === email).oobLink);
   link.searchParams.set('newPassword', password);
   expect((await fetch(link)).ok).toBe(true);
   return { email, password };

@@ -22,9 +22,7 @@ export async function listShares(feed, count) {
 /** Waits for the server's clock too, whose arrival redraws every row. */
 export async function openQuotesWithSpy({ page, signIn }, person) {
   await page.addInitScript({ path: require.resolve('./renderSpy.js') });
-  await signIn(person);
-  await page.goto('/quotes', { waitUntil: 'commit' });
-  await page.waitForResponse('**/getServerTime');
+  await Promise.all([page.waitForResponse('**/getServerTime'), signIn(person, '/quotes')]);
   await page.getByText(/^(Symbol|No symbols yet)$/).waitFor();
 }
 
