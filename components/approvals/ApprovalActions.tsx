@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import type { Approval } from '@/domain/records/controls';
+import type { Approval } from '@/domain/records/approvals';
 import { useDraftedComment } from '@/hooks/forms/useDraftedComment';
 import { useValuedAccount } from '@/hooks/live/account';
 import { useCommand } from '@/hooks/mutations/useCommand';

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { Tone } from '@/constants/palette';
-import type { Approval, ApprovalRequest } from '@/domain/records/controls';
+import type { Approval, ApprovalRequest } from '@/domain/records/approvals';
 import { useTimeLabels } from '@/hooks/time/useTimeLabels';
 import { t } from '@/i18n';
 import { dotted } from '@/lib/labels/format';

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { Approval } from '@/domain/records/controls';
+import type { Approval } from '@/domain/records/approvals';
 import { useLiveRecord } from '@/hooks/live/useLive';
 import { useTimeLabels } from '@/hooks/time/useTimeLabels';
 import { t } from '@/i18n';

@@ -1,7 +1,8 @@
 import type { PostingResult } from '../calls/postings';
 import type { RefusalDetails } from '../refusal';
 import type { Instant } from '../time';
-import type { Approval, AuditEntry, Delivery } from './controls';
+import type { Approval } from './approvals';
+import type { AuditEntry, Delivery } from './controls';
 import type { Account, Client, Group, Office } from './directory';
 import type { MoneyTransaction, Position } from './history';
 import type { Entry } from './journal';

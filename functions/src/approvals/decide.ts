@@ -1,7 +1,7 @@
 import { may, requireOffice, seesOffice } from '@/domain/access';
 import type { PostingResult } from '@/domain/calls/postings';
 import { fundsText } from '@/domain/ledger/funds';
-import type { Approval } from '@/domain/records/controls';
+import type { Approval } from '@/domain/records/approvals';
 import type { Dealer } from '@/domain/records/people';
 import { mustExist, Refusal } from '@/domain/refusal';
 import type { Handler } from '../calls/context';

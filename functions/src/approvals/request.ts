@@ -1,5 +1,6 @@
 import { minorText } from '@/domain/money';
-import type { Approval, ApprovalRequest, AuditAction } from '@/domain/records/controls';
+import type { Approval, ApprovalRequest } from '@/domain/records/approvals';
+import type { AuditAction } from '@/domain/records/controls';
 import type { Dealer } from '@/domain/records/people';
 import { audit } from '../audit';
 import { newId } from '../database/ids';

@@ -1,6 +1,6 @@
 import { decimal } from '@/domain/decimal';
 import { lockedOfficeFields, requireUnchanged } from '@/domain/locks';
-import type { ApprovalRequest } from '@/domain/records/controls';
+import type { ApprovalRequest } from '@/domain/records/approvals';
 import { fieldRefusal, Refusal } from '@/domain/refusal';
 import { searchable } from '@/domain/search/tokens';
 import { requestApproval } from '../approvals/request';
