@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/layout';
-import type { Quote } from '@/domain/records/market';
+import type { Quote } from '@/domain/records/prices';
 import { useQuote } from '@/hooks/live/quotes';
 import { useIsOnline } from '@/hooks/device/useConnection';
 import { useIsStale } from '@/hooks/time/useIsStale';

@@ -1,4 +1,4 @@
-import { quoteIdOf, type Quote } from '@/domain/records/market';
+import { quoteIdOf, type Quote } from '@/domain/records/prices';
 import { useLiveRecord } from '@/hooks/live/useLive';
 import { useServerClock } from '@/hooks/time/useServerClock';
 import { useIsOnline } from '@/hooks/device/useConnection';

@@ -1,4 +1,4 @@
-import type { SymbolSpec } from '@/domain/schemas/feed';
+import type { SymbolSpec } from '@/domain/schemas/symbols';
 import { useSymbols } from '@/hooks/live/market';
 import { useQuote, useQuoteListener } from '@/hooks/live/quotes';
 import { readingOf } from '@/hooks/queries/reading';

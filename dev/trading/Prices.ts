@@ -1,4 +1,4 @@
-import type { Tick } from '@/domain/schemas/feed';
+import type { Tick } from '@/domain/schemas/symbols';
 import { instantOf } from '@/domain/time';
 import { Market } from '@/domain/valuation/Market';
 import { scramble } from './Dice';

@@ -1,4 +1,4 @@
-import type { SymbolSpec } from '@/domain/schemas/feed';
+import type { SymbolSpec } from '@/domain/schemas/symbols';
 
 interface Instrument {
   spec: SymbolSpec;

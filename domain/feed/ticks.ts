@@ -1,6 +1,6 @@
 import { decimal, roundTo } from '../decimal';
-import type { Price, Quote, QuoteCloses } from '../records/market';
-import type { Tick } from '../schemas/feed';
+import type { Price, Quote, QuoteCloses } from '../records/prices';
+import type { Tick } from '../schemas/symbols';
 import type { Day, Instant } from '../time';
 
 export const CLOSE_INTERVAL_MS = 5 * 60_000;

@@ -5,7 +5,7 @@ export const ACCOUNT_TYPES = ['live', 'demo'] as const;
 export type AccountType = (typeof ACCOUNT_TYPES)[number];
 
 export const ACCOUNT_STATUSES = ['active', 'disabled'] as const;
-export const HEDGING_RULES = ['both', 'larger'] as const;
+export const HEDGING_RULES = ['both', 'larger', 'net'] as const;
 export const FIRST_ACCOUNT_NUMBER = 100001;
 
 export interface Editable {
@@ -36,6 +36,8 @@ export interface Group extends Editable, Searchable {
   currency: string;
   leverage: number;
   marginCallPct: string;
+  /** The margin level at which the trading server starts to close positions. */
+  stopOutPct?: string | null;
   hedging: (typeof HEDGING_RULES)[number];
   /** Stays true after the last account has left, since its history is in this currency. */
   hasHadAccounts: boolean;

@@ -58,7 +58,7 @@ function netValueOf(symbol: string, legs: Leg[], currency: string, market: Marke
   const price = market.bidAsk(symbol);
   if (!spec || !price) return unknown(symbol);
   const known = netOf(legs, 'units').times(price.bid.plus(price.ask)).times('0.5');
-  return market.convert({ known, missing: [], stale: price.stale }, spec.quoteCurrency, currency);
+  return market.convert({ known, missing: [], ...price.age }, spec.quoteCurrency, currency);
 }
 
 /** One exposure a symbol. Floating P/L is converted as Status converts it, so the two agree. */

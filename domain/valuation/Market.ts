@@ -1,10 +1,10 @@
 import { decimal, ONE, type Decimal } from '../decimal';
 import { ascending } from '../lists';
-import type { Price } from '../records/market';
-import type { SymbolSpec } from '../schemas/feed';
+import type { Price } from '../records/prices';
+import type { SymbolSpec } from '../schemas/symbols';
 import { isStale } from '../time';
 import { quotient } from './quotient';
-import { exactly, mergeNames, unknown, type Valued } from './valued';
+import { exactly, mergeAges, mergeNames, unknown, type QuoteAge, type Valued } from './valued';
 
 export const PIVOT_CURRENCY = 'USD';
 
@@ -13,14 +13,14 @@ export type LatestTick = Pick<Price, 'symbol' | 'bid' | 'ask' | 'updatedAt'>;
 export interface BidAsk {
   bid: Decimal;
   ask: Decimal;
-  stale: readonly string[];
+  age: QuoteAge;
 }
 
 /** A fraction, because the rounded reciprocal of an inverse quote is not exact. */
 export interface Rate {
   times: Decimal;
   per: Decimal;
-  stale: readonly string[];
+  age: QuoteAge;
 }
 
 /** The symbol table and the latest prices at one instant, and the conversions that they allow. */
@@ -42,7 +42,7 @@ export class Market {
       const price = {
         bid: decimal(bid),
         ask: decimal(ask),
-        stale: isStale(updatedAt, nowMs) ? [symbol] : [],
+        age: { stale: isStale(updatedAt, nowMs) ? [symbol] : [], oldestPriceAt: updatedAt },
       };
       if (price.bid.lte(0)) continue;
       this.prices.set(symbol, price);
@@ -82,17 +82,17 @@ export class Market {
     return {
       known: rate.per.eq(ONE) ? product : quotient(product, rate.per),
       missing: figure.missing,
-      stale: mergeNames(figure.stale, rate.stale),
+      ...mergeAges(figure, rate.age),
     };
   }
 
   private quotedRate(from: string, to: string): Rate | null {
-    if (from === to) return { times: ONE, per: ONE, stale: [] };
+    if (from === to) return { times: ONE, per: ONE, age: { stale: [] } };
     const direct = this.pairs.get(`${from}/${to}`);
     const price = direct ?? this.pairs.get(`${to}/${from}`);
     if (!price) return null;
     const mid = price.bid.plus(price.ask).times('0.5');
-    return { times: direct ? mid : ONE, per: direct ? ONE : mid, stale: price.stale };
+    return { times: direct ? mid : ONE, per: direct ? ONE : mid, age: price.age };
   }
 
   private crossRate(from: string, to: string): Rate | null {
@@ -103,7 +103,7 @@ export class Market {
         return {
           times: first.times.times(second.times),
           per: first.per.times(second.per),
-          stale: mergeNames(first.stale, second.stale),
+          age: mergeAges(first.age, second.age),
         };
       }
     }

@@ -2,12 +2,13 @@ import { decimal, roundTo, withoutResidue, type Decimal } from '../decimal';
 import { fundsText, netMinor } from '../ledger/funds';
 import { amountText, fromMinor } from '../money';
 import type { Account, Funds } from '../records/directory';
+import type { Instant } from '../time';
 import { floatingPlOf } from './floating';
 import { unpackLegs, type Leg } from '../records/legs';
 import { usedMarginOf, type MarginTerms } from './margin';
 import type { Market } from './Market';
 import { quotient } from './quotient';
-import { caveatsOf, isPartial, type Valued } from './valued';
+import { caveatsOf, isPartial, mergeAges, type Valued } from './valued';
 
 /** An account is near margin call at or below this many times its group's level. */
 export const NEAR_CALL_FACTOR = '1.5';
@@ -20,6 +21,8 @@ export interface Valuation extends Funds {
   usedMargin: string | null;
   missing: string[];
   stale: string[];
+  /** The time of the oldest price or rate that was used. */
+  oldestPriceAt: Instant | null;
 }
 
 export type MarginState = 'safe' | 'near' | 'call' | 'unknown';
@@ -61,6 +64,7 @@ export function valuationWith(
     floatingPl: wholeOrNull(floatingPl),
     usedMargin: wholeOrNull(usedMargin),
     ...caveatsOf([floatingPl, usedMargin]),
+    oldestPriceAt: mergeAges(floatingPl, usedMargin).oldestPriceAt ?? null,
   };
 }
 

@@ -19,7 +19,7 @@ export function floatingPlOf(legs: readonly Leg[], currency: string, market: Mar
       leg.side === 'buy'
         ? price.bid.times(leg.units).minus(leg.cost)
         : decimal(leg.cost).minus(price.ask.times(leg.units));
-    const part = { known, missing: [], stale: price.stale };
+    const part = { known, missing: [], ...price.age };
     const sum = byQuoteCurrency.get(spec.quoteCurrency);
     byQuoteCurrency.set(spec.quoteCurrency, sum ? addValued(sum, part) : part);
   }

@@ -1,13 +1,19 @@
 import { ZERO, type Decimal } from '../decimal';
 import { unique } from '../lists';
+import type { Instant } from '../time';
+
+/** How old the quotes behind a figure are. */
+export interface QuoteAge {
+  /** Symbols whose quote was used though it is stale. */
+  stale: readonly string[];
+  oldestPriceAt?: Instant;
+}
 
 /** A figure at full precision, with what it had to leave out and what it took from old quotes. */
-export interface Valued {
+export interface Valued extends QuoteAge {
   known: Decimal;
   /** Symbols with no price, and both currencies of each missing rate. */
   missing: readonly string[];
-  /** Symbols whose quote was used though it is stale. */
-  stale: readonly string[];
 }
 
 export const exactly = (known: Decimal): Valued => ({ known, missing: [], stale: [] });
@@ -19,10 +25,17 @@ export const isPartial = (figure: Valued): boolean => figure.missing.length > 0;
 export const mergeNames = (a: readonly string[], b: readonly string[]): readonly string[] =>
   b.every((name) => a.includes(name)) ? a : unique([...a, ...b]);
 
+const earlier = (a?: Instant, b?: Instant) => (!a || (b && b < a) ? b : a);
+
+export const mergeAges = (a: QuoteAge, b: QuoteAge): QuoteAge => ({
+  stale: mergeNames(a.stale, b.stale),
+  oldestPriceAt: earlier(a.oldestPriceAt, b.oldestPriceAt),
+});
+
 export const addValued = (a: Valued, b: Valued): Valued => ({
   known: a.known.plus(b.known),
   missing: mergeNames(a.missing, b.missing),
-  stale: mergeNames(a.stale, b.stale),
+  ...mergeAges(a, b),
 });
 
 export const sumValued = (parts: readonly Valued[]): Valued =>

@@ -34,6 +34,7 @@ function stateWithoutPrices(account: Account): AccountState {
     marginCallPct: '0',
     missing: [],
     stale: [],
+    oldestPriceAt: null,
     sourceSilent: false,
   };
 }

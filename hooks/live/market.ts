@@ -1,5 +1,5 @@
-import { unpackTable } from '@/domain/records/market';
-import type { SymbolSpec } from '@/domain/schemas/feed';
+import { unpackTable } from '@/domain/records/prices';
+import type { SymbolSpec } from '@/domain/schemas/symbols';
 import type { Reading } from '../queries/reading';
 import { useLiveRecord } from './useLive';
 

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { quoteIdOf, type Quote } from '@/domain/records/market';
+import { quoteIdOf, type Quote } from '@/domain/records/prices';
 import { cacheKey } from '@/lib/storage/cacheKey';
 import type { OfflineCopy } from '@/lib/storage/offlineCopy';
 import { keepListening, type Subscribe } from '@/services/keepListening';

@@ -1,6 +1,6 @@
 import type { Position } from '@/domain/records/history';
-import { unpackTable, type Price } from '@/domain/records/market';
-import type { SymbolSpec } from '@/domain/schemas/feed';
+import { unpackTable, type Price } from '@/domain/records/prices';
+import type { SymbolSpec } from '@/domain/schemas/symbols';
 import { instantOf } from '@/domain/time';
 import { floatingPlOf } from '@/domain/valuation/floating';
 import { legOf } from '@/domain/valuation/legs';

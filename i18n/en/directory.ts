@@ -47,7 +47,7 @@ export const directory = {
     marginCallFact: 'Call at {{level}}%',
     hedging: 'Hedged margin',
     hedgingHint: 'What takes margin when an account has both bought and sold a symbol.',
-    hedgingRule: { both: 'Both sides', larger: 'Larger side' },
+    hedgingRule: { both: 'Both sides', larger: 'Larger side', net: 'Net' },
   },
   clients: {
     title: 'Clients',

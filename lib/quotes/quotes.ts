@@ -1,7 +1,7 @@
 import { decimal, roundTo } from '@/domain/decimal';
 import { ascending } from '@/domain/lists';
-import type { Quote } from '@/domain/records/market';
-import type { SymbolSpec } from '@/domain/schemas/feed';
+import type { Quote } from '@/domain/records/prices';
+import type { SymbolSpec } from '@/domain/schemas/symbols';
 import { compact, wordsOf } from '@/domain/search/normalise';
 
 /** A quote's prices at its symbol's digits. */

@@ -1,6 +1,6 @@
 import { decimal, roundTo } from '@/domain/decimal';
 import { CLOSE_INTERVAL_MS } from '@/domain/feed/ticks';
-import type { Quote, QuoteCloses } from '@/domain/records/market';
+import type { Quote, QuoteCloses } from '@/domain/records/prices';
 
 export interface Close {
   /** When its interval ended. For the running one, the latest tick. */

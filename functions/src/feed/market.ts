@@ -1,9 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
 import { foldTicks, quoteOf } from '@/domain/feed/ticks';
 import { LIMITS } from '@/domain/limits';
-import { quoteIdOf } from '@/domain/records/market';
+import { quoteIdOf } from '@/domain/records/prices';
 import { mustExist } from '@/domain/refusal';
-import type { SymbolSpec, Tick } from '@/domain/schemas/feed';
+import type { SymbolSpec, Tick } from '@/domain/schemas/symbols';
 import { bySymbol, readPrices, readSymbols } from '../market/read';
 import type { Commit } from '../database/Commit';
 

@@ -1,5 +1,5 @@
-import { unpackTable, type Price } from '@/domain/records/market';
-import type { SymbolSpec } from '@/domain/schemas/feed';
+import { unpackTable, type Price } from '@/domain/records/prices';
+import type { SymbolSpec } from '@/domain/schemas/symbols';
 import { Market } from '@/domain/valuation/Market';
 import type { Reader } from '../database/Reader';
 
