@@ -66,8 +66,8 @@ export interface Collections {
   rosterVersions: RosterVersions;
   settledRosters: SettledRoster;
   postingKeys: PostingKey;
-  /** Who holds a value that must be unique. */
-  uniqueKeys: { ownerId: string };
+  /** Who holds a value that must be unique. It has `sharedWith` if records of format 1 or 2 ever shared it. */
+  uniqueKeys: { ownerId: string; sharedWith?: string[] };
   /** Answers a retried create, also after the record was edited or deleted. */
   creations: { inputDigest: string; result: { id: string; updatedAt: Instant; number?: number } };
   /** `accounts` holds the last number given and a count per office; `heldEvents` a count per office. */

@@ -114,5 +114,11 @@ export interface Account extends Editable, Searchable, AccountLedger, ServerGaps
   login: string | null;
 }
 
-export const fullName = (client: Pick<Client, 'firstName' | 'lastName'>): string =>
-  `${client.firstName} ${client.lastName}`;
+const EAST_ASIAN_NAME =
+  /^[\p{Script=Han}\p{Script=Hangul}][\p{Script=Han}\p{Script=Hangul}\u3040-\u30ff]*$/u;
+
+/** Chinese, Japanese and Korean names are written family name first, with no space. */
+export function fullName({ firstName, lastName }: Pick<Client, 'firstName' | 'lastName'>): string {
+  const familyFirst = lastName + firstName;
+  return EAST_ASIAN_NAME.test(familyFirst) ? familyFirst : `${firstName} ${lastName}`.trim();
+}

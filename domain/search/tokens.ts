@@ -1,6 +1,6 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 import { unique } from '../lists';
-import type { AccountRef, Client, Searchable } from '../records/directory';
+import type { AccountRef, Client, Office, Searchable } from '../records/directory';
 import { clip, compact, PAIR_LETTERS, pairToken, respelledWordsOf, wordsOf } from './normalise';
 
 const PAIRED_WORDS = 12;
@@ -60,6 +60,9 @@ export function searchable(name: string, codes: readonly string[] = []): Searcha
     searchTokens: unique([...nameTokens(name), ...whole]),
   };
 }
+
+export const searchableOffice = ({ code, name }: Pick<Office, 'code' | 'name'>): Searchable =>
+  searchable(`${code} ${name}`, [name]);
 
 export function searchableClient(person: Person, accounts: readonly AccountRef[]): Searchable {
   const { sortKey, searchTokens } = searchable(`${person.lastName} ${person.firstName}`, [

@@ -90,7 +90,7 @@ export const directory = {
     type: 'Account type',
     groupHint: 'The account takes its currency and leverage from the group.',
     moveHint: 'It can move to another {{currency}} group of its office.',
-    locked: 'Locked, because the account has had a transaction or a trade.',
+    locked: 'Locked, because the account has had a transaction or a trade: {{names}}.',
     noServer: 'No server',
     noServerDetail: 'Its postings stay in Offdesk.',
     serverHint: 'A server is listed once it has connected to Offdesk.',

@@ -1,5 +1,4 @@
 import { execFile } from 'node:child_process';
-import { readFileSync } from 'node:fs';
 import { promisify } from 'node:util';
 import { describe, expect } from 'vitest';
 import { FORMAT_VERSION } from '@/domain/records/collections';
@@ -13,23 +12,9 @@ import { withTransactions } from '../support/transactions';
 import { dump } from '../support/dump';
 import { reasonOf, test as base } from '../support/serverTest';
 import { differencesIn } from '../support/verify';
+import { fixtureOf, restore } from './fixtures';
 
-const fixtureOf = (version) =>
-  JSON.parse(readFileSync(`test/formats/server-v${version}.json`, 'utf8'));
 const ITS_DAY = { from: '2025-03-03', to: '2025-03-03' };
-
-const eachDocument = (database, act) => {
-  for (const [collection, documents] of Object.entries(database))
-    for (const [id, data] of Object.entries(documents)) act(`${collection}/${id}`, data);
-};
-
-async function restore({ db }, fixture) {
-  const [wipe, fill] = [db.batch(), db.batch()];
-  eachDocument(await dump(db), (path) => wipe.delete(db.doc(path)));
-  eachDocument(fixture, (path, data) => fill.set(db.doc(path), data));
-  await wipe.commit();
-  await fill.commit();
-}
 
 describe.for(times(2, (index) => index + 1))('data of format %i', (version) => {
   const fixture = fixtureOf(version);

@@ -26,6 +26,24 @@ describe.concurrent('a value that must be unique', () => {
     expect(await reasonOf(admin.edit('groups', winner, { name: 'Standard' }))).toBe('name-taken');
   });
 
+  test('a login is one login in any spelling, to a dealer and to the feed', async ({
+    brokerage,
+  }) => {
+    const link = (login) => ({ source: 'live-1', login });
+    const { group, client, account } = await brokerage.desk({ account: link('MT5-7001') });
+    const open = (login) => brokerage.account(group, { clientId: client.id, ...link(login) });
+    for (const login of ['mt5-7001', 'MT5-7001\u200e'])
+      expect(await refusalOf(open(login))).toEqual({
+        reason: 'login-taken',
+        fields: { login: 'taken' },
+      });
+    expect(await endsOf([open('ldn-1'), open('LDN-1')])).toEqual(['done', 'login-taken']);
+
+    await brokerage.admin.edit('accounts', account, link('Mt5-7001'));
+    await brokerage.feed.events({ kind: 'money', type: 'deposit', amount: '5', login: 'mt5-7001' });
+    expect((await brokerage.read('accounts', account.id)).balanceMinor).toBe(500);
+  });
+
   test('invisible characters make no new e-mail', async ({ brokerage }) => {
     const office = await brokerage.office();
     const client = await brokerage.client(office, { email: '\u202aada@example.com\u202c' });
@@ -51,6 +69,21 @@ describe.concurrent('a client', () => {
       const emptied = { [field]: ' ' };
       expect(await refusalOf(brokerage.client(office, emptied))).toEqual(refusal);
       expect(await refusalOf(brokerage.admin.edit('clients', company, emptied))).toEqual(refusal);
+    }
+  });
+
+  test('is named on their accounts as they write it', async ({ brokerage }) => {
+    const { client, account } = await brokerage.desk();
+    for (const [firstName, lastName, clientName] of [
+      ['', 'Acme Ltd', 'Acme Ltd'],
+      ['小明', '王', '王小明'],
+      ['さくら', '佐々木', '佐々木さくら'],
+      ['민준', '김', '김민준'],
+      ['マイケル', 'スミス', 'マイケル スミス'],
+      ['Kevin', '王', 'Kevin 王'],
+    ]) {
+      await brokerage.admin.edit('clients', client, { firstName, lastName });
+      expect(await brokerage.read('accounts', account.id)).toMatchObject({ clientName });
     }
   });
 

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import type { Saved } from '@/domain/calls/directory';
+import { keysOf } from '@/domain/lists';
 import { lockedAccountFields } from '@/domain/locks';
 import { ACCOUNT_STATUSES } from '@/domain/records/directory';
 import { useRecordForm } from '@/hooks/forms/useRecordForm';
@@ -8,9 +9,13 @@ import { useCommand } from '@/hooks/mutations/useCommand';
 import { useAnnounce } from '@/hooks/device/useAnnounce';
 import { t } from '@/i18n';
 import { accountForm } from '@/lib/forms/account';
+import { accountLabel } from '@/lib/labels/directory';
+import { dotted } from '@/lib/labels/format';
 import { FormSegments } from '../../forms/FormSegments';
 import { RecordFormScreen } from '../../forms/RecordFormScreen';
 import { RecordLoader, type Opened } from '../../forms/RecordLoader';
+import { Notice } from '../../ui/Notice';
+import { RecordRow } from '../../ui/RecordRow';
 import { DeleteAccount } from '../deleting/DeleteAccount';
 import { OwnerFields, ServerFields } from './AccountFields';
 import { AttachSheet, UnsentPostings } from './Attaching';
@@ -24,6 +29,13 @@ const STATUS_OPTIONS = ACCOUNT_STATUSES.map((value) => ({
   value,
   label: t(`terms.accountStatus.${value}`),
 }));
+
+const LOCKABLE_LABELS = {
+  clientId: t('terms.client'),
+  type: t('directory.accounts.type'),
+  source: t('terms.tradingServer'),
+  login: t('terms.login'),
+};
 
 interface Props extends Opened<'accounts'> {
   start?: Start;
@@ -52,8 +64,10 @@ function AccountForm({ title, record, start, onDeleted }: Props) {
   const [isConfirming, setConfirming] = useState(false);
   const { control, values } = form;
   const locked = record && lockedAccountFields(record);
-  const lockOf = (name: NonNullable<typeof locked>[number]) =>
-    form.lockedBecause(locked, name, t('directory.accounts.locked'));
+  const lockOf = (name: NonNullable<typeof locked>[number]) => form.lockedBecause(locked, name, '');
+  const lockedLabels = keysOf(LOCKABLE_LABELS)
+    .filter((name) => locked?.includes(name))
+    .map((name) => LOCKABLE_LABELS[name]);
   const attachesWithHistory = record?.source === null && record.hasHistory && values.source !== '';
 
   return (
@@ -66,6 +80,19 @@ function AccountForm({ title, record, start, onDeleted }: Props) {
 
       footer={record && <DeleteAccount account={record} onDeleted={onDeleted} />}
     >
+      {record && (
+        <RecordRow
+          title={accountLabel(record)}
+          subtitle={dotted(record.clientName, record.currency)}
+        />
+      )}
+      {lockedLabels.length > 0 && (
+        <Notice
+          tone="muted"
+          icon="lock"
+          text={t('directory.accounts.locked', { names: lockedLabels.join(', ') })}
+        />
+      )}
       <OwnerFields control={control} lockOf={lockOf} account={record} />
       <ServerFields control={control} lockOf={lockOf} />
       {attachesWithHistory && (

@@ -38,8 +38,9 @@ export const ACCOUNTS: RecordKind<'accounts'> = {
     const claims: Claim[] = [
       { key: uniqueKey.accountNumber(number), field: 'number', refusal: 'changed-by-someone-else' },
     ];
-    if (source && login)
-      claims.push({ key: uniqueKey.login(source, login), field: 'login', refusal: 'login-taken' });
+    if (!source || !login) return claims;
+    for (const keyOf of [uniqueKey.login, uniqueKey.loginInAnySpelling])
+      claims.push({ key: keyOf(source, login), field: 'login', refusal: 'login-taken' });
     return claims;
   },
 

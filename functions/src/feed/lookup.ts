@@ -3,7 +3,7 @@ import type { Account, AccountType } from '@/domain/records/directory';
 import type { FeedEvent, FeedEventOf } from '@/domain/schemas/feed';
 import { readAffected } from '../outbox/queue';
 import { derivedId } from '../database/ids';
-import { accountIdOf, uniqueKey } from '../database/uniqueKeys';
+import { accountIdOf, accountIdOfLogin } from '../database/uniqueKeys';
 import type { Commit } from '../database/Commit';
 import { readLegTotals } from '../totals/legs';
 
@@ -28,7 +28,7 @@ async function findAccountId(
     return (await commit.get('positions', positionIdOf(source, event.position)))?.accountId;
   // A number is never another account's, so it needs no lock. A login can be corrected.
   if (event.account !== null) return accountIdOf(commit.unlocked, event.account);
-  return (await commit.get('uniqueKeys', uniqueKey.login(source, event.login ?? '')))?.ownerId;
+  return accountIdOfLogin(commit, source, event.login ?? '');
 }
 
 /** The account that an event is about, whether or not its source may touch it. */

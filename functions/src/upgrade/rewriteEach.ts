@@ -5,15 +5,22 @@ import type { Server } from '../server';
 
 const DOCUMENTS_PER_COMMIT = 300;
 
+export async function* pagesOf<Name extends CollectionName>(server: Server, name: Name) {
+  const inOrder = new Reader(server).collection(name).orderBy(FieldPath.documentId());
+  let { docs } = await inOrder.limit(DOCUMENTS_PER_COMMIT).get();
+  while (docs.length > 0) {
+    yield docs;
+    ({ docs } = await inOrder.startAfter(docs.at(-1)).limit(DOCUMENTS_PER_COMMIT).get());
+  }
+}
+
 /** Goes through a collection in pages. `changesOf` gives the fields to set, null to delete, or nothing. */
 export async function rewriteEach<Name extends CollectionName>(
   server: Server,
   name: Name,
   changesOf: (stored: Collections[Name]) => DocumentData | null | undefined,
 ): Promise<void> {
-  const inOrder = new Reader(server).collection(name).orderBy(FieldPath.documentId());
-  let { docs } = await inOrder.limit(DOCUMENTS_PER_COMMIT).get();
-  while (docs.length > 0) {
+  for await (const docs of pagesOf(server, name)) {
     const batch = server.db.batch();
     for (const document of docs) {
       const changes = changesOf(document.data());
@@ -21,6 +28,5 @@ export async function rewriteEach<Name extends CollectionName>(
       else if (changes) batch.update(document.ref, changes);
     }
     await batch.commit();
-    ({ docs } = await inOrder.startAfter(docs.at(-1)).limit(DOCUMENTS_PER_COMMIT).get());
   }
 }
