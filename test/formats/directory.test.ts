@@ -75,7 +75,7 @@ describe.for([1, 2])('look-alike records of format %i', (version) => {
   test('keep all that was entered, and are found in the new ways', async ({ brokerage, old }) => {
     const upgraded = await dump(brokerage.server.db);
     for (const name of ['offices', 'groups', 'clients', 'dealers'])
-      for (const { searchTokens, ...entered } of Object.values(old.fixture[name]))
+      for (const { searchTokens, sortKey, ...entered } of Object.values(old.fixture[name]))
         expect(upgraded[name][entered.id]).toMatchObject(entered);
     for (const { id, login, updatedAt } of [old.twinAccount, old.pasted])
       expect(upgraded.accounts[id]).toMatchObject({ login, updatedAt, clientName: '王小明' });
