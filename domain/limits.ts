@@ -3,6 +3,7 @@ export const LIMITS = {
   postingAmount: 10_000_000,
   postingDecimals: 2,
   commentLength: 500,
+  referenceLength: 140,
   nameLength: 80,
   leverage: 1000,
   /** Custom claims hold 1,000 bytes. */

@@ -18,7 +18,11 @@ export const REFUSAL_REASONS = [
   'comment-required',
   'key-reused',
   'key-voided',
+  'duplicate-reference',
   'account-disabled',
+  'withdrawals-blocked',
+  'events-held',
+  'already-settled',
   'insufficient-funds',
   'insufficient-credit',
   'rate-unavailable',
@@ -46,6 +50,9 @@ export const FIELD_PROBLEMS = [
   'zero',
   'negative',
   'above-limit',
+  'too-small',
+  'foreign-currency',
+  'other-owner',
   'comment-required',
   'office-code',
   'email',
@@ -64,8 +71,37 @@ export type FieldProblem = (typeof FIELD_PROBLEMS)[number];
 
 export const fieldProblemSchema = z.enum(FIELD_PROBLEMS).catch('invalid');
 
-const RISKS = ['margin-call', 'unvalued', 'held-events', 'source-silent'] as const;
+const RISKS = [
+  'margin-call',
+  'unvalued',
+  'held-events',
+  'source-silent',
+  'server-differs',
+  'old-prices',
+  'rejected-postings',
+  'possible-duplicate',
+] as const;
 export type Risk = (typeof RISKS)[number];
+
+/** The risks that the caller has seen and accepts, or `true` for all. */
+export const acknowledgementSchema = z
+  .union([z.boolean(), z.array(z.enum(RISKS))])
+  .nullish()
+  .transform((value) => value ?? false);
+export type Acknowledgement = z.output<typeof acknowledgementSchema>;
+
+export const covers = (acknowledged: Acknowledgement, risks: readonly Risk[]): boolean =>
+  risks.every((risk) => (Array.isArray(acknowledged) ? acknowledged.includes(risk) : acknowledged));
+
+/** With no receipt it awaits approval, and with no dealer the trading system booked it. */
+const earlierPostingSchema = z.object({
+  id: z.string(),
+  accountNumber: z.number(),
+  receipt: z.string().nullable(),
+  dealerEmail: z.string().nullable(),
+  createdAt: z.string(),
+});
+export type EarlierPosting = z.infer<typeof earlierPostingSchema>;
 
 export const refusalDetailsSchema = z.object({
   reason: z.enum(REFUSAL_REASONS),
@@ -74,6 +110,11 @@ export const refusalDetailsSchema = z.object({
   missing: z.array(z.string()).optional(),
   /** The most that could have been taken. */
   available: z.object({ amount: z.string(), currency: z.string() }).optional(),
+  /** The posting that this one repeats, or may. */
+  earlier: earlierPostingSchema.optional(),
+  heldEvents: z.array(z.object({ id: z.string(), source: z.string(), seq: z.number() })).optional(),
+  /** What keeps an empty account from being deleted. */
+  unfinished: z.array(z.enum(['held-events', 'requests', 'postings'])).optional(),
 });
 export type RefusalDetails = z.infer<typeof refusalDetailsSchema>;
 

@@ -24,11 +24,16 @@ export interface UtcOffset {
 }
 
 const STALE_AFTER_MS = 30_000;
+const OLD_PRICE_MS = 5 * 60_000;
 
 export const instantOf = (epochMs: number): Instant => new Date(epochMs).toISOString();
 
 export const isStale = (lastHeard: Instant, nowMs: number): boolean =>
   nowMs - Date.parse(lastHeard) > STALE_AFTER_MS;
+
+/** Too old to move money on without a word. */
+export const isOldPrice = (quotedAt: Instant | null | undefined, nowMs: number): boolean =>
+  nowMs - (quotedAt ? Date.parse(quotedAt) : nowMs) > OLD_PRICE_MS;
 
 /** Rises even when two edits share a millisecond, or the clock steps back. */
 export const nextUpdatedAt = (previous: Instant | undefined, nowMs: number): Instant =>

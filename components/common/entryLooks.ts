@@ -9,6 +9,7 @@ export const ENTRY_LOOKS: Record<EntryType, { icon: IconName; tone: Tone }> = {
   adjustment: { icon: 'sliders', tone: 'warning' },
   credit_in: { icon: 'plus-circle', tone: 'second' },
   credit_out: { icon: 'minus-circle', tone: 'second' },
+  transfer: { icon: 'repeat', tone: 'accent' },
   reversal: { icon: 'rotate-ccw', tone: 'warning' },
   position_open: { icon: 'log-in', tone: 'accent' },
   position_close: { icon: 'log-out', tone: 'muted' },

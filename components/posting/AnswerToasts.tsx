@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import type { Approval } from '@/domain/records/approvals';
-import type { Delivery } from '@/domain/records/controls';
+import type { Delivery } from '@/domain/records/outbox';
 import { useLiveRecord } from '@/hooks/live/useLive';
 import { useAnnounce, type Announcement } from '@/hooks/device/useAnnounce';
 import { t } from '@/i18n';

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import type { Delivery } from '@/domain/records/controls';
+import type { Delivery } from '@/domain/records/outbox';
 import { useCommand } from '@/hooks/mutations/useCommand';
 import { useMay } from '@/hooks/session/useDealer';
 import { useAnnounce } from '@/hooks/device/useAnnounce';

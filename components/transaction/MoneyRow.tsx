@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { netMinor } from '@/domain/ledger/funds';
 import { minorText } from '@/domain/money';
-import type { Delivery } from '@/domain/records/controls';
+import type { Delivery } from '@/domain/records/outbox';
 import type { Funds } from '@/domain/records/directory';
 import type { MoneyTransaction } from '@/domain/records/history';
 import { useTimeLabels } from '@/hooks/time/useTimeLabels';

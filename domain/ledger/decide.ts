@@ -6,11 +6,14 @@ import type { Market } from '../valuation/Market';
 import { freeFundsOf, marginStateOf, type Valuation } from '../valuation/account';
 import { addFunds, netMinor } from './funds';
 import type { OrderTerms } from './orders';
+import { settlesPartOf } from './settles';
 
 /** All that a decision needs to know of an account. Plain JSON, so the app can preview with it. */
-export interface AccountState extends Valuation, Pick<Account, 'status' | 'heldEvents'> {
+export interface AccountState
+  extends Valuation, Pick<Account, 'status' | 'heldEvents' | 'mismatch'> {
   /** It holds positions, and its trading server has gone quiet. */
   sourceSilent: boolean;
+  oldPrices: boolean;
 }
 
 export interface Decision {
@@ -19,7 +22,7 @@ export interface Decision {
   risks: Risk[];
 }
 
-const lowersFunds = (change: Funds): boolean => netMinor(change) < 0;
+export const lowersFunds = (change: Funds): boolean => netMinor(change) < 0;
 
 function shortfall(reason: RefusalReason, available: Decimal, currency: string): Refusal {
   const amount = amountText(available.gt(0) ? available : ZERO, currency, 'towardZero');
@@ -34,27 +37,36 @@ function checkWithdrawal(before: AccountState, amountMinor: number): void {
   }
 }
 
-function risksOf(after: AccountState): Risk[] {
+function checkSettlement(before: AccountState, change: Funds): void {
+  if (before.heldEvents > 0) throw new Refusal('events-held');
+  if (!settlesPartOf(before.mismatch, change)) throw new Refusal('already-settled');
+}
+
+function risksOf(after: AccountState, order: OrderTerms): Risk[] {
   const state = marginStateOf(after);
   const risks: Risk[] = [];
   if (state === 'call') risks.push('margin-call');
   if (state === 'unknown') risks.push('unvalued');
   if (after.heldEvents > 0) risks.push('held-events');
   if (after.sourceSilent) risks.push('source-silent');
+  if (after.mismatch && !order.settles) risks.push('server-differs');
+  if (after.oldPrices) risks.push('old-prices');
   return risks;
 }
 
 /** Checks the account's state, then its funds, then the risk. Throws the first refusal. */
 export function decideOrder(before: AccountState, order: OrderTerms): Decision {
   if (before.status === 'disabled') throw new Refusal('account-disabled');
-  if (order.type === 'withdrawal') checkWithdrawal(before, order.amountMinor);
+  if (order.settles) checkSettlement(before, order.change);
+  if (order.type === 'withdrawal' || order.type === 'transfer')
+    checkWithdrawal(before, Math.abs(order.amountMinor));
 
   const after = { ...before, ...addFunds(before, order.change) };
   if (order.change.creditMinor < 0 && after.creditMinor < 0) {
     const credit = fromMinor(before.creditMinor, before.currency);
     throw shortfall('insufficient-credit', credit, before.currency);
   }
-  return { after, risks: lowersFunds(order.change) ? risksOf(after) : [] };
+  return { after, risks: lowersFunds(order.change) ? risksOf(after, order) : [] };
 }
 
 export function needsApproval(

@@ -1,48 +1,10 @@
 import type { Day, Instant } from '../time';
-import type { Funds } from './directory';
-import type { AccountStamp, MoneyFlow, TransactionType } from './history';
+import type { MoneyTerms } from './history';
 
-/**
- * `blocked`: a reversal whose original is still waiting.
- * `cancelled`: a rejected posting that was reversed, or that reversal. Neither is sent.
- */
-export type DeliveryState = 'waiting' | 'blocked' | 'accepted' | 'rejected' | 'cancelled';
-
-/** A posting on its way to the trading system. It has its transaction's id. */
-export interface Delivery extends AccountStamp {
-  id: string;
-  source: string | null;
-  login: string | null;
-  type: TransactionType;
-  change: Funds;
-  comment: string;
-  dealerId: string | null;
-  state: DeliveryState;
-  rejection: string | null;
-  enteredByHand: boolean;
-  createdAt: Instant;
-  /** When it entered its state, or got its source. */
-  since: Instant;
-}
-
-const OVERDUE_AFTER_MS = 60_000;
-
-export const isOverdue = (delivery: Delivery, nowMs: number): boolean =>
-  delivery.state === 'waiting' &&
-  delivery.source !== null &&
-  nowMs - Date.parse(delivery.since) > OVERDUE_AFTER_MS;
-
-/** Money that a dealer wants booked: a posting, or the reversal of one. */
-export interface MoneyOrder {
+/** Money that a dealer wants booked: a posting, the paying side of a transfer, or a reversal. */
+export interface MoneyOrder extends MoneyTerms {
   /** The id that the transaction gets. */
   transactionId: string;
-  type: TransactionType;
-  countsAs: MoneyFlow;
-  amountMinor: number;
-  change: Funds;
-  comment: string;
-  bookOnly: boolean;
-  reversesId: string | null;
 }
 
 export type AuditSubject =

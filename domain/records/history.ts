@@ -11,7 +11,7 @@ export const POSTING_TYPES = [
   'credit_out',
 ] as const;
 export type PostingType = (typeof POSTING_TYPES)[number];
-export type TransactionType = PostingType | 'reversal';
+export type TransactionType = PostingType | 'transfer' | 'reversal';
 
 /** The total that a transaction counts in. */
 export type MoneyFlow = PostingType | 'transfers';
@@ -25,22 +25,37 @@ export interface AccountStamp extends SubledgerKey {
   accountSeq: number;
 }
 
-export interface MoneyTransaction extends AccountStamp {
-  id: string;
+export interface MoneyTerms {
   type: TransactionType;
   /** The type whose totals it counts in: for a reversal, the original's. */
   countsAs: MoneyFlow;
-  /** As entered. A reversal's is signed like its effect. */
+  /** As entered. A transfer's and a reversal's are signed like their effect. */
   amountMinor: number;
   change: Funds;
   comment: string;
+  /** The bank's, as it was entered. */
+  reference?: string;
+  /** The reference as it is compared and searched: see `referenceKeyOf`. */
+  referenceKey?: string;
+  bookOnly: boolean;
+  /** It takes up a difference from the trading server, and is booked only while that stands. */
+  settles?: true;
+  reversesId: string | null;
+  /** The other side of a transfer, or of its reversal. */
+  counterpart?: { accountId: string; accountNumber: number; transactionId: string };
+  /** On the receiving side of a transfer between currencies: what one unit paid has bought. */
+  rate?: string;
+}
+
+export interface MoneyTransaction extends AccountStamp, MoneyTerms {
+  id: string;
+  /** The number that people quote: its account's, and its entry's within that account. */
+  receipt: string;
   /** Null where the trading system booked it. */
   dealerId: string | null;
   dealerEmail: string | null;
   approverEmail: string | null;
   source: string | null;
-  bookOnly: boolean;
-  reversesId: string | null;
   createdAt: Instant;
   day: Day;
 }

@@ -1,6 +1,6 @@
 import type { Day, Instant } from '../time';
 import type { Funds } from './directory';
-import { POSTING_TYPES, type AccountStamp, type MoneyFlow } from './history';
+import { POSTING_TYPES, type AccountStamp, type MoneyFlow, type MoneyTerms } from './history';
 import type { PackedLegs, Side } from './legs';
 
 /** Decides what an entry counts as. See `effectsOf`. */
@@ -8,7 +8,13 @@ export type EntryKind =
   'money' | 'position_open' | 'position_close' | 'accrual' | 'charge' | 'opening' | 'move';
 
 /** The entries that Live Log shows. */
-export const LOG_TYPES = [...POSTING_TYPES, 'reversal', 'position_open', 'position_close'] as const;
+export const LOG_TYPES = [
+  ...POSTING_TYPES,
+  'transfer',
+  'reversal',
+  'position_open',
+  'position_close',
+] as const;
 export type LogType = (typeof LOG_TYPES)[number];
 /** An account has `joined` a group from its first entry on. A move is `left`, and then `joined`. */
 export type EntryType = LogType | 'accrual' | 'joined' | 'left';
@@ -41,8 +47,12 @@ export interface Entry extends AccountStamp {
   amountMinor: number | null;
   /** `amountMinor` is set, so it is a row of the account's statement. */
   movesMoney: boolean;
-  /** Set for kind `money`. */
+  /** For kind `money`, these repeat the transaction's. */
   countsAs?: MoneyFlow;
+  receipt?: string;
+  reference?: string;
+  referenceKey?: string;
+  counterpart?: MoneyTerms['counterpart'];
   reversesId?: string;
   /** The same in every entry of one ticket. */
   positionId?: string;

@@ -89,6 +89,8 @@ export interface OfferedPosting {
   creditChange: string;
   currency: string;
   comment: string;
+  receipt: string;
+  reference?: string;
 }
 
 export interface Hold {

@@ -20,8 +20,15 @@ export interface ValuedAccount {
   valuedAt?: Instant;
 }
 
-function bookedPartOf({ balanceMinor, creditMinor, currency, status, heldEvents }: Account) {
-  return { balanceMinor, creditMinor, currency, status, heldEvents };
+function bookedPartOf({
+  balanceMinor,
+  creditMinor,
+  currency,
+  status,
+  heldEvents,
+  mismatch,
+}: Account) {
+  return { balanceMinor, creditMinor, currency, status, heldEvents, mismatch };
 }
 
 /** What the account's document tells by itself, which with no positions is everything. */
@@ -36,6 +43,7 @@ function stateWithoutPrices(account: Account): AccountState {
     stale: [],
     oldestPriceAt: null,
     sourceSilent: false,
+    oldPrices: false,
   };
 }
 

@@ -1,5 +1,5 @@
 import { may } from '@/domain/access';
-import { isOverdue } from '@/domain/records/controls';
+import { isOverdue } from '@/domain/records/outbox';
 import { MOST_COUNTED } from '@/lib/labels/format';
 import type { Selection } from '@/lib/lists/selection';
 import { useServerNow } from '../time/useServerClock';

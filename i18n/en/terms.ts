@@ -33,6 +33,7 @@ export const terms = {
     adjustment: 'Adjustment',
     credit_in: 'Credit in',
     credit_out: 'Credit out',
+    transfer: 'Transfer',
     reversal: 'Reversal',
     position_open: 'Position opened',
     position_close: 'Position closed',

@@ -1,6 +1,6 @@
 import type { Tone } from '@/constants/palette';
 import { fundsText } from '@/domain/ledger/funds';
-import type { Delivery, DeliveryState } from '@/domain/records/controls';
+import type { Delivery, DeliveryState } from '@/domain/records/outbox';
 import type { Funds } from '@/domain/records/directory';
 import { t } from '@/i18n';
 import { dotted, moneyLabel } from './format';

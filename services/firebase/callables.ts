@@ -5,6 +5,7 @@ import { Refusal, refusalDetailsSchema } from '@/domain/refusal';
 /** A dealer should not stare at a posting for the default 70 s before it is settled by its key. */
 const TIMEOUTS_MS: Partial<Record<CallName, number>> = {
   postMoneyTransaction: 20_000,
+  transferMoney: 20_000,
   resolvePosting: 20_000,
   // These are light, and the next refresh waits behind one that hangs.
   getServerTime: 20_000,

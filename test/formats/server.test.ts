@@ -92,6 +92,29 @@ describe.for(times(2, (index) => index + 1))('data of format %i', (version) => {
     );
   });
 
+  test('gives each transaction a receipt, and counts waiting postings as offered', async ({
+    brokerage,
+    people,
+  }) => {
+    const receiptsIn = async (collection, where) =>
+      (await brokerage.list(collection, where))
+        .map((row) => [row.refId ?? row.id, row.receipt])
+        .sort();
+    const receipts = await receiptsIn('moneyTransactions');
+    expect(receipts).toEqual(await receiptsIn('logEvents', { kind: 'money' }));
+    expect(receipts).toEqual(await receiptsIn('deliveries'));
+    expect(new Set(receipts.map(([, receipt]) => receipt)).size).toBe(
+      rowsOf('moneyTransactions').length,
+    );
+
+    const [bonus] = await brokerage.list('deliveries', { state: 'waiting', wasOffered: true });
+    await people.admin.call('markPostingEntered', bonus);
+    const { postings } = (await brokerage.feed.send({ wantPostings: true })).body;
+    expect(postings).toMatchObject([
+      { type: 'reversal', receipt: expect.stringMatching(/^100001-\d+$/) },
+    ]);
+  });
+
   test('takes further postings, approvals, trades and prices', async ({ brokerage, people }) => {
     const { admin, dealer } = people;
     const { feed } = brokerage;

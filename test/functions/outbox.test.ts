@@ -27,7 +27,7 @@ async function linkedDesk(brokerage, link = { source: 'live-1', login: '77' }) {
 describe.concurrent('a dealer’s posting', () => {
   test('is offered to its own source, oldest first, until acknowledged', async ({ brokerage }) => {
     const { admin, account, deposit, offers, offered, ack } = await linkedDesk(brokerage);
-    const credit = await admin.post(account, 'credit_in', '5');
+    const credit = await admin.post(account, 'credit_in', '5', { reference: 'Bonus 7' });
     const to = { account: 100001, login: '77', currency: 'USD' };
     expect(await offers()).toEqual([
       {
@@ -37,6 +37,7 @@ describe.concurrent('a dealer’s posting', () => {
         balanceChange: '100.00',
         creditChange: '0.00',
         comment: 'Wire',
+        receipt: deposit.receipt,
       },
       {
         id: credit.id,
@@ -45,6 +46,8 @@ describe.concurrent('a dealer’s posting', () => {
         balanceChange: '0.00',
         creditChange: '5.00',
         comment: '',
+        receipt: credit.receipt,
+        reference: 'Bonus 7',
       },
     ]);
 
@@ -93,6 +96,7 @@ describe.concurrent('a dealer’s posting', () => {
 describe.concurrent('a reversal', () => {
   test('waits until its original is accepted', async ({ brokerage }) => {
     const { admin, deposit, offers, offered, ack } = await linkedDesk(brokerage);
+    await offered();
     const reversal = await admin.call('reverseTransaction', deposit);
     expect(await offered()).toEqual([deposit.id]);
     expect((await ack(reversal, true)).body.held).toHaveLength(1);
@@ -100,11 +104,45 @@ describe.concurrent('a reversal', () => {
     expect(await offers()).toMatchObject([{ id: reversal.id, balanceChange: '-100.00' }]);
   });
 
+  test('is not sent, nor is its original, if that was never offered', async ({ brokerage }) => {
+    const { admin, deposit, offered, ack, compare } = await linkedDesk(brokerage);
+    await admin.call('reverseTransaction', deposit);
+    expect(await offered()).toEqual([]);
+    expect(await compare('0')).toBeUndefined();
+    expect((await ack(deposit, true)).body.held).toMatchObject([{ reason: 'unknown-posting' }]);
+  });
+
+  test('is not sent to a server that the account gets later', async ({ brokerage }) => {
+    const { admin, account, deposit, offered } = await linkedDesk(brokerage, {});
+    await admin.call('reverseTransaction', deposit);
+    await admin.edit('accounts', account, { source: 'live-1', login: '9' });
+    expect(await offered()).toEqual([]);
+  });
+
+  test('is sent if its original was entered by hand', async ({ brokerage }) => {
+    const { admin, deposit, offered } = await linkedDesk(brokerage);
+    await admin.call('markPostingEntered', deposit);
+    const reversal = await admin.call('reverseTransaction', deposit);
+    expect(await offered()).toEqual([reversal.id]);
+  });
+
+  test('that races the first offer leaves both sent or neither', async ({ brokerage }) => {
+    const { admin, deposit, offered, ack } = await linkedDesk(brokerage);
+    const [reversal, first] = await Promise.all([
+      admin.call('reverseTransaction', deposit),
+      offered(),
+    ]);
+    if (first.length > 0) await ack(deposit, true);
+    expect([[], [deposit.id, reversal.id]]).toContainEqual([...first, ...(await offered())]);
+  });
+
   test.for(['before', 'after'])(
     'is not sent if made %s a rejection',
     async (when, { brokerage }) => {
       const { admin, deposit, offered, ack, compare } = await linkedDesk(brokerage);
-      const steps = [() => admin.call('reverseTransaction', deposit), () => ack(deposit, false)];
+      await offered();
+      const reversal = { ...deposit, acknowledgeRisk: ['rejected-postings'] };
+      const steps = [() => admin.call('reverseTransaction', reversal), () => ack(deposit, false)];
       for (const step of when === 'before' ? steps : steps.reverse()) await step();
 
       expect(await offered()).toEqual([]);

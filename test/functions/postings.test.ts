@@ -17,7 +17,8 @@ describe.concurrent('a posting', () => {
       ['credit_out', '9999999.99', '-19.90', '0.01'],
     ]) {
       const result = await brokerage.admin.post(account, type, amount, NOTE);
-      expect(result).toEqual({ outcome: 'posted', id: expect.any(String), balance, credit });
+      const named = { id: expect.any(String), receipt: expect.any(String) };
+      expect(result).toEqual({ outcome: 'posted', ...named, balance, credit });
     }
   });
 

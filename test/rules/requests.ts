@@ -19,6 +19,7 @@ export function requestsAbout(brokerage, { office, group, client, account, deale
     amount: '1',
     comment: 'Fee refund',
     idempotencyKey: unique(),
+    acknowledgeRisk: true,
   });
   const scope = { officeId: office.id, groupId: group.id };
 
@@ -37,6 +38,12 @@ export function requestsAbout(brokerage, { office, group, client, account, deale
     'saveDealer: edit': () => read('dealers', dealer.id),
     postMoneyTransaction: posting,
     'postMoneyTransaction: book only': () => ({ ...posting(), bookOnly: true }),
+    async transferMoney() {
+      await dealer.post(account, 'deposit', '1');
+      const { id: toAccountId } = await brokerage.account(group, { clientId: client.id });
+      return { ...posting(), fromAccountId: account.id, toAccountId };
+    },
+    previewOrder: () => ({ accountId: account.id, entry: posting() }),
     resolvePosting: () => ({ idempotencyKey: unique() }),
     reverseTransaction: async () => ({ ...(await posted()), acknowledgeRisk: true }),
     decideApproval: async () => ({ ...(await awaitingApproval()), approve: true }),

@@ -62,6 +62,7 @@ export async function openBrokerage({
         type,
         amount,
         idempotencyKey: randomUUID(),
+        acknowledgeRisk: ['possible-duplicate'],
         ...rest,
       });
     /** Saves changes to a record as it is stored now. */

@@ -7,8 +7,11 @@ import { saveGroup } from '../directory/groups';
 import { saveOffice } from '../directory/offices';
 import { dismissHeldEvent, retryHeldEvents } from '../feed/review';
 import { markPostingEntered, resendPosting } from '../outbox/review';
-import { postMoneyTransaction, resolvePosting } from '../postings/post';
+import { resolvePosting } from '../postings/keys';
+import { postMoneyTransaction } from '../postings/post';
+import { previewOrder } from '../postings/preview';
 import { reverseTransaction } from '../postings/reverse';
+import { transferMoney } from '../postings/transfer';
 import { runReport } from '../reports/runReport';
 import { getExposure } from '../risk/getExposure';
 import { getMarginWatch } from '../risk/getMarginWatch';
@@ -30,6 +33,8 @@ export const HANDLERS: { [Name in CallName]: Handler<Name> } = {
   deleteAccount,
   saveDealer,
   postMoneyTransaction,
+  transferMoney,
+  previewOrder,
   resolvePosting,
   reverseTransaction,
   decideApproval,

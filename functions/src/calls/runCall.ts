@@ -31,7 +31,8 @@ export async function runCall<Name extends CallName>(
   const context = { ...server, dealer, readTime: snapshot.readTime };
   const parsed = attempt(() => parseOrRefuse(CALLS[name].input, input ?? {}));
   if (parsed instanceof Refusal) {
-    if (name === 'postMoneyTransaction') await authoriseMalformedPosting(context, input);
+    if (name === 'postMoneyTransaction' || name === 'transferMoney')
+      await authoriseMalformedPosting(context, input);
     throw parsed;
   }
   return HANDLERS[name](context, parsed as ParsedInput<Name>);

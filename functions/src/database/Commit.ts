@@ -111,3 +111,7 @@ export class Commit extends Reader {
     }
   }
 }
+
+/** For checks that run in a transaction and in a preview alike. */
+export const unlockedOf = (reader: Reader): Reader =>
+  reader instanceof Commit ? reader.unlocked : reader;

@@ -15,6 +15,8 @@ export const uniqueKey = {
   login: (source: string, login: string) => derivedId('login', source, login),
   loginInAnySpelling: (source: string, login: string) =>
     derivedId('login-in-any-spelling', source, comparableText(login)),
+  reference: (officeId: string, referenceKey: string) =>
+    derivedId('reference', officeId, referenceKey),
   request: (...subject: unknown[]) => derivedId('request', ...subject),
 };
 

@@ -9,7 +9,7 @@ import { Refusal } from '@/domain/refusal';
 import type { FeedEvent, FeedEventOf } from '@/domain/schemas/feed';
 import { bookMoney } from '../ledger/money';
 import { bookClose, bookOpen } from '../ledger/trades';
-import { acceptDelivery, rejectDelivery } from '../outbox/queue';
+import { acceptDelivery, rejectDelivery, wasWithheld } from '../outbox/answers';
 import { derivedId } from '../database/ids';
 import type { Commit } from '../database/Commit';
 import { findAccount, findDelivery, positionIdOf, type Sender } from './lookup';
@@ -100,9 +100,7 @@ async function acknowledge(
   const delivery = await findDelivery(commit, event);
   if (delivery?.source !== sender.source || delivery.accountType !== sender.accountType)
     return 'unknown-posting';
-  const wasNeverOffered =
-    delivery.type === 'reversal' && ['blocked', 'cancelled'].includes(delivery.state);
-  if (wasNeverOffered) return 'unknown-posting';
+  if (wasWithheld(delivery)) return 'unknown-posting';
   await (event.accepted
     ? acceptDelivery(commit, delivery)
     : rejectDelivery(commit, delivery, event.reason));

@@ -3,7 +3,6 @@ import { sourceIdOf, type Source } from '@/domain/records/market';
 import type { Batch, FeedEvent, FeedReply } from '@/domain/schemas/feed';
 import { offerPostings } from '../outbox/offer';
 import type { Server } from '../server';
-import { Reader } from '../database/Reader';
 import { Commit } from '../database/Commit';
 import { applySymbols, applyTicks } from './market';
 import { applyEvents } from './sequence';
@@ -65,6 +64,6 @@ export async function ingestBatch(server: Server, batch: Batch): Promise<FeedRep
   );
   if (hasGap) return { status: 409, body: { nextSeq } };
 
-  const postings = batch.wantPostings && (await offerPostings(new Reader(server), context));
+  const postings = batch.wantPostings && (await offerPostings(server, context));
   return { status: 200, body: { nextSeq, held, ...(postings && { postings }) } };
 }

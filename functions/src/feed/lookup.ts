@@ -1,7 +1,7 @@
 import { validate as isUuid } from 'uuid';
 import type { Account, AccountType } from '@/domain/records/directory';
 import type { FeedEvent, FeedEventOf } from '@/domain/schemas/feed';
-import { readAffected } from '../outbox/queue';
+import { readAffected } from '../outbox/answers';
 import { derivedId } from '../database/ids';
 import { accountIdOf, accountIdOfLogin } from '../database/uniqueKeys';
 import type { Commit } from '../database/Commit';

@@ -18,6 +18,7 @@ type WorkedOut =
   | 'movesMoney'
   | 'clientName'
   | 'rosterPage'
+  | 'receipt'
   | 'summary'
   | 'seal';
 
@@ -67,6 +68,7 @@ function entryOf(commit: Commit, account: Account, booking: Booking): Entry {
     movesMoney: change !== undefined,
     occurredAt,
     ...(LOG_TYPES.some((type) => type === booking.type) && { createdAt }),
+    ...(booking.kind === 'money' && { receipt: `${account.number}-${accountSeq}` }),
     summary: summaryOf(booking, currency),
   };
   return { ...entry, seal: sealOf(entry) };
@@ -105,7 +107,7 @@ export function book(commit: Commit, booking: Booking): Promise<Entry> {
 }
 
 /** Whose an entry is, for the record that it points to. */
-export function stampOf(entry: Entry): AccountStamp {
+export function stampOf(entry: AccountStamp): AccountStamp {
   const { accountId, accountNumber, accountSeq, currency, officeId, groupId, accountType } = entry;
   return { accountId, accountNumber, accountSeq, currency, officeId, groupId, accountType };
 }

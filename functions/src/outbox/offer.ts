@@ -1,37 +1,38 @@
 import { LIMITS } from '@/domain/limits';
-import { minorText } from '@/domain/money';
-import type { Delivery } from '@/domain/records/controls';
-import type { OfferedPosting } from '@/domain/schemas/feed';
+import type { Delivery } from '@/domain/records/outbox';
+import { Commit } from '../database/Commit';
+import { Reader } from '../database/Reader';
 import type { Sender } from '../feed/lookup';
-import type { Reader } from '../database/Reader';
+import type { Server } from '../server';
+import { offeredPosting } from './postings';
 
-const offerOf = ({
-  id,
-  accountNumber,
-  login,
-  type,
-  change,
-  currency,
-  comment,
-}: Delivery): OfferedPosting => ({
-  id,
-  account: accountNumber,
-  ...(login !== null && { login }),
-  type,
-  balanceChange: minorText(change.balanceMinor, currency),
-  creditChange: minorText(change.creditMinor, currency),
-  currency,
-  comment,
-});
+/**
+ * The oldest items of one kind that wait for a source. A first offer is stored before it leaves,
+ * under the lock that a reversal also takes, so an item is either cancelled or sent.
+ */
+async function offer(server: Server, sender: Sender, kind: Delivery['kind']): Promise<Delivery[]> {
+  const reader = new Reader(server);
+  const waiting = await reader.list(
+    reader
+      .collection('deliveries')
+      .where('source', '==', sender.source)
+      .where('accountType', '==', sender.accountType)
+      .where('kind', '==', kind)
+      .where('state', '==', 'waiting')
+      .orderBy('createdAt')
+      .orderBy('accountSeq')
+      .limit(LIMITS.postingsPerReply),
+  );
+  const newIds = waiting.filter(({ wasOffered }) => !wasOffered).map(({ id }) => id);
+  if (newIds.length === 0) return waiting;
 
-export async function offerPostings(reader: Reader, sender: Sender): Promise<OfferedPosting[]> {
-  const waiting = reader
-    .collection('deliveries')
-    .where('source', '==', sender.source)
-    .where('accountType', '==', sender.accountType)
-    .where('state', '==', 'waiting')
-    .orderBy('createdAt')
-    .orderBy('accountSeq')
-    .limit(LIMITS.postingsPerReply);
-  return (await reader.list(waiting)).map(offerOf);
+  return Commit.run(server, async (commit) => {
+    const current = await commit.getAll('deliveries', newIds);
+    const stillWaiting = current.filter(({ state }) => state === 'waiting').map(({ id }) => id);
+    for (const id of stillWaiting) commit.patch('deliveries', id, { wasOffered: true });
+    return waiting.filter(({ id, wasOffered }) => wasOffered || stillWaiting.includes(id));
+  });
 }
+
+export const offerPostings = async (server: Server, sender: Sender) =>
+  (await offer(server, sender, 'posting')).map(offeredPosting);

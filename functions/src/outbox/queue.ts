@@ -1,96 +1,76 @@
-import { narrowMismatch } from '@/domain/ledger/mismatch';
-import { addFunds, subtractFunds } from '@/domain/ledger/funds';
-import type { Delivery, DeliveryState, MoneyOrder } from '@/domain/records/controls';
+import { unique } from '@/domain/lists';
 import type { Account } from '@/domain/records/directory';
 import type { AccountStamp } from '@/domain/records/history';
-import { rowsToRewrite } from '../ledger/rowsToRewrite';
-import { reversalIdOf } from '../database/ids';
+import {
+  UNSENT_STATES,
+  type DeliveryContent,
+  type DeliveryState,
+  type Envelope,
+} from '@/domain/records/outbox';
 import type { Commit } from '../database/Commit';
+import type { Reader } from '../database/Reader';
+import { rowsToRewrite } from '../ledger/rowsToRewrite';
 
-export function moveDelivery(
-  commit: Commit,
-  id: string,
-  state: DeliveryState,
-  facts: Partial<Delivery> = {},
-): void {
-  commit.patch('deliveries', id, { ...facts, state, since: commit.now });
-}
+type Item = DeliveryContent & AccountStamp & Pick<Envelope, 'id' | 'accountIds' | 'dealerId'>;
 
-async function firstStateOf(commit: Commit, order: MoneyOrder): Promise<DeliveryState> {
-  if (order.reversesId === null) return 'waiting';
-  const original = await commit.require('deliveries', order.reversesId);
-  if (original.state !== 'rejected') return original.state === 'accepted' ? 'waiting' : 'blocked';
-  moveDelivery(commit, original.id, 'cancelled');
-  return 'cancelled';
-}
-
-export async function queueDelivery(
-  commit: Commit,
-  account: Account,
-  order: MoneyOrder,
-  stamp: AccountStamp & { dealerId: string },
-): Promise<void> {
-  const { transactionId: id, type, change, comment } = order;
-  commit.put('deliveries', id, {
-    id,
-    ...stamp,
-    type,
-    change,
-    comment,
+/** Puts an item in the outbox. It is offered once none of those that it comes `after` is unsent. */
+export function enqueue(commit: Commit, account: Account, item: Item, after: Envelope[]): void {
+  const ahead = after.filter(({ state }) => UNSENT_STATES.includes(state));
+  for (const { id, followers } of ahead)
+    commit.patch('deliveries', id, { followers: unique([...followers, item.id]) });
+  commit.put('deliveries', item.id, {
+    ...item,
     source: account.source,
     login: account.login,
-    state: await firstStateOf(commit, order),
+    state: ahead.length > 0 ? 'blocked' : 'waiting',
+    wasOffered: false,
+    waitsFor: ahead.map(({ id }) => id),
+    followers: [],
     rejection: null,
     enteredByHand: false,
     createdAt: commit.now,
     since: commit.now,
   });
-  commit.patch('accounts', account.id, { undelivered: addFunds(account.undelivered, change) });
 }
 
-/** What an answer to a delivery may also change. */
-export const readAffected = (commit: Commit, delivery: Delivery) =>
-  Promise.all([
-    commit.get('accounts', delivery.accountId),
-    commit.get('deliveries', reversalIdOf(delivery.id)),
-  ]);
-
-export async function acceptDelivery(
+/** Once an item is accepted or cancelled, those that waited only for it can be offered. */
+export async function moveDelivery(
   commit: Commit,
-  delivery: Delivery,
-  enteredByHand = false,
+  id: string,
+  state: DeliveryState,
+  facts: Partial<Envelope> = {},
 ): Promise<void> {
-  if (delivery.state === 'accepted') return;
-  const [account, reversal] = await readAffected(commit, delivery);
-  moveDelivery(commit, delivery.id, 'accepted', { rejection: null, enteredByHand });
-  if (account) {
-    // A difference of just this posting means that they had booked it before they told us.
-    const isExplained = account.mismatch && !narrowMismatch(account.mismatch, delivery.change);
-    commit.patch('accounts', account.id, {
-      undelivered: subtractFunds(account.undelivered, delivery.change),
-      ...(isExplained && { mismatch: null }),
+  commit.patch('deliveries', id, { ...facts, state, since: commit.now });
+  if (UNSENT_STATES.includes(state)) return;
+  const { followers } = await commit.require('deliveries', id);
+  for (const follower of await commit.getAll('deliveries', followers)) {
+    if (follower.state !== 'blocked') continue;
+    const waitsFor = follower.waitsFor.filter((other) => other !== id);
+    await moveDelivery(commit, follower.id, waitsFor.length > 0 ? 'blocked' : 'waiting', {
+      waitsFor,
     });
   }
-  if (reversal) moveDelivery(commit, reversal.id, 'waiting');
 }
 
-export async function rejectDelivery(
-  commit: Commit,
-  delivery: Delivery,
-  rejection: string,
-): Promise<void> {
-  if (delivery.state !== 'waiting') return;
-  const [, reversal] = await readAffected(commit, delivery);
-  moveDelivery(commit, delivery.id, reversal ? 'cancelled' : 'rejected', { rejection });
-  if (reversal) moveDelivery(commit, reversal.id, 'cancelled');
+/** Whether an item that concerns the account, and is bound for a server, is in any of these states. */
+export async function hasDelivery(
+  reader: Reader,
+  accountId: string,
+  states: readonly DeliveryState[],
+): Promise<boolean> {
+  const any = reader
+    .collection('deliveries')
+    .where('accountIds', 'array-contains', accountId)
+    .where('state', 'in', states)
+    .where('source', '>', '')
+    .limit(1);
+  return (await reader.list(any)).length > 0;
 }
 
-/** Sends an account's earlier postings to the server that it has just been given. */
+/** Sends an account's earlier items to the server that it has just been given. */
 export async function readdressDeliveries(commit: Commit, account: Account): Promise<void> {
   const { source, login } = account;
-  const unsent = commit
-    .collection('deliveries')
-    .where('state', 'in', ['waiting', 'blocked', 'rejected']);
+  const unsent = commit.collection('deliveries').where('state', 'in', UNSENT_STATES);
   for (const id of await rowsToRewrite(commit, account, unsent))
     commit.patch('deliveries', id, { source, login, since: commit.now });
 }

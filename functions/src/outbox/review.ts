@@ -1,15 +1,17 @@
-import type { AuditAction, Delivery } from '@/domain/records/controls';
+import type { AuditAction } from '@/domain/records/controls';
+import type { Delivery } from '@/domain/records/outbox';
 import { Refusal } from '@/domain/refusal';
 import { audit } from '../audit';
 import type { CallContext, Handler } from '../calls/context';
 import { Commit } from '../database/Commit';
-import { acceptDelivery, moveDelivery } from './queue';
+import { acceptDelivery } from './answers';
+import { moveDelivery } from './queue';
 
 function review(
   context: CallContext,
   { id, comment }: { id: string; comment?: string },
   action: AuditAction,
-  act: (commit: Commit, delivery: Delivery) => Promise<void> | void,
+  act: (commit: Commit, delivery: Delivery) => Promise<void>,
 ) {
   return Commit.run(context, async (commit) => {
     const before = await commit.require('deliveries', id);

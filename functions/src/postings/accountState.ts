@@ -1,9 +1,10 @@
 import type { AccountState } from '@/domain/ledger/decide';
 import type { Account } from '@/domain/records/directory';
 import { sourceIdOf } from '@/domain/records/market';
-import { isStale } from '@/domain/time';
+import { isOldPrice, isStale } from '@/domain/time';
 import { valuationOf } from '@/domain/valuation/account';
 import { readMarket } from '../market/read';
+import { unlockedOf } from '../database/Commit';
 import type { Reader } from '../database/Reader';
 
 async function isSourceSilent(reader: Reader, account: Account): Promise<boolean> {
@@ -12,19 +13,23 @@ async function isSourceSilent(reader: Reader, account: Account): Promise<boolean
   return !source || isStale(source.heartbeatAt, reader.nowMs);
 }
 
-/** `feedReader` reads what the feed writes, which a transaction must not lock. */
-export async function readAccountState(reader: Reader, account: Account, feedReader = reader) {
+export async function readAccountState(reader: Reader, account: Account) {
+  const feedReader = unlockedOf(reader);
   const [group, market, sourceSilent] = await Promise.all([
     reader.require('groups', account.groupId),
     readMarket(feedReader),
     isSourceSilent(feedReader, account),
   ]);
-  const { status, heldEvents } = account;
+  const { status, heldEvents, mismatch } = account;
+  const valuation = valuationOf(account, group, market);
+  const oldPrices = isOldPrice(valuation.oldestPriceAt, reader.nowMs);
   const accountState: AccountState = {
-    ...valuationOf(account, group, market),
+    ...valuation,
     status,
     heldEvents,
+    mismatch,
     sourceSilent,
+    oldPrices,
   };
   return { accountState, market };
 }

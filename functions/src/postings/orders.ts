@@ -1,34 +1,59 @@
 import type { PostingResult } from '@/domain/calls/postings';
 import { narrowMismatch } from '@/domain/ledger/mismatch';
-import { decideOrder, needsApproval } from '@/domain/ledger/decide';
+import { needsApproval, type Decision } from '@/domain/ledger/decide';
 import { addFunds, fundsText } from '@/domain/ledger/funds';
+import { minorText } from '@/domain/money';
 import type { MoneyOrder } from '@/domain/records/controls';
 import type { Account } from '@/domain/records/directory';
 import type { Dealer } from '@/domain/records/people';
-import { Refusal } from '@/domain/refusal';
+import { covers, Refusal, type Acknowledgement, type EarlierPosting } from '@/domain/refusal';
 import { requestApproval } from '../approvals/request';
-import { stampOf } from '../ledger/book';
-import { bookMoney } from '../ledger/money';
-import { queueDelivery } from '../outbox/queue';
+import { bookMoney, type Origin } from '../ledger/money';
+import { queuePosting } from '../outbox/postings';
 import type { Commit } from '../database/Commit';
-import { readAccountState } from './accountState';
+import type { Reader } from '../database/Reader';
+import { assessNewOrder, assessOrder } from './assess';
+import { markReferenceUsed } from './duplicates';
+import { readReceivingSide } from './receivingSide';
 
-/** State, funds and risk, as they stand now. Tells whether a second approver is needed. */
+function requireAcknowledged(
+  { risks, after, earlier }: Decision & { earlier?: EarlierPosting },
+  acknowledged: Acknowledgement,
+): void {
+  if (covers(acknowledged, risks)) return;
+  throw new Refusal('risk-not-acknowledged', {
+    risks,
+    missing: after.missing,
+    ...(earlier && { earlier }),
+  });
+}
+
+/** Checks an order again, once it has waited for approval. */
 export async function checkOrder(
   commit: Commit,
   account: Account,
   order: MoneyOrder,
-  acknowledgeRisk: boolean,
-) {
-  const [{ accountState, market }, office] = await Promise.all([
-    readAccountState(commit, account, commit.unlocked),
-    commit.require('offices', account.officeId),
-  ]);
-  const { risks } = decideOrder(accountState, order);
-  if (risks.length > 0 && !acknowledgeRisk) {
-    throw new Refusal('risk-not-acknowledged', { risks, missing: accountState.missing });
-  }
-  return { overLimit: needsApproval(order.amountMinor, account.currency, office, market) };
+  acknowledged: Acknowledgement,
+): Promise<void> {
+  requireAcknowledged(await assessOrder(commit, account, order), acknowledged);
+}
+
+/** What a result says of a transaction that is booked. */
+export async function readReceipt(reader: Reader, id: string) {
+  const { receipt, counterpart } = await reader.require('moneyTransactions', id);
+  const other =
+    counterpart && (await reader.require('moneyTransactions', counterpart.transactionId));
+  return { receipt, ...(other && { received: minorText(other.amountMinor, other.currency) }) };
+}
+
+async function bookSide(commit: Commit, account: Account, order: MoneyOrder, origin: Origin) {
+  const { refId } = await bookMoney(commit, account.id, order, origin);
+  if (!order.bookOnly)
+    await queuePosting(commit, account, await commit.require('moneyTransactions', refId));
+  else if (account.mismatch)
+    commit.patch('accounts', account.id, {
+      mismatch: narrowMismatch(account.mismatch, order.change),
+    });
 }
 
 export async function bookOrder(
@@ -38,34 +63,33 @@ export async function bookOrder(
   maker: Pick<Dealer, 'id' | 'email'>,
   approverEmail: string | null = null,
 ): Promise<PostingResult> {
-  const origin = {
-    dealerId: maker.id,
-    dealerEmail: maker.email,
-    approverEmail,
-    source: null,
-  };
-  const stamp = stampOf(await bookMoney(commit, account.id, order, origin));
-  if (!order.bookOnly)
-    await queueDelivery(commit, account, order, { ...stamp, dealerId: maker.id });
-  else if (account.mismatch)
-    commit.patch('accounts', account.id, {
-      mismatch: narrowMismatch(account.mismatch, order.change),
-    });
+  const origin = { dealerId: maker.id, dealerEmail: maker.email, approverEmail, source: null };
+  const receiving = await readReceivingSide(commit, account, order);
+  await bookSide(commit, account, order, origin);
+  if (receiving) await bookSide(commit, receiving.account, receiving.order, origin);
 
-  const after = addFunds(account, order.change);
-  return { outcome: 'posted', id: order.transactionId, ...fundsText(after, account.currency) };
+  const { transactionId: id } = order;
+  const after = fundsText(addFunds(account, order.change), account.currency);
+  return { outcome: 'posted', id, ...after, ...(await readReceipt(commit, id)) };
 }
 
-/** Takes a dealer's posting or reversal as far as it may go. A refusal leaves nothing written. */
+/** Takes a dealer's order as far as it may go. A refusal leaves nothing written. */
 export async function submitOrder(
   commit: Commit,
   maker: Dealer,
   account: Account,
-  order: MoneyOrder,
-  acknowledgeRisk: boolean,
+  entered: MoneyOrder,
+  acknowledged: Acknowledgement,
 ): Promise<PostingResult> {
-  const { overLimit } = await checkOrder(commit, account, order, acknowledgeRisk);
-  if (!overLimit) return bookOrder(commit, account, order, maker);
+  const [assessment, office] = await Promise.all([
+    assessNewOrder(commit, account, entered, acknowledged),
+    commit.require('offices', account.officeId),
+  ]);
+  const { order, market } = assessment;
+  requireAcknowledged(assessment, acknowledged);
+  markReferenceUsed(commit, account, order);
+  if (!needsApproval(order.amountMinor, account.currency, office, market))
+    return bookOrder(commit, account, order, maker);
 
   const { number: accountNumber, clientId, clientName, currency, officeId } = account;
   const request = { kind: 'money', order, accountNumber, clientId, clientName, currency } as const;

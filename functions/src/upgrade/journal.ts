@@ -4,6 +4,7 @@ import { NO_FUNDS } from '@/domain/ledger/funds';
 import { chunk, groupBy } from '@/domain/lists';
 import type { Account } from '@/domain/records/directory';
 import type { MoneyTransaction } from '@/domain/records/history';
+import type { Entry } from '@/domain/records/journal';
 import { Commit } from '../database/Commit';
 import { Reader } from '../database/Reader';
 import { takeRosterPage } from '../directory/numbering';
@@ -46,6 +47,18 @@ interface Task {
   booking: PastBooking | 'deletion';
 }
 
+const prefetch = (commit: Commit, { account, booking }: Task) =>
+  Promise.all([
+    commit.get('accounts', account.id),
+    booking !== 'deletion' && booking.dealerEmail && commit.get('deliveries', booking.refId ?? ''),
+  ]);
+
+async function giveReceipt(commit: Commit, { refId, receipt }: Entry): Promise<void> {
+  if (!receipt) return;
+  commit.patch('moneyTransactions', refId, { receipt });
+  if (await commit.get('deliveries', refId)) commit.patch('deliveries', refId, { receipt });
+}
+
 async function carryOut(commit: Commit, { account, seq, booking }: Task): Promise<void> {
   const { id } = account;
   const stored = (await commit.get('accounts', id)) ?? (await commit.get('deletedAccounts', id));
@@ -60,7 +73,7 @@ async function carryOut(commit: Commit, { account, seq, booking }: Task): Promis
   }
   const { groupId, ...facts } = booking;
   commit.patch('accounts', id, { groupId });
-  await book(commit, facts);
+  await giveReceipt(commit, await book(commit, facts));
   commit.patch('accounts', id, { groupId: account.groupId });
 }
 
@@ -98,7 +111,7 @@ export async function writeJournal(server: Server, moves: OldMove[], first: numb
   });
   for (const some of chunk(tasks, ENTRIES_PER_COMMIT)) {
     await Commit.run(server, async (commit) => {
-      await Promise.all(some.map(({ account }) => commit.get('accounts', account.id)));
+      await Promise.all(some.map((task) => prefetch(commit, task)));
       for (const task of some) await carryOut(commit, task);
     });
   }

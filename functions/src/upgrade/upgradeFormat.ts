@@ -7,6 +7,7 @@ import { upgradeDirectory } from './directory';
 import { formatStamp, requireKnownFormat } from './format';
 import type { OldMove } from './history';
 import { writeJournal } from './journal';
+import { upgradeOutbox } from './outbox';
 import { rewriteEach } from './rewriteEach';
 
 const NUMBERS_PER_PAGE = 100;
@@ -52,6 +53,7 @@ export async function upgradeFormat(server: Server): Promise<void> {
     await rewriteEach(server, 'offices', ({ sources = { live: [], demo: [] } }) => ({ sources }));
     await upgradeDirectory(server);
     await upgradeToJournal(server);
+    await upgradeOutbox(server);
     await stamp.set({ version: FORMAT_VERSION });
   }
   await requireKnownFormat(server);
