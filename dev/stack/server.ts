@@ -4,13 +4,16 @@ import { batchSchema, type BatchInput } from '@/domain/schemas/feed';
 import { ingestBatch } from '@/functions/src/feed/ingest';
 import { createServer, type Server } from '@/functions/src/server';
 import { PROJECT_ID } from '../settings';
+import { refuseAsProductionDoes } from '../standIns/expiredTransactions';
 import { pointAtEmulators } from './environment';
 
 /** The server's handlers in this process, on the emulators. Much faster than calling over HTTP. */
 export function connectServer({ projectId = PROJECT_ID, timeZone = 'UTC', nowMs = Date.now } = {}) {
   pointAtEmulators();
   const app = initializeApp({ projectId }, randomUUID());
-  return { app, server: createServer(app, timeZone, nowMs) };
+  const server = createServer(app, timeZone, nowMs);
+  refuseAsProductionDoes(server.db);
+  return { app, server };
 }
 
 /** The same server with its clock stopped, for writing history. */

@@ -6,6 +6,8 @@ import { Sheet } from '@/components/ui/Sheet';
 // The library itself, since its stand-in has no portal to leave a sheet behind in.
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'));
 jest.useFakeTimers();
+// With no native view to find, it warns at length.
+jest.spyOn(console, 'warn').mockImplementation(() => {});
 
 const INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
