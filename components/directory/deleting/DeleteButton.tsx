@@ -22,7 +22,10 @@ interface Props {
 export function DeleteButton({ from, id, name, looksDeletable, onDeleted, children }: Props) {
   const send = useCommand(COMMANDS[from]);
   const announce = useAnnounce();
-  const [sheet, setSheet] = useState<'confirm' | 'refused' | null>(null);
+  const [opened, setSheet] = useState<'confirm' | 'refused' | 'doubted' | null>(null);
+  const ownVerdict = looksDeletable ? 'confirm' : 'refused';
+  // A doubt may come from the phone's old copy, and goes when the record arrives.
+  const sheet = opened === 'doubted' ? ownVerdict : opened;
   const close = () => setSheet(null);
 
   function finish() {
@@ -46,7 +49,7 @@ export function DeleteButton({ from, id, name, looksDeletable, onDeleted, childr
         compact
         kind="danger"
         label={t(`directory.${from}.delete`)}
-        onPress={() => setSheet(looksDeletable ? 'confirm' : 'refused')}
+        onPress={() => setSheet(looksDeletable ? 'confirm' : 'doubted')}
       />
       {sheet === 'confirm' && (
         <ConfirmSheet
