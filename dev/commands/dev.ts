@@ -8,8 +8,7 @@ import { startEmulators } from '../stack/emulators';
 import { startMetro } from '../stack/metro';
 import { forwardPort, lanAddress, requireFreePorts } from '../stack/ports';
 import { connectServer } from '../stack/server';
-import { warmFunctions } from '../stack/warm';
-import { sendBatch } from '../stack/wire';
+import { callOverHttp, sendBatch, signIn } from '../stack/wire';
 import { keepTrading } from '../trading/keepTrading';
 
 const APP_URL = `http://localhost:${APP_PORT}`;
@@ -18,7 +17,8 @@ async function fillDatabase(isEmpty: boolean, ending: AbortSignal): Promise<void
   const { server } = connectServer();
   if (isEmpty) await seedAdmin(server);
   else void keepTrading(await seedSample(server), sendBatch, ending);
-  await warmFunctions();
+  // The functions connect to the database at their first call.
+  await callOverHttp(await signIn(logins.admin), 'getStatus', {});
 }
 
 function announce(isEmpty: boolean, lanHost: string | null): void {

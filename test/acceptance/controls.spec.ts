@@ -103,6 +103,7 @@ test('held events warn on Status, and are retried or dismissed', async ({ broker
 
   await phone.signIn(brokerage.admin);
   await phone.tap(/^2 trading events are held/);
+  await phone.tap(/What is held is not booked/);
   await phone.tap('Retry live-1 in order');
   await phone.expectToast('1 applied, 1 still held');
   await phone.tap(/No account has this number/);

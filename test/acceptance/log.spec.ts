@@ -129,6 +129,7 @@ test('pause freezes the list and counts, and resuming leaves no gap or duplicate
   await deposit(brokerage.feed, account, 1, 30);
   await phone.signIn(brokerage.admin, '/log');
   await expect.poll(newest(page)).toBe(30);
+  expect(wire.listeners('logEvents')).not.toEqual([]);
   await phone.tap('Pause');
 
   await deposit(brokerage.feed, account, 31, 33);

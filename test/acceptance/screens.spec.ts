@@ -1,6 +1,13 @@
+import { chunk } from '@/domain/lists';
 import { expect, test } from '../support/browserTest';
 import { furnish } from '../support/furnishedBook';
 import { addressOf, SCREENS } from '../support/screens';
+
+const SCREENS_PER_TEST = 12;
+const LOOKS = [
+  ['dark', 360],
+  ['light', 430],
+];
 
 /** The figures on top that are broken across lines, or run out of their box or off the screen. */
 function findCutFigures() {
@@ -26,30 +33,35 @@ function findCutFigures() {
     .map((element) => element.textContent);
 }
 
-for (const [theme, width] of [
-  ['dark', 360],
-  ['light', 430],
-]) {
-  test(`every screen is accessible and cuts no figure: ${theme}, ${width} wide`, async ({
+async function changeLook(page, [colorScheme, width]) {
+  await page.emulateMedia({ colorScheme });
+  await page.setViewportSize({ width, height: 1100 });
+  await page.evaluate(
+    () => new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn))),
+  );
+}
+
+for (const screens of chunk(Object.keys(SCREENS), SCREENS_PER_TEST)) {
+  test(`screens are accessible and cut no figure: ${screens[0]} to ${screens.at(-1)}`, async ({
     brokerage,
     phone,
   }, { outputDir }) => {
-    test.setTimeout(600_000);
+    test.slow();
     const { page } = phone;
     const ids = await furnish(brokerage);
-    await brokerage.server.db.doc(`preferences/${brokerage.admin.id}`).set({ theme });
-    await page.setViewportSize({ width, height: 1100 });
-    await page.emulateMedia({ reducedMotion: 'reduce' });
+    await brokerage.server.db.doc(`preferences/${brokerage.admin.id}`).set({ theme: 'system' });
     await phone.signIn(brokerage.admin);
 
-    for (const [screen, text] of Object.entries(SCREENS)) {
-      await test.step(screen, async () => {
-        await page.goto(addressOf(screen, ids));
-        await expect.soft(phone.text(text).first()).toBeVisible();
-        expect.soft(await phone.violations()).toEqual([]);
-        expect.soft(await page.evaluate(findCutFigures)).toEqual([]);
-        await page.screenshot({ path: `${outputDir}/screen${screen.replace(/\W+/g, '-')}.png` });
-      });
+    for (const screen of screens) {
+      await page.goto(addressOf(screen, ids));
+      for (const look of LOOKS) {
+        const name = `${screen} ${look.join(' ')}`;
+        await expect.soft(phone.text(SCREENS[screen]).first(), name).toBeVisible();
+        await changeLook(page, look);
+        expect.soft(await phone.violations(), name).toEqual([]);
+        expect.soft(await page.evaluate(findCutFigures), name).toEqual([]);
+        await page.screenshot({ path: `${outputDir}/screen${name.replace(/\W+/g, '-')}.png` });
+      }
     }
   });
 }

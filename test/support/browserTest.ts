@@ -67,7 +67,9 @@ export function phoneOf(page, backend = BACKEND) {
       );
     },
     async violations() {
-      const { violations } = await new AxeBuilder({ page })
+      // Loading axe costs as much as running it, so a page does that once.
+      const axeSource = (await page.evaluate('"axe" in window')) ? ';' : undefined;
+      const { violations } = await new AxeBuilder({ page, axeSource })
         .withTags(['wcag2a', 'wcag2aa', 'wcag21aa', 'wcag22aa'])
         .exclude('[aria-hidden="true"]')
         .setLegacyMode()

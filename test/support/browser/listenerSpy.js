@@ -28,10 +28,12 @@
       await window.announce('writing');
       return fetch(request, options);
     }
-    const targetIds = addedTargets(await request.clone().text());
+    // Sent on as text: Playwright cannot read the body of a request that was cloned.
+    const body = await request.text();
+    const targetIds = addedTargets(body);
     await announce('starting', targetIds);
     try {
-      return overheard(await fetch(request, options));
+      return overheard(await fetch(request, body ? { body } : {}));
     } catch (error) {
       void announce('started', targetIds);
       throw error;
