@@ -3,6 +3,7 @@ import { useLogFilters } from '@/hooks/live/log';
 import { useOffices } from '@/hooks/live/places';
 import { t } from '@/i18n';
 import type { LogFilters } from '@/stores/logFilters';
+import { AccountTypeSegments } from '../common/ScopeFilters';
 import { Chip, ChipLine } from '../ui/Chip';
 import type { Option } from '../ui/Segments';
 
@@ -22,7 +23,7 @@ function AnyOfChips<Value extends string>({ allLabel, options, chosen, onChange 
         : [...chosen, value].sort(),
     );
   return (
-    <ChipLine>
+    <>
       <Chip label={allLabel} selected={chosen.length === 0} onPress={() => onChange([])} />
       {options.map(({ value, label }) => (
         <Chip
@@ -32,7 +33,7 @@ function AnyOfChips<Value extends string>({ allLabel, options, chosen, onChange 
           onPress={() => toggle(value)}
         />
       ))}
-    </ChipLine>
+    </>
   );
 }
 
@@ -41,20 +42,28 @@ export function LogChips({ onChange }: { onChange: (changes: Partial<LogFilters>
   const offices = useOffices().data ?? [];
   return (
     <>
-      <AnyOfChips
-        allLabel={t('log.allTypes')}
-        options={LOG_TYPES.map((value) => ({ value, label: t(`terms.entry.${value}`) }))}
-        chosen={filters.types}
-        onChange={(types) => onChange({ types })}
-      />
-      {offices.length > 1 && (
+      <ChipLine>
         <AnyOfChips
-          allLabel={t('terms.allOffices')}
-          options={offices.map(({ id, code }) => ({ value: id, label: code }))}
-          chosen={filters.officeIds}
-          onChange={(officeIds) => onChange({ officeIds })}
+          allLabel={t('log.allTypes')}
+          options={LOG_TYPES.map((value) => ({ value, label: t(`terms.entry.${value}`) }))}
+          chosen={filters.types}
+          onChange={(types) => onChange({ types })}
         />
-      )}
+      </ChipLine>
+      <ChipLine>
+        <AccountTypeSegments
+          value={filters.accountType}
+          onChange={(accountType) => onChange({ accountType })}
+        />
+        {offices.length > 1 && (
+          <AnyOfChips
+            allLabel={t('terms.allOffices')}
+            options={offices.map(({ id, code }) => ({ value: id, label: code }))}
+            chosen={filters.officeIds}
+            onChange={(officeIds) => onChange({ officeIds })}
+          />
+        )}
+      </ChipLine>
     </>
   );
 }

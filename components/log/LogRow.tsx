@@ -15,25 +15,45 @@ const dealLabel = ({ side, volume, symbol, price }: NonNullable<Entry['trade']>)
     price: numberLabel(price),
   });
 
+const faceOf = ({ type, amountMinor, currency }: Entry) => ({
+  ...ENTRY_LOOKS[type],
+  title: t(`terms.entry.${type}`),
+  figure: {
+    value: amountMinor === null ? null : minorText(amountMinor, currency),
+    blank: t('common.dash'),
+    signed: true,
+  },
+  note: currency,
+});
+
 export function LogRow({ entry }: { entry: Entry }) {
   const { timeLabel } = useTimeLabels();
-  const { type, trade, amountMinor, currency, refId } = entry;
+  const { trade, currency, refId } = entry;
+  const face = faceOf(entry);
+  const isDemo = entry.accountType === 'demo';
   return (
     <EntryRow
-      {...ENTRY_LOOKS[type]}
-      title={t(`terms.entry.${type}`)}
+      {...face}
       lines={[
         dotted(entry.accountNumber, timeLabel(entry.occurredAt)),
         trade ? dealLabel(trade) : '',
         entry.dealerEmail ?? t('terms.tradingSystem'),
       ]}
-      figure={{
-        value: amountMinor === null ? null : minorText(amountMinor, currency),
-        blank: t('common.dash'),
-        signed: true,
-      }}
-      note={currency}
+      figure={{ ...face.figure, tone: isDemo ? 'muted' : undefined }}
+      note={dotted(isDemo && t('terms.accountType.demo'), currency)}
       onPress={() => router.push(trade ? `/trades/${refId}` : `/transactions/${refId}`)}
+    />
+  );
+}
+
+/** An entry on its ticket's own screen, which has already named the account. */
+export function TicketRow({ entry }: { entry: Entry }) {
+  const { instantLabel } = useTimeLabels();
+  const { trade, occurredAt, comment } = entry;
+  return (
+    <EntryRow
+      {...faceOf(entry)}
+      lines={[trade ? dealLabel(trade) : '', instantLabel(occurredAt), comment]}
     />
   );
 }

@@ -18,9 +18,10 @@ import { LogRow } from './LogRow';
 const NEAR_TOP = 24;
 
 function useEmptyState(): EmptyStateProps {
-  const { types, officeIds } = useLogFilters();
+  const { types, officeIds, accountType } = useLogFilters();
   const empty = { icon: 'activity', title: t('log.empty') } as const;
-  if (types.length + officeIds.length === 0) return { ...empty, body: t('log.emptyHint') };
+  if (types.length + officeIds.length === 0 && accountType !== 'demo')
+    return { ...empty, body: t('log.emptyHint') };
   return {
     ...empty,
     body: t('log.filteredHint'),

@@ -1,58 +1,109 @@
 import { router } from 'expo-router';
+import { decimal } from '@/domain/decimal';
 import { minorText } from '@/domain/money';
-import type { Position } from '@/domain/records/history';
-import { useLiveRecord } from '@/hooks/live/useLive';
-import { useValuedPosition } from '@/hooks/queries/useValuedPosition';
+import { useTicket, useTicketEntries, type Ticket } from '@/hooks/live/ticket';
 import { symbolSegment } from '@/hooks/quotes/useSymbolParam';
 import { useTimeLabels } from '@/hooks/time/useTimeLabels';
 import { t } from '@/i18n';
 import { numberLabel } from '@/lib/labels/format';
 import { DetailScreen } from '../common/DetailScreen';
 import { ENTRY_LOOKS } from '../common/entryLooks';
-import { TrustLine } from '../trust/TrustLine';
+import { RelatedRows } from '../directory/RelatedRows';
 import { AmountCard } from '../ui/AmountCard';
 import { Facts } from '../ui/Facts';
 import { Figure } from '../ui/Figure';
 import { Section } from '../ui/Section';
+import { TicketRow } from './LogRow';
 
-interface Props {
-  position: Position;
+const settledFigure = ({ settledPlMinor, position: { currency } }: Ticket) => ({
+  value: minorText(settledPlMinor, currency),
+  unit: currency,
+  signed: true,
+});
+
+function Outcome({ ticket }: { ticket: Ticket }) {
+  const { position, valued, closedLots } = ticket;
+  const isDemo = position.accountType === 'demo';
+  if (position.status !== 'open') {
+    return (
+      <AmountCard
+        badge={{ label: t('log.trade.status.closed'), tone: ENTRY_LOOKS.position_close.tone }}
+        isDemo={isDemo}
+        figure={settledFigure(ticket)}
+        caption={t('terms.figure.settledPl')}
+      />
+    );
+  }
+  return (
+    <AmountCard
+      badge={{
+        label: t(`log.trade.status.${closedLots === '0' ? 'open' : 'partlyClosed'}`),
+        tone: ENTRY_LOOKS.position_open.tone,
+      }}
+      isDemo={isDemo}
+      figure={{
+        value: valued?.floatingPl ?? null,
+        blank: valued ? undefined : t('common.dash'),
+        unit: position.currency,
+        signed: true,
+      }}
+      caption={t('terms.figure.floatingPl')}
+    />
+  );
 }
 
-function TradeFacts({ position, currentPrice }: Props & { currentPrice?: string | null }) {
+function Trade({ ticket }: { ticket: Ticket }) {
   const { instantLabel } = useTimeLabels();
+  const { position, valued, closedLots } = ticket;
   const { symbol, accountId, closePrice, closedAt } = position;
-  const account = useLiveRecord('accounts', accountId).data;
+  const isOpen = position.status === 'open';
+  const isPartlyClosed = isOpen && closedLots !== '0';
+  const lots = decimal(closedLots).plus(isOpen ? position.volume : 0);
   return (
     <>
-      <Section title={t('log.trade.title')}>
-        <Facts
-          facts={[
-            {
-              label: t('terms.account'),
-              value: String(position.accountNumber),
-              onPress: () => router.push(`/accounts/${accountId}`),
-            },
-            { label: t('terms.client'), value: account?.clientName },
-            {
-              label: t('quotes.symbol'),
-              value: symbol,
-              onPress: () => router.push(`/symbols/${symbolSegment(symbol)}`),
-            },
-            { label: t('log.trade.side'), value: t(`terms.side.${position.side}`) },
-            { label: t('log.trade.volume'), value: <Figure value={position.volume} /> },
-            { label: t('log.trade.openPrice'), value: <Figure value={position.openPrice} /> },
-            {
-              label: t('log.trade.currentPrice'),
-              value: currentPrice !== undefined && <Figure value={currentPrice} />,
-            },
-            {
-              label: t('log.trade.closePrice'),
-              value: closePrice && <Figure value={closePrice} />,
-            },
-          ]}
-        />
-      </Section>
+      <Outcome ticket={ticket} />
+      <Facts
+        facts={[
+          {
+            label: t('terms.account'),
+            value: String(position.accountNumber),
+            onPress: () => router.push(`/accounts/${accountId}`),
+          },
+          { label: t('terms.client'), value: ticket.clientName },
+          {
+            label: t('quotes.symbol'),
+            value: symbol,
+            onPress: () => router.push(`/symbols/${symbolSegment(symbol)}`),
+          },
+          { label: t('log.trade.side'), value: t(`terms.side.${position.side}`) },
+          { label: t('log.trade.volume'), value: <Figure value={lots.toFixed()} /> },
+          {
+            label: t('log.trade.stillOpen'),
+            value: isPartlyClosed && <Figure value={position.volume} />,
+          },
+          {
+            label: t('log.trade.settledSoFar'),
+            value: isPartlyClosed && <Figure {...settledFigure(ticket)} />,
+          },
+          { label: t('log.trade.openPrice'), value: <Figure value={position.openPrice} /> },
+          {
+            label: t('log.trade.currentPrice'),
+            value: valued && <Figure value={valued.currentPrice} />,
+          },
+          {
+            // Closed in parts, it has a price for each, which its history shows.
+            label: t('log.trade.closePrice'),
+            value: closePrice && lots.eq(position.volume) && <Figure value={closePrice} />,
+          },
+        ]}
+      />
+      <RelatedRows
+        title={t('log.trade.history')}
+        none={t('log.empty')}
+        reading={useTicketEntries(position)}
+      >
+        {(entry) => <TicketRow entry={entry} />}
+      </RelatedRows>
       <Section title={t('account.details')}>
         <Facts
           facts={[
@@ -68,46 +119,10 @@ function TradeFacts({ position, currentPrice }: Props & { currentPrice?: string 
   );
 }
 
-function OpenTrade({ position }: Props) {
-  const reading = useValuedPosition(position);
-  const valued = reading.data;
-  return (
-    <>
-      <AmountCard
-        badge={{ label: t('log.trade.status.open'), tone: ENTRY_LOOKS.position_open.tone }}
-        figure={{
-          value: valued?.floatingPl ?? null,
-          blank: valued ? undefined : t('common.dash'),
-          unit: position.currency,
-          signed: true,
-        }}
-        caption={t('terms.figure.floatingPl')}
-      />
-      <TrustLine reading={reading} />
-      <TradeFacts position={position} currentPrice={valued?.currentPrice} />
-    </>
-  );
-}
-
-function Trade({ position }: Props) {
-  const { settledPlMinor, currency } = position;
-  if (settledPlMinor === null) return <OpenTrade position={position} />;
-  return (
-    <>
-      <AmountCard
-        badge={{ label: t('log.trade.status.closed'), tone: ENTRY_LOOKS.position_close.tone }}
-        figure={{ value: minorText(settledPlMinor, currency), unit: currency, signed: true }}
-        caption={t('terms.figure.settledPl')}
-      />
-      <TradeFacts position={position} />
-    </>
-  );
-}
-
 export function TradeView({ id }: { id: string }) {
   return (
-    <DetailScreen title={t('posting.detail.title')} reading={useLiveRecord('positions', id)}>
-      {(position) => <Trade position={position} />}
+    <DetailScreen title={t('log.trade.title')} reading={useTicket(id)}>
+      {(ticket) => <Trade ticket={ticket} />}
     </DetailScreen>
   );
 }

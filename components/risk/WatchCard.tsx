@@ -31,7 +31,12 @@ export function WatchCard({ row }: { row: WatchRow }) {
             </Text>
           </Column>
           <Column gap="xs" align="flex-end" style={styles.level}>
-            <Figure variant="action" value={row.marginLevelPct} unit="%" tone={tone} />
+            <Figure
+              variant="action"
+              value={row.state === 'unknown' ? null : row.pricedLevelPct}
+              unit="%"
+              tone={tone}
+            />
             <Badge tone={tone} label={t(`risk.watch.count.${row.state}`)} />
           </Column>
         </Row>
@@ -53,7 +58,13 @@ export function WatchCard({ row }: { row: WatchRow }) {
           )}
           {row.missing.length > 0 && (
             <Text variant="small" tone={tone}>
-              {t('risk.watch.missing', { names: namesLabel(row.missing) })}
+              {t('trust.missing', { names: namesLabel(row.missing) })}
+              {row.state !== 'unknown' && ` ${t('risk.watch.byPricedPart')}`}
+            </Text>
+          )}
+          {row.heldEvents > 0 && (
+            <Text variant="small" tone={tone}>
+              {t('status.held', { count: row.heldEvents })}
             </Text>
           )}
         </Column>

@@ -1,5 +1,5 @@
 import { Fragment, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/layout';
 import { tintOf } from '@/constants/palette';
 import { usePalette } from '@/hooks/appearance/usePalette';
@@ -28,6 +28,11 @@ export function TrustLine({ reading, spaced = false }: Props) {
   const asOf = reading.basis?.asOf;
   const isDoubted = doubts.length > 0;
   const tone = isDoubted ? 'warning' : 'muted';
+  // It keeps its place while another scope loads, or the filters would jump under the finger.
+  const [hadFigures, setHadFigures] = useState(false);
+  if (asOf !== undefined && !hadFigures) setHadFigures(true);
+  if (hadFigures && reading.data === undefined)
+    return <View style={[styles.line, styles.quiet, spaced && styles.flush]} />;
   return (
     <>
       {(isDoubted || asOf !== undefined) && (
@@ -38,7 +43,7 @@ export function TrustLine({ reading, spaced = false }: Props) {
           style={[
             styles.line,
             isDoubted ? tintOf(palette.tone.warning) : styles.quiet,
-            spaced && { marginBottom: isDoubted ? SPACE.row : 0 },
+            spaced && (isDoubted ? styles.apart : styles.flush),
           ]}
         >
           <Icon
@@ -85,5 +90,7 @@ const styles = StyleSheet.create({
   },
   // With no fill to show, its target reaches into the gaps around it.
   quiet: { marginVertical: -SPACE.xs, paddingHorizontal: SPACE.xs },
+  flush: { marginBottom: 0 },
+  apart: { marginBottom: SPACE.row },
   words: { flex: 1 },
 });

@@ -3,28 +3,29 @@ import type { ExposureFigures, ExposureTotals } from '../risk/netExposure';
 import type { WatchCounts, WatchState } from '../risk/watch';
 import { cursor, flag, optional, symbolName } from '../schemas/fields';
 import { scopeSchema } from '../schemas/scope';
-import type { Instant } from '../time';
 import { call, type Page } from './define';
-import type { AccountRow } from './status';
+import type { AccountRow, ScopeFigures } from './status';
 
 export interface WatchRow extends AccountRow {
   state: WatchState;
   marginCallPct: string;
+  /** The margin level of those positions that can be valued. */
+  pricedLevelPct: string | null;
+  heldEvents: number;
   phone: string;
   /** At these prices, in the account's currency. Null unless it is in margin call. */
   depositToEndCall: string | null;
 }
 
-export interface MarginWatch extends Page<WatchRow> {
-  asOf: Instant;
+export interface MarginWatch extends Page<WatchRow>, ScopeFigures {
   /** Of all pages. */
   counts: WatchCounts;
   /** Old quotes that any account in the scope is valued from, listed or not. */
   stale: string[];
+  missing: string[];
 }
 
-export interface ExposurePage extends Page<ExposureFigures> {
-  asOf: Instant;
+export interface ExposurePage extends Page<ExposureFigures>, ScopeFigures {
   currency: string;
   /** Of all pages. */
   totals: ExposureTotals;
@@ -35,8 +36,7 @@ export interface HolderRow
   accountId: string;
 }
 
-export interface HoldersPage extends Page<HolderRow> {
-  asOf: Instant;
+export interface HoldersPage extends Page<HolderRow>, ScopeFigures {
   currency: string;
   holders: number;
   /** What all pages add up to; null where nobody holds the symbol. */
@@ -46,7 +46,7 @@ export interface HoldersPage extends Page<HolderRow> {
 }
 
 export const riskCalls = {
-  /** `countsOnly` leaves `rows` and `stale` empty, and spares their reads. */
+  /** `countsOnly` leaves `rows`, `stale` and `missing` empty, and spares their reads. */
   getMarginWatch: call(
     'read',
     scopeSchema.extend({ countsOnly: flag, cursor }),

@@ -9,18 +9,22 @@ import type { ValuedPosition } from '../valuation/position';
 import type { AccountFigures } from '../valuation/account';
 import { call, type Page } from './define';
 
+/** What every result that values a scope says of itself. */
+export interface ScopeFigures {
+  asOf: Instant;
+  /** Trading events that are not booked, and may belong in these figures. */
+  heldEvents: number;
+}
+
 export interface OfficeTotals extends Totals {
   officeId: string;
   code: string;
   name: string;
 }
 
-export interface Status extends Totals, DayRange {
-  asOf: Instant;
+export interface Status extends Totals, DayRange, ScopeFigures {
   /** Each in its own base currency. */
   offices: OfficeTotals[];
-  /** Trading events that are not booked, and may belong in these figures. */
-  heldEvents: number;
 }
 
 export interface AccountRow
@@ -39,9 +43,8 @@ export interface BreakdownRow extends AccountRow {
   partial: boolean;
 }
 
-export interface Breakdown extends Page<BreakdownRow> {
+export interface Breakdown extends Page<BreakdownRow>, ScopeFigures {
   currency: string;
-  asOf: Instant;
   /** What the rows of all pages add up to, at the same instant. */
   totals: Totals;
 }

@@ -27,6 +27,7 @@ export type WatchCounts = Record<WatchState, number>;
 
 export interface Assessment<State = WatchState> {
   account: RosterLine;
+  /** Of the positions that can be valued. */
   valuation: Valuation;
   state: State;
 }
@@ -42,22 +43,39 @@ function safetyTestOf(terms: MarginTerms, market: Market) {
     worth(balanceMinor + creditMinor, legs).atLeast > mostMargin(legs) * nearShare;
 }
 
+/** What is not known of an account can never clear it, and never hides a call on the rest. */
+function assess(
+  account: RosterLine & { subledger: Subledger },
+  market: Market,
+  hasHeldEvents: boolean,
+): Assessment<MarginState> {
+  const value = (legs: RosterLine['legs']) =>
+    valuationWith(account, legs, account.subledger.group, market);
+  const whole = value(account.legs);
+  const isPriced = ({ missing }: Valuation) => missing.length === 0;
+  const valuation = isPriced(whole)
+    ? whole
+    : value(account.legs.filter((leg) => isPriced(value([leg]))));
+  const state = marginStateOf(valuation);
+  const isSure = isPriced(whole) && !hasHeldEvents;
+  return { account, valuation, state: state === 'safe' && !isSure ? 'unknown' : state };
+}
+
 /** The accounts that are not safe. Only those that an estimate cannot clear are valued exactly. */
 export function findAtRisk(
   accounts: readonly (RosterLine & { subledger: Subledger })[],
   market: Market,
+  withHeldEvents: ReadonlySet<string> = new Set(),
 ): Assessment[] {
   const safetyTest = memoised((subledger: Subledger) => safetyTestOf(subledger.group, market));
   return accounts
-    .filter((account) => !safetyTest(account.subledger)(account))
-    .map((account): Assessment<MarginState> => {
-      const valuation = valuationWith(account, account.legs, account.subledger.group, market);
-      return { account, valuation, state: marginStateOf(valuation) };
-    })
+    .filter((account) => withHeldEvents.has(account.id) || !safetyTest(account.subledger)(account))
+    .map((account) => assess(account, market, withHeldEvents.has(account.id)))
     .filter(isAtRisk);
 }
 
-const byLevel = (a: Decimal | null, b: Decimal | null) => (a && b ? a.cmp(b) : 0);
+const byLevel = (a: Decimal | null, b: Decimal | null) =>
+  a && b ? a.cmp(b) : Number(!a) - Number(!b);
 
 /** By state, then lowest margin level, then number. */
 export const worstFirst = (assessments: readonly Assessment[]): Assessment[] =>

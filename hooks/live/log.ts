@@ -24,15 +24,16 @@ interface Frozen {
 /** The chosen chips, less any office that the dealer has since lost. */
 export function useLogFilters() {
   const dealer = useDealer();
-  const { types, officeIds } = useLogFiltersStore();
-  return { types, officeIds: officeIds.filter((id) => seesOffice(dealer, id)) };
+  const { officeIds, ...filters } = useLogFiltersStore();
+  return { ...filters, officeIds: officeIds.filter((id) => seesOffice(dealer, id)) };
 }
 
 function useLogSelection(): LogSelection {
-  const { types, officeIds } = useLogFilters();
+  const { types, officeIds, accountType } = useLogFilters();
   const orAny = (values: string[]) => (values.length > 0 ? values : undefined);
   const selection: LogSelection = {
     from: 'logEvents',
+    where: { accountType: accountType === 'all' ? undefined : accountType },
     anyOf: { officeId: orAny(officeIds), type: orAny(types) },
     orderBy: [
       ['createdAt', 'desc'],
@@ -89,6 +90,7 @@ function useOlder(selection: LogSelection, frozen: Frozen | null, isWanted: bool
 export function useLog({ isPaused, isScrolled }: { isPaused: boolean; isScrolled: boolean }) {
   const selection = useLogSelection();
   const key = cacheKey.live(selection);
+  const { accountType } = useLogFilters();
   const isOnline = useIsOnline();
   const isHeld = isPaused || isScrolled;
 
@@ -110,5 +112,5 @@ export function useLog({ isPaused, isScrolled }: { isPaused: boolean; isScrolled
         refresh: undefined,
       }
     : newest;
-  return { reading, arrivals };
+  return { reading: { ...reading, basis: { accountType } }, arrivals };
 }

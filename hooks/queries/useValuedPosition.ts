@@ -1,5 +1,6 @@
 import type { Position } from '@/domain/records/history';
 import { unpackTable, type Price } from '@/domain/records/prices';
+import { mustExist } from '@/domain/refusal';
 import type { SymbolSpec } from '@/domain/schemas/symbols';
 import { instantOf } from '@/domain/time';
 import { floatingPlOf } from '@/domain/valuation/floating';
@@ -13,7 +14,7 @@ import { useCachedRead } from './useCachedRead';
 import { useServerClock } from '../time/useServerClock';
 
 /** An open position at the latest prices, valued again at the refresh interval. */
-export function useValuedPosition(position: Position) {
+export function useValuedPosition(position: Position | null) {
   const { database } = useServices();
   const everyMs = useRefreshMs();
   const clock = useServerClock();
@@ -24,19 +25,20 @@ export function useValuedPosition(position: Position) {
   }
 
   async function fetchPage() {
+    const open = mustExist(position);
     const [symbols, prices] = await Promise.all([
       read<SymbolSpec>('symbols'),
       read<Price>('prices'),
     ]);
     const nowMs = Date.now() + (clock?.offsetMs ?? 0);
     const market = new Market(symbols, prices, nowMs);
-    const { missing, stale } = floatingPlOf([legOf(position)], position.currency, market);
-    return { ...valuePosition(position, market), missing, stale, valuedAt: instantOf(nowMs) };
+    const { missing, stale } = floatingPlOf([legOf(open)], open.currency, market);
+    return { ...valuePosition(open, market), missing, stale, valuedAt: instantOf(nowMs) };
   }
 
   const { data, ...reading } = useCachedRead(
-    { key: cacheKey.positionValue(position.id, position.volume), fetchPage },
-    { enabled: clock !== undefined, everyMs },
+    { key: cacheKey.positionValue(position?.id ?? '', position?.volume ?? ''), fetchPage },
+    { enabled: position !== null && clock !== undefined, everyMs },
   );
   const valued = data?.[0];
   return { ...reading, data: valued, basis: valued && { ...valued, asOf: valued.valuedAt } };

@@ -11,9 +11,12 @@ export const log = {
   clearFilters: 'Clear filters',
   deal: '{{side}} {{volume}} {{symbol}} at {{price}}',
   trade: {
-    status: { open: 'Open position', closed: 'Closed position' },
+    status: { open: 'Open position', partlyClosed: 'Partly closed', closed: 'Closed position' },
     side: 'Side',
     volume: 'Lots',
+    stillOpen: 'Still open',
+    settledSoFar: 'Settled so far',
+    history: 'History',
     openPrice: 'Open price',
     currentPrice: 'Current price',
     closePrice: 'Close price',

@@ -7,7 +7,7 @@ export const status = {
   accounts_other: '{{count}} accounts',
   positions_one: '{{count}} position',
   positions_other: '{{count}} positions',
-  clients: 'Clients’',
+  clients: 'Of clients',
   clientsResult: 'The clients’ profit or loss, not the house’s',
   byAccount: 'See by account',
   offices: 'Offices',

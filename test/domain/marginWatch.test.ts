@@ -127,7 +127,7 @@ describe('the watch equals valuing every account', () => {
       const lots = dice.pick(['1', '900000000']);
       model.editGroup(model.accounts[0].groupId, { leverage: 1000, marginCallPct: '30' });
       for (const side of ['buy', 'sell']) model.open(0, symbol, side, lots, START[symbol]);
-      fc.pre(!model.everyoneAtRisk().includes('0 unknown'));
+      fc.pre(model.canValue(0));
       model.fundTo(0, 45);
       model.post(0, -2);
       const listed = [];

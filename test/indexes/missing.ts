@@ -7,6 +7,7 @@ const EQUALITY_ONLY = [
   'dealers: active, role',
   'deliveries: accountId, officeId, state',
   'deliveries: accountId, state',
+  'heldEvents: accountType, officeId, state',
   'moneyTransactions: officeId, reversesId',
   'positions: accountId, status',
 ];

@@ -3,7 +3,7 @@ import { BEFORE_ANY_ENTRY } from '@/domain/ledger/effects';
 import { amountText, toMinor } from '@/domain/money';
 import { findAtRisk } from '@/domain/risk/watch';
 import { addToPacked, legOf } from '@/domain/valuation/legs';
-import { unpackLegs } from '@/domain/records/legs';
+import { packLegs, unpackLegs } from '@/domain/records/legs';
 import { Market } from '@/domain/valuation/Market';
 import { equityOf, marginStateOf, valuationOf } from '@/domain/valuation/account';
 import { seededRandom } from '../bench/book/random';
@@ -18,6 +18,13 @@ export function riskModel(symbols) {
 
   const market = () => new Market([...specs.values()], [...ticks.values()], clockMs);
   const valuationAt = (account, at) => valuationOf(account, groups[account.groupId], at);
+  function stateAt(account, at) {
+    const stateWith = (legs) =>
+      marginStateOf(valuationAt({ ...account, legs: packLegs(legs) }, at));
+    const legs = unpackLegs(account.legs);
+    const priced = legs.filter((leg) => stateWith([leg]) !== 'unknown');
+    return stateWith(stateWith(priced) === 'safe' ? legs : priced);
+  }
   const change = (id, changes) => (accounts[id] = { ...accounts[id], ...changes });
 
   const model = {
@@ -62,6 +69,7 @@ export function riskModel(symbols) {
       });
       change(id, { legs: addToPacked(accounts[id].legs, leg) });
     },
+    canValue: (id) => marginStateOf(valuationAt(accounts[id], market())) !== 'unknown',
     /** Posts what brings the account to about this margin level, if it can be valued. */
     fundTo(id, levelPct) {
       const valuation = valuationAt(accounts[id], market());
@@ -74,7 +82,7 @@ export function riskModel(symbols) {
     everyoneAtRisk() {
       const now = market();
       return accounts
-        .map((one) => `${one.number} ${marginStateOf(valuationAt(one, now))}`)
+        .map((one) => `${one.number} ${stateAt(one, now)}`)
         .filter((row) => !row.endsWith('safe'));
     },
     look() {

@@ -86,6 +86,11 @@ export class Reader {
     return (await this.snapshots(query)).map((document) => document.data());
   }
 
+  async count(query: Query<unknown>): Promise<number> {
+    const counted = query.count();
+    return (await (this.transaction?.get(counted) ?? counted.get())).data().count;
+  }
+
   /** The ids of a query's first documents after one, or from the start. */
   async idsAfter(query: Query<unknown>, afterId: string, most: number): Promise<string[]> {
     const inOrder = query.orderBy(FieldPath.documentId()).select().limit(most);

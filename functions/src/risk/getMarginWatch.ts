@@ -10,6 +10,7 @@ import type { Holding, Scope } from '@/domain/scope/scope';
 import { floatingPlOf } from '@/domain/valuation/floating';
 import { usedMarginOf } from '@/domain/valuation/margin';
 import type { Market } from '@/domain/valuation/Market';
+import { figuresOf } from '@/domain/valuation/account';
 import { caveatsOf } from '@/domain/valuation/valued';
 import type { Handler } from '../calls/context';
 import { readRosterLines } from '../rosters/read';
@@ -19,6 +20,7 @@ import { readMarket } from '../market/read';
 import { offsetSchema, pageOf } from '../paging/pageOf';
 import type { Reader } from '../database/Reader';
 import { readPage } from '../paging/snapshot';
+import { countHeldEvents, readAccountsWithHeldEvents } from '../scope/heldEvents';
 import { readHoldings } from './holdings';
 
 async function readRows(
@@ -31,40 +33,45 @@ async function readRows(
     accountId: account.id,
     state,
     marginCallPct: valuation.marginCallPct,
+    pricedLevelPct: figuresOf(valuation).marginLevelPct,
     depositToEndCall: state === 'call' ? depositToEndCall(valuation) : null,
   }));
   const rows = (await withAccountFigures(reader, scope, market, risks)).map(async (row) => {
     const { phone } = await reader.require('clients', row.clientId);
-    return { ...row, phone };
+    const { heldEvents } = await reader.require('accounts', row.accountId);
+    return { ...row, phone, heldEvents };
   });
   return Promise.all(rows);
 }
 
 /** Of the safe accounts too: on a dead feed, an empty list must not pass for good news. */
-function staleIn(holdings: Holding[], market: Market): string[] {
+function caveatsIn(holdings: Holding[], market: Market) {
   const figures = holdings.flatMap(({ subledger, legs }) => [
     floatingPlOf(legs, subledger.group.currency, market),
     usedMarginOf(legs, subledger.group, market),
   ]);
-  return caveatsOf(figures).stale;
+  return caveatsOf(figures);
 }
 
 export const getMarginWatch: Handler<'getMarginWatch'> = (context, request) =>
   readPage(context, request.cursor, offsetSchema, async (reader, paging) => {
     const { countsOnly } = request;
     const scope = await readScope(reader, context.dealer, request);
-    const [market, lines, holdings] = await Promise.all([
+    const [market, lines, holdings, heldEvents] = await Promise.all([
       readMarket(reader),
       readRosterLines(reader, scope),
       countsOnly ? [] : readHoldings(reader, scope.subledgers),
+      countHeldEvents(reader, scope),
     ]);
-    const atRisk = findAtRisk(lines, market);
+    const withHeldEvents = new Set(heldEvents > 0 ? await readAccountsWithHeldEvents(reader) : []);
+    const atRisk = findAtRisk(lines, market, withHeldEvents);
     const page = pageOf(countsOnly ? [] : worstFirst(atRisk), paging);
     return {
       ...page,
       rows: await readRows(reader, scope, market, page.rows),
       asOf: reader.now,
+      heldEvents,
       counts: countsOf(atRisk),
-      stale: staleIn(holdings, market),
+      ...caveatsIn(holdings, market),
     };
   });

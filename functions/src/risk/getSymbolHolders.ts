@@ -8,16 +8,18 @@ import { readScope } from '../scope/readScope';
 import { readMarket } from '../market/read';
 import { offsetSchema, pageOf } from '../paging/pageOf';
 import { readPage } from '../paging/snapshot';
+import { countHeldEvents } from '../scope/heldEvents';
 import { readHoldings } from './holdings';
 
 export const getSymbolHolders: Handler<'getSymbolHolders'> = (context, request) =>
   readPage(context, request.cursor, offsetSchema, async (reader, paging) => {
     const scope = await readScope(reader, context.dealer, request);
     const { currency } = scope;
-    const [market, lines, holdings] = await Promise.all([
+    const [market, lines, holdings, heldEvents] = await Promise.all([
       readMarket(reader),
       readRosterLines(reader, scope),
       readHoldings(reader, scope.subledgers, request.symbol),
+      countHeldEvents(reader, scope),
     ]);
     const isOfSymbol = ({ symbol }: Leg) => symbol === request.symbol;
 
@@ -42,6 +44,7 @@ export const getSymbolHolders: Handler<'getSymbolHolders'> = (context, request) 
       ...page,
       rows: await Promise.all(rows),
       asOf: reader.now,
+      heldEvents,
       currency,
       holders: ranked.length,
       exposure: whole ? exposureFigures(whole, currency, market) : null,

@@ -2,6 +2,7 @@ import { totalsOf } from '@/domain/status/totals';
 import type { Handler } from '../calls/context';
 import { nextOf, offsetSchema, sliceOf } from '../paging/pageOf';
 import { readPage } from '../paging/snapshot';
+import { countHeldEvents } from '../scope/heldEvents';
 import { withAccountFigures } from './accountRows';
 import { readValuedSubledgers } from '../totals/read';
 import { rankAccounts } from './rankAccounts';
@@ -11,13 +12,15 @@ export const getBreakdown: Handler<'getBreakdown'> = (context, request) =>
   readPage(context, request.cursor, offsetSchema, async (reader, paging) => {
     const scope = await readScope(reader, context.dealer, request);
     const { currency } = scope;
-    const [{ subledgers, market }, { rows, length }] = await Promise.all([
+    const [{ subledgers, market }, { rows, length }, heldEvents] = await Promise.all([
       readValuedSubledgers(reader, scope),
       rankAccounts(reader, scope, request.figure, sliceOf(paging)),
+      countHeldEvents(reader, scope),
     ]);
     return {
       currency,
       asOf: reader.now,
+      heldEvents,
       totals: totalsOf(subledgers, currency, market),
       rows: await withAccountFigures(reader, scope, market, rows),
       ...nextOf(length, paging),
