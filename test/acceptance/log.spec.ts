@@ -252,14 +252,22 @@ test('a trade’s detail follows it from open to closed, and leads to its accoun
 
   await feed.close(ticket, '198', { volume: '0.4', price: '1.105' });
   await expect(phone.text('+300.00 USD')).toBeVisible();
+  await expect(phone.fact('Still open')).toContainText('0.6');
+  await expect(phone.fact('Settled so far')).toContainText('+198.00 USD');
   await feed.close(ticket, '-61.5', { price: '1.099' });
   await expect(phone.text('Closed position')).toBeVisible();
-  await expect(phone.text('−61.50 USD')).toBeVisible();
-  await expect(phone.fact('Close price')).toContainText('1.099');
+  await expect(phone.text('+136.50 USD')).toBeVisible();
 
   await phone.tap('Back');
   await phone.tap(/^Position closed.*\+198\.00/);
-  await expect(phone.fact('Lots')).toContainText('0.4');
+  await expect(phone.heading('Trade')).toBeVisible();
+  await expect(phone.fact('Lots')).toHaveText('Lots1');
+  await expect(phone.text('+136.50 USD')).toBeVisible();
+  await expect(phone.text(/^Buy .* at /)).toHaveText([
+    /0\.6 .* 1\.099/,
+    /0\.4 .* 1\.105/,
+    /1 .* 1\.1/,
+  ]);
   await phone.fact('Account').click();
   await expect(phone.figure('Balance')).toContainText('136.50 USD');
 });

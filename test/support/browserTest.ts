@@ -91,8 +91,11 @@ async function openSharedBackend() {
 
 export const test = base.extend({
   onFunctionsEmulator: [false, { option: true }],
-  backend: async ({ onFunctionsEmulator }, provide) => {
-    const backend = await (onFunctionsEmulator ? openSharedBackend() : openOwnBackend());
+  brokerageZone: ['UTC', { option: true }],
+  backend: async ({ onFunctionsEmulator, brokerageZone }, provide) => {
+    const backend = await (onFunctionsEmulator
+      ? openSharedBackend()
+      : openOwnBackend(brokerageZone));
     await provide(backend);
     await backend.close();
   },

@@ -23,11 +23,11 @@ async function serveCallables(server) {
  * A brokerage that no other test sees. For a browser, the Auth and Functions emulators serve one
  * project only: so its logins are in a tenant, and this process serves the product's callables.
  */
-export async function openOwnBackend() {
+export async function openOwnBackend(timeZone) {
   const tenantId = randomUUID();
   const { app, server } = connectServer();
   const tenant = server.auth.tenantManager().authForTenant(tenantId);
-  const brokerage = await openBrokerage({ tenant });
+  const brokerage = await openBrokerage({ tenant, timeZone });
   const host = await serveCallables({ ...brokerage.server, nowMs: Date.now });
   return {
     address: { projectId: brokerage.projectId, tenantId, functionsPort: host.address().port },
