@@ -41,7 +41,7 @@ service cloud.firestore {
 
     // Prices go by claims alone, which halves their reads.
     function seesPrices() {
-      return request.auth != null && request.auth.token.get('role', '') in ['dealer', 'admin'];
+      return request.auth != null && request.auth.token.get('role', '') in ['viewer', 'dealer', 'admin'];
     }
 
     // Rules have no loops. Only a list of strings comes back from text unchanged.

@@ -1,8 +1,11 @@
 import type { Dealer, Role } from './records/people';
 import { Refusal } from './refusal';
 
-const OF_DEALERS = ['read', 'read-audit', 'post', 'edit-records'] as const;
+/** These change nothing. Anyone reads one record's history; `read-audit` is the whole trail. */
+const OF_VIEWERS = ['read', 'read-audit'] as const;
+const OF_DEALERS = ['read', 'post', 'edit-records'] as const;
 const OF_ADMINS = [
+  ...OF_VIEWERS,
   ...OF_DEALERS,
   'see-all-offices',
   'reverse',
@@ -15,12 +18,19 @@ const OF_ADMINS = [
 export type Permission = (typeof OF_ADMINS)[number];
 
 /** Who may do what. Each call names its permission, and the screens ask here too. */
-const PERMISSIONS: Record<Role, readonly Permission[]> = { dealer: OF_DEALERS, admin: OF_ADMINS };
+const PERMISSIONS: Record<Role, readonly Permission[]> = {
+  viewer: OF_VIEWERS,
+  dealer: OF_DEALERS,
+  admin: OF_ADMINS,
+};
 
 type Rights = Pick<Dealer, 'role' | 'officeIds'>;
 
 export const may = (dealer: Pick<Dealer, 'role'>, permission: Permission): boolean =>
   PERMISSIONS[dealer.role].includes(permission);
+
+export const changesData = (permission: Permission): boolean =>
+  !may({ role: 'viewer' }, permission);
 
 export const seesOffice = (dealer: Rights, officeId: string): boolean =>
   may(dealer, 'see-all-offices') || dealer.officeIds.includes(officeId);

@@ -18,7 +18,10 @@ export const lockedClientFields = (client: Pick<Client, 'accounts'>): 'officeId'
 
 export function lockedAccountFields(
   account: Pick<Account, 'hasHistory' | 'source' | 'login'>,
+  awaitsMoney = false,
 ): ('type' | 'clientId' | 'source' | 'login')[] {
+  // A request is for the account as it was: approval must not send the money somewhere else.
+  if (awaitsMoney) return ['type', 'clientId', 'source', 'login'];
   if (!account.hasHistory) return [];
   const link = (['source', 'login'] as const).filter((name) => account[name] !== null);
   return ['type', 'clientId', ...link];

@@ -59,6 +59,7 @@ export const FIELD_PROBLEMS = [
   'phone',
   'leverage',
   'margin-call-level',
+  'stop-out-level',
   'other-office',
   'other-currency',
   'login-needs-source',

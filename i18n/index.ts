@@ -2,6 +2,7 @@
 import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import { account } from './en/account';
+import { approvals } from './en/approvals';
 import { common } from './en/common';
 import { controls } from './en/controls';
 import { directory } from './en/directory';
@@ -19,6 +20,7 @@ import { trust } from './en/trust';
 
 const translation = {
   account,
+  approvals,
   common,
   controls,
   directory,

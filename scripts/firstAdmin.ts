@@ -23,6 +23,6 @@ runOperatorCommand({
     const server = await connect();
     await makeFirstAdmin(server, email).catch(explain);
     const link = await server.auth.generatePasswordResetLink(email);
-    console.log(`${email} is the administrator. Open this link to set the password:\n${link}`);
+    console.log(`${email} is an administrator. Open this link to set the password:\n${link}`);
   },
 });

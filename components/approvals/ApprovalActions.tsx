@@ -1,9 +1,6 @@
-import { useState } from 'react';
 import type { Approval } from '@/domain/records/approvals';
 import { useDraftedComment } from '@/hooks/forms/useDraftedComment';
 import { useValuedAccount } from '@/hooks/live/account';
-import { useCommand } from '@/hooks/mutations/useCommand';
-import { useOutcomeToast } from '@/hooks/postings/useOutcomeToast';
 import { useDealer, useMay } from '@/hooks/session/useDealer';
 import { t } from '@/i18n';
 import { ConfirmSheet } from '../common/ConfirmSheet';
@@ -11,48 +8,46 @@ import { OptionalComment } from '../forms/OptionalComment';
 import { LeaveGuard } from '../navigation/LeaveGuard';
 import { OrderSheet } from '../posting/OrderSheet';
 import { Button } from '../ui/Button';
+import { Facts } from '../ui/Facts';
+import { changeFacts } from './RequestSubject';
+import { useRequestAction, type RequestAction } from './useRequestAction';
 
-type Action = 'approve' | 'decline' | 'withdraw';
-
-/** Its maker may withdraw a pending request. Any other administrator may decide it. */
+/** Its maker may cancel a pending request. Any other administrator may decide it. */
 export function ApprovalActions({ approval }: { approval: Approval }) {
-  const { id, request } = approval;
+  const { request } = approval;
   const isPending = approval.state === 'pending';
   const isMaker = useDealer().id === approval.makerId;
   const canDecide = useMay('approve') && !isMaker;
   const valued = useValuedAccount(canDecide ? approval.accountId : null).data;
-  const decide = useCommand('decideApproval');
-  const withdraw = useCommand('withdrawApproval');
-  const tellOutcome = useOutcomeToast();
   const [comment, setComment] = useDraftedComment();
-  const [asked, setAsked] = useState<Action | null>(null);
-  const close = () => setAsked(null);
+  const { asked, ask, carryOut } = useRequestAction(approval, valued?.account);
+  const close = () => ask(null);
 
-  async function carryOut(acknowledgeRisk = false) {
-    if (asked === 'withdraw') return withdraw({ id }).then(close);
-    const result = await decide({ id, approve: asked === 'approve', comment, acknowledgeRisk });
-    if (result.outcome === 'posted' && request.kind === 'money' && valued)
-      tellOutcome(result, request.order, valued.account);
-    close();
-  }
-
-  function sheetFor(action: Action) {
+  function sheetFor(action: RequestAction) {
     if (action === 'approve' && request.kind === 'money') {
       return (
         valued && (
-          <OrderSheet valued={valued} terms={request.order} onConfirm={carryOut} onClose={close} />
+          <OrderSheet
+            valued={valued}
+            terms={request.order}
+            onConfirm={(risks) => carryOut(action, comment, risks)}
+            onClose={close}
+          />
         )
       );
     }
     return (
       <ConfirmSheet
-        title={t(`controls.approval.${action}Title`)}
+        title={t(`approvals.${action}Title`)}
         body={t(
-          action === 'approve' ? 'controls.approval.limitBody' : 'controls.approval.nothingChanges',
+          action === 'approve' ? `approvals.cause.${approval.cause}` : 'approvals.nothingChanges',
         )}
-        confirm={{ label: t('posting.confirm'), onPress: () => carryOut() }}
+        confirm={{ label: t('posting.confirm'), onPress: () => carryOut(action, comment, false) }}
+        cancelLabel={action === 'withdraw' ? t('approvals.keep') : undefined}
         onClose={close}
-      />
+      >
+        {request.kind === 'save' && action === 'approve' && <Facts facts={changeFacts(request)} />}
+      </ConfirmSheet>
     );
   }
 
@@ -62,28 +57,24 @@ export function ApprovalActions({ approval }: { approval: Approval }) {
         <Button
           writes
           kind="outline"
-          label={t('controls.approval.withdraw')}
-          onPress={() => setAsked('withdraw')}
+          label={t('approvals.withdraw')}
+          onPress={() => ask('withdraw')}
         />
       )}
       {isPending && canDecide && (
         <>
-          <OptionalComment
-            label={t('controls.approval.note')}
-            value={comment}
-            onChangeText={setComment}
-          />
+          <OptionalComment label={t('approvals.note')} value={comment} onChangeText={setComment} />
           <Button
             writes
-            label={t('controls.approval.approve')}
+            label={t('approvals.approve')}
             disabled={request.kind === 'money' && !valued}
-            onPress={() => setAsked('approve')}
+            onPress={() => ask('approve')}
           />
           <Button
             writes
             kind="danger"
-            label={t('controls.approval.decline')}
-            onPress={() => setAsked('decline')}
+            label={t('approvals.decline')}
+            onPress={() => ask('decline')}
           />
         </>
       )}

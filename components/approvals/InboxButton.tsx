@@ -8,7 +8,7 @@ export function InboxButton() {
     <IconButton
       look="large"
       icon="inbox"
-      label={t('controls.inbox.title')}
+      label={t('approvals.inbox.title')}
       count={useInboxCount()}
       onPress={() => router.push('/inbox')}
     />

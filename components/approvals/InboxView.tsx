@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { PAGE_SIZE } from '@/domain/limits';
+import { useMarkRead } from '@/hooks/approvals/useMarkRead';
 import { useInbox } from '@/hooks/live/inbox';
 import { useLiveList } from '@/hooks/live/useLive';
 import { useDealer, useMay } from '@/hooks/session/useDealer';
@@ -12,36 +13,50 @@ import { ApprovalRow } from './ApprovalRow';
 
 export function InboxView() {
   const mayReconcile = useMay('reconcile');
-  const { toDecide, troubled } = useInbox();
+  const { toDecide, unread, troubled } = useInbox();
+  const markRead = useMarkRead();
   const own = useLiveList({
     from: 'approvals',
     where: { makerId: useDealer().id },
     orderBy: [['createdAt', 'desc']],
     limit: PAGE_SIZE,
   });
+  const mine = own.data?.filter(({ id }) => !unread.some((answer) => answer.id === id)) ?? [];
+  const markAllRead = {
+    label: t('approvals.inbox.markRead'),
+    writes: true,
+    onPress: () => markRead(unread.map(({ id }) => id)),
+  };
   const toHealth = { label: t('controls.health.title'), onPress: () => router.push('/health') };
 
   return (
-    <DetailScreen title={t('controls.inbox.title')} reading={own}>
-      {(mine) => (
+    <DetailScreen title={t('approvals.inbox.title')} reading={own}>
+      {() => (
         <>
-          {toDecide.length + troubled.length + mine.length === 0 && (
+          {toDecide.length + unread.length + troubled.length + mine.length === 0 && (
             <EmptyState
               icon="inbox"
-              title={t('controls.inbox.empty')}
-              body={t('controls.inbox.emptyHint')}
+              title={t('approvals.inbox.empty')}
+              body={t('approvals.inbox.emptyHint')}
             />
           )}
           {toDecide.length > 0 && (
-            <Section title={t('controls.inbox.toDecide')}>
+            <Section title={t('approvals.inbox.toDecide')}>
               {toDecide.map((approval) => (
+                <ApprovalRow key={approval.id} approval={approval} />
+              ))}
+            </Section>
+          )}
+          {unread.length > 0 && (
+            <Section title={t('approvals.inbox.unread')} action={markAllRead}>
+              {unread.map((approval) => (
                 <ApprovalRow key={approval.id} approval={approval} />
               ))}
             </Section>
           )}
           {troubled.length > 0 && (
             <Section
-              title={t('controls.inbox.troubled')}
+              title={t('approvals.inbox.troubled')}
               action={mayReconcile ? toHealth : undefined}
             >
               {troubled.map((delivery) => (
@@ -50,7 +65,7 @@ export function InboxView() {
             </Section>
           )}
           {mine.length > 0 && (
-            <Section title={t('controls.inbox.mine')}>
+            <Section title={t('approvals.inbox.mine')}>
               {mine.map((approval) => (
                 <ApprovalRow key={approval.id} approval={approval} />
               ))}

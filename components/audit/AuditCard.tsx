@@ -1,15 +1,11 @@
 import { router, type Href } from 'expo-router';
 import type { Tone } from '@/constants/palette';
-import type {
-  AuditAction,
-  AuditEntry,
-  AuditSubject,
-  AuditValue,
-  FieldChange,
-} from '@/domain/records/controls';
+import type { AuditAction, AuditEntry, AuditSubject, FieldChange } from '@/domain/records/controls';
+import { useStaffName } from '@/hooks/session/useStaff';
 import { useTimeLabels } from '@/hooks/time/useTimeLabels';
 import { t } from '@/i18n';
-import { dotted, numberLabel } from '@/lib/labels/format';
+import { changeLabel, fieldLabel, valueLabel } from '@/lib/labels/changes';
+import { dotted } from '@/lib/labels/format';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/Stack';
@@ -39,32 +35,12 @@ const PLACES: Partial<Record<AuditSubject, (id: string) => Href>> = {
 const placeOf = ({ subject, subjectId, action }: AuditEntry): Href =>
   (action !== 'delete' && PLACES[subject]?.(subjectId)) || `/audit/${subjectId}`;
 
-/** The fields whose stored text is not how the other screens put it. */
-const WORDINGS: Record<string, (stored: string) => string> = {
-  amount: numberLabel,
-  approvalAbove: numberLabel,
-  lots: numberLabel,
-  transactionType: (type) => t(`terms.entry.${type}`, type),
-};
-
-function valueLabel(field: string, value: AuditValue): string {
-  const word = WORDINGS[field];
-  if (word && typeof value === 'string') return word(value);
-  if (typeof value === 'boolean') return t(value ? 'controls.audit.yes' : 'controls.audit.no');
-  return dotted([value].flat().join(', ')) || t('common.dash');
-}
-
-function Change({ field, before, after, isNew }: FieldChange & { isNew: boolean }) {
+function Change({ isNew, ...change }: FieldChange & { isNew: boolean }) {
   return (
     <Text variant="caption" tone="muted">
-      {t(`controls.audit.field.${field}`, field)}:{' '}
+      {fieldLabel(change)}:{' '}
       <Text variant="caption">
-        {isNew
-          ? valueLabel(field, after)
-          : t('controls.audit.change', {
-              before: valueLabel(field, before),
-              after: valueLabel(field, after),
-            })}
+        {isNew ? valueLabel(change.field, change.after) : changeLabel(change)}
       </Text>
     </Text>
   );
@@ -72,6 +48,7 @@ function Change({ field, before, after, isNew }: FieldChange & { isNew: boolean 
 
 export function AuditCard({ entry, officeCode }: { entry: AuditEntry; officeCode?: string }) {
   const { instantLabel } = useTimeLabels();
+  const staffName = useStaffName();
   return (
     <Card shape="row" onPress={() => router.navigate(placeOf(entry))}>
       <Row>
@@ -87,7 +64,10 @@ export function AuditCard({ entry, officeCode }: { entry: AuditEntry; officeCode
         <Badge label={t(`controls.audit.action.${entry.action}`)} tone={TONES[entry.action]} />
       </Row>
       <Text variant="small" tone="accent">
-        {dotted(entry.dealerEmail ?? t('controls.audit.operator'), instantLabel(entry.createdAt))}
+        {dotted(
+          staffName(entry.dealerEmail) ?? t('controls.audit.operator'),
+          instantLabel(entry.createdAt),
+        )}
       </Text>
       <Column gap="xs">
         {entry.changes.map((change) => (

@@ -14,6 +14,7 @@ import { Text } from '../ui/Text';
 const LOOKS: Record<Announcement, { icon: IconName; tone: Tone }> = {
   success: { icon: 'check-circle', tone: 'up' },
   waiting: { icon: 'clock', tone: 'warning' },
+  neutral: { icon: 'info', tone: 'muted' },
   error: { icon: 'alert-circle', tone: 'down' },
 };
 

@@ -1,10 +1,9 @@
 import { router } from 'expo-router';
-import { PAGE_SIZE } from '@/domain/limits';
 import { useDirectoryList } from '@/hooks/directory/useDirectoryList';
-import { useLiveList, useLiveRecord } from '@/hooks/live/useLive';
+import { useLiveRecord } from '@/hooks/live/useLive';
 import { useMay } from '@/hooks/session/useDealer';
 import { t } from '@/i18n';
-import { ApprovalRow } from '../approvals/ApprovalRow';
+import { WaitingSaves } from '../approvals/WaitingSaves';
 import { HistoryLink } from '../audit/HistoryLink';
 import { DetailScreen } from '../common/DetailScreen';
 import { Facts } from '../ui/Facts';
@@ -14,22 +13,6 @@ import { Section } from '../ui/Section';
 import { LIST_ICONS } from './emptyStates';
 import { RelatedRows } from './RelatedRows';
 import { ClientRow, GroupRow } from './rows';
-
-function WaitingLimits({ officeId }: { officeId: string }) {
-  const requests = useLiveList({
-    from: 'approvals',
-    where: { officeId, accountId: null, state: 'pending' },
-    limit: PAGE_SIZE,
-  }).data;
-  if (!requests?.length) return null;
-  return (
-    <Section title={t('directory.offices.waiting')}>
-      {requests.map((approval) => (
-        <ApprovalRow key={approval.id} approval={approval} />
-      ))}
-    </Section>
-  );
-}
 
 function Members({ officeId }: { officeId: string }) {
   const managesOffices = useMay('manage-offices');
@@ -90,7 +73,7 @@ export function OfficeView({ id }: { id: string }) {
             ]}
           />
           <HistoryLink subjectId={id} />
-          <WaitingLimits officeId={id} />
+          <WaitingSaves recordId={id} />
           <Members officeId={id} />
         </>
       )}

@@ -8,6 +8,7 @@ import { Toasts } from '../common/Toasts';
 import { AnswerToasts } from '../posting/AnswerToasts';
 import { UnknownOutcomes } from '../posting/UnknownOutcomes';
 import { LockGate } from '../session/LockGate';
+import { StaffProvider } from '../team/StaffProvider';
 
 /** Every screen of a signed-in dealer. Details and forms are pushed over the tabs. */
 export function DeskStack() {
@@ -17,14 +18,16 @@ export function DeskStack() {
   if (!dealer) return null;
   return (
     <DealerContext value={dealer}>
-      <LockGate>
-        <BottomSheetModalProvider>
-          <Stack screenOptions={{ headerShown: false }} />
-          <UnknownOutcomes />
-        </BottomSheetModalProvider>
-        <AnswerToasts />
-        <Toasts />
-      </LockGate>
+      <StaffProvider>
+        <LockGate>
+          <BottomSheetModalProvider>
+            <Stack screenOptions={{ headerShown: false }} />
+            <UnknownOutcomes />
+          </BottomSheetModalProvider>
+          <AnswerToasts />
+          <Toasts />
+        </LockGate>
+      </StaffProvider>
     </DealerContext>
   );
 }

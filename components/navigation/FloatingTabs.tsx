@@ -59,7 +59,7 @@ function Bar({ state, navigation }: BottomTabBarProps) {
             key={name}
             role="tab"
             aria-selected={isActive}
-            aria-label={count ? t('controls.inbox.tabLabel', { label, count }) : label}
+            aria-label={count ? t('approvals.inbox.tabLabel', { label, count }) : label}
             onPress={() => navigation.navigate(name)}
             style={styles.tab}
           >

@@ -8,18 +8,10 @@ import { t } from '@/i18n';
 import { dotted } from '@/lib/labels/format';
 import { deliveryLabel } from '@/lib/labels/outbox';
 import { stopAwaiting, useAwaitedStore, type Awaited } from '@/stores/awaited';
-import { requestTitle } from '../approvals/ApprovalRow';
+import { endingOf } from '../approvals/requestLooks';
 
 function answerOf(record: Approval | Delivery): [Announcement, string, string] | null {
-  if ('request' in record) {
-    if (record.state === 'pending') return null;
-    const detail = dotted(requestTitle(record.request), record.decision?.comment);
-    return [
-      record.state === 'declined' ? 'error' : 'success',
-      t(`controls.approval.state.${record.state}`),
-      detail,
-    ];
-  }
+  if ('request' in record) return record.state === 'pending' ? null : endingOf(record);
   if (record.state === 'waiting' || record.state === 'blocked') return null;
   return [
     record.state === 'rejected' ? 'error' : 'success',

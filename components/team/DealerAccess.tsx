@@ -1,12 +1,11 @@
 import { useState } from 'react';
-import type { Dealer } from '@/domain/records/people';
+import { dealerName, type Dealer } from '@/domain/records/people';
 import { useInvitation } from '@/hooks/directory/useInvitation';
 import { useAttempt } from '@/hooks/mutations/useAttempt';
 import { useCommand } from '@/hooks/mutations/useCommand';
 import { useDealer } from '@/hooks/session/useDealer';
-import { useAnnounce } from '@/hooks/device/useAnnounce';
+import { useSavedToast } from '@/hooks/approvals/useSavedToast';
 import { t } from '@/i18n';
-import { dealerForm } from '@/lib/forms/dealer';
 import { ConfirmSheet } from '../common/ConfirmSheet';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
@@ -21,13 +20,7 @@ interface Props {
 
 function ResendInvitation({ dealer }: Props) {
   const invite = useInvitation();
-  const announce = useAnnounce();
   const { run, isBusy } = useAttempt();
-
-  async function resend() {
-    if (!(await invite(dealer.email))) announce('error', t('directory.dealers.notSent'));
-  }
-
   return (
     <>
       <Text variant="small" tone="muted">
@@ -39,26 +32,26 @@ function ResendInvitation({ dealer }: Props) {
         kind="outline"
         label={t('directory.dealers.resend')}
         busy={isBusy}
-        onPress={() => run(resend)}
+        onPress={() => run(() => invite(dealer.email))}
       />
     </>
   );
 }
 
 function ChangeSheet({ dealer, change, onClose }: Props & { change: Change; onClose: () => void }) {
-  const isViewer = useDealer().id === dealer.id;
+  const isSelf = useDealer().id === dealer.id;
   const saveDealer = useCommand('saveDealer');
-  const announce = useAnnounce();
+  const tellSaved = useSavedToast();
 
   async function confirm() {
-    await saveDealer({ ...dealerForm.valuesOf(dealer), active: change === 'reinstate' });
-    announce('success', t(`directory.dealers.${change}.done`), dealer.email);
+    const saved = await saveDealer({ ...dealer, active: change === 'reinstate' });
+    tellSaved(saved, t(`directory.dealers.${change}.done`), dealerName(dealer));
     onClose();
   }
 
   return (
     <ConfirmSheet
-      title={t(`directory.dealers.${change}.title`, { email: dealer.email })}
+      title={t(`directory.dealers.${change}.title`, { name: dealerName(dealer) })}
       body={t(`directory.dealers.${change}.body`)}
       confirm={{
         kind: change === 'suspend' ? 'danger' : 'primary',
@@ -67,7 +60,7 @@ function ChangeSheet({ dealer, change, onClose }: Props & { change: Change; onCl
       }}
       onClose={onClose}
     >
-      {isViewer && <Notice text={t('directory.dealers.suspendSelf')} />}
+      {isSelf && <Notice text={t('directory.dealers.suspendSelf')} />}
     </ConfirmSheet>
   );
 }

@@ -1,11 +1,13 @@
+import { useState } from 'react';
+import { may } from '@/domain/access';
 import { LIMITS } from '@/domain/limits';
-import { ROLES } from '@/domain/records/people';
+import { dealerName, ROLES } from '@/domain/records/people';
 import { useInvitation } from '@/hooks/directory/useInvitation';
 import { useFormField } from '@/hooks/forms/useFormField';
 import { useRecordForm } from '@/hooks/forms/useRecordForm';
 import { useOffices } from '@/hooks/live/places';
 import { useCommand } from '@/hooks/mutations/useCommand';
-import { useAnnounce } from '@/hooks/device/useAnnounce';
+import { useSavedToast } from '@/hooks/approvals/useSavedToast';
 import { t } from '@/i18n';
 import { dealerForm } from '@/lib/forms/dealer';
 import { FormSegments } from '../forms/FormSegments';
@@ -57,7 +59,8 @@ function OfficeChecks({ chosen, error, onChange }: ChecksProps) {
 }
 
 function DealerForm({ title, record }: Opened<'dealers'>) {
-  const announce = useAnnounce();
+  const [firstEmail] = useState(record?.email);
+  const tellSaved = useSavedToast();
   const invite = useInvitation();
   const send = useCommand('saveDealer');
   const form = useRecordForm({
@@ -65,10 +68,11 @@ function DealerForm({ title, record }: Opened<'dealers'>) {
     kind: dealerForm,
     record,
     send,
-    async onSaved(_, { email }) {
-      if (record) return announce('success', t('directory.dealers.saved'), email);
-      if (await invite(email)) return;
-      announce('error', t('directory.dealers.notInvited'), t('directory.dealers.notInvitedDetail'));
+    async onSaved(saved, dealer) {
+      tellSaved(saved, t('directory.dealers.saved'), dealerName(dealer));
+      // A new administrator, or one's new address, is invited by whoever approves it.
+      const addressWaits = saved.approvalId && (!record || record.role === 'admin');
+      if (dealer.email !== firstEmail && !addressWaits) await invite(dealer.email);
     },
   });
   const { control, values } = form;
@@ -80,6 +84,14 @@ function DealerForm({ title, record }: Opened<'dealers'>) {
       form={form}
       submit={{ label: t(record ? 'common.save' : 'directory.dealers.invite') }}
     >
+      <FormText
+        control={control}
+        name="name"
+        label={t('directory.dealers.name')}
+        hint={t('directory.dealers.nameHint')}
+        autoCapitalize="words"
+        autoComplete="off"
+      />
       <FormText
         control={control}
         name="email"
@@ -96,7 +108,7 @@ function DealerForm({ title, record }: Opened<'dealers'>) {
         hint={t(`directory.dealers.roleHint.${values.role}`)}
         options={ROLE_OPTIONS}
       />
-      {(values.role === 'dealer' || officesError) && (
+      {(!may(values, 'see-all-offices') || officesError) && (
         <OfficeChecks
           chosen={values.officeIds}
           error={officesError}

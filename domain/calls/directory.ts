@@ -13,11 +13,12 @@ import { call } from './define';
 export interface Saved {
   id: string;
   updatedAt: Instant;
+  /** Part of the save waits for another administrator. The rest is saved. */
+  approvalId?: string;
 }
 
 export const directoryCalls = {
-  /** `approvalId` tells that a higher or cleared limit waits for another administrator. */
-  saveOffice: call('manage-offices', officeSchema).returns<Saved & { approvalId?: string }>(),
+  saveOffice: call('manage-offices', officeSchema).returns<Saved>(),
   saveGroup: call('edit-records', groupSchema).returns<Saved>(),
   saveClient: call('edit-records', clientSchema).returns<Saved>(),
   createAccount: call('edit-records', newAccountSchema).returns<Saved & { number: number }>(),

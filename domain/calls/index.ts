@@ -5,11 +5,13 @@ import { postingCalls } from './postings';
 import { reportCalls } from './reports';
 import { riskCalls } from './risk';
 import { statusCalls } from './status';
+import { teamCalls } from './team';
 import { verifyCalls } from './verify';
 
 /** Every callable. The app and the server both take their types from this map. */
 export const CALLS = {
   ...directoryCalls,
+  ...teamCalls,
   ...postingCalls,
   ...statusCalls,
   ...healthCalls,

@@ -43,20 +43,20 @@ const previewSchema = z.object({
 
 export type Resolution = PostingResult | { outcome: 'not-posted' };
 
-const confirmed = byId.extend({ comment, acknowledgeRisk: flag });
+const confirmed = byId.extend({ comment, acknowledgeRisk: acknowledgementSchema });
 
 export const postingCalls = {
   postMoneyTransaction: call('post', postingSchema).returns<PostingResult>(),
   transferMoney: call('post', transferSchema).returns<PostingResult>(),
   previewOrder: call('post', previewSchema).returns<OrderPreview>(),
   resolvePosting: call('post', z.object({ idempotencyKey })).returns<Resolution>(),
-  reverseTransaction: call(
-    'reverse',
-    confirmed.extend({ acknowledgeRisk: acknowledgementSchema }),
-  ).returns<PostingResult>(),
+  reverseTransaction: call('reverse', confirmed).returns<PostingResult>(),
   decideApproval: call(
     'approve',
     confirmed.extend({ approve: z.boolean() }),
   ).returns<PostingResult>(),
   withdrawApproval: call('post', byId).returns<{ id: string }>(),
+  markDecisionsRead: call('post', z.object({ ids: z.array(byId.shape.id).max(100) })).returns<{
+    ids: string[];
+  }>(),
 };

@@ -1,8 +1,7 @@
-import { decimal, withoutResidue, ZERO, type Decimal } from '../decimal';
+import { ZERO, type Decimal } from '../decimal';
 import { amountText, fromMinor } from '../money';
-import type { Account, Funds, Office } from '../records/directory';
+import type { Account, Funds } from '../records/directory';
 import { Refusal, type RefusalReason, type Risk } from '../refusal';
-import type { Market } from '../valuation/Market';
 import { freeFundsOf, marginStateOf, type Valuation } from '../valuation/account';
 import { addFunds, netMinor } from './funds';
 import type { OrderTerms } from './orders';
@@ -67,19 +66,4 @@ export function decideOrder(before: AccountState, order: OrderTerms): Decision {
     throw shortfall('insufficient-credit', credit, before.currency);
   }
   return { after, risks: lowersFunds(order.change) ? risksOf(after, order) : [] };
-}
-
-export function needsApproval(
-  amountMinor: number,
-  currency: string,
-  office: Pick<Office, 'approvalAbove' | 'baseCurrency'>,
-  market: Market,
-): boolean {
-  if (office.approvalAbove === null) return false;
-  const size = market.convert(
-    fromMinor(amountMinor, currency).abs(),
-    currency,
-    office.baseCurrency,
-  );
-  return size.missing.length > 0 || withoutResidue(size.known).gt(decimal(office.approvalAbove));
 }

@@ -1,25 +1,59 @@
 import type { Instant } from '../time';
-import type { MoneyOrder } from './controls';
+import type { AuditValue, FieldChange, MoneyOrder } from './controls';
+import type { AccountType } from './directory';
 
-export type ApprovalRequest =
-  | {
-      kind: 'money';
-      order: MoneyOrder;
-      accountNumber: number;
-      clientId: string;
-      clientName: string;
-      currency: string;
-    }
-  | { kind: 'limit'; officeCode: string; currency: string; from: string; to: string | null };
+/** Why one person may not do it alone. */
+export type ApprovalCause =
+  | 'over-limit'
+  | 'negative-equity'
+  | 'higher-limit'
+  | 'easier-terms'
+  | 'shared-source'
+  | 'administrator';
 
-export interface Approval {
+export interface MoneyRequest {
+  kind: 'money';
+  order: MoneyOrder;
+  accountNumber: number;
+  accountType: AccountType;
+  clientId: string;
+  clientName: string;
+  currency: string;
+}
+
+/** The part of a record's save that waits. The rest was saved at once. */
+export interface SaveRequest {
+  kind: 'save';
+  collection: 'offices' | 'groups' | 'accounts' | 'dealers';
+  recordId: string;
+  label: string;
+  /** The version of the record that it is for. */
+  updatedAt: Instant;
+  /** What approving saves, as the call takes it. */
+  fields: Record<string, AuditValue>;
+  /** The same, as people read it. */
+  changes: FieldChange[];
+}
+
+export type ApprovalRequest = MoneyRequest | SaveRequest;
+
+export interface Approval<Request extends ApprovalRequest = ApprovalRequest> {
   id: string;
-  officeId: string;
+  /** Null where only administrators may read it. */
+  officeId: string | null;
   accountId: string | null;
-  request: ApprovalRequest;
-  state: 'pending' | 'approved' | 'declined' | 'withdrawn';
+  request: Request;
+  cause: ApprovalCause;
+  /** `withdrawn`: its maker cancelled it. `lapsed`: its record changed. */
+  state: 'pending' | 'approved' | 'declined' | 'withdrawn' | 'lapsed';
   makerId: string;
   makerEmail: string;
   createdAt: Instant;
-  decision: { byEmail: string; at: Instant; comment: string } | null;
+  /** `byEmail` is null where no dealer ended it. */
+  decision: { byEmail: string | null; at: Instant; comment: string } | null;
+  /** Someone else ended it, and its maker has not looked since. */
+  isUnread: boolean;
 }
+
+export const movesMoneyOf = ({ request, accountId }: Approval, id: string): boolean =>
+  request.kind === 'money' && [accountId, request.order.counterpart?.accountId].includes(id);

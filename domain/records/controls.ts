@@ -26,6 +26,7 @@ export type AuditAction =
   | 'approve'
   | 'decline'
   | 'withdraw'
+  | 'lapse'
   | 'resend'
   | 'enter-by-hand'
   | 'retry'

@@ -1,16 +1,22 @@
 import type { Editable } from './directory';
 
-export const ROLES = ['dealer', 'admin'] as const;
+export const ROLES = ['viewer', 'dealer', 'admin'] as const;
 export type Role = (typeof ROLES)[number];
 
 export interface Dealer extends Editable {
+  name: string | null;
   email: string;
+  /** History names a dealer by the address that they had then. Newest first. */
+  formerEmails: string[];
   role: Role;
   officeIds: string[];
   active: boolean;
   /** Sign-ins up to this second are void. */
   sessionsEndedAtSec: number;
 }
+
+export const dealerName = ({ name, email }: Pick<Dealer, 'name' | 'email'>): string =>
+  name ?? email;
 
 export const THEME_CHOICES = ['dark', 'light', 'system'] as const;
 export const REFRESH_CHOICES_SEC = [5, 15, 30, 60] as const;

@@ -28,21 +28,28 @@ export const officeSchema = z
       : reject(context, 'approvalAbove', 'too-many-decimals');
   });
 
+const leverage = z
+  .int(problem('leverage'))
+  .min(1, problem('leverage'))
+  .max(LIMITS.leverage, problem('leverage'));
+
+const marginLevelPct = field.plainDecimal
+  .refine(
+    (level) => decimal(level).gte(0) && decimal(level).lte(1000),
+    problem('margin-call-level'),
+  )
+  .transform((level) => decimal(level).toFixed());
+
+// In an edit, a `nullish` field that is absent keeps its value, and null clears it.
+
 export const groupSchema = z.object({
   ...saved,
   officeId: field.id,
   name: field.name,
   currency: field.currency,
-  leverage: z
-    .int(problem('leverage'))
-    .min(1, problem('leverage'))
-    .max(LIMITS.leverage, problem('leverage')),
-  marginCallPct: field.plainDecimal
-    .refine(
-      (level) => decimal(level).gte(0) && decimal(level).lte(1000),
-      problem('margin-call-level'),
-    )
-    .transform((level) => decimal(level).toFixed()),
+  leverage,
+  marginCallPct: marginLevelPct,
+  stopOutPct: marginLevelPct.nullish(),
   hedging: optional(z.enum(HEDGING_RULES)),
 });
 
@@ -54,6 +61,7 @@ export const newAccountSchema = z
     type: z.enum(ACCOUNT_TYPES),
     source: optional(field.sourceName),
     login: optional(field.login),
+    leverage: leverage.nullish(),
   })
   .refine(({ source, login }) => source !== null || login === null, {
     ...problem('login-needs-source'),
@@ -68,6 +76,7 @@ export const accountSchema = newAccountSchema.safeExtend({
 export const dealerSchema = z.object({
   ...saved,
   id: field.dealerId,
+  name: field.name.nullish(),
   email: field.email,
   role: z.enum(ROLES),
   officeIds: z

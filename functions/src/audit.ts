@@ -15,7 +15,7 @@ type Deed = Pick<AuditEntry, 'subject' | 'subjectId' | 'label' | 'officeId' | 'a
   comment?: string;
 };
 
-function changesBetween(before: AuditedFields, after: AuditedFields): FieldChange[] {
+export function changesBetween(before: AuditedFields, after: AuditedFields): FieldChange[] {
   return Object.keys({ ...before, ...after })
     .map((field) => ({ field, before: before[field] ?? null, after: after[field] ?? null }))
     .filter((change) => !isDeepStrictEqual(change.before, change.after));

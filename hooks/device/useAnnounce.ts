@@ -2,7 +2,7 @@ import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { useHaptics } from '../session/useServices';
 
-export type Announcement = 'success' | 'waiting' | 'error';
+export type Announcement = 'success' | 'waiting' | 'neutral' | 'error';
 
 /** Tells an outcome by toast, touch and screen reader. */
 export function useAnnounce() {

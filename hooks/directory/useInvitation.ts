@@ -6,9 +6,10 @@ import { useServices } from '../session/useServices';
 export function useInvitation() {
   const { auth } = useServices();
   const announce = useAnnounce();
-  return async (email: string): Promise<boolean> => {
-    const wasSent = (await auth.sendPasswordLink(email)) === null;
-    if (wasSent) announce('success', t('directory.dealers.invited'), email);
-    return wasSent;
+  return async (email: string): Promise<void> => {
+    if ((await auth.sendPasswordLink(email)) === null)
+      announce('success', t('directory.dealers.invited'), email);
+    else
+      announce('error', t('directory.dealers.notInvited'), t('directory.dealers.notInvitedDetail'));
   };
 }

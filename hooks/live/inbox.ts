@@ -37,6 +37,10 @@ export function useInbox() {
     { from: 'approvals', where: { state: 'pending' }, orderBy: [['createdAt', 'asc']], limit },
     { enabled: may(dealer, 'approve') },
   );
+  const unread = useLiveList(
+    { from: 'approvals', where: { makerId: dealer.id, isUnread: true }, limit },
+    { enabled: may(dealer, 'post') },
+  );
   const rejected = useLiveList({ ...rejectedPostings(ownOnly), limit });
   const queued = useLiveList({ ...queuedPostings(ownOnly), limit });
 
@@ -45,11 +49,12 @@ export function useInbox() {
   );
   return {
     toDecide: pending.data?.filter(({ makerId }) => makerId !== dealer.id) ?? [],
+    unread: unread.data ?? [],
     troubled: [...(rejected.data ?? []), ...(overdue ?? [])],
   };
 }
 
 export function useInboxCount(): number {
-  const { toDecide, troubled } = useInbox();
-  return toDecide.length + troubled.length;
+  const { toDecide, unread, troubled } = useInbox();
+  return toDecide.length + unread.length + troubled.length;
 }

@@ -60,6 +60,7 @@ const field = {
     'Check the digits. Enter a number of the client’s country, or start with + and the country code.',
   leverage: 'Enter a whole number from 1 to 1000.',
   'margin-call-level': 'Enter a level from 0 to 1000%.',
+  'stop-out-level': 'Enter a level that is not above the margin-call level.',
   'other-office': 'This belongs to another office.',
   'other-currency': 'An account can move only to a group in its own currency.',
   'login-needs-source': 'Choose the server that this login is on.',

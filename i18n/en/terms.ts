@@ -45,7 +45,7 @@ export const terms = {
   side: { buy: 'Buy', sell: 'Sell' },
   accountType: { live: 'Live', demo: 'Demo', all: 'All' },
   accountStatus: { active: 'Active', disabled: 'Disabled' },
-  role: { dealer: 'Dealer', admin: 'Administrator' },
+  role: { viewer: 'Viewer', dealer: 'Dealer', admin: 'Administrator' },
   marginState: { call: 'Margin call', near: 'Near call', unknown: 'Cannot be valued' },
   period: {
     today: 'Today',

@@ -3,6 +3,7 @@ import type { Account } from '@/domain/records/directory';
 import { accountSchema, newAccountSchema } from '@/domain/schemas/directory';
 import { optional } from '@/domain/schemas/fields';
 import { blankAsNull, stampOf, type Start } from './recordForm';
+import { typedLeverage } from './terms';
 
 const createdOrEdited = newAccountSchema.safeExtend({
   updatedAt: optional(accountSchema.shape.updatedAt),
@@ -11,7 +12,12 @@ const createdOrEdited = newAccountSchema.safeExtend({
 
 export const accountForm = {
   schema: z
-    .object({ ...createdOrEdited.shape, source: blankAsNull, login: blankAsNull })
+    .object({
+      ...createdOrEdited.shape,
+      source: blankAsNull,
+      login: blankAsNull,
+      leverage: blankAsNull.pipe(typedLeverage.nullable()),
+    })
     .transform((account): z.input<typeof createdOrEdited> => account)
     .pipe(createdOrEdited),
 
@@ -23,6 +29,7 @@ export const accountForm = {
     status: account.status ?? 'active',
     source: account.source ?? '',
     login: account.login ?? '',
+    leverage: String(account.leverage ?? ''),
   }),
 };
 

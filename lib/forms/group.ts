@@ -1,22 +1,14 @@
-import { z } from 'zod';
 import type { Group } from '@/domain/records/directory';
 import { groupSchema } from '@/domain/schemas/directory';
-import { typedDecimal } from '@/domain/schemas/fields';
 import { asTyped } from './asTyped';
-import { stampOf, type Start } from './recordForm';
-
-const numberWithout = (unit: RegExp) =>
-  z
-    .string()
-    .overwrite((typed) => typed.replace(unit, ''))
-    .pipe(typedDecimal);
+import { blankAsNull, stampOf, type Start } from './recordForm';
+import { typedLeverage, typedMarginLevel } from './terms';
 
 export const groupForm = {
   schema: groupSchema.extend({
-    leverage: numberWithout(/^\s*1\s*:|:\s*1\s*$/)
-      .transform(Number)
-      .pipe(groupSchema.shape.leverage),
-    marginCallPct: numberWithout(/%\s*$/).pipe(groupSchema.shape.marginCallPct),
+    leverage: typedLeverage,
+    marginCallPct: typedMarginLevel,
+    stopOutPct: blankAsNull.pipe(typedMarginLevel.nullable()),
   }),
 
   valuesOf: (group: Start<Group>) => ({
@@ -26,6 +18,7 @@ export const groupForm = {
     currency: group.currency ?? '',
     leverage: String(group.leverage ?? ''),
     marginCallPct: group.marginCallPct ? asTyped(group.marginCallPct) : '',
-    hedging: group.hedging ?? 'both',
+    stopOutPct: group.stopOutPct ? asTyped(group.stopOutPct) : '',
+    hedging: group.hedging ?? 'larger',
   }),
 };

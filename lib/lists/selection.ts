@@ -5,6 +5,7 @@ import type { CollectionName, Collections } from '@/domain/records/collections';
 import type { Dealer } from '@/domain/records/people';
 
 type Field<Name extends CollectionName> = keyof Collections[Name] & string;
+type Path<Name extends CollectionName> = Field<Name> | `${Field<Name>}.${string}`;
 type Scalar = string | number | boolean | null;
 
 /** A row's values for a selection's `orderBy`, then its id. */
@@ -14,12 +15,12 @@ export type Place = (string | number)[];
 export interface Selection<Name extends CollectionName> {
   from: Name;
   /** An undefined value filters nothing. */
-  where?: { [Key in Field<Name> | 'id']?: Scalar };
+  where?: { [Key in Path<Name> | 'id']?: Scalar };
   /** Any number of values; none selects nothing. */
   anyOf?: { [Key in Field<Name>]?: readonly string[] };
   /** Rows that hold any of these search tokens. */
   tokens?: readonly string[];
-  orderBy?: readonly (readonly [Field<Name> | `${Field<Name>}.${string}`, 'asc' | 'desc'])[];
+  orderBy?: readonly (readonly [Path<Name>, 'asc' | 'desc'])[];
   after?: Place;
   before?: Place;
   limit?: number;

@@ -7,6 +7,7 @@ export const PEOPLE = [
   're-enabled with the old token',
   "another office's dealer",
   "another office's dealer whose token still says administrator",
+  "the office's viewer",
   "the office's dealer",
   'administrator',
 ];
@@ -15,8 +16,10 @@ const from = (least) => PEOPLE.slice(PEOPLE.indexOf(least));
 
 export const NOBODY = [];
 export const ADMINS = from('administrator');
-export const OFFICE = from("the office's dealer");
-const DEALERS = from("another office's dealer");
+export const OFFICE = from("the office's viewer");
+export const OFFICE_DEALERS = from("the office's dealer");
+const STAFF = from("another office's dealer");
+const DEALERS = STAFF.filter((person) => person !== "the office's viewer");
 /** Prices go by the token alone, until it expires. */
 const TOKEN_HOLDERS = from('suspended with a live token');
 /** The document, or the request, is this dealer's own. */
@@ -45,7 +48,7 @@ export const COLLECTIONS = {
   quotes: PRICES,
   quoteCloses: PRICES,
   market: PRICES,
-  sources: row(DEALERS, DEALERS, DEALERS),
+  sources: row(STAFF, STAFF, STAFF),
   heldEvents: row(ADMINS, ADMINS, ADMINS),
   deletedAccounts: OF_AN_OFFICE,
   runningTotals: SERVER_ONLY,
@@ -70,29 +73,32 @@ export const CALLABLES = {
   'saveOffice: create': ADMINS,
   'saveOffice: edit': ADMINS,
   'saveGroup: create': ADMINS,
-  'saveGroup: edit': OFFICE,
-  'saveClient: create': OFFICE,
-  'saveClient: edit': OFFICE,
-  createAccount: OFFICE,
-  saveAccount: OFFICE,
-  deleteClient: OFFICE,
-  deleteAccount: OFFICE,
+  'saveGroup: edit': OFFICE_DEALERS,
+  'saveClient: create': OFFICE_DEALERS,
+  'saveClient: edit': OFFICE_DEALERS,
+  createAccount: OFFICE_DEALERS,
+  saveAccount: OFFICE_DEALERS,
+  deleteClient: OFFICE_DEALERS,
+  deleteAccount: OFFICE_DEALERS,
   'saveDealer: invite': ADMINS,
   'saveDealer: edit': ADMINS,
-  postMoneyTransaction: OFFICE,
+  getStaff: STAFF,
+  getLastSignIn: ADMINS,
+  postMoneyTransaction: OFFICE_DEALERS,
   'postMoneyTransaction: book only': ADMINS,
-  transferMoney: OFFICE,
-  previewOrder: OFFICE,
+  transferMoney: OFFICE_DEALERS,
+  previewOrder: OFFICE_DEALERS,
   resolvePosting: DEALERS,
   reverseTransaction: ADMINS,
   decideApproval: ADMINS,
   withdrawApproval: OWNER,
+  markDecisionsRead: OWNER,
   resendPosting: ADMINS,
   markPostingEntered: ADMINS,
   retryHeldEvents: ADMINS,
   dismissHeldEvent: ADMINS,
   verifyBooks: ADMINS,
-  getServerTime: DEALERS,
+  getServerTime: STAFF,
   getStatus: OFFICE,
   getBreakdown: OFFICE,
   valueAccount: OFFICE,

@@ -1,13 +1,13 @@
 import { expect, test } from 'vitest';
 import { CALLS } from '@/domain/calls';
 import { dump } from '../support/dump';
-import { callableOf, CALLABLES, OFFICE, PEOPLE } from './accessTable';
+import { callableOf, CALLABLES, OFFICE, OFFICE_DEALERS, PEOPLE } from './accessTable';
 import { requestsAbout } from './requests';
 import { fieldsOf, outcomeOf, shareWorld, tracesIn } from './world';
 
 const DEALER = "the office's dealer";
 const uses = Object.keys(CALLABLES);
-const dealersUses = uses.filter((use) => CALLABLES[use] === OFFICE);
+const dealersUses = uses.filter((use) => [OFFICE, OFFICE_DEALERS].includes(CALLABLES[use]));
 const world = shareWorld();
 
 test('every callable has a row, and every row a request', () => {

@@ -36,6 +36,8 @@ export function requestsAbout(brokerage, { office, group, client, account, deale
     deleteAccount: () => idOf(brokerage.account(group)),
     'saveDealer: invite': () => copyOf('dealers', dealer, { email: `${unique()}@example.com` }),
     'saveDealer: edit': () => read('dealers', dealer.id),
+    getStaff: () => ({}),
+    getLastSignIn: () => ({ id: dealer.id }),
     postMoneyTransaction: posting,
     'postMoneyTransaction: book only': () => ({ ...posting(), bookOnly: true }),
     async transferMoney() {
@@ -48,6 +50,7 @@ export function requestsAbout(brokerage, { office, group, client, account, deale
     reverseTransaction: async () => ({ ...(await posted()), acknowledgeRisk: true }),
     decideApproval: async () => ({ ...(await awaitingApproval()), approve: true }),
     withdrawApproval: awaitingApproval,
+    markDecisionsRead: async () => ({ ids: [(await awaitingApproval()).id] }),
     resendPosting: posted,
     markPostingEntered: posted,
     retryHeldEvents: () => ({ source: feed.source }),

@@ -34,6 +34,7 @@ async function issueTokens(brokerage, { home, abroad }) {
       role: 'dealer',
       officeIds: [abroad.office.id],
     }),
+    "the office's viewer": await signIn(await brokerage.dealer([home.office], { role: 'viewer' })),
     "the office's dealer": await signIn(home.dealer),
     administrator: await signIn(admin),
   };

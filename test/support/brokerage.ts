@@ -134,7 +134,19 @@ export async function openBrokerage({
         active: true,
         ...fields,
       };
-      return personOf((await create('dealers', input)).id);
+      const { id, approvalId } = await admin.call('saveDealer', { id: randomUUID(), ...input });
+      if (approvalId) await brokerage.approve({ id: approvalId });
+      return personOf(id);
+    },
+    /** Has an administrator other than the first approve a request. */
+    async approve({ id }) {
+      const admins = await brokerage.list('dealers', { role: 'admin', active: true });
+      const caller = { uid: admins.find((one) => one.id !== admin.id).id, signedInAtSec: Infinity };
+      return runCall(server, 'decideApproval', caller, {
+        id,
+        approve: true,
+        acknowledgeRisk: true,
+      });
     },
     /** An office, a group, a client and an account, in USD unless told otherwise. */
     async desk(fields = {}) {

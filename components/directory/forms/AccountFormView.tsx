@@ -6,12 +6,14 @@ import { lockedAccountFields } from '@/domain/locks';
 import { ACCOUNT_STATUSES } from '@/domain/records/directory';
 import { useRecordForm } from '@/hooks/forms/useRecordForm';
 import { useCommand } from '@/hooks/mutations/useCommand';
-import { useAnnounce } from '@/hooks/device/useAnnounce';
+import { useAwaitsMoney } from '@/hooks/approvals/waitingMoney';
+import { useSavedToast } from '@/hooks/approvals/useSavedToast';
 import { t } from '@/i18n';
 import { accountForm } from '@/lib/forms/account';
 import { accountLabel } from '@/lib/labels/directory';
 import { dotted } from '@/lib/labels/format';
 import { FormSegments } from '../../forms/FormSegments';
+import { FormText } from '../../forms/FormText';
 import { RecordFormScreen } from '../../forms/RecordFormScreen';
 import { RecordLoader, type Opened } from '../../forms/RecordLoader';
 import { Notice } from '../../ui/Notice';
@@ -43,7 +45,7 @@ interface Props extends Opened<'accounts'> {
 }
 
 function AccountForm({ title, record, start, onDeleted }: Props) {
-  const announce = useAnnounce();
+  const tellSaved = useSavedToast();
   const create = useCommand('createAccount');
   const edit = useCommand('saveAccount');
   const form = useRecordForm({
@@ -53,17 +55,18 @@ function AccountForm({ title, record, start, onDeleted }: Props) {
     start,
     send: ({ updatedAt, status, ...account }): Promise<Saved & { number?: number }> =>
       updatedAt ? edit({ ...account, updatedAt, status }) : create(account),
-    onSaved: ({ number }) =>
-      announce(
-        'success',
-        number
-          ? t('directory.accounts.opened', { number: String(number) })
+    onSaved: (saved) =>
+      tellSaved(
+        saved,
+        saved.number
+          ? t('directory.accounts.opened', { number: String(saved.number) })
           : t('directory.accounts.saved'),
       ),
   });
   const [isConfirming, setConfirming] = useState(false);
   const { control, values } = form;
-  const locked = record && lockedAccountFields(record);
+  const awaitsMoney = useAwaitsMoney(record);
+  const locked = record && lockedAccountFields(record, awaitsMoney);
   const lockOf = (name: NonNullable<typeof locked>[number]) => form.lockedBecause(locked, name, '');
   const lockedLabels = keysOf(LOCKABLE_LABELS)
     .filter((name) => locked?.includes(name))
@@ -90,10 +93,20 @@ function AccountForm({ title, record, start, onDeleted }: Props) {
         <Notice
           tone="muted"
           icon="lock"
-          text={t('directory.accounts.locked', { names: lockedLabels.join(', ') })}
+          text={t(`directory.accounts.${awaitsMoney ? 'lockedByRequest' : 'locked'}`, {
+            names: lockedLabels.join(', '),
+          })}
         />
       )}
       <OwnerFields control={control} lockOf={lockOf} account={record} />
+      <FormText
+        control={control}
+        name="leverage"
+        label={t('directory.accounts.leverage')}
+        hint={t('directory.accounts.leverageHint')}
+        placeholder={t('directory.accounts.groupsLeverage')}
+        inputMode="numeric"
+      />
       <ServerFields control={control} lockOf={lockOf} />
       {attachesWithHistory && (
         <UnsentPostings key={record.lastSeq} account={record} source={values.source} />

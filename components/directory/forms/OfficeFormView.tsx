@@ -1,12 +1,11 @@
 import { lockedOfficeFields } from '@/domain/locks';
 import { useRecordForm } from '@/hooks/forms/useRecordForm';
 import { useCommand } from '@/hooks/mutations/useCommand';
-import { useAnnounce } from '@/hooks/device/useAnnounce';
+import { useSavedToast } from '@/hooks/approvals/useSavedToast';
 import { t } from '@/i18n';
 import { dotted } from '@/lib/labels/format';
 import { CURRENCY_CHOICES } from '@/lib/forms/choices';
 import { officeForm } from '@/lib/forms/office';
-import { awaitAnswer } from '@/stores/awaited';
 import { FormChoice } from '../../forms/ChoicePicker';
 import { FormText } from '../../forms/FormText';
 import { RecordFormScreen } from '../../forms/RecordFormScreen';
@@ -14,22 +13,15 @@ import { RecordLoader, type Opened } from '../../forms/RecordLoader';
 import { Text } from '../../ui/Text';
 
 function OfficeForm({ title, record }: Opened<'offices'>) {
-  const announce = useAnnounce();
+  const tellSaved = useSavedToast();
   const send = useCommand('saveOffice');
   const form = useRecordForm({
     from: 'offices',
     kind: officeForm,
     record,
     send,
-    onSaved({ approvalId }, { code, name }) {
-      if (!approvalId) return announce('success', t('directory.offices.saved'), dotted(code, name));
-      awaitAnswer({ from: 'approvals', id: approvalId });
-      announce(
-        'waiting',
-        t('directory.offices.limitWaits'),
-        t('directory.offices.limitWaitsDetail'),
-      );
-    },
+    onSaved: (saved, { code, name }) =>
+      tellSaved(saved, t('directory.offices.saved'), dotted(code, name)),
   });
   const { control } = form;
 

@@ -1,68 +1,43 @@
-import { may, requireOffice, seesOffice } from '@/domain/access';
+import { may, seesOffice } from '@/domain/access';
 import type { PostingResult } from '@/domain/calls/postings';
 import { fundsText } from '@/domain/ledger/funds';
 import type { Approval } from '@/domain/records/approvals';
 import type { Dealer } from '@/domain/records/people';
-import { mustExist, Refusal } from '@/domain/refusal';
+import { Refusal } from '@/domain/refusal';
 import type { Handler } from '../calls/context';
-import { applyApprovedLimit } from '../directory/offices';
-import { bookOrder, checkOrder } from '../postings/orders';
-import { requireUnreversed } from '../postings/reverse';
 import { Commit } from '../database/Commit';
-import { auditApproval } from './request';
+import { Reader } from '../database/Reader';
+import { syncSignIn } from '../directory/signIns';
+import type { Server } from '../server';
+import { carryOut, permissionFor } from './carryOut';
+import { closeRequest } from './request';
 
-const END_STATES = { approve: 'approved', decline: 'declined', withdraw: 'withdrawn' } as const;
-
-function close(
-  commit: Commit,
-  dealer: Dealer,
-  approval: Approval,
-  action: keyof typeof END_STATES,
-  comment: string,
-): void {
-  if (approval.state !== 'pending') throw new Refusal('already-decided');
-  const closed = {
-    ...approval,
-    state: END_STATES[action],
-    decision: { byEmail: dealer.email, at: commit.now, comment },
-  };
-  commit.put('approvals', approval.id, closed);
-  auditApproval(commit, dealer, closed, action);
-}
+const seesRequest = (dealer: Dealer, { officeId }: Approval) =>
+  officeId === null ? may(dealer, 'see-all-offices') : seesOffice(dealer, officeId);
 
 /** A request from a lost phone must not outlive its dealer's suspension. */
-async function requireMakersRights(
-  commit: Commit,
-  { makerId, officeId, request }: Approval,
-): Promise<Dealer> {
-  const maker = await commit.require('dealers', makerId);
-  const needsAdmin =
-    request.kind === 'limit' || request.order.bookOnly || request.order.type === 'reversal';
-  if (!maker.active || !(needsAdmin ? may(maker, 'approve') : seesOffice(maker, officeId)))
+async function requireMakersRights(commit: Commit, approval: Approval): Promise<Dealer> {
+  const maker = await commit.require('dealers', approval.makerId);
+  if (
+    !maker.active ||
+    !may(maker, permissionFor(approval.request)) ||
+    !seesRequest(maker, approval)
+  )
     throw new Refusal('maker-lost-rights');
   return maker;
 }
 
-async function carryOut(
-  commit: Commit,
-  approver: Dealer,
-  approval: Approval,
-  acknowledgeRisk: boolean,
-): Promise<PostingResult> {
-  const { request } = approval;
-  const maker = await requireMakersRights(commit, approval);
-  if (request.kind === 'limit') {
-    await applyApprovedLimit(commit, approver, approval.officeId, request);
-    return { outcome: 'posted', id: approval.id, balance: null, credit: null };
-  }
+async function declinedResult(commit: Commit, { id, accountId }: Approval): Promise<PostingResult> {
+  const account = accountId && (await commit.get('accounts', accountId));
+  const funds = account ? fundsText(account, account.currency) : { balance: null, credit: null };
+  return { outcome: 'declined', id, ...funds };
+}
 
-  const { order } = request;
-  if (order.reversesId) await requireUnreversed(commit, order.reversesId);
-  const account = await commit.require('accounts', mustExist(approval.accountId));
-  // The approver was shown one client, and must not pay another.
-  if (account.clientId !== request.clientId) throw new Refusal('changed-by-someone-else');
-  await checkOrder(commit, account, order, acknowledgeRisk);
-  return bookOrder(commit, account, order, maker, approver.email);
+/** Authentication is outside the transaction, so a repeated decision also finishes a broken one. */
+async function syncApprovedDealer(server: Server, id: string): Promise<void> {
+  const { state, request } = await new Reader(server).require('approvals', id);
+  if (state === 'approved' && request.kind === 'save' && request.collection === 'dealers')
+    await syncSignIn(server, request.recordId);
 }
 
 export const decideApproval: Handler<'decideApproval'> = (
@@ -70,24 +45,35 @@ export const decideApproval: Handler<'decideApproval'> = (
   { id, approve, comment, acknowledgeRisk },
 ) =>
   Commit.run(context, async (commit) => {
-    const { dealer } = context;
+    const approver = context.dealer;
     const approval = await commit.require('approvals', id);
-    const account = approval.accountId
-      ? await commit.get('accounts', approval.accountId)
-      : undefined;
-    if (approval.makerId === dealer.id) throw new Refusal('own-request');
+    if (approval.makerId === approver.id) throw new Refusal('own-request');
+    // The account is taken before the commit's time is, so that its entries' times rise.
+    const declined = await declinedResult(commit, approval);
 
-    close(commit, dealer, approval, approve ? 'approve' : 'decline', comment);
-    if (approve) return carryOut(commit, dealer, approval, acknowledgeRisk);
-    const funds = account ? fundsText(account, account.currency) : { balance: null, credit: null };
-    return { outcome: 'declined', id, ...funds };
-  });
+    closeRequest(commit, approver, approval, approve ? 'approved' : 'declined', comment);
+    if (!approve) return declined;
+    const maker = await requireMakersRights(commit, approval);
+    return carryOut({ commit, approval, maker, approver, acknowledgeRisk });
+  }).finally(() => syncApprovedDealer(context, id));
+
+async function requireOwnRequest(commit: Commit, dealer: Dealer, id: string): Promise<Approval> {
+  const approval = await commit.require('approvals', id);
+  if (approval.makerId !== dealer.id || !seesRequest(dealer, approval))
+    throw new Refusal('not-allowed');
+  return approval;
+}
 
 export const withdrawApproval: Handler<'withdrawApproval'> = (context, { id }) =>
   Commit.run(context, async (commit) => {
-    const approval = await commit.require('approvals', id);
-    requireOffice(context.dealer, approval.officeId);
-    if (approval.makerId !== context.dealer.id) throw new Refusal('not-allowed');
-    close(commit, context.dealer, approval, 'withdraw', '');
+    const { dealer } = context;
+    closeRequest(commit, dealer, await requireOwnRequest(commit, dealer, id), 'withdrawn');
     return { id };
+  });
+
+export const markDecisionsRead: Handler<'markDecisionsRead'> = (context, { ids }) =>
+  Commit.run(context, async (commit) => {
+    await Promise.all(ids.map((id) => requireOwnRequest(commit, context.dealer, id)));
+    for (const id of ids) commit.patch('approvals', id, { isUnread: false });
+    return { ids };
   });

@@ -1,5 +1,7 @@
 import { onCall, type CallableOptions } from 'firebase-functions/https';
-import type { CallName } from '@/domain/calls';
+import { changesData } from '@/domain/access';
+import { CALLS, type CallName } from '@/domain/calls';
+import { requireUnrevokedSignIn } from '../directory/signIns';
 import type { Server } from '../server';
 import { toHttpsError } from './httpsError';
 import { runCall } from './runCall';
@@ -12,7 +14,10 @@ export const callableOf = (
   onCall<unknown>(options, async ({ auth, data }) => {
     try {
       const caller = auth && { uid: auth.uid, signedInAtSec: auth.token.auth_time };
-      return await runCall(await openServer(), name, caller, data);
+      const server = await openServer();
+      if (caller && changesData(CALLS[name].permission))
+        await requireUnrevokedSignIn(server, caller.uid, caller.signedInAtSec);
+      return await runCall(server, name, caller, data);
     } catch (error) {
       throw toHttpsError(error);
     }

@@ -1,10 +1,11 @@
 import type { CallName } from '@/domain/calls';
-import { decideApproval, withdrawApproval } from '../approvals/decide';
+import { decideApproval, markDecisionsRead, withdrawApproval } from '../approvals/decide';
 import { createAccount, deleteAccount, saveAccount } from '../directory/accounts';
 import { deleteClient, saveClient } from '../directory/clients';
 import { saveDealer } from '../directory/dealers';
 import { saveGroup } from '../directory/groups';
 import { saveOffice } from '../directory/offices';
+import { getLastSignIn, getStaff } from '../directory/staff';
 import { dismissHeldEvent, retryHeldEvents } from '../feed/review';
 import { markPostingEntered, resendPosting } from '../outbox/review';
 import { resolvePosting } from '../postings/keys';
@@ -32,6 +33,8 @@ export const HANDLERS: { [Name in CallName]: Handler<Name> } = {
   deleteClient,
   deleteAccount,
   saveDealer,
+  getStaff,
+  getLastSignIn,
   postMoneyTransaction,
   transferMoney,
   previewOrder,
@@ -39,6 +42,7 @@ export const HANDLERS: { [Name in CallName]: Handler<Name> } = {
   reverseTransaction,
   decideApproval,
   withdrawApproval,
+  markDecisionsRead,
   getServerTime,
   getStatus,
   getBreakdown,

@@ -29,9 +29,9 @@ export const ACCOUNTS: RecordKind<'accounts'> = {
   officeOf: ({ officeId }) => officeId,
   labelOf: ({ number }) => String(number),
 
-  async auditedOf({ clientName: client, groupId, type, status, source, login }, commit) {
+  async auditedOf({ clientName: client, groupId, type, status, source, login, leverage }, commit) {
     const { name: group } = await commit.require('groups', groupId);
-    return { client, group, type, status, source, login };
+    return { client, group, type, status, source, login, leverage };
   },
 
   claimsOf({ number, source, login }) {

@@ -3,27 +3,38 @@ import type { ParsedInput } from '@/domain/calls';
 import { BEFORE_ANY_ENTRY } from '@/domain/ledger/effects';
 import { NO_FUNDS } from '@/domain/ledger/funds';
 import { holdsNothing, lockedAccountFields, requireUnchanged } from '@/domain/locks';
-import { fullName } from '@/domain/records/directory';
+import { fullName, type Account } from '@/domain/records/directory';
+import type { Dealer } from '@/domain/records/people';
 import { fieldRefusal, mustExist, Refusal } from '@/domain/refusal';
 import { searchableAccount } from '@/domain/search/tokens';
-import type { CallContext, Handler } from '../calls/context';
+import { visibleText } from '@/domain/visibleText';
+import { holdBackAccount } from '../approvals/accounts';
+import { awaitsMoney } from '../approvals/money';
+import type { Handler } from '../calls/context';
 import type { Commit } from '../database/Commit';
 import { bookDeletion } from '../ledger/membership';
 import { ACCOUNTS } from './accountKind';
 import { takeAccountNumber, takeRosterPage } from './numbering';
-import { deleteRecord, saveRecord, type Content } from './save';
+import { deleteRecord, saveRecord, type Content, type Save } from './save';
 
 type AccountInput = ParsedInput<'createAccount'>;
+
+/** An absent leverage keeps its value. So does a login that is sent back as it is stored. */
+function wantedOf(input: AccountInput, before?: Account) {
+  const { leverage = before?.leverage ?? null, login } = input;
+  const isNewLogin = login !== null && login !== before?.login;
+  return { ...input, leverage, login: isNewLogin ? visibleText(login) || null : login };
+}
+type Wanted = ReturnType<typeof wantedOf>;
 
 const readOwners = (commit: Commit, input: AccountInput) =>
   Promise.all([commit.require('clients', input.clientId), commit.require('groups', input.groupId)]);
 
-const authoriseOwners = (context: CallContext, input: AccountInput) => async (commit: Commit) => {
-  for (const { officeId } of await readOwners(commit, input))
-    requireOffice(context.dealer, officeId);
+const authoriseOwners = (input: AccountInput) => async (commit: Commit, dealer: Dealer) => {
+  for (const { officeId } of await readOwners(commit, input)) requireOffice(dealer, officeId);
 };
 
-async function placementOf(commit: Commit, input: AccountInput, number: number) {
+async function placementOf(commit: Commit, input: Wanted, number: number) {
   const [client, group] = await readOwners(commit, input);
   if (client.officeId !== group.officeId) throw fieldRefusal('groupId', 'other-office');
   return {
@@ -36,7 +47,7 @@ async function placementOf(commit: Commit, input: AccountInput, number: number) 
   };
 }
 
-async function newAccount(commit: Commit, input: AccountInput): Promise<Content<'accounts'>> {
+async function newAccount(commit: Commit, input: Wanted): Promise<Content<'accounts'>> {
   const placement = await placementOf(commit, input, await takeAccountNumber(commit));
   return {
     ...BEFORE_ANY_ENTRY,
@@ -51,33 +62,36 @@ async function newAccount(commit: Commit, input: AccountInput): Promise<Content<
 
 export const createAccount: Handler<'createAccount'> = (context, input) =>
   saveRecord<'accounts', { number: number }>(context, ACCOUNTS, input, {
-    authorise: authoriseOwners(context, input),
+    authorise: authoriseOwners(input),
     async decide(commit) {
-      const content = await newAccount(commit, input);
-      return { content, number: content.number };
+      const wanted = wantedOf(input);
+      const { content: allowed, held } = await holdBackAccount(commit, undefined, wanted);
+      const content = await newAccount(commit, allowed);
+      return { content, held, number: content.number };
     },
   });
 
+export const accountSave = (input: ParsedInput<'saveAccount'>): Save<'accounts'> => ({
+  authorise: authoriseOwners(input),
+  async decide(commit, found, isApproved) {
+    const before = mustExist(found);
+    requireUnchanged(lockedAccountFields(before, await awaitsMoney(commit, before)), before, input);
+    const group = await commit.require('groups', input.groupId);
+    if (group.officeId !== before.officeId || group.currency !== before.currency) {
+      const groupId = group.officeId === before.officeId ? 'other-currency' : 'other-office';
+      throw new Refusal('field-locked', { fields: { groupId } });
+    }
+    const wanted = wantedOf(input, before);
+    const { content: allowed, held } = isApproved
+      ? { content: wanted }
+      : await holdBackAccount(commit, before, wanted);
+    const placement = await placementOf(commit, allowed, before.number);
+    return { content: { ...before, ...placement, status: input.status }, held };
+  },
+});
+
 export const saveAccount: Handler<'saveAccount'> = (context, input) =>
-  saveRecord(context, ACCOUNTS, input, {
-    authorise: authoriseOwners(context, input),
-    async decide(commit, found) {
-      const before = mustExist(found);
-      requireUnchanged(lockedAccountFields(before), before, input);
-      const group = await commit.require('groups', input.groupId);
-      if (group.officeId !== before.officeId || group.currency !== before.currency) {
-        const groupId = group.officeId === before.officeId ? 'other-currency' : 'other-office';
-        throw new Refusal('field-locked', { fields: { groupId } });
-      }
-      return {
-        content: {
-          ...before,
-          ...(await placementOf(commit, input, before.number)),
-          status: input.status,
-        },
-      };
-    },
-  });
+  saveRecord(context, ACCOUNTS, input, accountSave(input));
 
 export const deleteAccount: Handler<'deleteAccount'> = (context, { id }) =>
   deleteRecord(context, ACCOUNTS, id, async (account, commit) => {

@@ -8,13 +8,15 @@ import type { Editable } from '@/domain/records/directory';
 import type { Dealer } from '@/domain/records/people';
 import { mustExist, Refusal } from '@/domain/refusal';
 import { nextUpdatedAt, type Instant } from '@/domain/time';
+import { lapseRequests } from '../approvals/request';
+import { requestRest, type Held } from '../approvals/saves';
 import { audit, type Actor, type AuditedFields } from '../audit';
 import type { CallContext } from '../calls/context';
 import { derivedId } from '../database/ids';
 import { moveClaims, type Claim } from '../database/uniqueKeys';
 import { Commit } from '../database/Commit';
 
-type RecordName = 'offices' | 'groups' | 'clients' | 'accounts' | 'dealers';
+export type RecordName = 'offices' | 'groups' | 'clients' | 'accounts' | 'dealers';
 export type Content<Name extends RecordName> = Omit<Collections[Name], keyof Editable>;
 
 /** What the save path needs to know of one kind of record. */
@@ -44,6 +46,7 @@ async function applyChange<Name extends RecordName>(
   if (after) commit.put(kind.collection, record.id, after);
   else commit.remove(kind.collection, record.id);
   await kind.propagate?.(commit, before, after);
+  if (before) await lapseRequests(commit, actor, record.id);
 
   audit(commit, actor, {
     subject: kind.subject,
@@ -89,14 +92,18 @@ function requireRecord<Name extends RecordName>(
   if (officeId !== null) requireOffice(dealer, officeId);
 }
 
-interface Save<Name extends RecordName, Extra> {
+export interface Save<Name extends RecordName, Extra = object> {
   /** Refuses a caller who may not write what the input names. */
-  authorise?: (commit: Commit) => Promise<void> | void;
-  /** The record's new content, and what the caller is told beside `id` and `updatedAt`. */
+  authorise?: (commit: Commit, dealer: Dealer) => Promise<void> | void;
+  /**
+   * The record's new content, what is held back from it unless `isApproved`, and what the caller
+   * is told beside `id` and `updatedAt`.
+   */
   decide: (
     commit: Commit,
     before: Collections[Name] | undefined,
-  ) => Promise<{ content: Content<Name> } & Extra>;
+    isApproved: boolean,
+  ) => Promise<{ content: Content<Name>; held?: Held } & Extra>;
 }
 
 /** It is stored, so it must not change when a schema reorders its fields or gains an optional one. */
@@ -113,8 +120,8 @@ export function saveRecord<Name extends RecordName, Extra extends object = objec
   kind: RecordKind<Name>,
   input: { id: string; updatedAt?: Instant | null },
   { authorise, decide }: Save<Name, Extra>,
-): Promise<Saved & Omit<Extra, 'content'>> {
-  type Result = Saved & Omit<Extra, 'content'>;
+): Promise<Saved & Omit<Extra, 'content' | 'held'>> {
+  type Result = Saved & Omit<Extra, 'content' | 'held'>;
   const { id } = input;
   const creationId = `${kind.collection}_${id}`;
   const inputDigest = digestOf(input);
@@ -125,7 +132,7 @@ export function saveRecord<Name extends RecordName, Extra extends object = objec
       commit.get('creations', creationId),
     ]);
     if (before) requireRecord(context.dealer, kind, before);
-    await authorise?.(commit);
+    await authorise?.(commit, context.dealer);
 
     if (!input.updatedAt && creation?.inputDigest === inputDigest) return creation.result as Result;
     const isCurrent = input.updatedAt
@@ -133,9 +140,12 @@ export function saveRecord<Name extends RecordName, Extra extends object = objec
       : !before && !creation;
     if (!isCurrent) throw new Refusal('changed-by-someone-else');
 
-    const { content, ...extra } = await decide(commit, before);
-    const { updatedAt } = await writeRecord(commit, context.dealer, kind, id, content);
-    const result = { id, updatedAt, ...extra } as Result;
+    const { content, held, ...extra } = await decide(commit, before, false);
+    const saved = await writeRecord(commit, context.dealer, kind, id, content);
+    const waits = held && {
+      approvalId: await requestRest(commit, context.dealer, kind, saved, held),
+    };
+    const result = { id, updatedAt: saved.updatedAt, ...extra, ...waits } as Result;
     if (!before) commit.put('creations', creationId, { inputDigest, result });
     return result;
   });

@@ -1,13 +1,13 @@
 import type { PostingResult } from '@/domain/calls/postings';
 import { narrowMismatch } from '@/domain/ledger/mismatch';
-import { needsApproval, type Decision } from '@/domain/ledger/decide';
+import type { Decision } from '@/domain/ledger/decide';
 import { addFunds, fundsText } from '@/domain/ledger/funds';
 import { minorText } from '@/domain/money';
 import type { MoneyOrder } from '@/domain/records/controls';
 import type { Account } from '@/domain/records/directory';
 import type { Dealer } from '@/domain/records/people';
 import { covers, Refusal, type Acknowledgement, type EarlierPosting } from '@/domain/refusal';
-import { requestApproval } from '../approvals/request';
+import { holdOrder } from '../approvals/money';
 import { bookMoney, type Origin } from '../ledger/money';
 import { queuePosting } from '../outbox/postings';
 import type { Commit } from '../database/Commit';
@@ -81,18 +81,11 @@ export async function submitOrder(
   entered: MoneyOrder,
   acknowledged: Acknowledgement,
 ): Promise<PostingResult> {
-  const [assessment, office] = await Promise.all([
-    assessNewOrder(commit, account, entered, acknowledged),
-    commit.require('offices', account.officeId),
-  ]);
-  const { order, market } = assessment;
+  const assessment = await assessNewOrder(commit, account, entered, acknowledged);
+  const { order } = assessment;
   requireAcknowledged(assessment, acknowledged);
   markReferenceUsed(commit, account, order);
-  if (!needsApproval(order.amountMinor, account.currency, office, market))
-    return bookOrder(commit, account, order, maker);
-
-  const { number: accountNumber, clientId, clientName, currency, officeId } = account;
-  const request = { kind: 'money', order, accountNumber, clientId, clientName, currency } as const;
-  const id = await requestApproval(commit, maker, { officeId, accountId: account.id, request });
-  return { outcome: 'awaiting-approval', id, ...fundsText(account, currency) };
+  const id = await holdOrder(commit, maker, account, order, assessment);
+  if (id === null) return bookOrder(commit, account, order, maker);
+  return { outcome: 'awaiting-approval', id, ...fundsText(account, account.currency) };
 }

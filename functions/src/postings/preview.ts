@@ -1,12 +1,12 @@
 import { requireOffice } from '@/domain/access';
 import type { ParsedInput } from '@/domain/calls';
-import { needsApproval } from '@/domain/ledger/decide';
 import { postingTerms } from '@/domain/ledger/orders';
 import { payingTerms } from '@/domain/ledger/transfer';
 import type { MoneyOrder } from '@/domain/records/controls';
 import type { Account } from '@/domain/records/directory';
 import type { Dealer } from '@/domain/records/people';
 import { Refusal } from '@/domain/refusal';
+import { mustWait } from '../approvals/money';
 import type { Handler } from '../calls/context';
 import { newId } from '../database/ids';
 import { Reader } from '../database/Reader';
@@ -40,13 +40,11 @@ export const previewOrder: Handler<'previewOrder'> = async (context, input) => {
     ? { ...(await assessOrder(reader, account, order)), earlier: undefined }
     : await assessNewOrder(reader, account, order);
   const { risks, earlier, receiving } = assessment;
-  const office = await reader.require('offices', account.officeId);
   return {
     risks,
     earlier: earlier ?? null,
     waits:
-      !input.forApproval &&
-      needsApproval(order.amountMinor, account.currency, office, assessment.market),
+      !input.forApproval && (await mustWait(reader, dealer, account, order, assessment)) !== null,
     received: receiving && { change: receiving.order.change, rate: receiving.order.rate ?? null },
   };
 };

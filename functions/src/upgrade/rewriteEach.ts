@@ -3,6 +3,8 @@ import type { CollectionName, Collections } from '@/domain/records/collections';
 import { Reader } from '../database/Reader';
 import type { Server } from '../server';
 
+type Changes = DocumentData | null | undefined;
+
 const DOCUMENTS_PER_COMMIT = 300;
 
 export async function* pagesOf<Name extends CollectionName>(server: Server, name: Name) {
@@ -18,12 +20,12 @@ export async function* pagesOf<Name extends CollectionName>(server: Server, name
 export async function rewriteEach<Name extends CollectionName>(
   server: Server,
   name: Name,
-  changesOf: (stored: Collections[Name]) => DocumentData | null | undefined,
+  changesOf: (stored: Collections[Name]) => Changes | Promise<Changes>,
 ): Promise<void> {
   for await (const docs of pagesOf(server, name)) {
     const batch = server.db.batch();
     for (const document of docs) {
-      const changes = changesOf(document.data());
+      const changes = await changesOf(document.data());
       if (changes === null) batch.delete(document.ref);
       else if (changes) batch.update(document.ref, changes);
     }

@@ -3,6 +3,7 @@ import { FORMAT_VERSION } from '@/domain/records/collections';
 import { FIRST_ACCOUNT_NUMBER } from '@/domain/records/directory';
 import { Reader } from '../database/Reader';
 import type { Server } from '../server';
+import { upgradeApprovals } from './approvals';
 import { upgradeDirectory } from './directory';
 import { formatStamp, requireKnownFormat } from './format';
 import type { OldMove } from './history';
@@ -52,6 +53,7 @@ export async function upgradeFormat(server: Server): Promise<void> {
   if (((await stamp.get()).data()?.version ?? FORMAT_VERSION) < FORMAT_VERSION) {
     await rewriteEach(server, 'offices', ({ sources = { live: [], demo: [] } }) => ({ sources }));
     await upgradeDirectory(server);
+    await upgradeApprovals(server);
     await upgradeToJournal(server);
     await upgradeOutbox(server);
     await stamp.set({ version: FORMAT_VERSION });

@@ -1,0 +1,29 @@
+import { may } from '@/domain/access';
+import { instantOf } from '@/domain/time';
+import type { Handler } from '../calls/context';
+import { Reader } from '../database/Reader';
+
+export const getStaff: Handler<'getStaff'> = async (context) => {
+  const reader = new Reader(context);
+  const me = context.dealer;
+  const colleagues = (await reader.list(reader.collection('dealers'))).filter(
+    (other) =>
+      [me, other].some((one) => may(one, 'see-all-offices')) ||
+      other.officeIds.some((id) => me.officeIds.includes(id)),
+  );
+  return {
+    staff: colleagues.map(({ id, name, email, formerEmails }) => ({
+      id,
+      name,
+      email,
+      formerEmails,
+    })),
+  };
+};
+
+export const getLastSignIn: Handler<'getLastSignIn'> = async (context, { id }) => {
+  await new Reader(context).require('dealers', id);
+  const [user] = (await context.auth.getUsers([{ uid: id }])).users;
+  const time = user?.metadata.lastSignInTime;
+  return { at: time ? instantOf(Date.parse(time)) : null };
+};

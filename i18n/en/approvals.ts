@@ -1,0 +1,55 @@
+import type { Approval, ApprovalCause } from '@/domain/records/approvals';
+
+export const approvals = {
+  inbox: {
+    title: 'Inbox',
+    tabLabel: '{{label}}, {{count}} in the inbox',
+    toDecide: 'For you to decide',
+    unread: 'Answers for you',
+    markRead: 'Mark as read',
+    troubled: 'Not accepted',
+    mine: 'Your requests',
+    empty: 'Nothing needs you',
+    emptyHint:
+      'Requests for approval, and postings that a trading server rejects or leaves waiting, appear here.',
+  },
+  title: 'Request for approval',
+  waiting: 'Waiting for approval',
+  state: {
+    pending: 'Awaiting approval',
+    approved: 'Approved',
+    declined: 'Declined',
+    withdrawn: 'Request cancelled',
+    lapsed: 'Request lapsed',
+  } satisfies Record<Approval['state'], string>,
+  cause: {
+    'over-limit':
+      'With the client’s other money of the last 24 hours, it is above the office’s limit.',
+    'negative-equity': 'It would leave the account’s equity below 0.',
+    'higher-limit': 'More money would move with no second person.',
+    'easier-terms': 'Easier terms let an account hold and pay out more.',
+    'shared-source':
+      'It is this office’s first account on a server that an office with a limit uses.',
+    administrator: 'Whoever signs in at this address could approve requests.',
+  } satisfies Record<ApprovalCause, string>,
+  nothingDone: { money: 'Nothing was booked.', other: 'Nothing was changed.' },
+  lapsed: 'The record changed meanwhile, so this was not saved. Ask again if it is still wanted.',
+  record: '{{record}} to change',
+  saveWaits: 'The change awaits approval',
+  saveWaitsDetail: 'What needs another administrator stays as it was. The rest is saved.',
+  askedBy: 'Asked by',
+  decidedBy: 'Closed by',
+  decidedAt: 'Closed at',
+  note: 'Note on the decision',
+  recentMoney: 'The client’s recent money',
+  noRecentMoney: 'The client has no other transactions.',
+  approve: 'Approve',
+  approveTitle: 'Approve this request?',
+  decline: 'Decline',
+  declineTitle: 'Decline this request?',
+  withdraw: 'Cancel request',
+  withdrawTitle: 'Cancel your request?',
+  keep: 'Keep it',
+  nothingChanges: 'Nothing will be booked or changed.',
+  wentThrough: 'It went through',
+} as const;
