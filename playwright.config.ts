@@ -1,6 +1,7 @@
 import { defineConfig } from '@playwright/test';
 import { APP_PORT, HOST } from './dev/settings';
 import { findChromium } from './dev/stack/browser';
+import './test/support/browser/functionsRuntime';
 
 const CHECKS = / check \d+: /;
 

@@ -5,8 +5,8 @@ import { addressOf, SCREENS } from '../support/screens';
 
 const SCREENS_PER_TEST = 12;
 const LOOKS = [
-  ['dark', 360],
-  ['light', 430],
+  { theme: 'dark', width: 360, ink: 'rgb(255, 255, 255)' },
+  { theme: 'light', width: 430, ink: 'rgb(17, 24, 39)' },
 ];
 
 /** The figures on top that are broken across lines, or run out of their box or off the screen. */
@@ -33,9 +33,10 @@ function findCutFigures() {
     .map((element) => element.textContent);
 }
 
-async function changeLook(page, [colorScheme, width]) {
-  await page.emulateMedia({ colorScheme });
+async function changeLook({ server, admin }, page, { theme, width, ink }) {
   await page.setViewportSize({ width, height: 1100 });
+  await server.db.doc(`preferences/${admin.id}`).set({ theme });
+  await expect(page.getByRole('heading', { level: 1 })).toHaveCSS('color', ink);
   await page.evaluate(
     () => new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn))),
   );
@@ -49,15 +50,14 @@ for (const screens of chunk(Object.keys(SCREENS), SCREENS_PER_TEST)) {
     test.slow();
     const { page } = phone;
     const ids = await furnish(brokerage);
-    await brokerage.server.db.doc(`preferences/${brokerage.admin.id}`).set({ theme: 'system' });
     await phone.signIn(brokerage.admin);
 
     for (const screen of screens) {
       await page.goto(addressOf(screen, ids));
       for (const look of LOOKS) {
-        const name = `${screen} ${look.join(' ')}`;
+        const name = `${screen} ${look.theme}`;
         await expect.soft(phone.text(SCREENS[screen]).first(), name).toBeVisible();
-        await changeLook(page, look);
+        await changeLook(brokerage, page, look);
         expect.soft(await phone.violations(), name).toEqual([]);
         expect.soft(await page.evaluate(findCutFigures), name).toEqual([]);
         await page.screenshot({ path: `${outputDir}/screen${name.replace(/\W+/g, '-')}.png` });

@@ -1,4 +1,4 @@
-// firebase-functions reads these as it loads, so this is imported before it.
+// firebase-functions reads these as it loads, so Playwright's configuration imports this first.
 
 // What the Functions emulator sets for its own processes: the Auth emulator signs no token.
 process.env.FIREBASE_DEBUG_MODE = 'true';

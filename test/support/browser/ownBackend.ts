@@ -1,4 +1,3 @@
-import './functionsRuntime';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import express from 'express';
