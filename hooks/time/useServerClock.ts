@@ -10,8 +10,8 @@ const SLOW_ANSWER_MS = 5000;
 export function useServerClock() {
   const { call } = useServices();
   const measure = async () => {
-    const { now, today, timeZone } = await call('getServerTime', {});
-    return { today, timeZone, offsetMs: Date.parse(now) - Date.now() };
+    const { now, ...calendar } = await call('getServerTime', {});
+    return { ...calendar, offsetMs: Date.parse(now) - Date.now() };
   };
   // An answer that was held up, as by the app's sleep, would make old prices look fresh.
   const fetchPage = async () => {

@@ -11,7 +11,7 @@ export const risk = {
     order: 'Worst first',
     callAt: 'Call at {{level}}%',
     toEndCall: 'To end the call',
-    byPricedPart: 'This level is of its other positions alone.',
+    byPricedPart: 'The level and any deposit are for its other positions alone.',
     deposit: 'Deposit',
     depositFor: 'Deposit {{amount}}',
     aboveLimit: 'One transaction takes at most {{amount}}.',

@@ -1,0 +1,143 @@
+import { APP_PORT } from '@/dev/settings';
+import { expect, test } from '../support/browserTest';
+
+const ALL = ['held', 'silent', 'hung', 'dead'];
+
+/** Every screen with figures: text that only its loaded state has, and the troubles that reach it. */
+const SCREENS = {
+  '/': [/^Risk desk$/, ALL],
+  '/breakdown/equity': [/^Equity by account$/, ALL],
+  '/margin-watch': [/^Near call$/, ALL],
+  '/exposure': [/^Clients’ net, largest first$/, ALL],
+  '/exposure/EURUSD': [/^Held by, largest first$/, ALL],
+  '/symbols/EURUSD': [/^Net lots$/, ALL],
+  '/accounts/:account/positions': [/^Buy 1 EURUSD$/, ALL],
+  '/accounts/:account/post': [/^Balance before$/, ALL],
+  '/trades/:position': [/^Current price$/, ALL],
+  '/clients/:client': [/^5,000\.00$/, ['held', 'silent', 'dead']],
+  '/report/account-statement?accountId=:account': [/^Account Statement$/, ALL],
+  '/report/transactions': [/^Transactions by Period$/, ALL],
+  '/report/office-summary': [/^Office Summary$/, ALL],
+  '/report/open-positions': [/^Open Positions$/, ALL],
+  '/accounts/:account': [/^Free funds$/, ALL],
+  '/log': [/^Position opened$/, ['silent', 'dead']],
+  '/quotes': [/^Bid$/, ['silent', 'dead']],
+};
+
+const isBackend = (url) => url.port !== String(APP_PORT);
+const isCall = (url) => /\/(get|run|value)[A-Z]\w+$/.test(url.pathname);
+const neverAnswer = () => {};
+const inAnHour = () => Date.now() + 3600_000;
+
+/** Sends a price and a heartbeat as of another time. From an hour ahead, they outlast the test. */
+async function hearAt(brokerage, feed, timeMs) {
+  brokerage.setClock(timeMs);
+  await feed.quote({ EURUSD: '1.1' });
+  brokerage.setClock(null);
+}
+
+/** In steps, since each of the app's timers sets the next. */
+async function pass({ clock }, seconds) {
+  for (let passed = 0; passed < seconds; passed += 10) await clock.fastForward(10_000);
+}
+
+/** A page load would start the app afresh, and forget what it knew of the connection. */
+const goWithinApp = (page, path) =>
+  page.evaluate((to) => {
+    history.pushState(null, '', to);
+    dispatchEvent(new PopStateEvent('popstate'));
+  }, path);
+
+const TROUBLES = {
+  held: {
+    says: '1 trading event is held.',
+    begin: ({ brokerage, account }) =>
+      brokerage.feed.open(account, { symbol: 'UNHEARD', volume: '5000' }),
+    async end({ brokerage }) {
+      const [{ id }] = await brokerage.list('heldEvents');
+      await brokerage.admin.call('dismissHeldEvent', { id, comment: 'A test order' });
+      await hearAt(brokerage, brokerage.feed, inAnHour());
+    },
+  },
+  silent: {
+    says: 'The feed from live-1 is down.',
+    begin: ({ brokerage }) => hearAt(brokerage, brokerage.feed, Date.now() - 60_000),
+    end: ({ brokerage }) => hearAt(brokerage, brokerage.feed, inAnHour()),
+  },
+  hung: {
+    says: 'Old: not updated for',
+    async begin({ page, phone }) {
+      await page.route(isCall, neverAnswer);
+      await page.clock.fastForward(30_000);
+      await expect(phone.figure('Equity')).toContainText('Old', { timeout: 5000 });
+      await page.clock.fastForward(30_000);
+    },
+    end: ({ page }) => page.unroute(isCall),
+  },
+  dead: {
+    says: 'Read-only copy from',
+    async begin({ page, phone, open }) {
+      await open('/accounts/:account');
+      await expect(phone.button('New transaction')).toBeEnabled();
+      await page.route(isBackend, neverAnswer);
+      await pass(page, 20);
+      await expect(phone.text('Reconnecting…')).toBeInViewport({ timeout: 5000 });
+      await expect(phone.text(/^Read-only copy from [2-5]\d seconds ago/)).toBeVisible();
+      await expect(phone.button('New transaction')).toBeDisabled();
+    },
+    end: ({ page }) => page.unroute(isBackend),
+  },
+};
+
+test('every screen with figures owns up to each trouble, and reassures only without one', async ({
+  brokerage,
+  phone,
+  page,
+}) => {
+  test.slow();
+  const { account, client, office } = await brokerage.desk();
+  await brokerage.admin.post(account, 'deposit', '5000');
+  await brokerage.feed.symbols('EURUSD');
+  await brokerage.feed.open(account);
+  for (const feed of [brokerage.feed, brokerage.otherFeed('prices')])
+    await hearAt(brokerage, feed, inAnHour());
+  const [position] = await brokerage.list('positions');
+  const records = { account, client, position };
+
+  async function open(screen) {
+    await goWithinApp(
+      page,
+      screen.replace(/:(\w+)/, (_, name) => records[name].id),
+    );
+    await expect(phone.text(SCREENS[screen][0]).first()).toBeVisible();
+  }
+  async function lookAgain() {
+    await phone.setInBackground(true);
+    await phone.setInBackground(false);
+  }
+  const reassurance = phone.text(/^Current\b(?! price)|^Nobody is near/);
+
+  await page.clock.install();
+  await phone.signIn(await brokerage.dealer([office]));
+  for (const [name, { says, begin, end }] of Object.entries(TROUBLES)) {
+    await open('/margin-watch');
+    await expect(phone.text('Nobody is near margin call')).toBeVisible();
+    await open('/');
+    await expect(phone.figure('Equity')).toContainText('Current');
+
+    await begin({ brokerage, account, page, phone, open });
+    await lookAgain();
+    for (const [screen, [, troubles]] of Object.entries(SCREENS)) {
+      if (!troubles.includes(name)) continue;
+      await test.step(`${name}: ${screen}`, async () => {
+        await open(screen);
+        await expect(phone.figure('trust').filter({ hasText: says }).first()).toBeVisible();
+        await expect(reassurance).toHaveCount(0);
+      });
+    }
+    await end({ brokerage, page });
+    await lookAgain();
+  }
+  await open('/');
+  await expect(phone.figure('Equity')).toContainText('Current');
+});
