@@ -72,8 +72,11 @@ export async function openBrokerage({
   }
 
   const admin = await personOf(await makeFirstAdmin(server, logins.admin.email));
-  const create = async (collection, input, name = SAVES[collection]) =>
-    read(collection, (await admin.call(name, { id: randomUUID(), ...input })).id);
+  async function create(collection, input, name = SAVES[collection]) {
+    const { id, approvalId } = await admin.call(name, { id: randomUUID(), ...input });
+    if (approvalId) await brokerage.approve({ id: approvalId });
+    return read(collection, id);
+  }
 
   const brokerage = {
     projectId,
@@ -134,9 +137,7 @@ export async function openBrokerage({
         active: true,
         ...fields,
       };
-      const { id, approvalId } = await admin.call('saveDealer', { id: randomUUID(), ...input });
-      if (approvalId) await brokerage.approve({ id: approvalId });
-      return personOf(id);
+      return personOf((await create('dealers', input)).id);
     },
     /** Has an administrator other than the first approve a request. */
     async approve({ id }) {

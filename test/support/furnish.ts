@@ -13,9 +13,9 @@ export async function furnishOffice(brokerage, code, lastName) {
   await brokerage.server.db.doc(`preferences/${dealer.id}`).set({ defaultOfficeId: office.id });
 
   const deposit = await dealer.post(account, 'deposit', '5000', { idempotencyKey: 'first' });
-  await dealer.post(account, 'deposit', '20000', { idempotencyKey: 'large' });
   const bonus = await dealer.post(account, 'credit_in', '75');
   await admin.call('reverseTransaction', { id: bonus.id });
+  await dealer.post(account, 'deposit', '20000', { idempotencyKey: 'large' });
   await feed.events({ kind: 'ack', posting: deposit.id, accepted: true });
   await feed.close(await feed.open(account, { volume: '1.5' }), '12.34', { volume: '0.5' });
   await feed.open(account, { symbol: 'UNLISTED' });
