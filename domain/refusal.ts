@@ -19,6 +19,7 @@ export const REFUSAL_REASONS = [
   'key-reused',
   'key-voided',
   'duplicate-reference',
+  'imported-before',
   'account-disabled',
   'withdrawals-blocked',
   'events-held',
@@ -67,6 +68,12 @@ export const FIELD_PROBLEMS = [
   'too-many-offices',
   'too-many-accounts',
   'backwards-range',
+  'in-the-future',
+  'not-a-spreadsheet',
+  'not-unicode',
+  'broken-quotes',
+  'no-rows',
+  'file-too-large',
 ] as const;
 export type FieldProblem = (typeof FIELD_PROBLEMS)[number];
 
@@ -109,6 +116,8 @@ export const refusalDetailsSchema = z.object({
   fields: z.record(z.string(), fieldProblemSchema).optional(),
   risks: z.array(z.enum(RISKS)).optional(),
   missing: z.array(z.string()).optional(),
+  /** Where in a file. */
+  row: z.int().optional(),
   /** The most that could have been taken. */
   available: z.object({ amount: z.string(), currency: z.string() }).optional(),
   /** The posting that this one repeats, or may. */

@@ -13,6 +13,7 @@ export const ENTRY_LOOKS: Record<EntryType, { icon: IconName; tone: Tone }> = {
   reversal: { icon: 'rotate-ccw', tone: 'warning' },
   position_open: { icon: 'log-in', tone: 'accent' },
   position_close: { icon: 'log-out', tone: 'muted' },
+  opening: { icon: 'download', tone: 'accent' },
   accrual: { icon: 'moon', tone: 'muted' },
   joined: { icon: 'layers', tone: 'muted' },
   left: { icon: 'layers', tone: 'muted' },

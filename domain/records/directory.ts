@@ -39,6 +39,8 @@ export interface Group extends Editable, Searchable {
   /** The margin level at which the trading server starts to close positions. */
   stopOutPct?: string | null;
   hedging: (typeof HEDGING_RULES)[number];
+  /** What trading servers call it. */
+  serverGroups?: { source: string; name: string }[];
   /** Stays true after the last account has left, since its history is in this currency. */
   hasHadAccounts: boolean;
 }
@@ -99,6 +101,15 @@ interface ServerGaps {
   mismatch: Mismatch | null;
 }
 
+/**
+ * When an opening balance stood. It holds all money from before: its server's events below `seq`,
+ * or, where it came from a file, those before `asAt`.
+ */
+export interface Opening {
+  asAt: Instant;
+  seq: number | null;
+}
+
 export interface Account extends Editable, Searchable, AccountLedger, ServerGaps {
   number: number;
   clientId: string;
@@ -112,6 +123,7 @@ export interface Account extends Editable, Searchable, AccountLedger, ServerGaps
   status: (typeof ACCOUNT_STATUSES)[number];
   source: string | null;
   login: string | null;
+  opening?: Opening;
 }
 
 const EAST_ASIAN_NAME =

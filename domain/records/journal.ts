@@ -17,7 +17,7 @@ export const LOG_TYPES = [
 ] as const;
 export type LogType = (typeof LOG_TYPES)[number];
 /** An account has `joined` a group from its first entry on. A move is `left`, and then `joined`. */
-export type EntryType = LogType | 'accrual' | 'joined' | 'left';
+export type EntryType = LogType | 'opening' | 'accrual' | 'joined' | 'left';
 
 export interface Trade {
   ticket: string;

@@ -23,6 +23,8 @@ const refusal = {
   'withdrawals-blocked': 'Withdrawals and transfers from this account are blocked.',
   'events-held': 'A held event may be the cause of this difference. Retry or dismiss it first.',
   'already-settled': 'This difference has been settled, or is now smaller than this amount.',
+  'imported-before':
+    'The office has imported this row before: it has the same reference, or the same details.',
   'account-disabled': 'This account is disabled, and takes no transactions.',
   'insufficient-funds': 'Insufficient funds.',
   'insufficient-credit': 'Insufficient credit: credit cannot go below 0.',
@@ -68,6 +70,15 @@ const field = {
   'too-many-offices': 'Choose at most 24 offices.',
   'too-many-accounts': 'A client can have at most 200 accounts.',
   'backwards-range': 'The range ends before it starts.',
+  'in-the-future': 'This cannot be in the future.',
+  'not-a-spreadsheet':
+    'This file cannot be read. Open it in a spreadsheet, and save it as XLSX with no password, or as “CSV UTF-8”.',
+  'not-unicode':
+    'The text of this file is not UTF-8, so names could come out wrong. Open it in a spreadsheet, and save it as “CSV UTF-8” or XLSX.',
+  'broken-quotes': 'A quotation mark is not closed, so the rows after it cannot be told apart.',
+  'no-rows': 'There are no rows in this.',
+  'file-too-large':
+    'A file can have at most 25,000 rows, 100 columns and 10 MB, or 60 MB unpacked. Split it.',
 } as const satisfies Record<FieldProblem, string>;
 
 const risk = {

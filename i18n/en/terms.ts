@@ -38,6 +38,7 @@ export const terms = {
     position_open: 'Position opened',
     position_close: 'Position closed',
     transfers: 'Transfers',
+    opening: 'Brought in',
     accrual: 'Swap accrued',
     joined: 'Joined a group',
     left: 'Left a group',

@@ -18,6 +18,7 @@ export const ACCOUNT_FIELDS = Object.keys({
   status: true,
   source: true,
   login: true,
+  opening: true,
   heldEvents: true,
   undelivered: true,
   mismatch: true,

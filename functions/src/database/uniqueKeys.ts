@@ -17,6 +17,8 @@ export const uniqueKey = {
     derivedId('login-in-any-spelling', source, comparableText(login)),
   reference: (officeId: string, referenceKey: string) =>
     derivedId('reference', officeId, referenceKey),
+  importedRow: (officeId: string, ...facts: unknown[]) =>
+    derivedId('imported-row', officeId, ...facts),
   request: (...subject: unknown[]) => derivedId('request', ...subject),
 };
 

@@ -9,7 +9,7 @@ import type { Handler } from '../calls/context';
 import { uniqueKey } from '../database/uniqueKeys';
 import { deleteRecord, saveRecord, type RecordKind } from './save';
 
-const CLIENTS: RecordKind<'clients'> = {
+export const CLIENTS: RecordKind<'clients'> = {
   collection: 'clients',
   subject: 'client',
   officeOf: ({ officeId }) => officeId,

@@ -9,6 +9,9 @@ async function countUp(commit: Commit, name: string, start: number): Promise<num
   return count;
 }
 
+export const nextAccountNumber = async (commit: Commit): Promise<number> =>
+  ((await commit.get('counters', 'accounts'))?.last ?? FIRST_ACCOUNT_NUMBER - 1) + 1;
+
 export const takeAccountNumber = (commit: Commit): Promise<number> =>
   countUp(commit, 'last', FIRST_ACCOUNT_NUMBER);
 
