@@ -47,7 +47,7 @@ async function placementOf(commit: Commit, input: Wanted, number: number) {
   };
 }
 
-async function newAccount(commit: Commit, input: Wanted): Promise<Content<'accounts'>> {
+export async function newAccount(commit: Commit, input: Wanted): Promise<Content<'accounts'>> {
   const placement = await placementOf(commit, input, await takeAccountNumber(commit));
   return {
     ...BEFORE_ANY_ENTRY,
