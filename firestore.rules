@@ -92,6 +92,7 @@ service cloud.firestore {
     match /market/{table} { allow read: if seesPrices(); }
 
     match /sources/{name} { allow read: if isDealer(); }
+    match /marketHeads/{id} { allow read: if isAdmin(); }
     match /heldEvents/{id} { allow read: if isAdmin(); }
   }
 }

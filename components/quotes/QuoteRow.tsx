@@ -30,7 +30,7 @@ function Priced({ quote, clockOffsetMs }: { quote: Quote; clockOffsetMs: number 
   const { timeLabel } = useTimeLabels();
   const styles = useStyles();
   const { symbol, changePct, updatedAt } = quote;
-  const { bid, ask, spread } = pricesOf(quote);
+  const { bid, ask, spreadPoints } = pricesOf(quote);
   const isStale = useIsStale(updatedAt, clockOffsetMs);
   return (
     <>
@@ -47,7 +47,7 @@ function Priced({ quote, clockOffsetMs }: { quote: Quote; clockOffsetMs: number 
         <Figure variant="small" value={changePct} unit="%" signed />
         {isStale && <Badge tone="warning" label={t('quotes.stale')} />}
         <Text variant="small" tone="muted" align="right" style={[styles.end, styles.digits]}>
-          {dotted(t('quotes.spread', { spread: numberLabel(spread) }), timeLabel(updatedAt))}
+          {dotted(t('quotes.spread', { points: numberLabel(spreadPoints) }), timeLabel(updatedAt))}
         </Text>
       </Row>
     </>

@@ -48,7 +48,10 @@ function Latest({ quote }: Props) {
         ))}
       </Row>
       <Text variant="caption" tone="muted" align="center">
-        {dotted(t('quotes.spread', { spread: numberLabel(prices.spread) }), timeLabel(updatedAt))}
+        {dotted(
+          t('quotes.spread', { points: numberLabel(prices.spreadPoints) }),
+          timeLabel(updatedAt),
+        )}
       </Text>
     </Card>
   );

@@ -1,3 +1,4 @@
+import { decimal } from '@/domain/decimal';
 import type { SymbolSpec } from '@/domain/schemas/symbols';
 import { useSymbols } from '@/hooks/live/market';
 import { useQuote, useQuoteListener } from '@/hooks/live/quotes';
@@ -11,6 +12,7 @@ import { ScrollBody } from '../common/ScrollBody';
 import { SymbolExposure } from '../risk/SymbolExposure';
 import { EmptyState } from '../ui/EmptyState';
 import { Facts } from '../ui/Facts';
+import { Figure } from '../ui/Figure';
 import { Section } from '../ui/Section';
 import { FavouriteStar } from './FavouriteStar';
 import { SymbolDay } from './SymbolDay';
@@ -35,6 +37,18 @@ function Contract({ spec }: { spec: SymbolSpec }) {
           {
             label: t('quotes.contract.maxLeverage'),
             value: spec.maxLeverage && leverageLabel({ leverage: spec.maxLeverage }),
+          },
+          {
+            label: t('quotes.contract.marginRate'),
+            value: spec.marginRate && (
+              <Figure value={decimal(spec.marginRate).times(100).toFixed()} unit="%" />
+            ),
+          },
+          {
+            label: t('quotes.contract.marginPerLot'),
+            value: spec.marginPerLot && (
+              <Figure value={spec.marginPerLot} unit={spec.quoteCurrency} />
+            ),
           },
         ]}
       />

@@ -1,5 +1,8 @@
 import { readFileSync } from 'node:fs';
+import { z } from 'zod';
 import { batchSchema, type Batch } from '@/domain/schemas/feed';
+import { instant } from '@/domain/schemas/fields';
+import { tickSchema } from '@/domain/schemas/symbols';
 import { PlainError } from '../stack/command';
 import { exceededLimit, sizeOf } from './batches';
 
@@ -25,8 +28,16 @@ function parseJson(text: string, number: number): unknown {
   }
 }
 
+/** The feed would drop a tick with a bad time, but a replay must shift every time. */
+const lineSchema = batchSchema.extend({
+  quotes: z
+    .array(tickSchema.extend({ time: instant }))
+    .nullish()
+    .transform((ticks) => ticks ?? []),
+});
+
 function parseLine(text: string, number: number): Line {
-  const { data: batch, error } = batchSchema.safeParse(parseJson(text, number), {
+  const { data: batch, error } = lineSchema.safeParse(parseJson(text, number), {
     error: (issue) =>
       issue.format === 'datetime' ? 'expected a time such as 2027-01-07T09:30:00Z' : undefined,
   });

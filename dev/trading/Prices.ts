@@ -1,3 +1,4 @@
+import { UNSOURCED } from '@/domain/records/prices';
 import type { Tick } from '@/domain/schemas/symbols';
 import { instantOf } from '@/domain/time';
 import { Market } from '@/domain/valuation/Market';
@@ -40,7 +41,13 @@ export class Prices {
   }
 
   marketAt(atMs: number): Market {
-    const latest = this.ticksAt(atMs).map((tick) => ({ ...tick, updatedAt: tick.time }));
-    return new Market(SYMBOLS, latest, atMs);
+    const symbols = new Map(SYMBOLS.map((spec) => [spec.symbol, spec]));
+    const prices = new Map(
+      this.ticksAt(atMs).map(({ time, ...tick }) => [
+        tick.symbol,
+        { ...tick, day: time.slice(0, 10), updatedAt: time },
+      ]),
+    );
+    return new Market([{ ...UNSOURCED, symbols, prices }], { nowMs: atMs });
   }
 }

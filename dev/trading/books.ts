@@ -22,13 +22,14 @@ export interface TradingAccount {
 }
 
 export function priceOf(symbol: string, side: 'bid' | 'ask', market: Market): string {
-  return mustExist(market.bidAsk(symbol))[side].toFixed(market.spec(symbol)?.digits);
+  const instrument = { source: '', symbol };
+  return mustExist(market.bidAsk(instrument))[side].toFixed(market.spec(instrument)?.digits);
 }
 
 export const fillOf = (order: Order, market: Market): Fill => ({
   ...order,
   openPrice: priceOf(order.symbol, order.side === 'buy' ? 'ask' : 'bid', market),
-  contractSize: mustExist(market.spec(order.symbol)).contractSize,
+  contractSize: mustExist(market.spec({ ...order, source: '' })).contractSize,
 });
 
 export function valueFills(fills: Fill[], terms: MarginTerms, market: Market) {

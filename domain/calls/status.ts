@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { AccountState } from '../ledger/decide';
 import type { Account } from '../records/directory';
-import { byId, cursor, noInput } from '../schemas/fields';
+import { byId, cursor, id, noInput, optional } from '../schemas/fields';
 import { scopeSchema } from '../schemas/scope';
 import { FIGURES, type Totals } from '../status/totals';
 import type { Day, DayRange, Instant, UtcOffset } from '../time';
@@ -64,8 +64,14 @@ export const statusCalls = {
     'read',
     scopeSchema.extend({ figure: z.enum(FIGURES), cursor }),
   ).returns<Breakdown>(),
-  /** An account's valuation, with a page of its open positions at the same prices. */
-  valueAccount: call('read', byId.extend({ cursor })).returns<
-    Page<ValuedPosition> & Pick<Account, 'legs'> & { situation: AccountState; asOf: Instant }
+  /** An account's valuation, with a page of its open positions, or just one, at the same prices. */
+  valueAccount: call('read', byId.extend({ positionId: optional(id), cursor })).returns<
+    Page<ValuedPosition> &
+      Pick<Account, 'legs'> & {
+        situation: AccountState;
+        asOf: Instant;
+        missing: string[];
+        stale: string[];
+      }
   >(),
 };

@@ -7,7 +7,14 @@ import type { Account, Client, Group, Office } from './directory';
 import type { MoneyTransaction, Position } from './history';
 import type { Entry } from './journal';
 import type { HeldEvent, Source } from './market';
-import type { PackedTable, Quote, QuoteCloses } from './prices';
+import type {
+  FirstCloses,
+  MarketHead,
+  MarketTable,
+  PackedTable,
+  Quote,
+  QuoteCloses,
+} from './prices';
 import type { Delivery } from './outbox';
 import type { Dealer, Preferences } from './people';
 import type { Roster, RosterVersions, SettledRoster } from './rosters';
@@ -49,8 +56,16 @@ export interface Collections {
   logEvents: Entry;
   quotes: Quote;
   quoteCloses: QuoteCloses;
-  /** `symbols` and `prices`. */
-  market: PackedTable;
+  marketHeads: MarketHead;
+  /** Each source's symbols. */
+  market: MarketTable;
+  /** Each source's latest prices, in pages. */
+  prices: MarketTable;
+  /** A source's symbols before a change, by the last day that ended with them. */
+  pastSymbols: PackedTable;
+  /** All of a source's last ticks at the end of a day. */
+  closingPrices: PackedTable;
+  firstCloses: FirstCloses;
   sources: Source;
   heldEvents: HeldEvent;
   deliveries: Delivery;

@@ -48,7 +48,7 @@ export interface PositionTotals extends PrintedTotals<'floatingPl'> {
 
 const valueOf = ({ subledger, legs }: Holding, currency: string, market: Market) =>
   convertFromSubledger(
-    floatingPlOf(legs, subledger.group.currency, market),
+    floatingPlOf(legs, subledger.group.currency, market.seenBy(subledger.accountType)),
     subledger,
     currency,
     market,

@@ -13,6 +13,8 @@ import { caveatsOf, isPartial, sumValued, unknown, type Valued } from '../valuat
 export interface Exposure {
   symbol: string;
   legs: Leg[];
+  /** Of its prices, where the symbol is known. */
+  digits: number | undefined;
   /** Units bought less units sold, at the mid price. */
   netValue: Valued;
   floatingPl: Valued;
@@ -53,12 +55,16 @@ export const netOf = <Size extends 'lots' | 'units'>(
 
 const legsOf = (parts: readonly { legs: Leg[] }[]) => sumLegs(parts.flatMap(({ legs }) => legs));
 
-function netValueOf(symbol: string, legs: Leg[], currency: string, market: Market): Valued {
-  const spec = market.spec(symbol);
-  const price = market.bidAsk(symbol);
-  if (!spec || !price) return unknown(symbol);
-  const known = netOf(legs, 'units').times(price.bid.plus(price.ask)).times('0.5');
-  return market.convert({ known, missing: [], ...price.age }, spec.quoteCurrency, currency);
+/** Each source's legs of the symbol go at that source's price. */
+function netValueOf(legs: Leg[], currency: string, market: Market): Valued {
+  const values = [...groupBy(legs, (leg) => leg.source).values()].map((sides) => {
+    const spec = market.spec(sides[0]);
+    const price = market.bidAsk(sides[0]);
+    if (!spec || !price) return unknown(sides[0].symbol);
+    const known = netOf(sides, 'units').times(price.bid.plus(price.ask)).times('0.5');
+    return market.convert({ known, missing: [], ...price.age }, spec.quoteCurrency, currency);
+  });
+  return sumValued(values);
 }
 
 /** One exposure a symbol. Floating P/L is converted as Status converts it, so the two agree. */
@@ -72,49 +78,46 @@ export function exposuresOf(
   const parts = [...lanes.values()].flatMap((lane) =>
     [...groupBy(legsOf(lane), (leg) => leg.symbol)].map(([symbol, legs]) => {
       const { subledger } = lane[0];
-      const inSubledger = floatingPlOf(legs, subledger.group.currency, market);
+      const seen = market.seenBy(subledger.accountType);
+      const inSubledger = floatingPlOf(legs, subledger.group.currency, seen);
       return {
         symbol,
         legs,
+        digits: seen.spec(legs[0])?.digits,
+        netValue: netValueOf(legs, currency, seen),
         floatingPl: convertFromSubledger(inSubledger, subledger, currency, market),
       };
     }),
   );
-  return [...groupBy(parts, (part) => part.symbol)].map(([symbol, ofSymbol]) => {
-    const legs = legsOf(ofSymbol);
-    return {
-      symbol,
-      legs,
-      netValue: netValueOf(symbol, legs, currency, market),
-      floatingPl: sumValued(ofSymbol.map((part) => part.floatingPl)),
-    };
-  });
+  return [...groupBy(parts, (part) => part.symbol)].map(([symbol, ofSymbol]) => ({
+    symbol,
+    legs: legsOf(ofSymbol),
+    digits: ofSymbol[0].digits,
+    netValue: sumValued(ofSymbol.map((part) => part.netValue)),
+    floatingPl: sumValued(ofSymbol.map((part) => part.floatingPl)),
+  }));
 }
 
 /** Largest first whichever its side, and "n/a" last. */
 export const bySize = ({ netValue: a }: Exposure, { netValue: b }: Exposure): number =>
   Number(isPartial(a)) - Number(isPartial(b)) || b.known.abs().cmp(a.known.abs());
 
-function sideFigures({ legs, symbol }: Exposure, side: Side, market: Market): SideFigures {
+function sideFigures({ legs, digits }: Exposure, side: Side): SideFigures {
   const ofSide = legs.filter((candidate) => candidate.side === side);
   const [leg] = sumLegs(ofSide.map((one) => ({ ...one, source: '' })));
-  const spec = market.spec(symbol);
   return {
     lots: leg?.lots ?? '0',
-    meanOpenPrice: leg && spec ? roundTo(decimal(leg.cost).div(leg.units), spec.digits) : null,
+    meanOpenPrice:
+      leg && digits !== undefined ? roundTo(decimal(leg.cost).div(leg.units), digits) : null,
   };
 }
 
-export function exposureFigures(
-  exposure: Exposure,
-  currency: string,
-  market: Market,
-): ExposureFigures {
+export function exposureFigures(exposure: Exposure, currency: string): ExposureFigures {
   const { symbol, legs, netValue, floatingPl } = exposure;
   return {
     symbol,
-    bought: sideFigures(exposure, 'buy', market),
-    sold: sideFigures(exposure, 'sell', market),
+    bought: sideFigures(exposure, 'buy'),
+    sold: sideFigures(exposure, 'sell'),
     netLots: netOf(legs, 'lots').toFixed(),
     openPositions: countPositions(legs),
     netValue: printKnown(netValue, currency),

@@ -38,9 +38,9 @@ const isAtRisk = (assessment: Assessment<MarginState>): assessment is Assessment
 function safetyTestOf(terms: MarginTerms, market: Market) {
   const { worth, mostMargin } = estimatorOf(terms, market);
   const nearShare = (Number(terms.marginCallPct) * Number(NEAR_CALL_FACTOR)) / 100;
-  return ({ balanceMinor, creditMinor, legs }: RosterLine) =>
+  return ({ balanceMinor, creditMinor, legs, leverage }: RosterLine) =>
     legs.length === 0 ||
-    worth(balanceMinor + creditMinor, legs).atLeast > mostMargin(legs) * nearShare;
+    worth(balanceMinor + creditMinor, legs).atLeast > mostMargin(legs, leverage) * nearShare;
 }
 
 /** What is not known of an account can never clear it, and never hides a call on the rest. */
@@ -50,7 +50,12 @@ function assess(
   hasHeldEvents: boolean,
 ): Assessment<MarginState> {
   const value = (legs: RosterLine['legs']) =>
-    valuationWith(account, legs, account.subledger.group, market);
+    valuationWith(
+      account,
+      legs,
+      account.subledger.group,
+      market.seenBy(account.subledger.accountType),
+    );
   const whole = value(account.legs);
   const isPriced = ({ missing }: Valuation) => missing.length === 0;
   const valuation = isPriced(whole)
@@ -67,7 +72,9 @@ export function findAtRisk(
   market: Market,
   withHeldEvents: ReadonlySet<string> = new Set(),
 ): Assessment[] {
-  const safetyTest = memoised((subledger: Subledger) => safetyTestOf(subledger.group, market));
+  const safetyTest = memoised((subledger: Subledger) =>
+    safetyTestOf(subledger.group, market.seenBy(subledger.accountType)),
+  );
   return accounts
     .filter((account) => withHeldEvents.has(account.id) || !safetyTest(account.subledger)(account))
     .map((account) => assess(account, market, withHeldEvents.has(account.id)))

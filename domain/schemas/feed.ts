@@ -3,6 +3,7 @@ import { decimal } from '../decimal';
 import { POSTING_TYPES, type TransactionType } from '../records/history';
 import { SIDES } from '../records/legs';
 import type { HoldReason } from '../records/market';
+import type { Dropped } from '../records/prices';
 import * as field from './fields';
 import { symbolSchema, tickSchema } from './symbols';
 
@@ -99,6 +100,9 @@ export interface Hold {
 }
 
 export type FeedReply =
-  | { status: 200; body: { nextSeq: number; held: Hold[]; postings?: OfferedPosting[] } }
-  | { status: 409 | 422; body: { nextSeq: number } }
+  | {
+      status: 200;
+      body: { nextSeq: number; held: Hold[]; postings?: OfferedPosting[]; dropped?: Dropped[] };
+    }
+  | { status: 409 | 422; body: { nextSeq: number; dropped?: Dropped[] } }
   | { status: 400 | 401 | 405 | 413; body: { error: string; field?: string } };

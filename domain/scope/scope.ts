@@ -63,8 +63,8 @@ export const sharesOf = ({ office, group, accountType }: Subledger): Share[] =>
   }));
 
 /** The same for subledgers that convert alike. */
-export const conversionOf = ({ group, office }: Subledger): string =>
-  `${group.currency}/${office.baseCurrency}`;
+export const conversionOf = ({ group, office, accountType }: Subledger): string =>
+  `${accountType} ${group.currency}/${office.baseCurrency}`;
 
 /** From a subledger's currency to its office's, and on to `currency`. Nothing is nothing at any rate. */
 export function convertFromSubledger(
@@ -75,6 +75,7 @@ export function convertFromSubledger(
 ): Valued {
   const figure = 'known' in amount ? amount : exactly(amount);
   if (figure.known.eq(0)) return figure;
-  const inOffice = market.convert(figure, subledger.group.currency, subledger.office.baseCurrency);
-  return market.convert(inOffice, subledger.office.baseCurrency, currency);
+  const seen = market.seenBy(subledger.accountType);
+  const inOffice = seen.convert(figure, subledger.group.currency, subledger.office.baseCurrency);
+  return seen.convert(inOffice, subledger.office.baseCurrency, currency);
 }

@@ -33,7 +33,7 @@ function worthOf(
 ) {
   const { currency } = subledger.group;
   const booked = exactly(fromMinor(bookedMinor, currency));
-  const own = addValued(floatingPlOf(legs, currency, market), booked);
+  const own = addValued(floatingPlOf(legs, currency, market.seenBy(subledger.accountType)), booked);
   const converted = convertFromSubledger(own, subledger, to, market);
   const partial = isPartial(converted);
   return { value: partial && converted.known.eq(0) ? null : converted.known, partial };
@@ -67,7 +67,7 @@ export function rankAll(
 }
 
 function bounderOf(subledger: Subledger, currency: string, market: Market) {
-  const { worth } = estimatorOf(subledger.group, market);
+  const { worth } = estimatorOf(subledger.group, market.seenBy(subledger.accountType));
   const rate = floatOf(convertFromSubledger(ONE, subledger, currency, market));
   return ({ bookedMinor, legs }: FigureParts): Bounds => {
     const { atLeast, atMost } = worth(bookedMinor, legs);

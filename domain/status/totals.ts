@@ -41,7 +41,11 @@ export function valueSubledger(
   const booked = (minor: bigint) => exactly(fromMinor(minor, currency));
   const balance = booked(totals.balanceMinor);
   const credit = booked(totals.creditMinor);
-  const floatingPl = floatingPlOf(totals.legs, currency, market);
+  const floatingPl = floatingPlOf(
+    totals.legs,
+    currency,
+    market.seenBy(totals.subledger.accountType),
+  );
   const equity = sumValued([balance, credit, floatingPl]);
   return {
     ...totals,

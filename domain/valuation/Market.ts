@@ -1,83 +1,90 @@
 import { decimal, ONE, type Decimal } from '../decimal';
-import { ascending } from '../lists';
-import type { Price } from '../records/prices';
+import { ascending, groupBy, isPresent, unique } from '../lists';
+import { memoised } from '../memoised';
+import type { AccountType } from '../records/directory';
+import type { Leg } from '../records/legs';
+import type { LastTick, MarketKey } from '../records/prices';
 import type { SymbolSpec } from '../schemas/symbols';
-import { isStale } from '../time';
+import { isStale, type Day } from '../time';
 import { quotient } from './quotient';
+import { pairOf, pairQuoteOf, Rates, type Rate } from './Rates';
 import { exactly, mergeAges, mergeNames, unknown, type QuoteAge, type Valued } from './valued';
 
-export const PIVOT_CURRENCY = 'USD';
+/** A symbol on one trading server. */
+export type Instrument = Pick<Leg, 'source' | 'symbol'>;
 
-export type LatestTick = Pick<Price, 'symbol' | 'bid' | 'ask' | 'updatedAt'>;
+/** What one source has sent, by symbol. */
+export interface SourceMarket<Price = LastTick> extends MarketKey {
+  symbols: ReadonlyMap<string, SymbolSpec>;
+  prices: ReadonlyMap<string, Price>;
+}
 
-export interface BidAsk {
+interface BidAsk {
   bid: Decimal;
   ask: Decimal;
   age: QuoteAge;
 }
 
-/** A fraction, because the rounded reciprocal of an inverse quote is not exact. */
-export interface Rate {
-  times: Decimal;
-  per: Decimal;
-  age: QuoteAge;
+/** Now, or the end of a past day, whose prices are never stale. */
+type AsAt = { nowMs: number } | { endOf: Day };
+
+/** Where a source looks, in turn: in its own, in the live ones and, if it is a demo, in the rest. */
+function lendersTo({ source, accountType }: MarketKey, sources: readonly SourceMarket[]) {
+  const ofType = (type: AccountType) => sources.filter((one) => one.accountType === type);
+  const own = ofType(accountType).filter((one) => one.source === source);
+  return [own, ofType('live'), accountType === 'demo' ? ofType('demo') : []];
 }
 
-/** The symbol table and the latest prices at one instant, and the conversions that they allow. */
+/** Finds a source's definition of a symbol: its own, else the first that it may borrow. */
+export function definitionsFor(key: MarketKey, sources: readonly SourceMarket[]) {
+  const tables = lendersTo(key, sources).flatMap((some) => some.map(({ symbols }) => symbols));
+  return (symbol: string) => tables.find((table) => table.has(symbol))?.get(symbol);
+}
+
+/** Every source's symbols and prices at one instant, and the conversions that they allow. */
 export class Market {
-  private readonly specs: Map<string, SymbolSpec>;
-  private readonly prices = new Map<string, BidAsk>();
-  /** The quote of each pair, by base and then quote currency. */
-  private readonly pairs = new Map<string, BidAsk>();
-  private readonly currencies = new Set<string>();
-  private readonly rates = new Map<string, Rate | null>();
+  private readonly views = memoised(
+    (type: AccountType) => new Market(this.sources, this.asAt, type),
+  );
+  private readonly specs = memoised((source: string) =>
+    definitionsFor({ source, accountType: this.accountType }, this.sources),
+  );
+  private readonly prices = memoised((source: string) =>
+    memoised((symbol: string) => this.findPrice({ source, symbol })),
+  );
+  private readonly rates = memoised((from: string) =>
+    memoised((to: string) => this.findRate(from, to)),
+  );
+  private routes?: (() => Rates)[];
 
-  constructor(specs: readonly SymbolSpec[], ticks: readonly LatestTick[], nowMs: number) {
-    this.specs = new Map(specs.map((spec) => [spec.symbol, spec]));
-    // Oldest first, so that the newest quote of a pair is the one that stays.
-    const oldestFirst = [...ticks].sort(
-      (a, b) => ascending(a.updatedAt, b.updatedAt) || ascending(b.symbol, a.symbol),
-    );
-    for (const { symbol, bid, ask, updatedAt } of oldestFirst) {
-      const price = {
-        bid: decimal(bid),
-        ask: decimal(ask),
-        age: { stale: isStale(updatedAt, nowMs) ? [symbol] : [], oldestPriceAt: updatedAt },
-      };
-      if (price.bid.lte(0)) continue;
-      this.prices.set(symbol, price);
+  constructor(
+    private readonly sources: readonly SourceMarket[],
+    private readonly asAt: AsAt,
+    private readonly accountType: AccountType = 'live',
+  ) {}
 
-      const spec = this.specs.get(symbol);
-      if (!spec?.baseCurrency) continue;
-      this.pairs.set(`${spec.baseCurrency}/${spec.quoteCurrency}`, price);
-      this.currencies.add(spec.baseCurrency).add(spec.quoteCurrency);
-    }
+  /** A market shows nothing that a demo source sent, until it is seen by demo accounts. */
+  seenBy(accountType: AccountType): Market {
+    return accountType === this.accountType ? this : this.views(accountType);
   }
 
-  spec(symbol: string): SymbolSpec | undefined {
-    return this.specs.get(symbol);
+  spec({ source, symbol }: Instrument): SymbolSpec | undefined {
+    return this.specs(source)(symbol);
   }
 
-  bidAsk(symbol: string): BidAsk | undefined {
-    return this.prices.get(symbol);
+  bidAsk({ source, symbol }: Instrument): BidAsk | undefined {
+    return this.prices(source)(symbol);
   }
 
-  /** The direct pair, else the inverse, else through USD, else through one other currency. */
   rate(from: string, to: string): Rate | null {
-    const key = `${from}/${to}`;
-    let rate = this.rates.get(key);
-    if (rate === undefined) {
-      rate = this.quotedRate(from, to) ?? this.crossRate(from, to);
-      this.rates.set(key, rate);
-    }
-    return rate;
+    return this.rates(from)(to);
   }
 
   convert(amount: Decimal | Valued, from: string, to: string): Valued {
     const figure = 'known' in amount ? amount : exactly(amount);
     if (from === to) return figure;
     const rate = this.rate(from, to);
-    if (!rate) return unknown(...mergeNames(figure.missing, [from, to]));
+    if (!rate) return unknown(...mergeNames(figure.missing, [pairOf(from, to)]));
     const product = figure.known.times(rate.times);
     return {
       known: rate.per.eq(ONE) ? product : quotient(product, rate.per),
@@ -86,26 +93,70 @@ export class Market {
     };
   }
 
-  private quotedRate(from: string, to: string): Rate | null {
-    if (from === to) return { times: ONE, per: ONE, age: { stale: [] } };
-    const direct = this.pairs.get(`${from}/${to}`);
-    const price = direct ?? this.pairs.get(`${to}/${from}`);
-    if (!price) return null;
-    const mid = price.bid.plus(price.ask).times('0.5');
-    return { times: direct ? mid : ONE, per: direct ? ONE : mid, age: price.age };
+  /** The day of a close that stands in for an earlier day's; otherwise empty, which sorts first. */
+  private laterDayOf({ day }: LastTick): Day {
+    return 'endOf' in this.asAt && day > this.asAt.endOf ? day : '';
   }
 
-  private crossRate(from: string, to: string): Rate | null {
-    for (const via of [PIVOT_CURRENCY, ...[...this.currencies].sort()]) {
-      const first = this.quotedRate(from, via);
-      const second = first && this.quotedRate(via, to);
-      if (first && second) {
-        return {
-          times: first.times.times(second.times),
-          per: first.per.times(second.per),
-          age: mergeAges(first.age, second.age),
-        };
-      }
+  private readonly soonestFirst = (a: LastTick, b: LastTick) =>
+    ascending(this.laterDayOf(a), this.laterDayOf(b));
+
+  private readonly bestFirst = (a: LastTick, b: LastTick) =>
+    this.soonestFirst(a, b) || ascending(b.updatedAt, a.updatedAt) || ascending(a.symbol, b.symbol);
+
+  private readonly ageOf = (tick: LastTick): QuoteAge => ({
+    stale: 'nowMs' in this.asAt && isStale(tick.updatedAt, this.asAt.nowMs) ? [tick.symbol] : [],
+    oldestPriceAt: tick.updatedAt,
+    later: this.laterDayOf(tick) ? [tick.symbol] : undefined,
+  });
+
+  private specAt({ source, accountType }: MarketKey, symbol: string) {
+    return this.seenBy(accountType).spec({ source, symbol });
+  }
+
+  private findPrice({ source, symbol }: Instrument): BidAsk | undefined {
+    // A price in pence is of no use to a source that has the symbol in pounds.
+    const currency = this.spec({ source, symbol })?.quoteCurrency;
+    const ticksOf = (lenders: SourceMarket[]) =>
+      lenders
+        .filter((lender) => this.specAt(lender, symbol)?.quoteCurrency === currency)
+        .map((lender) => lender.prices.get(symbol))
+        .filter(isPresent)
+        .sort(this.bestFirst);
+    const [tick] = lendersTo({ source, accountType: this.accountType }, this.sources)
+      .flatMap(ticksOf)
+      .sort(this.soonestFirst);
+    return tick && { bid: decimal(tick.bid), ask: decimal(tick.ask), age: this.ageOf(tick) };
+  }
+
+  /** The quotes of the day itself and then, for a past day, with those of each later day added. */
+  private listRoutes(): (() => Rates)[] {
+    const quotes = this.sources
+      .filter(({ accountType }) => accountType === 'live' || this.accountType === 'demo')
+      .flatMap((sender) =>
+        [...sender.prices.values()].map((tick) =>
+          pairQuoteOf(this.specAt(sender, tick.symbol), tick),
+        ),
+      )
+      .filter(isPresent)
+      .sort((a, b) => this.bestFirst(a.tick, b.tick));
+    const byPair = groupBy(quotes, ({ base, quote }) => pairOf(base, quote));
+    const best = [...byPair.values()].map(([first]) => first);
+    const ratesBy = memoised(
+      (day: Day) =>
+        new Rates(
+          best.filter(({ tick }) => this.laterDayOf(tick) <= day),
+          this.ageOf,
+        ),
+    );
+    const days = unique(['', ...best.map(({ tick }) => this.laterDayOf(tick))]);
+    return days.map((day) => () => ratesBy(day));
+  }
+
+  private findRate(from: string, to: string): Rate | null {
+    for (const rates of (this.routes ??= this.listRoutes())) {
+      const rate = rates().between(from, to);
+      if (rate) return rate;
     }
     return null;
   }

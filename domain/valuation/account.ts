@@ -3,7 +3,7 @@ import { fundsText, netMinor } from '../ledger/funds';
 import { amountText, fromMinor } from '../money';
 import type { Account, Funds } from '../records/directory';
 import type { Instant } from '../time';
-import { floatingPlOf } from './floating';
+import { accruedOf, floatingPlOf } from './floating';
 import { unpackLegs, type Leg } from '../records/legs';
 import { usedMarginOf, type MarginTerms } from './margin';
 import type { Market } from './Market';
@@ -18,6 +18,8 @@ export interface Valuation extends Funds {
   currency: string;
   marginCallPct: string;
   floatingPl: string | null;
+  /** The swap and commission in `floatingPl`. */
+  accrued?: string;
   usedMargin: string | null;
   missing: string[];
   stale: string[];
@@ -43,25 +45,28 @@ export interface AccountFigures {
 const wholeOrNull = (figure: Valued) => (isPartial(figure) ? null : figure.known.toFixed());
 
 export const valuationOf = (
-  account: Funds & Pick<Account, 'legs'>,
+  account: Funds & Pick<Account, 'legs' | 'leverage' | 'type'>,
   terms: MarginTerms,
   market: Market,
-): Valuation => valuationWith(account, unpackLegs(account.legs), terms, market);
+): Valuation =>
+  valuationWith(account, unpackLegs(account.legs), terms, market.seenBy(account.type));
 
 export function valuationWith(
-  funds: Funds,
+  account: Funds & Pick<Account, 'leverage'>,
   legs: readonly Leg[],
   terms: MarginTerms,
   market: Market,
 ): Valuation {
   const floatingPl = floatingPlOf(legs, terms.currency, market);
-  const usedMargin = usedMarginOf(legs, terms, market);
+  const leverage = account.leverage ?? terms.leverage;
+  const usedMargin = usedMarginOf(legs, { ...terms, leverage }, market);
   return {
-    balanceMinor: funds.balanceMinor,
-    creditMinor: funds.creditMinor,
+    balanceMinor: account.balanceMinor,
+    creditMinor: account.creditMinor,
     currency: terms.currency,
     marginCallPct: terms.marginCallPct,
     floatingPl: wholeOrNull(floatingPl),
+    accrued: amountText(accruedOf(legs, terms.currency), terms.currency),
     usedMargin: wholeOrNull(usedMargin),
     ...caveatsOf([floatingPl, usedMargin]),
     oldestPriceAt: mergeAges(floatingPl, usedMargin).oldestPriceAt ?? null,

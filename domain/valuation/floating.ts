@@ -1,16 +1,21 @@
-import { decimal } from '../decimal';
+import { decimal, type Decimal } from '../decimal';
+import { fromMinor, sumMinor } from '../money';
 import type { Leg } from '../records/legs';
 import type { Market } from './Market';
-import { addValued, sumValued, unknown, type Valued } from './valued';
+import { addValued, exactly, sumValued, unknown, type Valued } from './valued';
 
-/** The floating P/L of some legs, in the currency of the account or group that holds them. */
+/** Swap and commission that the server has not booked yet. */
+export const accruedOf = (legs: readonly Leg[], currency: string): Decimal =>
+  fromMinor(sumMinor(legs.map((leg) => leg.accruedMinor)), currency);
+
+/** The floating P/L of some legs, accruals included, in the currency of whoever holds them. */
 export function floatingPlOf(legs: readonly Leg[], currency: string, market: Market): Valued {
   const unpriced: Valued[] = [];
   // Summed per quote currency first, since dividing is what valuation spends its time on.
   const byQuoteCurrency = new Map<string, Valued>();
   for (const leg of legs) {
-    const spec = market.spec(leg.symbol);
-    const price = market.bidAsk(leg.symbol);
+    const spec = market.spec(leg);
+    const price = market.bidAsk(leg);
     if (!spec || !price) {
       unpriced.push(unknown(leg.symbol));
       continue;
@@ -24,5 +29,5 @@ export function floatingPlOf(legs: readonly Leg[], currency: string, market: Mar
     byQuoteCurrency.set(spec.quoteCurrency, sum ? addValued(sum, part) : part);
   }
   const converted = [...byQuoteCurrency].map(([from, sum]) => market.convert(sum, from, currency));
-  return sumValued([...converted, ...unpriced]);
+  return sumValued([...converted, ...unpriced, exactly(accruedOf(legs, currency))]);
 }

@@ -1,7 +1,7 @@
 import { amountText } from '../money';
 import type { Position } from '../records/history';
 import { roundTo } from '../decimal';
-import { floatingPlOf } from './floating';
+import { accruedOf, floatingPlOf } from './floating';
 import { legOf } from './legs';
 import type { Market } from './Market';
 import { isPartial } from './valued';
@@ -13,13 +13,17 @@ export interface ValuedPosition extends Pick<
   /** What it would close at: the bid for a buy, the ask for a sell. */
   currentPrice: string | null;
   floatingPl: string | null;
+  /** The swap and commission in `floatingPl`. */
+  accrued: string;
 }
 
-export function valuePosition(position: Position, market: Market): ValuedPosition {
+export function valuePosition(position: Position, whole: Market): ValuedPosition {
   const { id, ticket, symbol, side, volume, openPrice, openedAt, currency } = position;
-  const spec = market.spec(symbol);
-  const price = market.bidAsk(symbol)?.[side === 'buy' ? 'bid' : 'ask'];
-  const floatingPl = floatingPlOf([legOf(position)], currency, market);
+  const market = whole.seenBy(position.accountType);
+  const legs = [legOf(position)];
+  const spec = market.spec(position);
+  const price = market.bidAsk(position)?.[side === 'buy' ? 'bid' : 'ask'];
+  const floatingPl = floatingPlOf(legs, currency, market);
   return {
     id,
     ticket,
@@ -31,5 +35,6 @@ export function valuePosition(position: Position, market: Market): ValuedPositio
     currency,
     currentPrice: spec && price ? roundTo(price, spec.digits) : null,
     floatingPl: isPartial(floatingPl) ? null : amountText(floatingPl.known, currency),
+    accrued: amountText(accruedOf(legs, currency), currency),
   };
 }

@@ -7,12 +7,14 @@ export interface QuoteAge {
   /** Symbols whose quote was used though it is stale. */
   stale: readonly string[];
   oldestPriceAt?: Instant;
+  /** For a past day: the symbols that had no price by then, and whose first later close was used. */
+  later?: readonly string[];
 }
 
 /** A figure at full precision, with what it had to leave out and what it took from old quotes. */
 export interface Valued extends QuoteAge {
   known: Decimal;
-  /** Symbols with no price, and both currencies of each missing rate. */
+  /** Symbols with no price, and pairs with no rate, such as `CHF/USD`. */
   missing: readonly string[];
 }
 
@@ -30,6 +32,7 @@ const earlier = (a?: Instant, b?: Instant) => (!a || (b && b < a) ? b : a);
 export const mergeAges = (a: QuoteAge, b: QuoteAge): QuoteAge => ({
   stale: mergeNames(a.stale, b.stale),
   oldestPriceAt: earlier(a.oldestPriceAt, b.oldestPriceAt),
+  later: a.later && b.later ? mergeNames(a.later, b.later) : (a.later ?? b.later),
 });
 
 export const addValued = (a: Valued, b: Valued): Valued => ({

@@ -3,6 +3,7 @@ import type { App } from 'firebase-admin/app';
 import { getAuth, type Auth } from 'firebase-admin/auth';
 import { getFirestore, type Firestore } from 'firebase-admin/firestore';
 import { instantOf, type Day, type Instant } from '@/domain/time';
+import type { MarketCache } from './market/tables';
 import type { RosterCache } from './rosters/read';
 
 /** All that the handlers take from outside, and what a warm function remembers. */
@@ -13,6 +14,7 @@ export interface Server {
   nowMs: () => number;
   dayOf: (time: Instant) => Day;
   rosters: RosterCache;
+  markets: MarketCache;
 }
 
 /** Looking up an offset is slow, and a batch's ticks and events mostly share their minute. */
@@ -37,5 +39,6 @@ export function createServer(app: App, timeZone: string, nowMs = Date.now): Serv
     nowMs,
     dayOf: dayCutter(timeZone),
     rosters: new Map(),
+    markets: new Map(),
   };
 }

@@ -4,7 +4,7 @@ import type { Quote } from '@/domain/records/prices';
 import type { SymbolSpec } from '@/domain/schemas/symbols';
 import { compact, wordsOf } from '@/domain/search/normalise';
 
-/** A quote's prices at its symbol's digits. */
+/** A quote's prices at its symbol's digits. A point is one in the last of them. */
 export function pricesOf({ bid, ask, high, low, digits }: Quote) {
   const shown = (price: string) => roundTo(decimal(price), digits);
   return {
@@ -12,7 +12,7 @@ export function pricesOf({ bid, ask, high, low, digits }: Quote) {
     ask: shown(ask),
     high: shown(high),
     low: shown(low),
-    spread: roundTo(decimal(ask).minus(bid), digits),
+    spreadPoints: decimal(shown(ask)).minus(shown(bid)).times(`1e${digits}`).toFixed(),
   };
 }
 

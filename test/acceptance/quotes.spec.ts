@@ -77,7 +77,7 @@ withMotion(() => {
       '2024-03-05T09:30:00Z',
     );
     await expect(rowOf(page, 'EURUSD')).toHaveText(
-      /1\.100001\.100400\.00%StaleSpread 0\.00040 · 5 Mar.* 09:30/,
+      /1\.100001\.100400\.00%StaleSpread 40 pt · 5 Mar.* 09:30/,
     );
     await expect(rowOf(page, 'JP225')).toContainText(/38,00038,012.*Spread 12 /);
     await expect(rowOf(page, 'USDJPY')).toContainText('No price yet');
@@ -91,7 +91,7 @@ withMotion(() => {
       }).observe(document.body, { subtree: true, attributes: true }),
     );
     await feed.quote({ EURUSD: ['1.10022', '1.1003'] });
-    await expect(rowOf(page, 'EURUSD')).toContainText(/\+0\.02%Spread 0\.00008 · \d\d:\d\d:\d\d/);
+    await expect(rowOf(page, 'EURUSD')).toContainText(/\+0\.02%Spread 8 pt · \d\d:\d\d:\d\d/);
     await expect(page.getByTestId('flash:up').locator('..')).toContainText('1.10022');
     await expect(page.getByTestId('flash:down').locator('..')).toContainText('1.10030');
     await expect.poll(() => page.evaluate('globalThis.hasFlashed')).toBe(true);

@@ -20,10 +20,10 @@ test('prices and the spread are exact, at the symbol’s digits', () => {
     ask: '1.38727',
     high: '1.40000',
     low: '1.00000',
-    spread: '0.00017',
+    spreadPoints: '17',
   });
-  expect(pricesOf({ ...quote, bid: '0.00000001', ask: '0.00000003', digits: 8 }).spread).toBe(
-    '0.00000002',
+  expect(pricesOf({ ...quote, bid: '0.00000001', ask: '0.00000003', digits: 8 }).spreadPoints).toBe(
+    '2',
   );
 });
 

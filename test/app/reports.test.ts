@@ -10,13 +10,15 @@ import { barsOf } from '@/lib/reports/bars';
 import { csvOf } from '@/lib/reports/csv';
 import { cellLabel, rangeLabel } from '@/lib/reports/labels';
 import { layoutOf } from '@/lib/reports/layouts';
-import { forex } from '../support/symbols';
+import { forex, sentBy } from '../support/symbols';
 
 const TIME = '2026-03-29T02:30:00.000+09:00';
 const range = { from: '2026-03-29', to: '2026-03-29' };
 const office = { id: 'o', code: 'NYC', name: 'New York', baseCurrency: 'USD' };
 const tick = { symbol: 'EURUSD', bid: '1.105', ask: '1.105', updatedAt: TIME };
-const market = new Market([forex('EURUSD')], [tick], Date.parse(TIME));
+const market = new Market([sentBy('live-1', [forex('EURUSD')], [tick])], {
+  nowMs: Date.parse(TIME),
+});
 
 const subledgerOf = (name, currency) => ({ id: name, office, group: { id: name, name, currency } });
 const scopeOf = (subledgers) => ({ offices: [office], subledgers, currency: 'USD', range });

@@ -1,6 +1,6 @@
 import { legOf } from '@/domain/valuation/legs';
 import { Market } from '@/domain/valuation/Market';
-import { forex } from '../support/symbols';
+import { forex, sentBy } from '../support/symbols';
 
 const NOW_MS = Date.parse('2024-03-04T10:00:00Z');
 
@@ -10,7 +10,8 @@ export function marketOf(prices = {}, ...specs) {
     const [bid, ask = bid, ageMs = 0] = [price].flat();
     return { symbol, bid, ask, updatedAt: new Date(NOW_MS - ageMs).toISOString() };
   });
-  return new Market([...ticks.map(({ symbol }) => forex(symbol)), ...specs], ticks, NOW_MS);
+  const all = [...ticks.map(({ symbol }) => forex(symbol)), ...specs];
+  return new Market([sentBy('live-1', all, ticks)], { nowMs: NOW_MS });
 }
 
 export const leg = ({ symbol, contractSize }, side, volume, openPrice) =>

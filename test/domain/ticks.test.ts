@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { foldTicks, quoteOf } from '@/domain/feed/ticks';
+import { forex } from '../support/symbols';
 
 const at = (time) => `2024-03-${time}:00.000Z`;
 const tick = (time, bid, ask = '99') => ({ symbol: 'EURUSD', bid, ask, time: at(time) });
@@ -7,7 +8,7 @@ const tick = (time, bid, ask = '99') => ({ symbol: 'EURUSD', bid, ask, time: at(
 const fold = (...ticks) =>
   foldTicks(ticks, {
     prices: new Map(),
-    isKnown: (symbol) => symbol === 'EURUSD',
+    specOf: (symbol) => (symbol === 'EURUSD' ? forex(symbol) : undefined),
     now: at('11T12:00'),
     dayOf: (time) => time.slice(0, 10),
   });
@@ -42,23 +43,23 @@ test('a new day starts afresh, and changes against the last bid before it', () =
 });
 
 test.for([
-  ['late', 1, tick('08T09:59', '5')],
-  ['crossed', 1, tick('08T10:01', '5', '4.99')],
-  ['zero', 1, tick('08T10:01', '0')],
-  ['negative', 1, tick('08T10:01', '-5')],
-  ['of an unknown symbol', 1, { ...tick('08T10:01', '5'), symbol: 'eurusd' }],
-  ['with no spread', 0, tick('08T10:01', '5', '5.0')],
-  ['as old as the last', 0, tick('08T10:00', '5')],
-] as const)('a tick that is %s drops %i', ([, dropped, next]) => {
+  ['late', 'late', tick('08T09:59', '5')],
+  ['crossed', 'crossed', tick('08T10:01', '5', '4.99')],
+  ['zero', 'no-price', tick('08T10:01', '0')],
+  ['negative', 'negative', tick('08T10:01', '-5')],
+  ['of an unknown symbol', 'unknown-symbol', { ...tick('08T10:01', '5'), symbol: 'eurusd' }],
+  ['with no spread', null, tick('08T10:01', '5', '5.0')],
+  ['as old as the last', null, tick('08T10:00', '5')],
+] as const)('a tick that is %s has the problem %s', ([, problem, next]) => {
   expect(fold(tick('08T10:00', '8'), next)).toMatchObject({
-    dropped,
-    moves: [{ price: { bid: dropped ? '8' : '5' } }],
+    dropped: problem ? [{ problem }] : [],
+    moves: [{ price: { bid: problem ? '8' : '5' } }],
   });
 });
 
 test('a tick from the future is stamped now, so it neither stays fresh nor blocks the next', () => {
   expect(fold(tick('29T00:00', '8'), tick('11T12:00', '9'))).toMatchObject({
-    dropped: 0,
+    dropped: [],
     moves: [{ price: { bid: '9', low: '8', updatedAt: at('11T12:00') } }],
   });
 });

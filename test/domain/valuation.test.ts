@@ -30,7 +30,7 @@ describe('conversion', () => {
 
   test('goes through one currency at most', () => {
     const market = marketOf({ EURCHF: '1', USDCHF: '1', GBPUSD: '1' });
-    expect(market.convert(decimal(1), 'EUR', 'GBP').missing).toEqual(['EUR', 'GBP']);
+    expect(market.convert(decimal(1), 'EUR', 'GBP').missing).toEqual(['EUR/GBP']);
   });
 
   test('takes the newest quote of a pair, whatever its name, and flags it if stale', () => {
@@ -40,9 +40,29 @@ describe('conversion', () => {
     expect([known.toFixed(), stale]).toEqual(['2', ['eurusdi']]);
   });
 
+  test.for([
+    ['XAUUSD', 'XAU', []],
+    ['Bitcoin', 'BTC', []],
+    ['rubusd.c', 'RUB', []],
+    ['RTS50', 'RUB', ['RUB/USD']],
+  ] as const)('with the CFD %s, based in %s, lacks %j', ([symbol, baseCurrency, missing]) => {
+    const market = marketOf({ [symbol]: '2' }, cfd(symbol, 'USD', { baseCurrency }));
+    expect(market.convert(decimal(1), baseCurrency, 'USD').missing).toEqual(missing);
+  });
+
+  test.for([
+    ['GBX', 'GBP', '0.01'],
+    ['ZAR', 'ZAC', '100'],
+    ['USX', 'USC', '1'],
+    ['EUC', 'USC', '1.25'],
+    ['USC', 'EUR', '0.008'],
+  ] as const)('makes one %s in %s %s', ([from, to, worth]) => {
+    expect(marketOf({ EURUSD: '1.25' }).convert(decimal(1), from, to).known.toFixed()).toBe(worth);
+  });
+
   test('reads no currency from a symbol’s name', () => {
     const market = marketOf({ EURUSD: '2' }, cfd('EURUSD', 'USD'));
-    expect(market.convert(decimal(1), 'EUR', 'USD').missing).toEqual(['EUR', 'USD']);
+    expect(market.convert(decimal(1), 'EUR', 'USD').missing).toEqual(['EUR/USD']);
   });
 });
 
@@ -72,6 +92,16 @@ test.for([
   ['a CFD', '2500', { ...EURUSD, margin: 'cfd' }, { currency: 'GBP' }],
   ['a symbol with less leverage', '25000', { ...EURUSD, maxLeverage: 20 }, {}],
   ['a symbol with more leverage', '5000', { ...EURUSD, maxLeverage: 500 }, {}],
+  ['a leverage cap with decimals', '200000', { ...EURUSD, maxLeverage: 2.5 }, {}],
+  ['a margin rate', '10000', { ...EURUSD, marginRate: '0.02', maxLeverage: 2 }, {}],
+  [
+    'a fixed margin',
+    '750',
+    { ...EURUSD, marginPerLot: '500', marginRate: '1' },
+    { currency: 'GBP' },
+  ],
+  ['forex in its quote’s cents', '500000', EURUSD, { currency: 'USC' }],
+  ['the lots that are not hedged', '1000', EURUSD, { hedging: 'net' }],
   ['the larger side, in the base', '2000', EURUSD, { hedging: 'larger', currency: 'EUR' }],
   ['the larger side, in the quote', '3000', EURUSD, { hedging: 'larger' }],
 ] as const)('the margin of %s is %s', ([, margin, spec, terms]) => {
@@ -94,7 +124,7 @@ test.for([
 
 test.for([
   ['price', marketOf({}, EURUSD), 'USD', ['EURUSD'], '1100.00'],
-  ['rate', marketOf({ EURUSD: '1.2' }), 'CHF', ['CHF', 'EUR', 'USD'], null],
+  ['rate', marketOf({ EURUSD: '1.2' }), 'CHF', ['EUR/CHF', 'USD/CHF'], null],
 ] as const)(
   'with no %s, equity is n/a and never 0',
   ([, market, currency, missing, usedMargin]) => {

@@ -53,7 +53,7 @@ test.for([
   ['Lean', '1200', 'USD', 'EUR', '1000', { EURUSD: '1.20' }, 0],
 ] as const)('%s: %s %s in %s is %s', ([, amount, from, to, printed, prices, tolerance]) => {
   const { known, missing } = marketOf(prices).convert(decimal(amount), from, to);
-  if (printed === 'n/a') expect(missing).toEqual([from, to]);
+  if (printed === 'n/a') expect(missing).toEqual([`${from}/${to}`]);
   else expectPrinted(known, printed, tolerance);
 });
 

@@ -16,7 +16,10 @@ export function riskModel(symbols) {
   const groups = [];
   let clockMs = 0;
 
-  const market = () => new Market([...specs.values()], [...ticks.values()], clockMs);
+  const market = () =>
+    new Market([{ source: 'live-1', accountType: 'live', symbols: specs, prices: ticks }], {
+      nowMs: clockMs,
+    });
   const valuationAt = (account, at) => valuationOf(account, groups[account.groupId], at);
   function stateAt(account, at) {
     const stateWith = (legs) =>

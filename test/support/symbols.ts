@@ -18,3 +18,13 @@ export const cfd = (symbol, quoteCurrency, overrides = {}) =>
     margin: 'cfd',
     ...overrides,
   });
+
+export const bySymbol = (rows) => new Map(rows.map((row) => [row.symbol, row]));
+
+/** What one source has sent, for a `Market`. */
+export const sentBy = (source, specs, ticks, accountType = 'live') => ({
+  source,
+  accountType,
+  symbols: bySymbol(specs),
+  prices: bySymbol(ticks),
+});

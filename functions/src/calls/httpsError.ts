@@ -16,7 +16,7 @@ const sentenceOf = (reason: RefusalReason) =>
   reason.replace(/-/g, ' ').replace(/^./, (first) => first.toUpperCase());
 
 /** An error's message can quote a client's details, so the log gets only its kind and place. */
-function logFailure(error: unknown): void {
+export function logFailure(error: unknown): void {
   const failure = error instanceof Error ? error : new Error();
   write({
     severity: 'ERROR',

@@ -13,7 +13,7 @@ import { acceptDelivery, rejectDelivery, wasWithheld } from '../outbox/answers';
 import { derivedId } from '../database/ids';
 import type { Commit } from '../database/Commit';
 import { findAccount, findDelivery, positionIdOf, type Sender } from './lookup';
-import type { SymbolTable } from './market';
+import type { SymbolTable } from '../market/read';
 
 export interface EventContext extends Sender {
   symbols: SymbolTable;

@@ -1,23 +1,22 @@
+import { distinctDrops } from '@/domain/feed/dropped';
 import { LIMITS } from '@/domain/limits';
 import { sourceIdOf, type Source } from '@/domain/records/market';
+import type { MarketKey } from '@/domain/records/prices';
 import type { Batch, FeedEvent, FeedReply } from '@/domain/schemas/feed';
 import { offerPostings } from '../outbox/offer';
 import type { Server } from '../server';
 import { Commit } from '../database/Commit';
-import { applySymbols, applyTicks } from './market';
+import { Reader } from '../database/Reader';
+import { readSymbols } from '../market/read';
 import { applyEvents } from './sequence';
+import { applySymbols } from './symbols';
+import { applyTicks } from './ticks';
 
-/** Symbols, quotes and the heartbeat. Null where the symbol table would overflow. */
-function applyMarket(server: Server, batch: Batch) {
+/** The heartbeat and the symbols. Null where the source would have too many of those. */
+function openBatch(server: Server, batch: Batch) {
   return Commit.run(server, async (commit) => {
     const sourceId = sourceIdOf(batch.source);
-    const [known, symbols] = await Promise.all([
-      commit.get('sources', sourceId),
-      applySymbols(commit, batch.symbols),
-    ]);
-    if (!symbols) return null;
-    const dropped = await applyTicks(commit, batch.quotes, symbols);
-
+    const known = await commit.get('sources', sourceId);
     const earlier = known ?? {
       name: batch.source,
       nextSeq: 1,
@@ -30,32 +29,30 @@ function applyMarket(server: Server, batch: Batch) {
       ...earlier,
       accountType: isFixed ? known.accountType : batch.demo ? 'demo' : 'live',
       heartbeatAt: commit.now,
-      droppedTicks: earlier.droppedTicks + dropped,
     };
+    const sender: MarketKey = {
+      source: source.name,
+      accountType: batch.demo ? 'demo' : source.accountType,
+    };
+    const dropped = await applySymbols(commit, sender, batch.symbols);
+    if (!dropped) return null;
     commit.put('sources', sourceId, source);
-    return { source, symbols };
+    return { source, sender, dropped };
   });
 }
 
 const hasRestarted = ({ nextSeq, newestEventAt }: Source, events: FeedEvent[]) =>
   newestEventAt !== null && events.some(({ seq, time }) => seq < nextSeq && time > newestEventAt);
 
-export async function ingestBatch(server: Server, batch: Batch): Promise<FeedReply> {
-  const market = await applyMarket(server, batch);
-  if (!market)
-    return {
-      status: 413,
-      body: { field: 'symbols', error: `Offdesk holds at most ${LIMITS.symbols} symbols.` },
-    };
-
-  const { source, symbols } = market;
+async function answerEvents(
+  server: Server,
+  source: Source,
+  sender: MarketKey,
+  batch: Batch,
+): Promise<FeedReply> {
   if (hasRestarted(source, batch.events)) return { status: 422, body: { nextSeq: source.nextSeq } };
 
-  const context = {
-    source: source.name,
-    accountType: batch.demo ? 'demo' : source.accountType,
-    symbols,
-  } as const;
+  const context = { ...sender, symbols: await readSymbols(new Reader(server), sender) };
   const { nextSeq, held, hasGap } = await applyEvents(
     server,
     context,
@@ -66,4 +63,21 @@ export async function ingestBatch(server: Server, batch: Batch): Promise<FeedRep
 
   const postings = batch.wantPostings && (await offerPostings(server, context));
   return { status: 200, body: { nextSeq, held, ...(postings && { postings }) } };
+}
+
+export async function ingestBatch(server: Server, batch: Batch): Promise<FeedReply> {
+  const opened = await openBatch(server, batch);
+  if (!opened) {
+    const error = `A source has at most ${LIMITS.symbols} symbols.`;
+    return { status: 413, body: { field: 'symbols', error } };
+  }
+
+  const { source, sender } = opened;
+  const ticking = applyTicks(server, sender, batch.quotes);
+  // Events need no price, but for the margin that a `balance` compares.
+  if (batch.events.some(({ kind }) => kind === 'balance')) await ticking;
+  const reply = await answerEvents(server, source, sender, batch).finally(() => ticking);
+  const dropped = distinctDrops([...opened.dropped, ...(await ticking)]);
+  if (dropped.length > 0 && 'nextSeq' in reply.body) reply.body.dropped = dropped;
+  return reply;
 }

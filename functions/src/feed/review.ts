@@ -1,13 +1,14 @@
 import { amountOf } from '@/domain/feed/amountOf';
 import { narrowMismatch } from '@/domain/ledger/mismatch';
 import { subtractFunds } from '@/domain/ledger/funds';
-import type { Account } from '@/domain/records/directory';
+import { memoised } from '@/domain/memoised';
+import type { Account, AccountType } from '@/domain/records/directory';
 import type { HeldEvent } from '@/domain/records/market';
 import type { Dealer } from '@/domain/records/people';
 import { Refusal } from '@/domain/refusal';
 import { audit } from '../audit';
 import type { Handler } from '../calls/context';
-import { bySymbol, readSymbols } from '../market/read';
+import { readSymbols } from '../market/read';
 import { Reader } from '../database/Reader';
 import { Commit } from '../database/Commit';
 import { applyEvent, type EventContext } from './events';
@@ -80,8 +81,10 @@ export const retryHeldEvents: Handler<'retryHeldEvents'> = async (
     .orderBy('seq')
     .startAfter(afterSeq ?? 0)
     .limit(RETRIES_PER_CALL);
-  const [listed, specs] = await Promise.all([reader.list(inOrder), readSymbols(reader)]);
-  const symbols = bySymbol(specs);
+  const listed = await reader.list(inOrder);
+  const symbolsOf = memoised((accountType: AccountType) =>
+    readSymbols(reader, { source, accountType }),
+  );
 
   return Commit.run(context, async (commit) => {
     // Read again under lock, since another administrator may be retrying the same events.
@@ -94,6 +97,7 @@ export const retryHeldEvents: Handler<'retryHeldEvents'> = async (
 
     let applied = 0;
     for (const held of waiting) {
+      const symbols = await symbolsOf(held.accountType);
       if (!(await retry(commit, { source, accountType: held.accountType, symbols }, held)))
         continue;
       applied += 1;

@@ -17,7 +17,7 @@ export async function readAccountState(reader: Reader, account: Account) {
   const feedReader = unlockedOf(reader);
   const [group, market, sourceSilent] = await Promise.all([
     reader.require('groups', account.groupId),
-    readMarket(feedReader),
+    readMarket(feedReader, account.type),
     isSourceSilent(feedReader, account),
   ]);
   const { status, heldEvents, mismatch } = account;
@@ -31,5 +31,5 @@ export async function readAccountState(reader: Reader, account: Account) {
     sourceSilent,
     oldPrices,
   };
-  return { accountState, market };
+  return { accountState, market: market.seenBy(account.type) };
 }

@@ -13,7 +13,10 @@ export const runOfficeSummary = defineReport(
       ...(await readSubledgerTotals(reader, subledger)),
       ...(await readSubledgerMonths(reader, subledger, scope.range)),
     }));
-    const [market, histories] = await Promise.all([readMarket(reader), Promise.all(reads)]);
+    const [market, histories] = await Promise.all([
+      readMarket(reader, scope.accountType),
+      Promise.all(reads),
+    ]);
     const { rows, totals } = officeSummary(scope, histories, market);
     return { table: { columns: SUMMARY_COLUMNS, rows, rowCount: rows.length, totals } };
   },

@@ -20,7 +20,7 @@ export const runOpenPositions = defineReport(
       order: ['accountNumber', 'accountSeq'],
     };
     const [market, holdings, { found, after }] = await Promise.all([
-      readMarket(reader),
+      readMarket(reader, scope.accountType),
       Promise.all(
         scope.subledgers.map((subledger) =>
           account

@@ -36,7 +36,10 @@ async function readMonths(reader: Reader, { scope, account }: Subject) {
 }
 
 async function readTotals(reader: Reader, subject: Subject) {
-  const [market, months] = await Promise.all([readMarket(reader), readMonths(reader, subject)]);
+  const [market, months] = await Promise.all([
+    readMarket(reader, subject.scope.accountType),
+    readMonths(reader, subject),
+  ]);
   const bySubledger = groupBy<MonthOfDays, string>(months, subledgerIdOf);
   return transactionTotals(subject.scope, ({ id }) => bySubledger.get(id) ?? [], market);
 }

@@ -13,7 +13,7 @@ export const getExposure: Handler<'getExposure'> = (context, request) =>
   readPage(context, request.cursor, offsetSchema, async (reader, paging) => {
     const [scope, market] = await Promise.all([
       readScope(reader, context.dealer, request),
-      readMarket(reader),
+      readMarket(reader, request.accountType ?? 'live'),
     ]);
     const { subledgers, currency } = scope;
     const [holdings, heldEvents] = await Promise.all([
@@ -27,7 +27,7 @@ export const getExposure: Handler<'getExposure'> = (context, request) =>
     const page = pageOf(exposures, paging);
     return {
       ...page,
-      rows: page.rows.map((exposure) => exposureFigures(exposure, currency, market)),
+      rows: page.rows.map((exposure) => exposureFigures(exposure, currency)),
       asOf: reader.now,
       heldEvents,
       currency,

@@ -47,8 +47,8 @@ async function readRows(
 /** Of the safe accounts too: on a dead feed, an empty list must not pass for good news. */
 function caveatsIn(holdings: Holding[], market: Market) {
   const figures = holdings.flatMap(({ subledger, legs }) => [
-    floatingPlOf(legs, subledger.group.currency, market),
-    usedMarginOf(legs, subledger.group, market),
+    floatingPlOf(legs, subledger.group.currency, market.seenBy(subledger.accountType)),
+    usedMarginOf(legs, subledger.group, market.seenBy(subledger.accountType)),
   ]);
   return caveatsOf(figures);
 }
@@ -58,7 +58,7 @@ export const getMarginWatch: Handler<'getMarginWatch'> = (context, request) =>
     const { countsOnly } = request;
     const scope = await readScope(reader, context.dealer, request);
     const [market, lines, holdings, heldEvents] = await Promise.all([
-      readMarket(reader),
+      readMarket(reader, scope.accountType),
       readRosterLines(reader, scope),
       countsOnly ? [] : readHoldings(reader, scope.subledgers),
       countHeldEvents(reader, scope),

@@ -16,7 +16,7 @@ export const getSymbolHolders: Handler<'getSymbolHolders'> = (context, request) 
     const scope = await readScope(reader, context.dealer, request);
     const { currency } = scope;
     const [market, lines, holdings, heldEvents] = await Promise.all([
-      readMarket(reader),
+      readMarket(reader, scope.accountType),
       readRosterLines(reader, scope),
       readHoldings(reader, scope.subledgers, request.symbol),
       countHeldEvents(reader, scope),
@@ -35,7 +35,7 @@ export const getSymbolHolders: Handler<'getSymbolHolders'> = (context, request) 
       );
       const own = { subledger, legs: unpackLegs(legs).filter(isOfSymbol) };
       const [exposure] = exposuresOf([own], currency, market);
-      const figures = exposureFigures(mustExist(exposure), currency, market);
+      const figures = exposureFigures(mustExist(exposure), currency);
       return { accountId, number, clientName, type, status, ...figures };
     });
 
@@ -47,7 +47,7 @@ export const getSymbolHolders: Handler<'getSymbolHolders'> = (context, request) 
       heldEvents,
       currency,
       holders: ranked.length,
-      exposure: whole ? exposureFigures(whole, currency, market) : null,
+      exposure: whole ? exposureFigures(whole, currency) : null,
       ...caveatsOf(whole ? [whole.netValue, whole.floatingPl] : []),
     };
   });

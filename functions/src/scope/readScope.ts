@@ -5,7 +5,7 @@ import type { Dealer } from '@/domain/records/people';
 import { fieldRefusal } from '@/domain/refusal';
 import { rangeOfScope, type ScopeRequest } from '@/domain/schemas/scope';
 import { subledgersOf, type Scope } from '@/domain/scope/scope';
-import { PIVOT_CURRENCY } from '@/domain/valuation/Market';
+import { PIVOT_CURRENCY } from '@/domain/valuation/Rates';
 import type { Reader } from '../database/Reader';
 
 async function officeIdsOf(reader: Reader, dealer: Dealer): Promise<string[]> {

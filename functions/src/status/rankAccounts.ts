@@ -19,8 +19,13 @@ interface RankedSlice {
   length: number;
 }
 
-async function rankParts(reader: Reader, { currency }: Scope, parts: FigureParts[], slice: Slice) {
-  const ranked = rankSlice(parts, slice, currency, await readMarket(reader));
+async function rankParts(
+  reader: Reader,
+  { currency, accountType }: Scope,
+  parts: FigureParts[],
+  slice: Slice,
+) {
+  const ranked = rankSlice(parts, slice, currency, await readMarket(reader, accountType));
   const rows = ranked.map(async ({ number, value, partial }) => ({
     accountId: mustExist(await accountIdOf(reader, number)),
     value: value && amountText(value, currency),

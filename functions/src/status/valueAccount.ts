@@ -1,12 +1,22 @@
 import { z } from 'zod';
 import { requireOffice } from '@/domain/access';
 import { PAGE_SIZE } from '@/domain/limits';
+import { mustExist } from '@/domain/refusal';
+import { floatingPlOf } from '@/domain/valuation/floating';
+import { legOf } from '@/domain/valuation/legs';
 import { valuePosition } from '@/domain/valuation/position';
+import { caveatsOf } from '@/domain/valuation/valued';
 import type { Handler } from '../calls/context';
+import type { Reader } from '../database/Reader';
 import { readAccountState } from '../postings/accountState';
 import { readPage } from '../paging/snapshot';
 
-export const valueAccount: Handler<'valueAccount'> = (context, { id, cursor }) =>
+async function readOne(reader: Reader, accountId: string, positionId: string) {
+  const position = await reader.get('positions', positionId);
+  return [mustExist(position?.accountId === accountId ? position : undefined)];
+}
+
+export const valueAccount: Handler<'valueAccount'> = (context, { id, positionId, cursor }) =>
   readPage(context, cursor, z.int(), async (reader, { place, cursorAt }) => {
     const account = await reader.require('accounts', id);
     requireOffice(context.dealer, account.officeId);
@@ -20,15 +30,21 @@ export const valueAccount: Handler<'valueAccount'> = (context, { id, cursor }) =
       .limit(PAGE_SIZE + 1);
     const [{ accountState, market }, positions] = await Promise.all([
       readAccountState(reader, account),
-      account.openPositions > 0 ? reader.list(newestFirst) : [],
+      positionId
+        ? readOne(reader, id, positionId)
+        : account.openPositions > 0
+          ? reader.list(newestFirst)
+          : [],
     ]);
+    const page = positions.slice(0, PAGE_SIZE);
 
     const last = positions.length > PAGE_SIZE && positions[PAGE_SIZE - 1];
     return {
       situation: accountState,
       legs: account.legs,
       asOf: reader.now,
-      rows: positions.slice(0, PAGE_SIZE).map((position) => valuePosition(position, market)),
+      ...caveatsOf([floatingPlOf(page.map(legOf), account.currency, market)]),
+      rows: page.map((position) => valuePosition(position, market)),
       ...(last && { next: cursorAt(last.accountSeq) }),
     };
   });

@@ -82,7 +82,7 @@ async function readSettledPl(reader: Reader, subledger: Subledger, range: DayRan
 
 /** Values a scope from its running totals: a few documents a group, and no account or position. */
 export async function readValuedSubledgers(reader: Reader, scope: Scope) {
-  const reading = readMarket(reader);
+  const reading = readMarket(reader, scope.accountType);
   const valued = scope.subledgers.map(async (subledger) =>
     valueSubledger(
       ...(await Promise.all([

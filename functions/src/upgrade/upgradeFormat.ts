@@ -8,6 +8,7 @@ import { upgradeDirectory } from './directory';
 import { formatStamp, requireKnownFormat } from './format';
 import type { OldMove } from './history';
 import { writeJournal } from './journal';
+import { upgradeMarket } from './market';
 import { upgradeOutbox } from './outbox';
 import { rewriteEach } from './rewriteEach';
 
@@ -52,6 +53,7 @@ export async function upgradeFormat(server: Server): Promise<void> {
   const stamp = formatStamp(server);
   if (((await stamp.get()).data()?.version ?? FORMAT_VERSION) < FORMAT_VERSION) {
     await rewriteEach(server, 'offices', ({ sources = { live: [], demo: [] } }) => ({ sources }));
+    await upgradeMarket(server);
     await upgradeDirectory(server);
     await upgradeApprovals(server);
     await upgradeToJournal(server);
