@@ -21,7 +21,7 @@ export const LIMITS = {
   batchEvents: 1000,
   batchTicks: 10_000,
   batchSymbols: 2000,
-  /** The latest prices of all symbols share one document. */
+  /** Of one source. Their definitions share a document, and so do a day's closing prices. */
   symbols: 3000,
   postingsPerReply: 100,
   /** A transaction's worth of these still adds up to a safe integer. */

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { Tone } from '@/constants/palette';
 import { keysOf } from '@/domain/lists';
-import { marginStateOf } from '@/domain/valuation/account';
+import { isInCall, marginStateOf } from '@/domain/valuation/account';
 import type { ValuedAccount } from '@/hooks/live/account';
 import { useSentPostings } from '@/hooks/postings/useUnknownOutcomes';
 import { t } from '@/i18n';
@@ -30,14 +30,14 @@ export function AccountHero({ valued: { account, accountState } }: { valued: Val
       <Hero
         label={t('terms.figure.balance')}
         figure={accountFigure(accountState, 'balance')}
-        tone={state === 'call' || accountState.balanceMinor < 0 ? 'down' : 'accent'}
+        tone={isInCall(state) || accountState.balanceMinor < 0 ? 'down' : 'accent'}
         caption={account.clientName}
         badge={
           <Row gap="xs" wrap>
             {state !== 'safe' && (
               <Badge
                 label={t(`terms.marginState.${state}`)}
-                tone={state === 'call' ? 'down' : 'warning'}
+                tone={isInCall(state) ? 'down' : 'warning'}
               />
             )}
             {isDisabled && <Badge label={t('terms.accountStatus.disabled')} tone="down" />}

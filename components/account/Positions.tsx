@@ -8,13 +8,15 @@ import { ListBody } from '../common/ListBody';
 import { RoundingRow } from '../common/RoundingRow';
 import { PushedScreen } from '../common/Screen';
 import { EntryRow } from '../ui/EntryRow';
+import { Facts } from '../ui/Facts';
+import { Figure } from '../ui/Figure';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
 
 const SHOWN_IN_DETAIL = 5;
 
 function PositionRow({ position }: { position: ValuedPosition }) {
-  const { side, volume, symbol } = position;
+  const { side, volume, symbol, accrued } = position;
   return (
     <EntryRow
       icon={side === 'buy' ? 'trending-up' : 'trending-down'}
@@ -29,6 +31,7 @@ function PositionRow({ position }: { position: ValuedPosition }) {
           open: numberLabel(position.openPrice),
           current: numberLabel(position.currentPrice),
         }),
+        ...(Number(accrued) ? [t('terms.inclAccrued', { amount: numberLabel(accrued) })] : []),
       ]}
       figure={{ value: position.floatingPl, signed: true }}
       note={position.currency}
@@ -42,6 +45,7 @@ export function NewestPositions({
 }: {
   valued: ValuedAccount;
 }) {
+  const { accrued = '0' } = accountState;
   const seeAll = {
     label: t('common.seeAll'),
     onPress: () => router.push(`/accounts/${account.id}/positions`),
@@ -56,6 +60,16 @@ export function NewestPositions({
           ? t('account.open', { count: account.openPositions })
           : t('account.noPositions')}
       </Text>
+      {Boolean(Number(accrued)) && (
+        <Facts
+          facts={[
+            {
+              label: t('terms.accrued'),
+              value: <Figure value={accrued} unit={account.currency} signed />,
+            },
+          ]}
+        />
+      )}
       {positions.slice(0, SHOWN_IN_DETAIL).map((position) => (
         <PositionRow key={position.id} position={position} />
       ))}

@@ -16,6 +16,7 @@ import { Button } from '../ui/Button';
 import { RecordRow } from '../ui/RecordRow';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
+import { DroppedSymbols } from './DroppedSymbols';
 
 function SourceRow({ source }: { source: Source }) {
   const { timeLabel } = useTimeLabels();
@@ -78,6 +79,7 @@ export function HealthView() {
               <ListLink key={name} name={name} />
             ))}
           </Section>
+          <DroppedSymbols />
           <Button
             kind="outline"
             label={t('controls.verify.title')}

@@ -5,7 +5,8 @@ import { Notice } from '../ui/Notice';
 
 /** For the top of Status: on a small phone the counts are out of view, and a call cannot wait. */
 export function MarginCallNotice() {
-  const count = useMarginCounts().data?.counts.call;
+  const { call = 0, 'stop-out': atStopOut = 0 } = useMarginCounts().data?.counts ?? {};
+  const count = call + atStopOut;
   if (!count) return null;
   return (
     <Notice

@@ -8,9 +8,11 @@ import { WATCH_TONES } from './watchTones';
 
 /** Counts that are not known yet are dashes, never 0. */
 export function StateCounts({ counts }: { counts: WatchCounts | undefined }) {
+  // Many groups have no stop-out level, and a count of 0 would reassure for no reason.
+  const states = WATCH_STATES.filter((state) => state !== 'stop-out' || counts?.[state]);
   return (
     <Row wrap align="flex-start">
-      {WATCH_STATES.map((state) => {
+      {states.map((state) => {
         const label = t(`risk.watch.count.${state}`);
         return (
           <Column key={state} gap="none" style={styles.count} testID={label}>

@@ -2,7 +2,7 @@ import { ZERO, type Decimal } from '../decimal';
 import { amountText, fromMinor } from '../money';
 import type { Account, Funds } from '../records/directory';
 import { Refusal, type RefusalReason, type Risk } from '../refusal';
-import { freeFundsOf, marginStateOf, type Valuation } from '../valuation/account';
+import { freeFundsOf, isInCall, marginStateOf, type Valuation } from '../valuation/account';
 import { addFunds, netMinor } from './funds';
 import type { OrderTerms } from './orders';
 import { settlesPartOf } from './settles';
@@ -44,7 +44,7 @@ function checkSettlement(before: AccountState, change: Funds): void {
 function risksOf(after: AccountState, order: OrderTerms): Risk[] {
   const state = marginStateOf(after);
   const risks: Risk[] = [];
-  if (state === 'call') risks.push('margin-call');
+  if (isInCall(state)) risks.push('margin-call');
   if (state === 'unknown') risks.push('unvalued');
   if (after.heldEvents > 0) risks.push('held-events');
   if (after.sourceSilent) risks.push('source-silent');

@@ -21,7 +21,7 @@ import {
 } from '../valuation/account';
 
 /** In the order that they are listed. */
-export const WATCH_STATES = ['call', 'near', 'unknown'] as const;
+export const WATCH_STATES = ['stop-out', 'call', 'near', 'unknown'] as const;
 export type WatchState = (typeof WATCH_STATES)[number];
 export type WatchCounts = Record<WatchState, number>;
 
@@ -37,7 +37,8 @@ const isAtRisk = (assessment: Assessment<MarginState>): assessment is Assessment
 
 function safetyTestOf(terms: MarginTerms, market: Market) {
   const { worth, mostMargin } = estimatorOf(terms, market);
-  const nearShare = (Number(terms.marginCallPct) * Number(NEAR_CALL_FACTOR)) / 100;
+  const nearPct = Number(terms.marginCallPct) * Number(NEAR_CALL_FACTOR);
+  const nearShare = Math.max(nearPct, Number(terms.stopOutPct ?? 0)) / 100;
   return ({ balanceMinor, creditMinor, legs, leverage }: RosterLine) =>
     legs.length === 0 ||
     worth(balanceMinor + creditMinor, legs).atLeast > mostMargin(legs, leverage) * nearShare;

@@ -17,6 +17,7 @@ export const NEAR_CALL_FACTOR = '1.5';
 export interface Valuation extends Funds {
   currency: string;
   marginCallPct: string;
+  stopOutPct?: string | null;
   floatingPl: string | null;
   /** The swap and commission in `floatingPl`. */
   accrued?: string;
@@ -27,7 +28,9 @@ export interface Valuation extends Funds {
   oldestPriceAt: Instant | null;
 }
 
-export type MarginState = 'safe' | 'near' | 'call' | 'unknown';
+export type MarginState = 'safe' | 'near' | 'call' | 'stop-out' | 'unknown';
+
+export const isInCall = (state: MarginState): boolean => state === 'call' || state === 'stop-out';
 
 /** A valuation as it is printed. */
 export interface AccountFigures {
@@ -65,6 +68,7 @@ export function valuationWith(
     creditMinor: account.creditMinor,
     currency: terms.currency,
     marginCallPct: terms.marginCallPct,
+    stopOutPct: terms.stopOutPct ?? null,
     floatingPl: wholeOrNull(floatingPl),
     accrued: amountText(accruedOf(legs, terms.currency), terms.currency),
     usedMargin: wholeOrNull(usedMargin),
@@ -94,6 +98,7 @@ export function marginStateOf(valuation: Valuation): MarginState {
   const exactLevel = marginLevelPctOf(valuation);
   if (exactLevel === null) return 'safe';
   const level = withoutResidue(exactLevel);
+  if (valuation.stopOutPct && level.lte(valuation.stopOutPct)) return 'stop-out';
   if (level.lte(valuation.marginCallPct)) return 'call';
   return level.lte(decimal(valuation.marginCallPct).times(NEAR_CALL_FACTOR)) ? 'near' : 'safe';
 }

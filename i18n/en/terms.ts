@@ -47,7 +47,12 @@ export const terms = {
   accountType: { live: 'Live', demo: 'Demo', all: 'All' },
   accountStatus: { active: 'Active', disabled: 'Disabled' },
   role: { viewer: 'Viewer', dealer: 'Dealer', admin: 'Administrator' },
-  marginState: { call: 'Margin call', near: 'Near call', unknown: 'Cannot be valued' },
+  marginState: {
+    'stop-out': 'At stop-out',
+    call: 'Margin call',
+    near: 'Near call',
+    unknown: 'Cannot be valued',
+  },
   period: {
     today: 'Today',
     yesterday: 'Yesterday',
@@ -55,6 +60,8 @@ export const terms = {
     'this-month': 'This month',
     'last-month': 'Last month',
   },
+  accrued: 'Accrued swap and commission',
+  inclAccrued: 'Incl. {{amount}} accrued',
   missing: 'No price or rate for {{names}}. What depends on it is n/a, and left out of the totals.',
   stale: 'Valued with stale prices: {{names}}.',
   andMore: '{{names}} and {{count}} more',

@@ -78,7 +78,7 @@ test('a total that lacks a rate is partial or n/a, and the CSV says why', () => 
 
   const lines = exportedTransactions(['JPY']);
   expect(amounts(lines)['Totals in USD: Deposits']).toBe('n/a');
-  expect(lines.at(-1).Account).toMatch(/^No price or rate for JPY, USD/);
+  expect(lines.at(-1).Account).toMatch(/^No price or rate for JPY\/USD/);
 });
 
 test('a statement’s table closes only after its last row', () => {

@@ -111,6 +111,8 @@ test.for([
 });
 
 test.for([
+  ['stop-out', '50.00', { floatingPl: '500', stopOutPct: '50' }],
+  ['call', '50.00', { floatingPl: '500.001', stopOutPct: '50' }],
   ['call', '100.00', { floatingPl: '1000' }],
   ['near', '100.00', { floatingPl: '1000.001' }],
   ['near', '150.00', { balanceMinor: 100000, creditMinor: 50000 }],
@@ -143,6 +145,17 @@ test.for([
     });
   },
 );
+
+test('accrued swap is part of equity, and can bring a margin call', () => {
+  const legs = packLegs([{ ...leg(EURUSD, 'buy', '1', '1.1'), accruedMinor: -15000 }]);
+  const account = { balanceMinor: 120000, creditMinor: 0, legs };
+  const valuation = valuationOf(account, TERMS, marketOf({ EURUSD: '1.1' }));
+  expect([figuresOf(valuation).equity, valuation.accrued, marginStateOf(valuation)]).toEqual([
+    '1050.00',
+    '-150.00',
+    'call',
+  ]);
+});
 
 describe('totals', () => {
   const subledgerOf = (currency, baseCurrency, legs, market) => {

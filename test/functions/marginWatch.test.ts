@@ -33,7 +33,7 @@ test('a price alone moves an account in, and the offered deposit ends its call',
 
   await feed.quote({ EURUSD: '1.06' });
   const watch = await admin.call('getMarginWatch');
-  expect(watch.counts).toEqual({ call: 1, near: 0, unknown: 0 });
+  expect(watch.counts).toEqual({ 'stop-out': 0, call: 1, near: 0, unknown: 0 });
   expect(watch.rows).toMatchObject([
     {
       accountId: account.id,
@@ -94,7 +94,7 @@ test('an account that can no longer be valued is listed as unknown', async ({ br
   await brokerage.feed.symbols(cfd('EURUSD', 'ZAR'));
   expect(await brokerage.admin.call('getMarginWatch')).toMatchObject({
     counts: { call: 0, near: 0, unknown: 1 },
-    rows: [{ state: 'unknown', missing: ['USD', 'ZAR'], equity: null, depositToEndCall: null }],
+    rows: [{ state: 'unknown', missing: ['ZAR/USD'], equity: null, depositToEndCall: null }],
   });
 });
 

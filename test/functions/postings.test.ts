@@ -84,7 +84,7 @@ describe.concurrent('a posting', () => {
     const withdrawal = admin.post(account, 'withdrawal', '1', { acknowledgeRisk: true });
     expect(await refusalOf(withdrawal)).toEqual({
       reason: 'rate-unavailable',
-      missing: ['GBP', 'GBPJPY', 'USD'],
+      missing: ['GBP/USD', 'GBPJPY'],
     });
     expect((await admin.post(account, 'deposit', '1')).balance).toBe('5001.00');
   });

@@ -97,7 +97,7 @@ test('currencies are added only once converted, and a missing rate is named', as
     currency: 'GBP',
     deposit: '900.00',
     partial: ['deposit'],
-    missing: ['GBP', 'JPY'],
+    missing: ['JPY/GBP'],
     byCurrency: [
       { currency: 'GBP', deposit: '100.00' },
       { currency: 'JPY', deposit: '150000' },

@@ -82,7 +82,7 @@ describe.concurrent('Status', () => {
       floatingPl: '100.00',
       equity: '5100.00',
       openPositions: 2,
-      missing: ['CHF', 'GBPUSD', 'USD'],
+      missing: ['CHF/USD', 'GBPUSD'],
       partial: ['balance', 'floatingPl', 'equity'],
     });
     expect((await admin.call('getBreakdown', { figure: 'equity' })).rows).toMatchObject([

@@ -66,6 +66,23 @@ describe.concurrent('one position', () => {
     expect(await valued(brokerage, account)).toMatchObject(figures);
   });
 
+  test('takes margin at its account’s own leverage, down to the stop-out', async ({
+    brokerage,
+  }) => {
+    const { feed, admin } = brokerage;
+    const { account } = await brokerage.desk({ group: { stopOutPct: '50' } });
+    await admin.edit('accounts', account, { leverage: 500 });
+    await admin.post(account, 'deposit', '110');
+    await feed.symbols('EURUSD');
+    await feed.quote({ EURUSD: '1.1' });
+    await feed.open(account);
+    expect(await valued(brokerage, account)).toMatchObject({ usedMargin: '220.00' });
+    expect(await admin.call('getMarginWatch')).toMatchObject({
+      counts: { 'stop-out': 1, call: 0 },
+      rows: [{ state: 'stop-out', depositToEndCall: '110.01' }],
+    });
+  });
+
   test('is not converted at an index that names two currencies', async ({ brokerage }) => {
     const { feed } = brokerage;
     const { account } = await brokerage.desk();

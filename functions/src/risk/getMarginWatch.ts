@@ -10,7 +10,7 @@ import type { Holding, Scope } from '@/domain/scope/scope';
 import { floatingPlOf } from '@/domain/valuation/floating';
 import { usedMarginOf } from '@/domain/valuation/margin';
 import type { Market } from '@/domain/valuation/Market';
-import { figuresOf } from '@/domain/valuation/account';
+import { figuresOf, isInCall } from '@/domain/valuation/account';
 import { caveatsOf } from '@/domain/valuation/valued';
 import type { Handler } from '../calls/context';
 import { readRosterLines } from '../rosters/read';
@@ -34,7 +34,7 @@ async function readRows(
     state,
     marginCallPct: valuation.marginCallPct,
     pricedLevelPct: figuresOf(valuation).marginLevelPct,
-    depositToEndCall: state === 'call' ? depositToEndCall(valuation) : null,
+    depositToEndCall: isInCall(state) ? depositToEndCall(valuation) : null,
   }));
   const rows = (await withAccountFigures(reader, scope, market, risks)).map(async (row) => {
     const { phone } = await reader.require('clients', row.clientId);
