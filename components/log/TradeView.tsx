@@ -91,6 +91,12 @@ function Trade({ ticket }: { ticket: Ticket }) {
             value: valued && <Figure value={valued.currentPrice} />,
           },
           {
+            label: t('terms.accrued'),
+            value: valued && Boolean(Number(valued.accrued)) && (
+              <Figure value={valued.accrued} unit={valued.currency} signed />
+            ),
+          },
+          {
             // Closed in parts, it has a price for each, which its history shows.
             label: t('log.trade.closePrice'),
             value: closePrice && lots.eq(position.volume) && <Figure value={closePrice} />,

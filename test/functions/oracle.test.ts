@@ -50,7 +50,7 @@ test('Status leaves out what that reading finds no price or rate for', async ({ 
   await book.admin.post(await book.account(dinars), 'deposit', '40');
 
   const literal = await literalStatus(book.server);
-  expect(literal.missing).toEqual(['GBP', 'KWD', 'USDMXN']);
+  expect(literal.missing).toEqual(['KWD/GBP', 'USDMXN']);
   assertSameStatus(await book.admin.call('getStatus'), literal);
 });
 

@@ -84,7 +84,7 @@ async function settle(branch) {
 }
 
 async function checkMarginWatch({ admin, list }) {
-  const valued = { call: 0, near: 0, unknown: 0 };
+  const valued = { 'stop-out': 0, call: 0, near: 0, unknown: 0 };
   for (const { id } of await list('accounts')) {
     const state = marginStateOf((await admin.call('valueAccount', { id })).situation);
     if (state !== 'safe') valued[state] += 1;
