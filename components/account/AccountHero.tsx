@@ -50,6 +50,7 @@ export function AccountHero({ valued: { account, accountState } }: { valued: Val
       >
         <Button
           writes
+          needs="post"
           label={t('account.newTransaction')}
           disabled={isDisabled || awaitsOutcome}
           onPress={() => router.push(`/accounts/${account.id}/post`)}

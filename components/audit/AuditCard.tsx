@@ -1,6 +1,7 @@
 import { router, type Href } from 'expo-router';
 import type { Tone } from '@/constants/palette';
 import type { AuditAction, AuditEntry, AuditSubject, FieldChange } from '@/domain/records/controls';
+import { useMay } from '@/hooks/session/useDealer';
 import { useStaffName } from '@/hooks/session/useStaff';
 import { useTimeLabels } from '@/hooks/time/useTimeLabels';
 import { t } from '@/i18n';
@@ -31,9 +32,12 @@ const PLACES: Partial<Record<AuditSubject, (id: string) => Href>> = {
   'held-event': (id) => `/held-events/${id}`,
 };
 
-/** What is deleted, or has no screen of its own, still has its history. */
-const placeOf = ({ subject, subjectId, action }: AuditEntry): Href =>
-  (action !== 'delete' && PLACES[subject]?.(subjectId)) || `/audit/${subjectId}`;
+/** What is deleted, or has no screen that this person may open, still has its history. */
+const placeOf = ({ subject, subjectId, action }: AuditEntry, mayReconcile: boolean): Href =>
+  (action !== 'delete' &&
+    (subject !== 'held-event' || mayReconcile) &&
+    PLACES[subject]?.(subjectId)) ||
+  `/audit/${subjectId}`;
 
 function Change({ isNew, ...change }: FieldChange & { isNew: boolean }) {
   return (
@@ -49,8 +53,9 @@ function Change({ isNew, ...change }: FieldChange & { isNew: boolean }) {
 export function AuditCard({ entry, officeCode }: { entry: AuditEntry; officeCode?: string }) {
   const { instantLabel } = useTimeLabels();
   const staffName = useStaffName();
+  const mayReconcile = useMay('reconcile');
   return (
-    <Card shape="row" onPress={() => router.navigate(placeOf(entry))}>
+    <Card shape="row" onPress={() => router.navigate(placeOf(entry, mayReconcile))}>
       <Row>
         <Column grow>
           <Text variant="row">

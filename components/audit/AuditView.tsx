@@ -1,8 +1,9 @@
 import { useState } from 'react';
+import { dealerName } from '@/domain/records/people';
 import type { Day } from '@/domain/time';
 import { useOffices } from '@/hooks/live/places';
-import { useLiveList } from '@/hooks/live/useLive';
 import { usePagedList } from '@/hooks/queries/usePagedList';
+import { useStaff } from '@/hooks/session/useStaff';
 import { useServerClock } from '@/hooks/time/useServerClock';
 import { t } from '@/i18n';
 import { dayLabel } from '@/lib/labels/format';
@@ -60,13 +61,13 @@ function DayChip({ day, onChange }: { day: Day | undefined; onChange: (day?: Day
   );
 }
 
-export function AuditView() {
-  const [dealerId, setDealerId] = useState<string>();
+export function AuditView({ firstDealerId }: { firstDealerId?: string }) {
+  const [dealerId, setDealerId] = useState(firstDealerId);
   const [day, setDay] = useState<Day>();
-  const dealers = useLiveList({ from: 'dealers', orderBy: [['email', 'asc']] }).data ?? [];
+  const dealers = (useStaff() ?? []).map((one) => ({ value: one.id, label: dealerName(one) }));
   const options = [
     { value: undefined, label: t('controls.audit.anyDealer') },
-    ...dealers.map(({ id, email }) => ({ value: id, label: email })),
+    ...dealers.sort((a, b) => a.label.localeCompare(b.label)),
   ];
   const filters = (
     <ChipLine>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { Permission } from '@/domain/access';
+import { may, type Permission } from '@/domain/access';
 import { useMay } from '@/hooks/session/useDealer';
 import { t } from '@/i18n';
 import { EmptyState } from '../ui/EmptyState';
@@ -10,7 +10,10 @@ export function Permitted({ to, children }: { to: Permission; children: ReactNod
   if (useMay(to)) return children;
   return (
     <PushedScreen title={t('common.gone')}>
-      <EmptyState icon="lock" title={t('common.adminOnly')} />
+      <EmptyState
+        icon="lock"
+        title={t(may({ role: 'dealer' }, to) ? 'common.notForViewers' : 'common.adminOnly')}
+      />
     </PushedScreen>
   );
 }

@@ -17,6 +17,7 @@ export function AccountsOf({ officeId, owner }: Props) {
       reading={useDirectoryList('accounts', { officeId, ...owner })}
       add={{
         label: t('directory.accounts.add'),
+        needs: 'edit-records',
         onPress: () => router.push({ pathname: '/accounts/new', params: owner }),
       }}
     >

@@ -4,7 +4,7 @@ import type { Office } from '@/domain/records/directory';
 import { useDirectorySearch } from '@/hooks/directory/useDirectorySearch';
 import { useLiveList } from '@/hooks/live/useLive';
 import type { Reading } from '@/hooks/queries/reading';
-import { useMay } from '@/hooks/session/useDealer';
+import { useDealer } from '@/hooks/session/useDealer';
 import { t } from '@/i18n';
 import type { PagedList } from '@/lib/lists/directory';
 import { matching } from '@/lib/lists/matching';
@@ -51,7 +51,7 @@ export function RecordList<Name extends PagedList>({
   offices,
   search,
 }: Props & { list: Name }) {
-  const managesOffices = useMay('manage-offices');
+  const dealer = useDealer();
   const reading = useDirectorySearch(list, search);
   const nextStep = useNextStep(list, search === '' && reading.data?.length === 0);
   const ListRow: ComponentType<RowProps<Collections[Name]>> = ROWS[list];
@@ -69,7 +69,7 @@ export function RecordList<Name extends PagedList>({
       }
       keyOf={({ id }) => id}
       renderRow={(record) => <ListRow record={record} officeCode={codes.get(record.officeId)} />}
-      empty={search === '' ? promptToCreate(nextStep, managesOffices) : NO_MATCHES}
+      empty={search === '' ? promptToCreate(nextStep, dealer) : NO_MATCHES}
     />
   );
 }

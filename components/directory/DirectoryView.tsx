@@ -13,7 +13,7 @@ import { IconButton } from '../ui/IconButton';
 import { SearchField } from '../ui/SearchField';
 import { Segments } from '../ui/Segments';
 import { OfficeList, RecordList } from './DirectoryLists';
-import { mayCreate } from './emptyStates';
+import { permissionToCreate } from './emptyStates';
 
 const SEGMENTS = DIRECTORY_LISTS.map((value) => ({ value, label: t(`directory.${value}.title`) }));
 
@@ -26,13 +26,14 @@ export function DirectoryView() {
   const search = useDebounced(typed.trim());
   const hasNoOffice = offices.data?.length === 0;
   const toCreate = hasNoOffice ? 'offices' : list;
+  const mayCreate = useMay(permissionToCreate(toCreate));
 
   return (
     <TabScreen
       title={t('common.tabs.directory')}
       subtitle={t('directory.subtitle')}
       actions={
-        mayCreate(toCreate, managesOffices) && (
+        mayCreate && (
           <IconButton
             look="large"
             icon="plus"

@@ -2,6 +2,7 @@ import { useOffice } from '@/hooks/live/places';
 import { useLiveRecord } from '@/hooks/live/useLive';
 import { t } from '@/i18n';
 import { leverageLabel } from '@/lib/labels/directory';
+import { WaitingSaves } from '../approvals/WaitingSaves';
 import { HistoryLink } from '../audit/HistoryLink';
 import { DetailScreen } from '../common/DetailScreen';
 import { Facts } from '../ui/Facts';
@@ -33,12 +34,17 @@ export function GroupView({ id }: { id: string }) {
                 value: <Figure value={group.marginCallPct} unit="%" />,
               },
               {
+                label: t('directory.groups.stopOut'),
+                value: group.stopOutPct && <Figure value={group.stopOutPct} unit="%" />,
+              },
+              {
                 label: t('directory.groups.hedging'),
                 value: t(`directory.groups.hedgingRule.${group.hedging}`),
               },
             ]}
           />
           <HistoryLink subjectId={id} />
+          <WaitingSaves recordId={id} />
           <AccountsOf officeId={group.officeId} owner={{ groupId: id }} />
         </>
       )}

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { useDirectoryList } from '@/hooks/directory/useDirectoryList';
 import { useLiveRecord } from '@/hooks/live/useLive';
-import { useMay } from '@/hooks/session/useDealer';
 import { t } from '@/i18n';
 import { WaitingSaves } from '../approvals/WaitingSaves';
 import { HistoryLink } from '../audit/HistoryLink';
@@ -10,14 +9,14 @@ import { Facts } from '../ui/Facts';
 import { Figure } from '../ui/Figure';
 import { RecordHead } from '../ui/RecordHead';
 import { Section } from '../ui/Section';
-import { LIST_ICONS } from './emptyStates';
+import { LIST_ICONS, permissionToCreate } from './emptyStates';
 import { RelatedRows } from './RelatedRows';
 import { ClientRow, GroupRow } from './rows';
 
 function Members({ officeId }: { officeId: string }) {
-  const managesOffices = useMay('manage-offices');
   const add = (list: 'groups' | 'clients') => ({
     label: t(`directory.${list}.add`),
+    needs: permissionToCreate(list),
     onPress: () => router.push(`/${list}/new?officeId=${officeId}`),
   });
   return (
@@ -26,7 +25,7 @@ function Members({ officeId }: { officeId: string }) {
         title={t('directory.groups.title')}
         none={t('directory.groups.none')}
         reading={useDirectoryList('groups', { officeId })}
-        add={managesOffices ? add('groups') : undefined}
+        add={add('groups')}
       >
         {(group) => <GroupRow record={group} />}
       </RelatedRows>
@@ -43,16 +42,15 @@ function Members({ officeId }: { officeId: string }) {
 }
 
 export function OfficeView({ id }: { id: string }) {
-  const managesOffices = useMay('manage-offices');
   return (
     <DetailScreen
       title={t('terms.office')}
       reading={useLiveRecord('offices', id)}
-      edit={
-        managesOffices
-          ? { label: t('directory.offices.edit'), href: `/offices/${id}/edit` }
-          : undefined
-      }
+      edit={{
+        label: t('directory.offices.edit'),
+        href: `/offices/${id}/edit`,
+        needs: 'manage-offices',
+      }}
     >
       {({ name, code, baseCurrency, approvalAbove }) => (
         <>

@@ -1,4 +1,6 @@
 import { router } from 'expo-router';
+import { may, type Permission } from '@/domain/access';
+import type { Dealer } from '@/domain/records/people';
 import { t } from '@/i18n';
 import type { DirectoryList, PagedList } from '@/lib/lists/directory';
 import type { EmptyStateProps } from '../ui/EmptyState';
@@ -11,16 +13,18 @@ export const LIST_ICONS: Record<DirectoryList, IconName> = {
   accounts: 'credit-card',
 };
 
-export const mayCreate = (list: DirectoryList, managesOffices: boolean) =>
-  managesOffices || list === 'clients' || list === 'accounts';
+export const permissionToCreate = (list: DirectoryList): Permission =>
+  list === 'clients' || list === 'accounts' ? 'edit-records' : 'manage-offices';
 
 export function promptToCreate(
   list: PagedList,
-  managesOffices: boolean,
+  dealer: Dealer,
   onPress = () => router.push(`/${list}/new`),
 ): EmptyStateProps {
   const head = { icon: LIST_ICONS[list], title: t(`directory.${list}.none`) };
-  if (!mayCreate(list, managesOffices)) return { ...head, body: t('directory.groups.askAdmin') };
+  if (!may(dealer, 'edit-records')) return head;
+  if (!may(dealer, permissionToCreate(list)))
+    return { ...head, body: t('directory.groups.askAdmin') };
   return {
     ...head,
     body: t(`directory.${list}.noneHint`),

@@ -33,6 +33,7 @@ export function WatchActions({ row }: { row: WatchRow }) {
             <Button
               compact
               writes
+              needs="post"
               kind={offered ? 'primary' : 'outline'}
               label={offered ? t('risk.watch.depositFor', { amount }) : t('risk.watch.deposit')}
               onPress={() => router.push({ pathname: '/accounts/[id]/post', params })}

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { may } from '@/domain/access';
+import { dealerName } from '@/domain/records/people';
 import { useOffices } from '@/hooks/live/places';
 import { useServerClock } from '@/hooks/time/useServerClock';
 import { useDealer } from '@/hooks/session/useDealer';
@@ -17,10 +18,10 @@ import { Text } from '../ui/Text';
 import { AppLockSetting } from './AppLockSetting';
 import { PreferenceFields } from './PreferenceFields';
 
-const ADMIN_LINKS = [
-  { name: 'team', href: '/dealers', icon: 'users', tone: 'accent' },
-  { name: 'audit', href: '/audit', icon: 'list', tone: 'second' },
-  { name: 'health', href: '/health', icon: 'activity', tone: 'up' },
+const LINKS = [
+  { name: 'team', needs: 'manage-team', href: '/dealers', icon: 'users', tone: 'accent' },
+  { name: 'audit', needs: 'read-audit', href: '/audit', icon: 'list', tone: 'second' },
+  { name: 'health', needs: 'reconcile', href: '/health', icon: 'activity', tone: 'up' },
 ] as const;
 
 export function SettingsView() {
@@ -28,16 +29,18 @@ export function SettingsView() {
   const offices = useOffices().data;
   const clock = useServerClock();
   const signOut = useSignOut();
+  const links = LINKS.filter(({ needs }) => may(dealer, needs));
   return (
     <PushedScreen title={t('common.settings')}>
       <ScrollBody>
-        <RecordHead icon="user" title={dealer.email} badges={[roleBadge(dealer)]} />
-        {may(dealer, 'manage-team') && (
+        <RecordHead icon="user" title={dealerName(dealer)} badges={[roleBadge(dealer)]} />
+        {links.length > 0 && (
           <Section title={t('settings.administration')}>
-            {ADMIN_LINKS.map(({ name, href, ...look }) => (
+            {links.map(({ name, href, icon, tone }) => (
               <EntryRow
                 key={name}
-                {...look}
+                icon={icon}
+                tone={tone}
                 title={t(`settings.${name}.title`)}
                 lines={[t(`settings.${name}.detail`)]}
                 onPress={() => router.push(href)}
@@ -52,6 +55,7 @@ export function SettingsView() {
         <Section title={t('settings.brokerage')}>
           <Facts
             facts={[
+              { label: t('directory.dealers.email'), value: dealer.name && dealer.email },
               { label: t('settings.yourOffices'), value: reachOf(dealer, offices).join(', ') },
               { label: t('settings.timeZone'), value: clock?.timeZone ?? t('common.dash') },
             ]}

@@ -92,6 +92,7 @@ export function BreakdownView({ figure }: Props) {
           body: t('status.breakdown.emptyHint'),
           action: {
             writes: true,
+            needs: 'edit-records',
             label: t('status.breakdown.addAccount'),
             onPress: () => router.push('/accounts/new'),
           },

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import type { Dealer } from '@/domain/records/people';
+import { dealerName, type Dealer } from '@/domain/records/people';
 import { useOffices } from '@/hooks/live/places';
 import { useLiveList } from '@/hooks/live/useLive';
 import { useDealer } from '@/hooks/session/useDealer';
@@ -16,13 +16,20 @@ import { RecordRow } from '../ui/RecordRow';
 import { SearchField } from '../ui/SearchField';
 import { reachOf, statusBadges } from './dealerLooks';
 
+const byName = (team: Dealer[]) =>
+  [...team].sort((a, b) => dealerName(a).localeCompare(dealerName(b)));
+
 export function TeamView() {
-  const viewer = useDealer();
+  const me = useDealer();
   const canWrite = useCanWrite();
   const offices = useOffices().data;
   const team = useLiveList({ from: 'dealers', orderBy: [['email', 'asc']] });
   const [search, setSearch] = useState('');
-  const namesOf = (dealer: Dealer) => [dealer.email, ...reachOf(dealer, offices)];
+  const namesOf = (dealer: Dealer) => [
+    dealerName(dealer),
+    dealer.email,
+    ...reachOf(dealer, offices),
+  ];
 
   return (
     <PushedScreen
@@ -41,13 +48,13 @@ export function TeamView() {
       }
     >
       <ListBody
-        reading={{ ...team, data: team.data && matching(team.data, search, namesOf) }}
+        reading={{ ...team, data: team.data && matching(byName(team.data), search, namesOf) }}
         keyOf={({ id }) => id}
         empty={NO_MATCHES}
         renderRow={(dealer) => (
           <RecordRow
-            title={dealer.email}
-            badges={statusBadges(dealer, viewer)}
+            title={dealerName(dealer)}
+            badges={statusBadges(dealer, me)}
             subtitle={t(`terms.role.${dealer.role}`)}
             facts={[{ icon: 'briefcase', text: namesLabel(reachOf(dealer, offices)) }]}
             onPress={() => router.push(`/dealers/${dealer.id}`)}

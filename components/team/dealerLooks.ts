@@ -10,9 +10,9 @@ export const roleBadge = (dealer: Dealer): BadgeProps => ({
 });
 
 /** What sets a dealer apart in the team: being suspended, or being the one who looks. */
-export function statusBadges({ id, active }: Dealer, viewer: Dealer): BadgeProps[] {
+export function statusBadges({ id, active }: Dealer, me: Dealer): BadgeProps[] {
   if (!active) return [{ label: t('directory.dealers.suspended'), tone: 'down' }];
-  return id === viewer.id ? [{ label: t('directory.dealers.you'), tone: 'muted' }] : [];
+  return id === me.id ? [{ label: t('directory.dealers.you'), tone: 'muted' }] : [];
 }
 
 /** The offices that a dealer sees, in words. */

@@ -2,8 +2,10 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { CONTROL_HEIGHT, RADIUS, SPACE, TOUCH_TARGET } from '@/constants/layout';
 import { tintOf } from '@/constants/palette';
+import type { Permission } from '@/domain/access';
 import { useCanWrite } from '@/hooks/device/useConnection';
 import { usePalette } from '@/hooks/appearance/usePalette';
+import { useLacks } from '@/hooks/session/useDealer';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -17,6 +19,8 @@ export interface ButtonProps {
   disabled?: boolean;
   /** It changes something on the server, so it is disabled while offline. */
   writes?: boolean;
+  /** It is not shown to someone who would be refused. */
+  needs?: Permission;
 }
 
 export function Button({
@@ -27,9 +31,11 @@ export function Button({
   busy = false,
   disabled = false,
   writes = false,
+  needs,
 }: ButtonProps) {
   const palette = usePalette();
   const canWrite = useCanWrite();
+  if (useLacks(needs)) return null;
   const { frame, colour } = {
     primary: {
       frame: { backgroundColor: palette.button.gradient[0] },

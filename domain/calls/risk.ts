@@ -1,7 +1,9 @@
-import type { Account } from '../records/directory';
+import { z } from 'zod';
+import { HEDGING_RULES, type Account } from '../records/directory';
 import type { ExposureFigures, ExposureTotals } from '../risk/netExposure';
 import type { WatchCounts, WatchState } from '../risk/watch';
-import { cursor, flag, optional, symbolName } from '../schemas/fields';
+import { groupSchema } from '../schemas/directory';
+import { cursor, flag, id, optional, symbolName } from '../schemas/fields';
 import { scopeSchema } from '../schemas/scope';
 import { call, type Page } from './define';
 import type { AccountRow, ScopeFigures } from './status';
@@ -51,6 +53,13 @@ export const riskCalls = {
     'read',
     scopeSchema.extend({ countsOnly: flag, cursor }),
   ).returns<MarginWatch>(),
+  /** How many of a group's accounts other terms would take into margin call, and out of it. */
+  previewGroupTerms: call(
+    'edit-records',
+    groupSchema
+      .pick({ leverage: true, marginCallPct: true })
+      .extend({ groupId: id, hedging: z.enum(HEDGING_RULES) }),
+  ).returns<{ entering: number; leaving: number; unvalued: number; waits: boolean }>(),
   getExposure: call(
     'read',
     scopeSchema.extend({ symbol: optional(symbolName), cursor }),

@@ -28,6 +28,7 @@ const SIZES: Partial<Record<CallName, CallableOptions>> = {
   verifyBooks: SCANNING,
   getMarginWatch: SCANNING,
   getSymbolHolders: SCANNING,
+  previewGroupTerms: SCANNING,
   runReport: { memory: '1GiB', concurrency: 16 },
 };
 

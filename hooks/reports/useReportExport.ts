@@ -6,10 +6,12 @@ import { isRefused, readFailureMessage } from '@/lib/labels/failures';
 import { numberLabel } from '@/lib/labels/format';
 import { csvOf } from '@/lib/reports/csv';
 import { fileNameOf, rowsLabel } from '@/lib/reports/labels';
+import { withStaffNames } from '@/lib/reports/names';
 import { statementPage } from '@/lib/reports/statementPage';
 import { useAnnounce } from '../device/useAnnounce';
 import { useIsOnline } from '../device/useConnection';
 import { useServices } from '../session/useServices';
+import { useStaffName } from '../session/useStaff';
 
 /** Without it, Excel reads a file in the computer's own code page. */
 const BYTE_ORDER_MARK = '\ufeff';
@@ -27,6 +29,7 @@ export function useReportExport(query: ReportQuery, reload: () => unknown) {
   const { call, device, phone } = useServices();
   const announce = useAnnounce();
   const isOnline = useIsOnline();
+  const staffName = useStaffName();
   const [stage, setStage] = useState<ExportStage | null>(null);
   const running = useRef<AbortController>(null);
   useEffect(() => () => running.current?.abort(), []);
@@ -52,7 +55,7 @@ export function useReportExport(query: ReportQuery, reload: () => unknown) {
   }
 
   async function deliverCsv(report: Report) {
-    const csv = csvOf(report);
+    const csv = csvOf(withStaffNames(report, staffName));
     const rows = rowsLabel(report.rowCount);
     const fits = csv.length <= REPORT_LIMITS.clipboardCharacters;
     if (fits && (await device.copyText(csv).catch(() => false))) {

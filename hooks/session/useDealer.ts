@@ -13,6 +13,12 @@ export function useDealer(): Dealer {
 
 export const useMay = (permission: Permission): boolean => may(useDealer(), permission);
 
+/** For a shared part that is sometimes given a permission, and may be drawn before sign-in. */
+export function useLacks(permission: Permission | undefined): boolean {
+  const dealer = use(DealerContext);
+  return permission !== undefined && !(dealer && may(dealer, permission));
+}
+
 export const usePreferences = () => useSessionStore((session) => session.preferences);
 
 /** How often the dealer wants figures read again. */

@@ -27,6 +27,7 @@ export const common = {
   noMatches: 'No matches',
   noMatchesHint: 'Check the spelling, or type less.',
   loadFailed: 'Could not load this',
+  notForViewers: 'A viewer cannot make changes',
   adminOnly: 'For administrators only',
   gone: 'Not available',
   goneHint: 'It was deleted, or it belongs to an office that is not yours.',

@@ -41,6 +41,7 @@ export const directory = {
     marginCallPct: 'Margin-call level %',
     marginCallHint: 'At or below this margin level, an account is in margin call.',
     stopOutPct: 'Stop-out level %',
+    stopOut: 'Stop-out level',
     stopOutHint: 'Optional. The level at which the trading server starts to close positions.',
     termsTitle: 'Change the terms of {{name}}?',
     entering: 'Enter margin call',

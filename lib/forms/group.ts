@@ -1,4 +1,5 @@
-import type { Group } from '@/domain/records/directory';
+import { z } from 'zod';
+import { HEDGING_RULES, type Group } from '@/domain/records/directory';
 import { groupSchema } from '@/domain/schemas/directory';
 import { asTyped } from './asTyped';
 import { blankAsNull, stampOf, type Start } from './recordForm';
@@ -8,6 +9,7 @@ export const groupForm = {
   schema: groupSchema.extend({
     leverage: typedLeverage,
     marginCallPct: typedMarginLevel,
+    hedging: z.enum(HEDGING_RULES),
     stopOutPct: blankAsNull.pipe(typedMarginLevel.nullable()),
   }),
 

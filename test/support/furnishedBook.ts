@@ -49,7 +49,6 @@ export async function furnish(brokerage) {
   const rejected = await dealer.post(account, 'withdrawal', '4999999.99', {
     comment: 'Wire to the family office, as instructed by phone',
   });
-  const request = await dealer.post(account, 'deposit', '9999999.99');
   await feed.close(await feed.open(account), '1234567890.12');
   await feed.open(account, { volume: '9000000' });
   await feed.events(
@@ -58,6 +57,7 @@ export async function furnish(brokerage) {
     { kind: 'money', account: 999999, type: 'deposit', amount: '5' },
   );
   await admin.post(account, 'credit_in', '250');
+  const request = await dealer.post(account, 'deposit', '9999999.99');
 
   const [position] = await brokerage.list('positions', { status: 'open' });
   const [held] = await brokerage.list('heldEvents');

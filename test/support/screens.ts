@@ -25,6 +25,7 @@ export const SCREENS = {
   '/clients/new': /^Save$/,
   '/dealers': /featherstonehaugh/,
   '/dealers/:id': /featherstonehaugh/,
+  '/dealers/:id/postings': /4,999,999\.99/,
   '/dealers/:id/edit': /Tokyo/,
   '/dealers/new': /Tokyo/,
   '/settings': /admin@offdesk/,

@@ -1,7 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
+import { Permitted } from '@/components/common/Permitted';
 import { AccountFormView } from '@/components/directory/forms/AccountFormView';
 
 export default function NewAccountRoute() {
   const { clientId, groupId } = useLocalSearchParams<{ clientId?: string; groupId?: string }>();
-  return <AccountFormView start={{ clientId, groupId }} />;
+  return (
+    <Permitted to="edit-records">
+      <AccountFormView start={{ clientId, groupId }} />
+    </Permitted>
+  );
 }

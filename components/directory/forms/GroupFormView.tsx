@@ -1,9 +1,10 @@
+import { useState } from 'react';
 import { lockedGroupFields } from '@/domain/locks';
 import { HEDGING_RULES } from '@/domain/records/directory';
 import { useRecordForm } from '@/hooks/forms/useRecordForm';
 import { useLikelyOffice } from '@/hooks/live/places';
 import { useCommand } from '@/hooks/mutations/useCommand';
-import { useAnnounce } from '@/hooks/device/useAnnounce';
+import { useSavedToast } from '@/hooks/approvals/useSavedToast';
 import { t } from '@/i18n';
 import { CURRENCY_CHOICES } from '@/lib/forms/choices';
 import { groupForm } from '@/lib/forms/group';
@@ -12,6 +13,7 @@ import { FormSegments } from '../../forms/FormSegments';
 import { FormText } from '../../forms/FormText';
 import { RecordFormScreen } from '../../forms/RecordFormScreen';
 import { RecordLoader, type Opened } from '../../forms/RecordLoader';
+import { changedTerms, TermsSheet, type TermsChange } from './TermsSheet';
 
 const HEDGING_OPTIONS = HEDGING_RULES.map((value) => ({
   value,
@@ -19,7 +21,7 @@ const HEDGING_OPTIONS = HEDGING_RULES.map((value) => ({
 }));
 
 function GroupForm({ title, record, officeId }: Opened<'groups'> & { officeId?: string }) {
-  const announce = useAnnounce();
+  const tellSaved = useSavedToast();
   const office = useLikelyOffice(officeId);
   const send = useCommand('saveGroup');
   const form = useRecordForm({
@@ -28,13 +30,25 @@ function GroupForm({ title, record, officeId }: Opened<'groups'> & { officeId?: 
     record,
     start: { officeId: office?.id, currency: office?.baseCurrency },
     send,
-    onSaved: (_, { name }) => announce('success', t('directory.groups.saved'), name),
+    onSaved: (saved, { name }) => tellSaved(saved, t('directory.groups.saved'), name),
   });
   const { control } = form;
   const locked = record && lockedGroupFields(record);
+  const [change, setChange] = useState<TermsChange | null>(null);
+
+  const review: typeof form.save = async (input) => {
+    const { leverage, marginCallPct, hedging } = input;
+    // After someone else's change there is nothing to preview: the save is refused.
+    const asked = record?.updatedAt === input.updatedAt && {
+      group: record,
+      terms: { leverage, marginCallPct, hedging },
+    };
+    if (asked && asked.group.hasHadAccounts && changedTerms(asked).length > 0) setChange(asked);
+    else await form.save(input);
+  };
 
   return (
-    <RecordFormScreen title={title} form={form}>
+    <RecordFormScreen title={title} form={form} submit={{ onPress: () => form.submit(review) }}>
       <FormText
         control={control}
         name="name"
@@ -68,6 +82,13 @@ function GroupForm({ title, record, officeId }: Opened<'groups'> & { officeId?: 
         hint={t('directory.groups.marginCallHint')}
         inputMode="decimal"
       />
+      <FormText
+        control={control}
+        name="stopOutPct"
+        label={t('directory.groups.stopOutPct')}
+        hint={t('directory.groups.stopOutHint')}
+        inputMode="decimal"
+      />
       <FormSegments
         control={control}
         name="hedging"
@@ -75,6 +96,13 @@ function GroupForm({ title, record, officeId }: Opened<'groups'> & { officeId?: 
         hint={t('directory.groups.hedgingHint')}
         options={HEDGING_OPTIONS}
       />
+      {change && (
+        <TermsSheet
+          {...change}
+          onConfirm={() => form.submit(form.save).then(() => setChange(null))}
+          onClose={() => setChange(null)}
+        />
+      )}
     </RecordFormScreen>
   );
 }

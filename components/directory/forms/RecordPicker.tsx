@@ -4,7 +4,7 @@ import useLatestCallback from 'use-latest-callback';
 import type { Collections } from '@/domain/records/collections';
 import { useDirectoryList } from '@/hooks/directory/useDirectoryList';
 import { useLiveRecord } from '@/hooks/live/useLive';
-import { useMay } from '@/hooks/session/useDealer';
+import { useDealer } from '@/hooks/session/useDealer';
 import { useServices } from '@/hooks/session/useServices';
 import { useDebounced } from '@/hooks/time/useDebounced';
 import type { Selection } from '@/lib/lists/selection';
@@ -38,10 +38,10 @@ function Records<Name extends Pickable>({
   close,
   onCreate,
 }: Props<Name> & { typed: string; close: () => void; onCreate: () => void }) {
-  const managesOffices = useMay('manage-offices');
+  const dealer = useDealer();
   const search = useDebounced(typed.trim());
   const reading = useDirectoryList(from, { officeId } as Selection<Name>['where'], search);
-  const prompt = promptToCreate(from, managesOffices, () => {
+  const prompt = promptToCreate(from, dealer, () => {
     close();
     onCreate();
   });

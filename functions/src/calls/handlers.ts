@@ -17,6 +17,7 @@ import { runReport } from '../reports/runReport';
 import { getExposure } from '../risk/getExposure';
 import { getMarginWatch } from '../risk/getMarginWatch';
 import { getSymbolHolders } from '../risk/getSymbolHolders';
+import { previewGroupTerms } from '../risk/previewGroupTerms';
 import { getBreakdown } from '../status/getBreakdown';
 import { getServerTime } from '../status/getServerTime';
 import { getStatus } from '../status/getStatus';
@@ -53,6 +54,7 @@ export const HANDLERS: { [Name in CallName]: Handler<Name> } = {
   dismissHeldEvent,
   runReport,
   getMarginWatch,
+  previewGroupTerms,
   getExposure,
   getSymbolHolders,
   verifyBooks,
