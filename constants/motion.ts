@@ -5,6 +5,7 @@ export const MOTION = {
   revealMs: 260,
   shimmerMs: 900,
   sheetMs: 220,
+  sheetReadMs: 600,
   flashMs: 700,
   toastMs: 3000,
   recoveredMs: 2500,

@@ -23,22 +23,25 @@ const AMBIGUOUS = /^[1-9](?:\d{0,2}[.,]\d{3}|\d*[.,]\d\d0)$/;
 export const toLatinDigits = (text: string): string =>
   text.replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) % 16));
 
-/** Reads a number as people type it, into a plain decimal. */
-export function readTypedNumber(typed: string): TypedNumber {
-  const text = toLatinDigits(typed.normalize('NFKC'))
+/** With Latin digits and signs, and plain spaces. The likes of ² must not become digits. */
+export const plainTextOf = (typed: string): string =>
+  toLatinDigits(typed.replace(/\p{No}/gu, '?').normalize('NFKC'))
     .replace(/[\u200e\u200f\u061c\u202a-\u202e\u2066-\u2069]/g, '')
     .replace(/[\u2212\u2013]/g, '-')
     .replace(/\u066b/g, '.')
     .trim()
     .replace(/['\u2019\u066c]/g, ' ');
+
+/** Reads a number as people type it, into a plain decimal. */
+export function readTypedNumber(typed: string): TypedNumber {
+  const text = plainTextOf(typed);
   if (text === '') return { problem: 'required' };
   if (text.length > MAX_CHARACTERS) return { problem: 'too-long' };
 
   const digits = text.replace(/^[+-] ?/, '');
   if (AMBIGUOUS.test(digits)) return { problem: 'ambiguous-number' };
   const match = NOTATIONS.map((notation) => notation.exec(digits)).find(Boolean);
-  // Normalising has turned the likes of ² into digits.
-  if (!match || !/\d/.test(digits) || /\p{No}/u.test(typed)) return { problem: 'not-a-number' };
+  if (!match || !/\d/.test(digits)) return { problem: 'not-a-number' };
 
   const [, whole = '', fraction = ''] = match;
   const magnitude = decimal(`0${whole.replace(/\D/g, '')}.${fraction}0`);

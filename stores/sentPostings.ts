@@ -1,15 +1,15 @@
 import { z } from 'zod';
 import { create } from 'zustand';
 import type { Resolution } from '@/domain/calls/postings';
-import { POSTING_TYPES } from '@/domain/records/history';
 import type { RefusalDetails } from '@/domain/refusal';
+import { ENTERED_TYPES } from '@/lib/forms/posting';
 
 /** Written to the phone before a posting is sent, and kept until its dealer has been told the outcome. */
 export const sentPostingSchema = z.object({
   idempotencyKey: z.string(),
   accountId: z.string(),
   accountNumber: z.number(),
-  type: z.enum(POSTING_TYPES),
+  type: z.enum(ENTERED_TYPES),
   amount: z.string(),
   currency: z.string(),
 });

@@ -1,10 +1,13 @@
 import { router } from 'expo-router';
 import { PAGE_SIZE } from '@/domain/limits';
 import type { Account } from '@/domain/records/directory';
+import { UNSENT_STATES } from '@/domain/records/outbox';
 import { useLiveList } from '@/hooks/live/useLive';
+import { useWaitingRequests } from '@/hooks/live/waitingRequests';
 import { useTimeLabels } from '@/hooks/time/useTimeLabels';
 import { t } from '@/i18n';
 import { dotted } from '@/lib/labels/format';
+import { counterpartLabel } from '@/lib/labels/transfer';
 import { ApprovalRow } from '../approvals/ApprovalRow';
 import { Unloaded } from '../common/Loaded';
 import { DeliveryRow, MoneyRow } from '../transaction/MoneyRow';
@@ -19,18 +22,13 @@ interface Props {
 
 /** Requests for approval, and postings that its trading server has not accepted. */
 export function WaitingOnAccount({ account: { id: accountId, officeId, source } }: Props) {
-  const approvals =
-    useLiveList({
-      from: 'approvals',
-      where: { officeId, accountId, state: 'pending' },
-      limit: PAGE_SIZE,
-    }).data ?? [];
+  const approvals = useWaitingRequests(officeId, accountId);
   const deliveries =
     useLiveList(
       {
         from: 'deliveries',
         where: { officeId, accountId },
-        anyOf: { state: ['waiting', 'blocked', 'rejected'] },
+        anyOf: { state: UNSENT_STATES },
         limit: PAGE_SIZE,
       },
       { enabled: source !== null },
@@ -72,7 +70,15 @@ export function RecentTransactions({ account: { id: accountId, officeId } }: Pro
         <MoneyRow
           key={transaction.id}
           money={transaction}
-          lines={[dotted(timeLabel(transaction.createdAt), transaction.comment)]}
+          lines={[
+            dotted(
+              timeLabel(transaction.createdAt),
+              counterpartLabel(transaction),
+              transaction.reference,
+              transaction.comment,
+            ),
+          ]}
+          isReversed={reading.data?.some(({ reversesId }) => reversesId === transaction.id)}
         />
       ))}
     </Section>

@@ -16,6 +16,7 @@ import { Notice } from '../ui/Notice';
 import { Section } from '../ui/Section';
 import { RecentTransactions, WaitingOnAccount } from './AccountActivity';
 import { AccountHero } from './AccountHero';
+import { DeletedAccountView } from './DeletedAccountView';
 import { NewestPositions } from './Positions';
 
 function Warnings({ account }: { account: Account }) {
@@ -63,6 +64,8 @@ function Details({ account }: { account: Account }) {
 
 export function AccountView({ id }: { id: string }) {
   const reading = useValuedAccount(id);
+  const deleted = useLiveRecord('deletedAccounts', reading.data === null ? id : null).data;
+  if (deleted) return <DeletedAccountView account={deleted} />;
   return (
     <DetailScreen
       title={reading.data ? accountLabel(reading.data.account) : t('terms.account')}

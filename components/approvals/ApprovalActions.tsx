@@ -30,6 +30,7 @@ export function ApprovalActions({ approval }: { approval: Approval }) {
           <OrderSheet
             valued={valued}
             terms={request.order}
+            approvalId={approval.id}
             onConfirm={(risks) => carryOut(action, comment, risks)}
             onClose={close}
           />

@@ -4,6 +4,7 @@ import type { Entry } from '@/domain/records/journal';
 import { useTimeLabels } from '@/hooks/time/useTimeLabels';
 import { t } from '@/i18n';
 import { dotted, numberLabel } from '@/lib/labels/format';
+import { counterpartLabel } from '@/lib/labels/transfer';
 import { ENTRY_LOOKS } from '../common/entryLooks';
 import { EntryRow } from '../ui/EntryRow';
 
@@ -26,7 +27,7 @@ const faceOf = ({ type, amountMinor, currency }: Entry) => ({
   note: currency,
 });
 
-export function LogRow({ entry }: { entry: Entry }) {
+export function LogRow({ entry, isReversed }: { entry: Entry; isReversed: boolean }) {
   const { timeLabel } = useTimeLabels();
   const { trade, currency, refId } = entry;
   const face = faceOf(entry);
@@ -36,11 +37,15 @@ export function LogRow({ entry }: { entry: Entry }) {
       {...face}
       lines={[
         dotted(entry.accountNumber, timeLabel(entry.occurredAt)),
-        trade ? dealLabel(trade) : '',
+        trade ? dealLabel(trade) : (counterpartLabel(entry) ?? ''),
         entry.dealerEmail ?? t('terms.tradingSystem'),
       ]}
-      figure={{ ...face.figure, tone: isDemo ? 'muted' : undefined }}
-      note={dotted(isDemo && t('terms.accountType.demo'), currency)}
+      figure={{ ...face.figure, tone: isDemo || isReversed ? 'muted' : undefined }}
+      note={dotted(
+        isReversed && t('posting.reversed'),
+        isDemo && t('terms.accountType.demo'),
+        currency,
+      )}
       onPress={() => router.push(trade ? `/trades/${refId}` : `/transactions/${refId}`)}
     />
   );

@@ -33,7 +33,7 @@ export function LogView() {
   const list = useRef<FlashListRef<Entry>>(null);
   const [isPaused, setPaused] = useState(false);
   const [isScrolled, setScrolled] = useState(false);
-  const { reading, arrivals } = useLog({ isPaused, isScrolled });
+  const { reading, arrivals, reversedIds } = useLog({ isPaused, isScrolled });
   const empty = useEmptyState();
   const arrivalsLabel = t('log.arrivals', { number: countLabel(arrivals) });
 
@@ -75,7 +75,7 @@ export function LogView() {
           ref={list}
           reading={reading}
           keyOf={({ id }) => id}
-          renderRow={(entry) => <LogRow entry={entry} />}
+          renderRow={(entry) => <LogRow entry={entry} isReversed={reversedIds.has(entry.refId)} />}
           empty={empty}
           onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > NEAR_TOP)}
         />

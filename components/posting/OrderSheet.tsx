@@ -1,103 +1,121 @@
-import { useRef, useState } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { decideOrder } from '@/domain/ledger/decide';
-import { addFunds, netMinor } from '@/domain/ledger/funds';
+import { addFunds } from '@/domain/ledger/funds';
 import type { OrderTerms } from '@/domain/ledger/orders';
 import { unique } from '@/domain/lists';
-import { minorText } from '@/domain/money';
-import { attempt, Refusal, type Risk } from '@/domain/refusal';
-import type { ValuedAccount } from '@/hooks/live/account';
+import { attempt, covers, Refusal, type RefusalDetails, type Risk } from '@/domain/refusal';
+import { useValuedAccount, type ValuedAccount } from '@/hooks/live/account';
+import { useEarlierLabel } from '@/hooks/postings/useEarlierLabel';
+import { useOrderPreview } from '@/hooks/postings/useOrderPreview';
 import { t } from '@/i18n';
-import { accountLabel } from '@/lib/labels/directory';
-import { dotted } from '@/lib/labels/format';
+import { refusalMessage } from '@/lib/labels/failures';
 import { ConfirmSheet } from '../common/ConfirmSheet';
 import { CheckRow } from '../ui/CheckRow';
-import { Figure } from '../ui/Figure';
 import { Notice } from '../ui/Notice';
-import { Column } from '../ui/Stack';
-import { Text } from '../ui/Text';
-import { BeforeAfter } from './BeforeAfter';
+import { OrderSummary, ReceivingSummary } from './OrderSummary';
+import { WaitingRequests } from './WaitingRequests';
 
 interface Props {
   valued: ValuedAccount;
   terms: OrderTerms;
-  onConfirm: (acknowledgeRisk: boolean) => Promise<void>;
+  /** The other account of a transfer. */
+  toAccountId?: string;
+  /** Given where confirming approves this request. */
+  approvalId?: string;
+  /** It gets the risks that the dealer has seen and accepted. */
+  onConfirm: (acknowledgeRisk: Risk[]) => Promise<void>;
   onClose: () => void;
+  children?: ReactNode;
 }
 
-/** The last look before money moves: for a posting, a reversal and an approval alike. */
-export function OrderSheet({ valued, terms, onConfirm, onClose }: Props) {
+const unlessRefused = <Answer,>(answer: Answer | Refusal) =>
+  answer instanceof Refusal ? undefined : answer;
+
+/** The last look before money moves: for a posting, a transfer, a reversal and an approval alike. */
+export function OrderSheet(props: Props) {
+  const { terms, toAccountId = terms.counterpart?.accountId, approvalId, onConfirm } = props;
+  const live = { from: props.valued, to: useValuedAccount(toAccountId ?? null).data };
   // Once sent, the booking itself arrives by the listener, and must not be previewed a second time.
-  const [sentFrom, setSentFrom] = useState<ValuedAccount | null>(null);
-  const { account, accountState } = sentFrom ?? valued;
-  const [serverRisks, setServerRisks] = useState<Risk[]>([]);
+  const [sent, setSent] = useState<typeof live | null>(null);
+  const { from, to } = sent ?? live;
+  const [question, setQuestion] = useState<RefusalDetails | null>(null);
   const [accepted, setAccepted] = useState<Risk[]>([]);
   const isDone = useRef(false);
+  const withEarlier = useEarlierLabel();
 
+  const { account, accountState } = from;
   const decision = attempt(() => decideOrder(accountState, terms));
-  const risks = unique([...(decision instanceof Refusal ? [] : decision.risks), ...serverRisks]);
-  const isAcknowledged = risks.every((risk) => accepted.includes(risk));
-  const { change } = terms;
+  const answer = useOrderPreview(
+    {
+      account,
+      terms,
+      to: to?.account ?? { id: toAccountId ?? '' },
+      forApproval: Boolean(approvalId),
+    },
+    !sent,
+  );
+  const preview = unlessRefused(answer);
+  const refusal = [answer, decision].find((one) => one instanceof Refusal)?.details;
+  const risks = unique(
+    [unlessRefused(decision), preview, question].flatMap((one) => one?.risks ?? []),
+  );
+  const isAcknowledged = covers(accepted, risks);
+  const isReady = isAcknowledged && (!toAccountId || Boolean(preview));
 
   async function confirm() {
     if (isDone.current) return;
     isDone.current = true;
-    setSentFrom(valued);
-    await onConfirm(risks.length > 0).catch((error: unknown) => {
+    setSent({ from, to });
+    await onConfirm(risks).catch((error: unknown) => {
       isDone.current = false;
-      setSentFrom(null);
-      if (error instanceof Refusal) setServerRisks(error.details.risks ?? []);
-      throw error;
+      // With no answer it may have been booked, so the figures stay as they were.
+      if (!(error instanceof Refusal)) throw error;
+      setSent(null);
+      if (error.details.reason !== 'risk-not-acknowledged') throw error;
+      setQuestion(error.details);
     });
   }
 
+  const riskText = (risk: Risk) =>
+    withEarlier(
+      t(`problems.risk.${risk}`),
+      risk === 'possible-duplicate' ? (preview?.earlier ?? question?.earlier) : null,
+    );
+  const { change } = terms;
   return (
     <ConfirmSheet
       title={t('posting.confirmTitle', { type: t(`terms.entry.${terms.type}`) })}
-      confirm={{ label: t('posting.confirm'), disabled: !isAcknowledged, onPress: confirm }}
-      onClose={onClose}
+      confirm={{ label: t('posting.confirm'), disabled: !isReady, onPress: confirm }}
+      refusal={refusal && withEarlier(refusalMessage(refusal), refusal.earlier)}
+      onClose={props.onClose}
     >
-      <Column gap="xs">
-        <Figure
-          variant="amount"
-          align="center"
-          fit
-          signed
-          value={minorText(netMinor(change), account.currency)}
-          unit={account.currency}
+      <OrderSummary valued={from} terms={terms} isRefused={Boolean(refusal)} />
+      {to && (
+        <ReceivingSummary
+          valued={to}
+          paidCurrency={account.currency}
+          received={preview?.received}
         />
-        <Text variant="input" align="center">
-          {account.clientName}
-        </Text>
-        <Text variant="caption" tone="muted" align="center">
-          {dotted(
-            accountLabel(account),
-            t(`terms.accountType.${account.type}`),
-            terms.bookOnly && t('posting.bookOnly'),
-          )}
-        </Text>
-        {terms.comment !== '' && (
-          <Text variant="small" tone="muted" align="center" numberOfLines={3}>
-            {terms.comment}
-          </Text>
-        )}
-      </Column>
-      <BeforeAfter
-        before={accountState}
-        change={change}
-        names={[change.creditMinor === 0 ? 'balance' : 'credit', 'equity', 'marginLevelPct']}
-      />
-      {change.balanceMinor < 0 && addFunds(accountState, change).balanceMinor < 0 && (
-        <Notice text={t('posting.belowZero')} />
       )}
-      {risks.map((risk) => (
-        <Notice key={risk} tone="down" text={t(`problems.risk.${risk}`)} />
-      ))}
-      {risks.length > 0 && (
-        <CheckRow
-          label={t('posting.acknowledge')}
-          checked={isAcknowledged}
-          onPress={() => setAccepted(isAcknowledged ? [] : risks)}
-        />
+      {props.children}
+      <WaitingRequests account={account} exceptId={approvalId} />
+      {!refusal && (
+        <>
+          {preview?.waits && <Notice icon="user-check" text={t('posting.willWait')} />}
+          {change.balanceMinor < 0 && addFunds(accountState, change).balanceMinor < 0 && (
+            <Notice text={t('posting.belowZero')} />
+          )}
+          {risks.map((risk) => (
+            <Notice key={risk} tone="down" text={riskText(risk)} />
+          ))}
+          {risks.length > 0 && (
+            <CheckRow
+              label={t('posting.acknowledge')}
+              checked={isAcknowledged}
+              onPress={() => setAccepted(isAcknowledged ? [] : risks)}
+            />
+          )}
+        </>
       )}
     </ConfirmSheet>
   );

@@ -1,37 +1,64 @@
-import { useController, useWatch, type Control } from 'react-hook-form';
-import type { z } from 'zod';
-import type { AccountState } from '@/domain/ledger/decide';
+import { useEffect } from 'react';
+import { useController, useWatch } from 'react-hook-form';
 import { changeOf } from '@/domain/ledger/funds';
-import { postingTerms } from '@/domain/ledger/orders';
-import { POSTING_TYPES } from '@/domain/records/history';
+import { enteredTerms } from '@/domain/ledger/transfer';
 import { attempt, Refusal } from '@/domain/refusal';
+import { canBeBookOnly } from '@/domain/schemas/posting';
+import { plainTextOf } from '@/domain/typedNumber';
 import { figuresOf } from '@/domain/valuation/account';
+import type { ValuedAccount } from '@/hooks/live/account';
 import { useMay } from '@/hooks/session/useDealer';
 import { t } from '@/i18n';
+import { ENTERED_TYPES, postingFormSchema, type PostingFormValues } from '@/lib/forms/posting';
 import { moneyLabel } from '@/lib/labels/format';
-import { postingFormSchema, type PostingFormValues } from '@/lib/forms/posting';
 import { FormSegments } from '../forms/FormSegments';
 import { FormText } from '../forms/FormText';
 import { CheckRow } from '../ui/CheckRow';
 import { Chip } from '../ui/Chip';
 import { Field } from '../ui/Field';
 import { Row } from '../ui/Stack';
-import { Text } from '../ui/Text';
+import { AmountField, type PostingControl } from './AmountField';
 import { BeforeAfter } from './BeforeAfter';
+import { ReceivingField } from './ReceivingField';
 
 interface Props {
-  control: Control<PostingFormValues, unknown, z.output<typeof postingFormSchema>>;
-  accountState: AccountState;
+  control: PostingControl;
+  valued: ValuedAccount;
 }
 
-function previewOf(values: Partial<PostingFormValues>, currency: string) {
-  // The preview does not wait for the comment.
-  const entry = postingFormSchema.safeParse({ ...values, comment: values.type }).data;
-  const terms = entry && attempt(() => postingTerms(entry, currency));
+function previewOf(values: Partial<PostingFormValues>, { id, currency }: ValuedAccount['account']) {
+  // It waits for nothing but the amount.
+  const complete = { ...values, comment: values.type, reference: '', toAccountId: id };
+  const entry = postingFormSchema(currency).safeParse(complete).data;
+  const terms = entry && attempt(() => enteredTerms(entry, currency));
   return !terms || terms instanceof Refusal ? null : terms.change;
 }
 
-export function PostingFields({ control, accountState }: Props) {
+/** A sign that is typed into the amount moves here, so that the two never disagree. */
+function Direction({ control }: Pick<Props, 'control'>) {
+  const { value: amount, onChange: setAmount } = useController({ control, name: 'amount' }).field;
+  const { onChange: setSubtracts } = useController({ control, name: 'subtracts' }).field;
+  useEffect(() => {
+    const [, sign, size] = /^([+-]) ?(.*)$/.exec(plainTextOf(amount)) ?? [];
+    if (!sign) return;
+    setSubtracts(sign === '-');
+    setAmount(size);
+  }, [amount, setAmount, setSubtracts]);
+
+  return (
+    <FormSegments
+      control={control}
+      name="subtracts"
+      label={t('posting.direction')}
+      options={[
+        { value: false, label: t('posting.add') },
+        { value: true, label: t('posting.subtract') },
+      ]}
+    />
+  );
+}
+
+export function PostingFields({ control, valued: { account, accountState } }: Props) {
   const mayReconcile = useMay('reconcile');
   const values = useWatch({ control });
   const { value: type, onChange: setType } = useController({
@@ -43,14 +70,16 @@ export function PostingFields({ control, accountState }: Props) {
     control,
     name: 'bookOnly',
   }).field;
-  const { currency } = accountState;
+  const { currency } = account;
   const isAdjustment = type === 'adjustment';
+  const isTransfer = type === 'transfer';
+  const freeFunds = moneyLabel(figuresOf(accountState).freeFunds, currency);
 
   return (
     <>
       <Field label={t('terms.type')}>
         <Row wrap role="radiogroup" aria-label={t('terms.type')}>
-          {POSTING_TYPES.map((name) => (
+          {ENTERED_TYPES.map((name) => (
             <Chip
               key={name}
               role="radio"
@@ -61,43 +90,35 @@ export function PostingFields({ control, accountState }: Props) {
           ))}
         </Row>
       </Field>
-      {isAdjustment && (
-        <FormSegments
-          control={control}
-          name="subtracts"
-          label={t('posting.direction')}
-          options={[
-            { value: false, label: t('posting.add') },
-            { value: true, label: t('posting.subtract') },
-          ]}
-        />
-      )}
-      <FormText
+      {isAdjustment && <Direction control={control} />}
+      {isTransfer && <ReceivingField control={control} from={account} />}
+      <AmountField
         control={control}
-        name="amount"
-        label={t('terms.amount')}
-        inputMode="decimal"
+        currency={currency}
         hint={
-          type === 'withdrawal'
-            ? t('posting.freeFunds', {
-                amount: moneyLabel(figuresOf(accountState).freeFunds, currency),
-              })
+          isTransfer || type === 'withdrawal'
+            ? t('posting.freeFunds', { amount: freeFunds })
             : undefined
         }
-        trailing={
-          <Text variant="value" tone="muted">
-            {currency}
-          </Text>
-        }
       />
+      {!isTransfer && (
+        <FormText
+          control={control}
+          name="reference"
+          label={t('posting.detail.reference')}
+          placeholder={t('posting.referenceHint')}
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+      )}
       <FormText
         control={control}
         name="comment"
         label={t('terms.comment')}
         multiline
-        placeholder={t(isAdjustment ? 'posting.commentNeeded' : 'posting.optional')}
+        placeholder={t(isAdjustment ? 'posting.commentNeeded' : 'posting.commentHint')}
       />
-      {isAdjustment && mayReconcile && (
+      {mayReconcile && !isTransfer && canBeBookOnly(type) && (
         <CheckRow
           label={t('posting.bookOnly')}
           detail={t('posting.bookOnlyHint')}
@@ -107,8 +128,8 @@ export function PostingFields({ control, accountState }: Props) {
       )}
       <BeforeAfter
         before={accountState}
-        change={previewOf(values, currency)}
-        names={[changeOf(type, 1).creditMinor === 0 ? 'balance' : 'credit']}
+        change={previewOf(values, account)}
+        names={[isTransfer || changeOf(type, 1).creditMinor === 0 ? 'balance' : 'credit']}
       />
     </>
   );

@@ -2,7 +2,8 @@ import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { decideOrder } from '@/domain/ledger/decide';
-import { postingTerms, type PostingEntry } from '@/domain/ledger/orders';
+import { enteredTerms } from '@/domain/ledger/transfer';
+import { attempt, Refusal, type Risk } from '@/domain/refusal';
 import { useDeskForm } from '@/hooks/forms/useDeskForm';
 import { useValuedAccount, type ValuedAccount } from '@/hooks/live/account';
 import { useOutcomeToast } from '@/hooks/postings/useOutcomeToast';
@@ -13,7 +14,12 @@ import { t } from '@/i18n';
 import { accountLabel } from '@/lib/labels/directory';
 import { isRefused } from '@/lib/labels/failures';
 import { dotted } from '@/lib/labels/format';
-import { postingFormSchema, type PostingFormValues } from '@/lib/forms/posting';
+import {
+  initialPosting,
+  postingFormSchema,
+  type EnteredOrder,
+  type PostingStart,
+} from '@/lib/forms/posting';
 import { hasGoneThrough } from '@/stores/sentPostings';
 import { FormLoader } from '../forms/FormLoader';
 import { FormScreen } from '../forms/FormScreen';
@@ -23,29 +29,22 @@ import { OrderSheet } from './OrderSheet';
 import { PostingFields } from './PostingFields';
 import { UnknownNotices } from './UnknownNotices';
 
-type Start = Partial<Pick<PostingFormValues, 'type' | 'amount' | 'bookOnly'>>;
-
-function initialValues({
-  type = 'deposit',
-  amount = '',
-  bookOnly = false,
-}: Start): PostingFormValues {
-  const subtracts = type === 'adjustment' && amount.startsWith('-');
-  return { type, subtracts, amount: subtracts ? amount.slice(1) : amount, comment: '', bookOnly };
-}
-
 function PostingForm({
   valued,
   start,
   reading,
 }: {
   valued: ValuedAccount;
-  start: Start;
+  start: PostingStart;
   reading: Reading<unknown>;
 }) {
   const { account, accountState } = valued;
-  const form = useDeskForm({ schema: postingFormSchema, initial: initialValues(start) });
-  const [entry, setEntry] = useState<PostingEntry | null>(null);
+  const form = useDeskForm({
+    schema: postingFormSchema(account.currency),
+    initial: initialPosting(start),
+  });
+  const [entry, setEntry] = useState<EnteredOrder | null>(null);
+  const [refused, setRefused] = useState<{ typed: EnteredOrder; refusal: Refusal }>();
   const send = useSendPosting(account);
   const tellOutcome = useOutcomeToast();
   const sentPostings = useSentPostings();
@@ -59,26 +58,41 @@ function PostingForm({
     if (hasArrived) onArrived();
   }, [hasArrived, onArrived]);
 
-  function review(typed: PostingEntry) {
+  function refusalOf(typed: EnteredOrder): Refusal | null {
+    const decision = attempt(() =>
+      decideOrder(accountState, enteredTerms(typed, account.currency)),
+    );
+    return decision instanceof Refusal ? decision : null;
+  }
+  // A refusal by the account's state follows that state, and so goes with its cause.
+  const failure =
+    refused && form.failure === refused.refusal ? refusalOf(refused.typed) : form.failure;
+
+  function review(typed: EnteredOrder) {
     void reading.refresh?.();
-    decideOrder(accountState, postingTerms(typed, account.currency));
-    setEntry(typed);
+    const refusal = refusalOf(typed);
+    // The sheet asks the server, which can name the held events.
+    if (!refusal || isRefused(refusal, 'events-held')) return setEntry(typed);
+    setRefused({ typed, refusal });
+    throw refusal;
   }
 
-  async function post(confirmed: PostingEntry, acknowledgeRisk: boolean) {
+  async function post(confirmed: EnteredOrder, acknowledgeRisk: Risk[]) {
     const result = await send(confirmed, acknowledgeRisk).catch((error: Error) =>
-      isRefused(error, 'risk-not-acknowledged') ? Promise.reject(error) : form.fail(error),
+      isRefused(error, 'risk-not-acknowledged', 'duplicate-reference')
+        ? Promise.reject(error)
+        : form.fail(error),
     );
     setEntry(null);
     if (!result || result === 'unknown') return;
-    tellOutcome(result, postingTerms(confirmed, account.currency), account);
+    tellOutcome(result, enteredTerms(confirmed, account.currency), account);
     returnToAccount();
   }
 
   return (
     <FormScreen
       title={t('posting.title')}
-      form={form}
+      form={{ ...form, failure }}
       submit={{
         label: t('posting.review'),
         disabled: !sentPostings || Boolean(earlier),
@@ -93,13 +107,14 @@ function PostingForm({
           account.currency,
         )}
       />
-      <PostingFields control={form.control} accountState={accountState} />
+      <PostingFields control={form.control} valued={valued} />
       <TrustLine reading={reading} />
       <UnknownNotices accountId={account.id} />
       {entry && (
         <OrderSheet
           valued={valued}
-          terms={postingTerms(entry, account.currency)}
+          terms={enteredTerms(entry, account.currency)}
+          toAccountId={'toAccountId' in entry ? entry.toAccountId : undefined}
           onConfirm={(acknowledgeRisk) => post(entry, acknowledgeRisk)}
           onClose={() => setEntry(null)}
         />
@@ -108,7 +123,7 @@ function PostingForm({
   );
 }
 
-export function PostingView({ accountId, start }: { accountId: string; start: Start }) {
+export function PostingView({ accountId, start }: { accountId: string; start: PostingStart }) {
   const reading = useValuedAccount(accountId);
   return (
     <FormLoader title={t('posting.title')} reading={reading}>

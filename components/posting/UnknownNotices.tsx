@@ -1,10 +1,18 @@
+import type { TransactionType } from '@/domain/records/history';
 import { useSentPostings } from '@/hooks/postings/useUnknownOutcomes';
 import { t } from '@/i18n';
 import { moneyLabel } from '@/lib/labels/format';
 import type { SentPosting } from '@/stores/sentPostings';
 import { Notice } from '../ui/Notice';
 
-export const sentLabel = ({ type, amount, currency, accountNumber }: SentPosting): string =>
+export const sentLabel = ({
+  type,
+  amount,
+  currency,
+  accountNumber,
+}: Pick<SentPosting, 'amount' | 'currency' | 'accountNumber'> & {
+  type: TransactionType;
+}): string =>
   t('posting.unknown.what', {
     type: t(`terms.entry.${type}`),
     amount: moneyLabel(amount, currency),

@@ -1,31 +1,27 @@
+import { useEarlierLabel } from '@/hooks/postings/useEarlierLabel';
 import { useUnknownOutcomes } from '@/hooks/postings/useUnknownOutcomes';
-import { t } from '@/i18n';
 import { refusalMessage } from '@/lib/labels/failures';
-import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
-import { Sheet } from '../ui/Sheet';
-import { Text } from '../ui/Text';
+import { OutcomeSheet } from './OutcomeSheet';
 import { sentLabel } from './UnknownNotices';
 
-/** A toast could be missed, so the outcome of a posting that got no answer waits for a tap. */
 export function UnknownOutcomes() {
   const { settled, acknowledge } = useUnknownOutcomes();
+  const withEarlier = useEarlierLabel();
   if (!settled?.settlement) return null;
 
   const { settlement, idempotencyKey } = settled;
-  const close = () => acknowledge(idempotencyKey);
+  const refusal = settlement.outcome === 'refused' && settlement.refusal;
   return (
-    <Sheet
+    <OutcomeSheet
       key={idempotencyKey}
-      title={t(`posting.unknown.title.${settlement.outcome}`)}
-      closable={false}
-      onClose={close}
+      outcome={settlement.outcome}
+      what={sentLabel(settled)}
+      onClose={() => acknowledge(idempotencyKey)}
     >
-      <Text>{t(`posting.unknown.body.${settlement.outcome}`, { what: sentLabel(settled) })}</Text>
-      {settlement.outcome === 'refused' && (
-        <Notice tone="down" text={refusalMessage(settlement.refusal)} />
+      {refusal && (
+        <Notice tone="down" text={withEarlier(refusalMessage(refusal), refusal.earlier)} />
       )}
-      <Button label={t('common.ok')} onPress={close} />
-    </Sheet>
+    </OutcomeSheet>
   );
 }

@@ -1,14 +1,42 @@
 import { useState } from 'react';
+import { PAGE_SIZE } from '@/domain/limits';
 import type { Delivery } from '@/domain/records/outbox';
+import { useLiveList } from '@/hooks/live/useLive';
 import { useCommand } from '@/hooks/mutations/useCommand';
 import { useMay } from '@/hooks/session/useDealer';
 import { useAnnounce } from '@/hooks/device/useAnnounce';
+import { useTimeLabels } from '@/hooks/time/useTimeLabels';
 import { t } from '@/i18n';
+import { dotted } from '@/lib/labels/format';
 import { DELIVERY_TONES, deliveryLabel } from '@/lib/labels/outbox';
 import { ConfirmSheet } from '../common/ConfirmSheet';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { Section } from '../ui/Section';
+import { Text } from '../ui/Text';
+
+/** Who has sent it again, or marked it as entered. */
+function Reviews({ delivery: { id: subjectId, officeId } }: { delivery: Delivery }) {
+  const { instantLabel } = useTimeLabels();
+  const trail = useLiveList({
+    from: 'auditEntries',
+    where: { officeId, subjectId },
+    orderBy: [['createdAt', 'desc']],
+    limit: PAGE_SIZE,
+  });
+  return trail.data?.map(
+    ({ id, action, dealerEmail, createdAt, comment }) =>
+      (action === 'resend' || action === 'enter-by-hand') && (
+        <Text key={id} variant="small" tone="muted">
+          {dotted(
+            t(`posting.detail.reviewedBy.${action}`, { who: dealerEmail ?? '' }),
+            instantLabel(createdAt),
+            comment,
+          )}
+        </Text>
+      ),
+  );
+}
 
 /** Where a posting stands with the trading system, and what an administrator can do about it. */
 export function DeliveryPanel({ delivery }: { delivery: Delivery }) {
@@ -36,6 +64,7 @@ export function DeliveryPanel({ delivery }: { delivery: Delivery }) {
         tone={source === null ? 'muted' : DELIVERY_TONES[state]}
         text={deliveryLabel(delivery)}
       />
+      <Reviews delivery={delivery} />
       {canAct && source !== null && (
         <Button
           writes

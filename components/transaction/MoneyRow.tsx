@@ -21,17 +21,18 @@ export const changeFigure = (change: Funds, currency: string): FigureProps => ({
 interface Props {
   money: Pick<MoneyTransaction, 'id' | 'type' | 'change' | 'currency'>;
   lines: string[];
+  isReversed?: boolean;
 }
 
-export function MoneyRow({ money: { id, type, change, currency }, lines }: Props) {
+export function MoneyRow({ money: { id, type, change, currency }, lines, isReversed }: Props) {
   const { unit, ...figure } = changeFigure(change, currency);
   return (
     <EntryRow
       {...ENTRY_LOOKS[type]}
       title={t(`terms.entry.${type}`)}
       lines={lines}
-      figure={figure}
-      note={unit}
+      figure={{ ...figure, tone: isReversed ? 'muted' : undefined }}
+      note={dotted(isReversed && t('posting.reversed'), unit)}
       onPress={() => router.push(`/transactions/${id}`)}
     />
   );

@@ -44,13 +44,29 @@ function Scrim({ animatedIndex, onPress }: BottomSheetBackdropProps & { onPress:
   );
 }
 
+/** Takes every tap until a sheet can have been read, so the second of a double tap does nothing. */
+function TapGuard() {
+  const [isRead, setRead] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setRead(true), MOTION.sheetReadMs);
+    return () => clearTimeout(timer);
+  }, []);
+  return isRead ? null : <View collapsable={false} style={StyleSheet.absoluteFill} />;
+}
+
 /**
  * The library leaves an unmounted sheet on the screen if it had yet to slide in, or if a finger
  * stops it sliding out. Nothing could close it then, so its container takes it away.
  */
 function createContainer() {
   const useIsGone = create(() => false);
-  const Container = ({ children }: { children?: ReactNode }) => (useIsGone() ? null : children);
+  const Container = ({ children }: { children?: ReactNode }) =>
+    useIsGone() ? null : (
+      <>
+        {children}
+        <TapGuard />
+      </>
+    );
   return { Container, remove: () => useIsGone.setState(true) };
 }
 

@@ -4,7 +4,7 @@ import { Refusal } from '../refusal';
 import { isOldPrice } from '../time';
 import type { Market } from '../valuation/Market';
 import { quotient } from '../valuation/quotient';
-import type { OrderTerms } from './orders';
+import { postingTerms, type OrderTerms, type PostingEntry } from './orders';
 
 type Owned = Pick<Account, 'id' | 'clientId' | 'type'>;
 
@@ -22,8 +22,14 @@ export const transferSide = (amountMinor: number, comment: string): OrderTerms =
   reversesId: null,
 });
 
-export const payingTerms = (entry: { amount: string; comment: string }, currency: string) =>
-  transferSide(negateMinor(toMinor(entry.amount, currency)), entry.comment);
+/** What a posting, or a transfer, does to the account that it was entered on. */
+export const enteredTerms = (
+  entry: PostingEntry | { amount: string; comment: string },
+  currency: string,
+): OrderTerms =>
+  'type' in entry
+    ? postingTerms(entry, currency)
+    : transferSide(negateMinor(toMinor(entry.amount, currency)), entry.comment);
 
 const RATE_DIGITS = 8;
 

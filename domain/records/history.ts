@@ -13,8 +13,9 @@ export const POSTING_TYPES = [
 export type PostingType = (typeof POSTING_TYPES)[number];
 export type TransactionType = PostingType | 'transfer' | 'reversal';
 
-/** The total that a transaction counts in. */
-export type MoneyFlow = PostingType | 'transfers';
+/** The totals that transactions count in. */
+export const MONEY_FLOWS = [...POSTING_TYPES, 'transfers'] as const;
+export type MoneyFlow = (typeof MONEY_FLOWS)[number];
 
 /** Whose a row is, and which subledger holds it. */
 export interface AccountStamp extends SubledgerKey {

@@ -6,11 +6,12 @@ import { POSTING_TYPES, type Position } from '../records/history';
 import type { Entry } from '../records/journal';
 import { exactly } from '../valuation/valued';
 import { printTotals, type PrintedTotals, type RolledForward } from './figures';
+import { RECEIPT_COLUMNS, receiptCells, type ReceiptCells } from './receiptCells';
 import type { InZone, ZonedTime } from './terms';
 
 type Trade = Pick<Position, 'ticket' | 'symbol' | 'side' | 'volume' | 'openPrice' | 'closePrice'>;
 
-export interface StatementRow extends Partial<Trade> {
+export interface StatementRow extends Partial<Trade>, ReceiptCells {
   id: string;
   time: ZonedTime;
   type: Entry['type'];
@@ -40,6 +41,7 @@ export const STATEMENT_COLUMNS = [
   'comment',
   'id',
   'reversesId',
+  ...RECEIPT_COLUMNS,
 ] as const;
 
 const FIGURES = [
@@ -81,6 +83,7 @@ export function statementRows(entries: readonly Entry[], broughtForward: Funds, 
       type,
       comment,
       ...(reversesId && { reversesId }),
+      ...receiptCells(entry),
       ...tradeOf(entry),
       amount: minorText(netMinor(change), currency),
       currency,

@@ -3,18 +3,22 @@ import { sumFlows } from '../ledger/flows';
 import { netMinor } from '../ledger/funds';
 import { ascending, groupBy, recordOf } from '../lists';
 import { fromMinor, minorText } from '../money';
-import { POSTING_TYPES, type MoneyTransaction } from '../records/history';
+import { MONEY_FLOWS, type MoneyTransaction } from '../records/history';
 import type { MonthOfDays } from '../records/totals';
 import type { Subledger, Scope } from '../scope/scope';
 import type { Market } from '../valuation/Market';
 import { exactly } from '../valuation/valued';
 import { printTotals, sumConverted } from './figures';
+import { RECEIPT_COLUMNS, receiptCells, type ReceiptCells } from './receiptCells';
 import type { InZone, ZonedTime } from './terms';
 
-export interface TransactionRow extends Pick<
-  MoneyTransaction,
-  'id' | 'accountId' | 'accountNumber' | 'type' | 'countsAs' | 'currency' | 'comment'
-> {
+export interface TransactionRow
+  extends
+    Pick<
+      MoneyTransaction,
+      'id' | 'accountId' | 'accountNumber' | 'type' | 'countsAs' | 'currency' | 'comment'
+    >,
+    ReceiptCells {
   time: ZonedTime;
   /** Signed like its effect on the balance or the credit. */
   amount: string;
@@ -39,6 +43,7 @@ export const TRANSACTION_COLUMNS = [
   'id',
   'reversesId',
   'reversedById',
+  ...RECEIPT_COLUMNS,
 ] as const;
 
 export function transactionRow(
@@ -58,6 +63,7 @@ export function transactionRow(
     amount: minorText(netMinor(transaction.change), currency),
     currency,
     comment,
+    ...receiptCells(transaction),
     ...(dealer && { dealer }),
     ...(approver && { approver }),
     ...(reversesId && { reversesId }),
@@ -68,13 +74,13 @@ export function transactionRow(
 const moneyByType = z.object({
   currency: z.string(),
   count: z.int(),
-  ...recordOf(POSTING_TYPES, () => z.string()),
+  ...recordOf(MONEY_FLOWS, () => z.string()),
 });
 
 /** A schema, because these totals travel in the cursor. */
 export const transactionTotalsSchema = moneyByType.extend({
   byCurrency: z.array(moneyByType),
-  partial: z.array(z.enum(POSTING_TYPES)),
+  partial: z.array(z.enum(MONEY_FLOWS)),
   missing: z.array(z.string()),
   stale: z.array(z.string()),
 });
@@ -88,7 +94,7 @@ export function transactionTotals(
   const byCurrency = [...groupBy(subledgers, ({ group }) => group.currency)]
     .map(([own, alike]) => {
       const flows = sumFlows(alike.flatMap(monthsOf), range);
-      const money = recordOf(POSTING_TYPES, (type) => minorText(flows[type], own));
+      const money = recordOf(MONEY_FLOWS, (type) => minorText(flows[type], own));
       return { currency: own, count: Number(flows.moneyCount), ...money };
     })
     .filter(({ count }) => count > 0)
@@ -96,13 +102,13 @@ export function transactionTotals(
 
   const bySubledger = subledgers.map((subledger) => {
     const flows = sumFlows(monthsOf(subledger), range);
-    const figures = recordOf(POSTING_TYPES, (type) =>
+    const figures = recordOf(MONEY_FLOWS, (type) =>
       exactly(fromMinor(flows[type], subledger.group.currency)),
     );
     return { subledger, figures };
   });
   return {
-    ...printTotals(sumConverted(bySubledger, POSTING_TYPES, currency, market), currency),
+    ...printTotals(sumConverted(bySubledger, MONEY_FLOWS, currency, market), currency),
     count: byCurrency.reduce((sum, { count }) => sum + count, 0),
     byCurrency,
   };

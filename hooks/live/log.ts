@@ -83,6 +83,20 @@ function useOlder(selection: LogSelection, frozen: Frozen | null, isWanted: bool
   return { ...reading, hasMore: reading.data ? reading.hasMore : exists };
 }
 
+/** A reversal is newer than its original, and so is among the rows unless a chip leaves it out. */
+function useReversedIds(selection: LogSelection, rows: Entry[] = []) {
+  const isLeftOut = selection.anyOf?.type?.includes('reversal') === false;
+  const { data: newest = [] } = useLiveList(
+    {
+      ...selection,
+      anyOf: { ...selection.anyOf, type: ['reversal'] },
+      limit: Math.max(PAGE_SIZE, rows.length),
+    },
+    { enabled: isLeftOut && rows.some(({ kind }) => kind === 'money') },
+  );
+  return new Set([...rows, ...newest].map(({ reversesId }) => reversesId));
+}
+
 /**
  * The newest page, live. Paused or scrolled down it stands still, so that nothing moves under the
  * dealer's eye and older pages join it with no gap.
@@ -112,5 +126,6 @@ export function useLog({ isPaused, isScrolled }: { isPaused: boolean; isScrolled
         refresh: undefined,
       }
     : newest;
-  return { reading: { ...reading, basis: { accountType } }, arrivals };
+  const reversedIds = useReversedIds(selection, reading.data);
+  return { reading: { ...reading, basis: { accountType } }, arrivals, reversedIds };
 }

@@ -1,10 +1,10 @@
 import type { PostingResult } from '@/domain/calls/postings';
 import { decimal } from '@/domain/decimal';
-import type { PostingEntry } from '@/domain/ledger/orders';
 import { amountText } from '@/domain/money';
 import type { Account } from '@/domain/records/directory';
-import { Refusal } from '@/domain/refusal';
+import { Refusal, type Risk } from '@/domain/refusal';
 import { t } from '@/i18n';
+import type { EnteredOrder } from '@/lib/forms/posting';
 import { NotSent } from '@/lib/labels/failures';
 import { useConnectionStore } from '@/stores/connection';
 import { useLockStore } from '@/stores/lock';
@@ -14,15 +14,16 @@ import { useDealer } from '../session/useDealer';
 import { useServices } from '../session/useServices';
 import { recordSent, strikeSent } from './sentLog';
 
-/** Sends a posting once, under a new key. It throws a refusal; anything less certain is `unknown`. */
+/** Sends a posting or a transfer once, under a new key. It throws a refusal; anything less certain is `unknown`. */
 export function useSendPosting({ id: accountId, number: accountNumber, currency }: Account) {
   const services = useServices();
   const dealerId = useDealer().id;
   const post = useCommand('postMoneyTransaction');
+  const transfer = useCommand('transferMoney');
 
   return async (
-    entry: PostingEntry,
-    acknowledgeRisk: boolean,
+    entry: EnteredOrder,
+    acknowledgeRisk: Risk[],
   ): Promise<PostingResult | 'unknown'> => {
     const idempotencyKey = services.device.newId();
     const amount = amountText(decimal(entry.amount), currency);
@@ -30,7 +31,7 @@ export function useSendPosting({ id: accountId, number: accountNumber, currency 
       idempotencyKey,
       accountId,
       accountNumber,
-      type: entry.type,
+      type: 'type' in entry ? entry.type : ('transfer' as const),
       amount,
       currency,
       isInFlight: true,
@@ -39,8 +40,13 @@ export function useSendPosting({ id: accountId, number: accountNumber, currency 
       Promise.reject(new NotSent(t('posting.unknown.unrecorded'))),
     );
 
-    const answer = await post({ ...entry, accountId, idempotencyKey, acknowledgeRisk }).catch(
-      (error: unknown) => (error instanceof Refusal ? error : null),
+    const keyed = { idempotencyKey, acknowledgeRisk };
+    const request =
+      'type' in entry
+        ? post({ ...entry, ...keyed, accountId })
+        : transfer({ ...entry, ...keyed, fromAccountId: accountId });
+    const answer = await request.catch((error: unknown) =>
+      error instanceof Refusal ? error : null,
     );
     // If the session ended meanwhile, nobody is here to be told, so it is settled at the next sign-in.
     const isAwaited = useSentPostingsStore.getState().postings.includes(sent);

@@ -7,6 +7,8 @@ export const account = {
   open_one: '{{count}} open position',
   open_other: '{{count}} open positions',
   none: 'None',
+  deleted: 'Deleted',
+  deletedHint: 'This account was deleted. Its transactions and its statement stay.',
   mismatch: 'The trading system’s figures differ from ours: {{difference}}.',
   waiting: 'Waiting',
   recent: 'Recent transactions',

@@ -96,7 +96,6 @@ export const controls = {
     allClear: 'All clear',
     allClearHint: 'Nothing is on this list.',
     theirsLessOurs: 'Theirs less ours: {{difference}}',
-    settle: 'Settle in our books',
   },
   held: {
     retry: 'Retry {{source}} in order',

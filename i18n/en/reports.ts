@@ -52,6 +52,9 @@ export const reports = {
     dealer: terms.dealer,
     approver: 'Approved by',
     countsAs: 'Counts as',
+    receipt: 'Receipt',
+    reference: 'Bank reference',
+    otherAccount: 'Other account',
     id: 'Reference',
     reversesId: 'Reverses',
     reversedById: 'Reversed by',
@@ -144,6 +147,7 @@ export const reports = {
     fileFailed: 'The file could not be made or shared. Check the phone’s free space and try again.',
   },
   pdf: {
+    number: 'Receipt / ticket',
     activity: 'Activity',
     details: 'Details',
     unbooked: 'Some trading activity had not yet been booked when this statement was made.',

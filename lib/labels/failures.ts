@@ -16,12 +16,21 @@ export class IndexNotReady extends Error {}
 export const isRefused = (error: unknown, ...reasons: RefusalReason[]): boolean =>
   error instanceof Refusal && reasons.includes(error.details.reason);
 
-export function refusalMessage({ reason, available, missing }: RefusalDetails): string {
+export function refusalMessage(details: RefusalDetails): string {
+  const { reason, available, missing, heldEvents, unfinished } = details;
+  if (unfinished)
+    return (['lead', ...unfinished] as const)
+      .map((name) => t(`problems.unfinished.${name}`))
+      .join(' ');
   const sentences = [
     t(`problems.refusal.${reason}`),
     available &&
       t('problems.available', { amount: moneyLabel(available.amount, available.currency) }),
     missing?.length && t('problems.missing', { names: namesLabel(missing) }),
+    heldEvents?.length &&
+      t('problems.held', {
+        names: namesLabel(heldEvents.map(({ source, seq }) => `${source} #${seq}`)),
+      }),
   ];
   return sentences.filter(Boolean).join(' ');
 }

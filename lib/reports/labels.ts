@@ -23,11 +23,11 @@ export function rangeLabel({ from, to }: DayRange): string {
 export const rowsLabel = (count: number): string =>
   t('reports.rows', { count, number: numberLabel(count) });
 
-/** A cell for reading: a time loses its seconds, and a reference keeps its first eight characters. */
+/** A cell for reading: a time loses its seconds, and an id keeps its first eight characters. */
 export function cellLabel(cells: Cells, key: ColumnKey): string {
   const text = cellText(cells, key);
   if (text && kindOf(key) === 'time') return clockLabel(text, { seconds: false });
-  return kindOf(key) === 'reference' ? text.slice(0, 8) : text;
+  return kindOf(key) === 'id' ? text.slice(0, 8) : text;
 }
 
 /** A report's scope, currency, time zone and instant, in two lines. */

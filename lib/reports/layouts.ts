@@ -1,6 +1,7 @@
 import type { Report } from '@/domain/calls/reports';
 import { recordOf } from '@/domain/lists';
-import { POSTING_TYPES } from '@/domain/records/history';
+import { MONEY_FLOWS, POSTING_TYPES } from '@/domain/records/history';
+import { RECEIPT_COLUMNS } from '@/domain/reports/receiptCells';
 import { BALANCE_STEPS, CREDIT_STEPS, SUMMARY_FIGURES } from '@/domain/reports/officeSummary';
 import { t } from '@/i18n';
 import type { Cells } from './columns';
@@ -33,7 +34,10 @@ function statement({ rows, rowCount, totals }: Report<'account-statement'>): Lay
   const lines = [fundsAt('opening'), ...rows.map((cells) => ({ cells }))];
   if (rows.length >= rowCount) lines.push(fundsAt('closing'));
   const trade = ['symbol', 'side', 'volume', 'openPrice', 'closePrice', 'ticket'] as const;
-  const details = filledColumns([...trade, 'comment', 'id', 'reversesId'], lines);
+  const details = filledColumns(
+    [...RECEIPT_COLUMNS, ...trade, 'comment', 'id', 'reversesId'],
+    lines,
+  );
   return {
     table: {
       pinned: ['type', 'time'],
@@ -50,7 +54,10 @@ function statement({ rows, rowCount, totals }: Report<'account-statement'>): Lay
 function transactions({ rows, totals }: Report<'transactions'>): Layout {
   const { currency, byCurrency } = totals;
   const lines = rows.map((cells) => ({ cells }));
-  const details = filledColumns(['comment', 'approver', 'id', 'reversesId', 'reversedById'], lines);
+  const details = filledColumns(
+    [...RECEIPT_COLUMNS, 'comment', 'approver', 'id', 'reversesId', 'reversedById'],
+    lines,
+  );
   const headline = totalsOf(totals, POSTING_TYPES);
   const isConverted = byCurrency.some((own) => own.currency !== currency);
   return {
@@ -63,10 +70,10 @@ function transactions({ rows, totals }: Report<'transactions'>): Layout {
     },
     headline,
     sections: [
-      { title: t('reports.totalsIn', { currency }), totals: headline },
+      { title: t('reports.totalsIn', { currency }), totals: totalsOf(totals, MONEY_FLOWS) },
       ...(isConverted ? byCurrency : []).map((own) => ({
         title: t('reports.inCurrency', { currency: own.currency }),
-        totals: totalsOf(own, POSTING_TYPES),
+        totals: totalsOf(own, MONEY_FLOWS),
       })),
     ],
   };

@@ -1,6 +1,6 @@
 import type { Report } from '@/domain/calls/reports';
 import { t } from '@/i18n';
-import { numberLabel } from '../labels/format';
+import { dotted, numberLabel } from '../labels/format';
 import { cellText, columnLabel, type Cells } from './columns';
 import { cellLabel, headingFacts } from './labels';
 import type { Layout, Line } from './layout';
@@ -37,19 +37,27 @@ const figureCell = (value: Cells[(typeof FIGURES)[number]]) =>
 
 const note = (text: string) => text && markup`<div class="note"><bdi>${text}</bdi></div>`;
 
-function particularsOf(cells: Cells): string {
-  if (cells.reversesId) return `${columnLabel('reversesId')} ${cellLabel(cells, 'reversesId')}`;
-  if (!cells.side) return '';
+function particularsOf(cells: Cells, lines: readonly Line[]): string {
+  const original = cells.reversesId
+    ? lines.find((line) => line.cells.id === cells.reversesId)
+    : null;
+  if (!cells.side) {
+    return dotted(
+      original && `${columnLabel('reversesId')} ${cellText(original.cells, 'receipt')}`,
+      cells.otherAccount && t('terms.accountNumber', { number: String(cells.otherAccount) }),
+      cells.reference,
+    );
+  }
   const text = (key: 'side' | 'volume' | 'symbol' | 'openPrice' | 'closePrice') =>
     cellText(cells, key);
   return `${text('side')} ${text('volume')} ${text('symbol')}, ${text('openPrice')} → ${text('closePrice')}`;
 }
 
-const activityRow = ({ label, cells }: Line) => markup`
+const activityRow = ({ label, cells }: Line, lines: readonly Line[]) => markup`
   <tr class="${label ? 'funds' : ''}">
     <td>${cellLabel(cells, 'time')}</td>
-    <td>${cellLabel(cells, cells.ticket ? 'ticket' : 'id')}</td>
-    <td class="details">${label ?? cellText(cells, 'type')}${note(particularsOf(cells))}${note(cellText(cells, 'comment'))}</td>
+    <td>${cellLabel(cells, cells.ticket ? 'ticket' : 'receipt')}</td>
+    <td class="details">${label ?? cellText(cells, 'type')}${note(particularsOf(cells, lines))}</td>
     ${FIGURES.map((key) => figureCell(cells[key]))}
   </tr>`;
 
@@ -59,7 +67,7 @@ const totalsTable = ({ title, totals }: Layout['sections'][number]) => markup`
     <table>${totals.map(({ label, figure }) => markup`<tr><td>${label}</td>${figureCell(figure.value)}</tr>`)}</table>
   </section>`;
 
-/** The page that is printed for the client. It names no dealer and no group. */
+/** The page that is printed for the client. It names no dealer or group, and has no comment. */
 export function statementPage(report: Report): string {
   const { table, sections } = layoutOf(report);
   const title = t('reports.name.account-statement');
@@ -79,11 +87,11 @@ export function statementPage(report: Report): string {
     <table>
       <thead>
         <tr>
-          <th>${columnLabel('time')}</th><th>${columnLabel('id')}</th><th>${t('reports.pdf.details')}</th>
+          <th>${columnLabel('time')}</th><th>${t('reports.pdf.number')}</th><th>${t('reports.pdf.details')}</th>
           ${FIGURES.map((key) => markup`<th class="figure">${columnLabel(key)}</th>`)}
         </tr>
       </thead>
-      <tbody>${table.lines.map(activityRow)}</tbody>
+      <tbody>${table.lines.map((line) => activityRow(line, table.lines))}</tbody>
     </table>
     <p class="note">${t('reports.pdf.note', { currency: table.currency })}</p>
     ${report.heldEvents > 0 && markup`<p>${t('reports.pdf.unbooked')}</p>`}

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { Refusal } from '@/domain/refusal';
 import { writeFailureMessage } from '@/lib/labels/failures';
 import { numberLabel } from '@/lib/labels/format';
-import { postingFormSchema } from '@/lib/forms/posting';
+import { initialPosting, postingFormSchema } from '@/lib/forms/posting';
 import { authFailureOf } from '@/services/firebase/auth';
 
 test.each([
@@ -45,6 +45,12 @@ test.each([
   ['deposit', '20', true, '20'],
 ])('a typed %s of %s, with the − control %s, is %s', (type, amount, subtracts, sent) => {
   expect(
-    postingFormSchema.parse({ type, amount, subtracts, comment: 'Why', bookOnly: false }).amount,
+    postingFormSchema('USD').parse({
+      ...initialPosting({}),
+      type,
+      amount,
+      subtracts,
+      comment: 'Why',
+    }).amount,
   ).toBe(sent);
 });

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { decimal } from '@/domain/decimal';
+import { readTypedAmount } from '@/domain/typedAmount';
 import { readTypedNumber } from '@/domain/typedNumber';
 
 test.for([
@@ -23,6 +24,27 @@ test.for([
   ['too-long', ['1'.repeat(41)]],
 ] as const)('%s is said of %j', ([problem, spellings]) => {
   expect(spellings.map(readTypedNumber)).toEqual(spellings.map(() => ({ problem })));
+});
+
+test.for([
+  ['USD', { value: '500' }, ['$500', '500 USD', 'usd500', 'US$ 500.00', '500$', '+$500']],
+  ['USD', { value: '-20' }, ['−$20', '$-20', '-20 USD']],
+  ['EUR', { value: '1234.5' }, ['1.234,50\u00a0€', '€1,234.50', 'EUR 1 234,5']],
+  ['BRL', { value: '1234.5' }, ['R$ 1.234,50']],
+  ['DKK', { value: '75' }, ['75,00 kr.']],
+  ['JPY', { value: '1234' }, ['1,234', '1.234', '￥1,234']],
+  ['USD', { problem: 'ambiguous-number', thousands: '1234' }, ['1,234', '$1.234']],
+  ['KWD', { problem: 'ambiguous-number', thousands: '-1005' }, ['−1.005']],
+  ['JPY', { problem: 'ambiguous-number' }, ['1000,000']],
+  ['USD', { problem: 'foreign-currency', foreign: '€' }, ['€500', '500 €', 'USD 500 €']],
+  ['USD', { problem: 'foreign-currency', foreign: 'GBP' }, ['500 GBP', '$500 GBP']],
+  ['USD', { problem: 'foreign-currency', foreign: 'HK$' }, ['HK$500']],
+  ['USD', { problem: 'too-many-decimals' }, ['25,0000', '25.00000 USD']],
+  ['PGK', { problem: 'not-a-number' }, ['5K', '5 mil', '1e3', '5²', 'abc']],
+] as const)('in %s, %j comes of %j', ([currency, read, spellings]) => {
+  expect(spellings.map((typed) => readTypedAmount(typed, currency))).toEqual(
+    spellings.map(() => read),
+  );
 });
 
 test('an amount as any locale prints it is read right, or called ambiguous', () => {

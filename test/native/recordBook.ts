@@ -12,6 +12,10 @@ async function record() {
     ...['getServerTime', 'getStatus', 'getMarginWatch', 'getExposure'].map((name) => [name, {}]),
     ['getBreakdown', { figure: 'equity' }],
     ['valueAccount', { id: ids.accounts }],
+    [
+      'previewOrder',
+      { accountId: ids.accounts, entry: { type: 'adjustment', amount: '-1', comment: 'Fee' } },
+    ],
     ['getSymbolHolders', { symbol: 'EURUSD' }],
     ...REPORTS.map((report) => [
       'runReport',

@@ -60,7 +60,10 @@ test('an adjustment is posted from a keypad that has a comma and no minus', asyn
   await press('button', 'Confirm');
   expect(call).toHaveBeenCalledWith(
     'postMoneyTransaction',
-    expect.objectContaining({ amount: '-12.5', acknowledgeRisk: true }),
+    expect.objectContaining({
+      amount: '-12.5',
+      acknowledgeRisk: expect.arrayContaining(['rejected-postings']),
+    }),
   );
 });
 

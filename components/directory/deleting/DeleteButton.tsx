@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { Refusal } from '@/domain/refusal';
 import { useCommand } from '@/hooks/mutations/useCommand';
 import { useAnnounce } from '@/hooks/device/useAnnounce';
 import { t } from '@/i18n';
@@ -38,6 +39,8 @@ export function DeleteButton({ from, id, name, looksDeletable, onDeleted, childr
     send({ id }).then(finish, (error: unknown) => {
       // Already gone, as it is after an answer that was lost.
       if (isRefused(error, 'not-found')) return finish();
+      // Unfinished business can be finished, so it is named and no reason to disable the account.
+      if (error instanceof Refusal && error.details.unfinished) return Promise.reject(error);
       if (isRefused(error, 'client-has-accounts', 'account-not-empty')) return setSheet('refused');
       return Promise.reject(error);
     });

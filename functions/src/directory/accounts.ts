@@ -16,6 +16,7 @@ import { bookDeletion } from '../ledger/membership';
 import { ACCOUNTS } from './accountKind';
 import { takeAccountNumber, takeRosterPage } from './numbering';
 import { deleteRecord, saveRecord, type Content, type Save } from './save';
+import { requireNothingUnfinished } from './unfinished';
 
 type AccountInput = ParsedInput<'createAccount'>;
 
@@ -99,5 +100,6 @@ export const deleteAccount: Handler<'deleteAccount'> = (context, { id }) =>
     const anyPosition = commit.collection('positions').where('accountId', '==', id).limit(1);
     if (!holdsNothing(account) || (await commit.unlocked.list(anyPosition)).length > 0)
       throw new Refusal('account-not-empty');
+    await requireNothingUnfinished(commit, account);
     await bookDeletion(commit, id);
   });

@@ -1,7 +1,6 @@
 import { requireOffice } from '@/domain/access';
 import type { ParsedInput } from '@/domain/calls';
-import { postingTerms } from '@/domain/ledger/orders';
-import { payingTerms } from '@/domain/ledger/transfer';
+import { enteredTerms } from '@/domain/ledger/transfer';
 import type { MoneyOrder } from '@/domain/records/controls';
 import type { Account } from '@/domain/records/directory';
 import type { Dealer } from '@/domain/records/people';
@@ -21,8 +20,8 @@ async function orderOf(
   entry: ParsedInput<'previewOrder'>['entry'],
 ): Promise<MoneyOrder> {
   if ('toAccountId' in entry)
-    return transferOrder(reader, dealer, payingTerms(entry, currency), entry.toAccountId);
-  if ('type' in entry) return { ...postingTerms(entry, currency), transactionId: newId() };
+    return transferOrder(reader, dealer, enteredTerms(entry, currency), entry.toAccountId);
+  if ('type' in entry) return { ...enteredTerms(entry, currency), transactionId: newId() };
   const { account, order } = await readReversal(reader, dealer, entry.reversesId, '');
   if (account.id !== id) throw new Refusal('not-found');
   return order;

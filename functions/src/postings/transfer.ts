@@ -1,7 +1,7 @@
 import { requireOffice } from '@/domain/access';
 import { decimal } from '@/domain/decimal';
 import type { OrderTerms } from '@/domain/ledger/orders';
-import { payingTerms } from '@/domain/ledger/transfer';
+import { enteredTerms } from '@/domain/ledger/transfer';
 import type { MoneyOrder } from '@/domain/records/controls';
 import type { Dealer } from '@/domain/records/people';
 import type { Handler } from '../calls/context';
@@ -29,7 +29,7 @@ export const transferMoney: Handler<'transferMoney'> = (context, input) => {
     { ...input, accountId },
     {
       identity: [accountId, 'transfer', decimal(amount).toFixed(), comment, toAccountId],
-      termsIn: (currency) => payingTerms(input, currency),
+      termsIn: (currency) => enteredTerms(input, currency),
       orderOf: (terms, commit) => transferOrder(commit, context.dealer, terms, toAccountId),
     },
   );

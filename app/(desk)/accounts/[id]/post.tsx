@@ -3,16 +3,16 @@ import { PostingView } from '@/components/posting/PostingView';
 import { POSTING_TYPES } from '@/domain/records/history';
 
 export default function PostingRoute() {
-  const { id, type, amount, bookOnly } = useLocalSearchParams<{
+  const { id, type, amount, settles } = useLocalSearchParams<{
     id: string;
     type?: string;
     amount?: string;
-    bookOnly?: string;
+    settles?: string;
   }>();
   const start = {
     type: POSTING_TYPES.find((name) => name === type),
     amount,
-    bookOnly: bookOnly === 'true',
+    settles: settles === 'true',
   };
   return <PostingView accountId={id} start={start} />;
 }

@@ -1,0 +1,89 @@
+import { router } from 'expo-router';
+import { addFunds, subtractFunds } from '@/domain/ledger/funds';
+import { minorText } from '@/domain/money';
+import type { Account, Funds } from '@/domain/records/directory';
+import { useTimeLabels } from '@/hooks/time/useTimeLabels';
+import { t } from '@/i18n';
+import { dotted, moneyLabel } from '@/lib/labels/format';
+import { differenceLabel } from '@/lib/labels/outbox';
+import { Button } from '../ui/Button';
+import { EntryRow } from '../ui/EntryRow';
+import { Facts } from '../ui/Facts';
+import { Notice } from '../ui/Notice';
+
+const PARTS = ['balance', 'credit'] as const;
+
+interface PartProps {
+  account: Account;
+  difference: Funds;
+  part: (typeof PARTS)[number];
+}
+
+function FundsDifference({ account, difference, part }: PartProps) {
+  const { id, currency, undelivered } = account;
+  const field = `${part}Minor` as const;
+  const sides = {
+    theirs: addFunds(subtractFunds(account, undelivered), difference),
+    ours: account,
+    unsent: undelivered,
+  };
+
+  function settle() {
+    const minor = difference[field];
+    const type = part === 'balance' ? 'adjustment' : minor > 0 ? 'credit_in' : 'credit_out';
+    const amount = minorText(part === 'balance' ? minor : Math.abs(minor), currency);
+    router.push(`/accounts/${id}/post?type=${type}&settles=true&amount=${amount}`);
+  }
+
+  return (
+    <>
+      <Facts
+        facts={(['theirs', 'ours', 'unsent'] as const).map((side) => ({
+          label: t(`posting.difference.${part}.${side}`),
+          value: moneyLabel(minorText(sides[side][field], currency), currency),
+        }))}
+      />
+      {account.heldEvents === 0 && (
+        <Button
+          writes
+          compact
+          kind="outline"
+          label={t(`posting.difference.${part}.settle`)}
+          onPress={settle}
+        />
+      )}
+    </>
+  );
+}
+
+export function DifferenceRow({ account }: { account: Account }) {
+  const { timeLabel } = useTimeLabels();
+  const { id, number, clientName, currency, mismatch } = account;
+  if (!mismatch) return null;
+  return (
+    <EntryRow
+      icon="git-pull-request"
+      tone="warning"
+      title={dotted(number, clientName)}
+      lines={[
+        t('controls.health.theirsLessOurs', { difference: differenceLabel(mismatch, currency) }),
+        dotted(mismatch.source, timeLabel(mismatch.comparedAt)),
+      ]}
+    >
+      {PARTS.filter((part) => mismatch[`${part}Minor`] !== 0).map((part) => (
+        <FundsDifference key={part} account={account} difference={mismatch} part={part} />
+      ))}
+      {account.heldEvents > 0 && (
+        <Notice
+          text={t('problems.refusal.events-held')}
+          onPress={() => router.push('/health/held')}
+        />
+      )}
+      <Button
+        kind="link"
+        label={t('terms.account')}
+        onPress={() => router.push(`/accounts/${id}`)}
+      />
+    </EntryRow>
+  );
+}

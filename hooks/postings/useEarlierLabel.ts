@@ -1,0 +1,18 @@
+import type { EarlierPosting } from '@/domain/refusal';
+import { t } from '@/i18n';
+import { useTimeLabels } from '../time/useTimeLabels';
+
+/** Adds to a message who entered the posting that is being repeated, and when. */
+export function useEarlierLabel() {
+  const { instantLabel } = useTimeLabels();
+  return (message: string, earlier: EarlierPosting | null | undefined): string => {
+    if (!earlier) return message;
+    const facts = {
+      who: earlier.dealerEmail ?? t('terms.tradingSystem'),
+      number: String(earlier.accountNumber),
+      time: instantLabel(earlier.createdAt),
+      receipt: earlier.receipt ?? '',
+    };
+    return `${message} ${t(earlier.receipt ? 'posting.earlier.posted' : 'posting.earlier.waiting', facts)}`;
+  };
+}

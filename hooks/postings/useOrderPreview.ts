@@ -1,0 +1,47 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import type { CallInput } from '@/domain/calls';
+import type { OrderPreview } from '@/domain/calls/postings';
+import type { OrderTerms } from '@/domain/ledger/orders';
+import { minorText } from '@/domain/money';
+import type { Account } from '@/domain/records/directory';
+import { Refusal } from '@/domain/refusal';
+import { useServices } from '../session/useServices';
+
+const PREVIEW_EVERY_MS = 10_000;
+
+interface Subject {
+  account: Account;
+  terms: OrderTerms;
+  /** The other account of a transfer. */
+  to: Pick<Account, 'id'> & Partial<Account>;
+  forApproval: boolean;
+}
+
+function entryOf({ account, terms, to }: Subject): CallInput<'previewOrder'>['entry'] {
+  const { type, amountMinor, reversesId } = terms;
+  if (type === 'reversal') return { reversesId: reversesId ?? '' };
+  if (type === 'transfer')
+    return { toAccountId: to.id, amount: minorText(Math.abs(amountMinor), account.currency) };
+  return { ...terms, type, amount: minorText(amountMinor, account.currency) };
+}
+
+/** What the server would make of an order. It is never kept, and undefined until it has answered. */
+export function useOrderPreview(
+  subject: Subject,
+  enabled: boolean,
+): OrderPreview | Refusal | undefined {
+  const { call } = useServices();
+  const { account, to, forApproval } = subject;
+  const input = { accountId: account.id, entry: entryOf(subject), forApproval };
+  return useQuery({
+    queryKey: ['preview', input, account, to.updatedAt],
+    queryFn: () =>
+      call('previewOrder', input).catch((error: unknown) =>
+        error instanceof Refusal ? error : Promise.reject(error),
+      ),
+    enabled,
+    gcTime: 0,
+    placeholderData: keepPreviousData,
+    refetchInterval: PREVIEW_EVERY_MS,
+  }).data;
+}
