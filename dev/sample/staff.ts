@@ -30,16 +30,20 @@ export async function foundBrokerage(server: Server, atMs: number) {
 
   async function hire(
     { email, password }: typeof logins.admin,
-    rights: Pick<CallInput<'saveDealer'>, 'role' | 'officeIds'>,
+    details: Pick<CallInput<'saveDealer'>, 'name' | 'role' | 'officeIds'>,
   ) {
     const id = derivedId('sample', email);
-    await admin(atMs, 'saveDealer', { id, email, active: true, ...rights });
+    await admin(atMs, 'saveDealer', { id, email, active: true, ...details });
     await server.auth.updateUser(id, { password });
     return actingAs(server, id);
   }
   const officeIds = OFFICES.slice(0, 2).map(({ record }) => record.id);
-  const dealer = await hire(logins.dealer, { role: 'dealer', officeIds });
-  const secondAdmin = await hire(logins.secondAdmin, { role: 'admin', officeIds: [] });
+  const dealer = await hire(logins.dealer, { name: 'Priya Raman', role: 'dealer', officeIds });
+  const secondAdmin = await hire(logins.secondAdmin, {
+    name: 'Tomas Lindqvist',
+    role: 'admin',
+    officeIds: [],
+  });
 
   return {
     admin,

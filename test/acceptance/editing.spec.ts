@@ -28,6 +28,7 @@ test('a reload keeps what was typed and shows the other’s changes, also after 
   await phone.tap('Reload');
   await expect(phone.text('Someone else changed this.')).toBeVisible();
   await phone.tap('Save');
+  await phone.tap('Change terms');
   await phone.expectToast('Group saved');
   expect(await brokerage.read('groups', group.id)).toMatchObject({
     name: 'Mine',

@@ -131,7 +131,7 @@ test('an approval limit needs two administrators, and raising it waits', async (
   await expect(phone.text(/^Locked while the office has an approval limit/)).toBeVisible();
   await fill(phone, { 'Approval limit': '900' });
   await phone.tap('Save');
-  await phone.expectToast('The new limit awaits approval');
+  await phone.expectToast('The change awaits approval');
   await expect(phone.fact('Approval limit')).toContainText('500.000 KWD');
   await expect(phone.button(/900\.000.*Awaiting approval/)).toBeVisible();
 });

@@ -53,6 +53,11 @@ test.each([
   ['client', 'email', ' Ada@Example.COM ', 'ada@example.com'],
   ['client', 'phone', '(020) 7946-0000', '+442079460000'],
   ['account', 'login', ' ', null],
+  ['account', 'leverage', '1:200', 200],
+  ['account', 'leverage', ' ', null],
+  ['group', 'stopOutPct', '30 %', '30'],
+  ['group', 'stopOutPct', '', null],
+  ['dealer', 'name', ' ', null],
 ])('%s %s: "%s" is saved as %j', (name, field, typed, saved) => {
   expect(submit(name, { [field]: typed }).data[field]).toBe(saved);
 });
