@@ -36,6 +36,7 @@ function Warnings({ account }: { account: Account }) {
 }
 
 function Details({ account }: { account: Account }) {
+  const { leverage } = account;
   const group = useLiveRecord('groups', account.groupId).data;
   const office = useLiveRecord('offices', account.officeId).data;
   return (
@@ -49,8 +50,12 @@ function Details({ account }: { account: Account }) {
           },
           {
             label: t('terms.group'),
-            value: group && dotted(group.name, leverageLabel(group)),
+            value: group && dotted(group.name, !leverage && leverageLabel(group)),
             onPress: () => router.push(`/groups/${account.groupId}`),
+          },
+          {
+            label: t('directory.accounts.leverage'),
+            value: leverage && leverageLabel({ leverage }),
           },
           officeFact(office ?? undefined),
           { label: t('terms.tradingServer'), value: account.source ?? t('account.none') },

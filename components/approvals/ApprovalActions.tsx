@@ -57,6 +57,7 @@ export function ApprovalActions({ approval }: { approval: Approval }) {
       {isPending && isMaker && (
         <Button
           writes
+          needs="post"
           kind="outline"
           label={t('approvals.withdraw')}
           onPress={() => ask('withdraw')}

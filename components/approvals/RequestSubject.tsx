@@ -33,6 +33,12 @@ function MoneySubject({ approval, request }: { approval: Approval; request: Mone
             value: clientName,
             onPress: () => router.push(`/clients/${request.clientId}`),
           },
+          {
+            label: t('posting.transfer.to'),
+            value: order.counterpart && String(order.counterpart.accountNumber),
+            onPress: () => router.push(`/accounts/${order.counterpart?.accountId}`),
+          },
+          { label: t('posting.detail.reference'), value: order.reference },
           { label: t('terms.comment'), value: order.comment },
           {
             label: t('terms.tradingSystem'),

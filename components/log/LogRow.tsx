@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { minorText } from '@/domain/money';
 import type { Entry } from '@/domain/records/journal';
+import { useStaffName } from '@/hooks/session/useStaff';
 import { useTimeLabels } from '@/hooks/time/useTimeLabels';
 import { t } from '@/i18n';
 import { dotted, numberLabel } from '@/lib/labels/format';
@@ -29,6 +30,7 @@ const faceOf = ({ type, amountMinor, currency }: Entry) => ({
 
 export function LogRow({ entry, isReversed }: { entry: Entry; isReversed: boolean }) {
   const { timeLabel } = useTimeLabels();
+  const staffName = useStaffName();
   const { trade, currency, refId } = entry;
   const face = faceOf(entry);
   const isDemo = entry.accountType === 'demo';
@@ -38,7 +40,7 @@ export function LogRow({ entry, isReversed }: { entry: Entry; isReversed: boolea
       lines={[
         dotted(entry.accountNumber, timeLabel(entry.occurredAt)),
         trade ? dealLabel(trade) : (counterpartLabel(entry) ?? ''),
-        entry.dealerEmail ?? t('terms.tradingSystem'),
+        staffName(entry.dealerEmail) ?? t('terms.tradingSystem'),
       ]}
       figure={{ ...face.figure, tone: isDemo || isReversed ? 'muted' : undefined }}
       note={dotted(

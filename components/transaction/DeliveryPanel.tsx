@@ -5,6 +5,7 @@ import { useLiveList } from '@/hooks/live/useLive';
 import { useCommand } from '@/hooks/mutations/useCommand';
 import { useMay } from '@/hooks/session/useDealer';
 import { useAnnounce } from '@/hooks/device/useAnnounce';
+import { useStaffName } from '@/hooks/session/useStaff';
 import { useTimeLabels } from '@/hooks/time/useTimeLabels';
 import { t } from '@/i18n';
 import { dotted } from '@/lib/labels/format';
@@ -18,6 +19,7 @@ import { Text } from '../ui/Text';
 /** Who has sent it again, or marked it as entered. */
 function Reviews({ delivery: { id: subjectId, officeId } }: { delivery: Delivery }) {
   const { instantLabel } = useTimeLabels();
+  const staffName = useStaffName();
   const trail = useLiveList({
     from: 'auditEntries',
     where: { officeId, subjectId },
@@ -29,7 +31,7 @@ function Reviews({ delivery: { id: subjectId, officeId } }: { delivery: Delivery
       (action === 'resend' || action === 'enter-by-hand') && (
         <Text key={id} variant="small" tone="muted">
           {dotted(
-            t(`posting.detail.reviewedBy.${action}`, { who: dealerEmail ?? '' }),
+            t(`posting.detail.reviewedBy.${action}`, { who: staffName(dealerEmail) ?? '' }),
             instantLabel(createdAt),
             comment,
           )}

@@ -4,6 +4,7 @@ import { minorText } from '@/domain/money';
 import type { Delivery } from '@/domain/records/outbox';
 import type { Funds } from '@/domain/records/directory';
 import type { MoneyTransaction } from '@/domain/records/history';
+import { useClientName } from '@/hooks/directory/useClientName';
 import { useTimeLabels } from '@/hooks/time/useTimeLabels';
 import { t } from '@/i18n';
 import { dotted } from '@/lib/labels/format';
@@ -40,10 +41,12 @@ export function MoneyRow({ money: { id, type, change, currency }, lines, isRever
 
 export function DeliveryRow({ delivery }: { delivery: Delivery }) {
   const { timeLabel } = useTimeLabels();
+  const clientName = useClientName(delivery.accountId);
   return (
     <MoneyRow
       money={delivery}
       lines={[
+        clientName ?? '',
         dotted(delivery.accountNumber, timeLabel(delivery.createdAt)),
         deliveryLabel(delivery),
       ]}

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { minorText } from '@/domain/money';
 import type { MoneyTransaction } from '@/domain/records/history';
 import { useLiveRecord } from '@/hooks/live/useLive';
+import { useStaffName } from '@/hooks/session/useStaff';
 import { t } from '@/i18n';
 import { dotted, moneyLabel } from '@/lib/labels/format';
 import { Facts, type Fact } from '../ui/Facts';
@@ -33,6 +34,7 @@ function transferFacts(own: MoneyTransaction, other: MoneyTransaction): Fact[] {
 
 export function TransactionFacts({ transaction, otherSide, reversal }: Props) {
   const { accountId, reversesId, bookOnly } = transaction;
+  const staffName = useStaffName();
   const account = useLiveRecord('accounts', accountId).data;
   const deleted = useLiveRecord('deletedAccounts', account === null ? accountId : null).data;
   return (
@@ -50,9 +52,11 @@ export function TransactionFacts({ transaction, otherSide, reversal }: Props) {
           ...(otherSide ? transferFacts(transaction, otherSide) : []),
           {
             label: t('terms.dealer'),
-            value: transaction.dealerEmail ?? dotted(t('terms.tradingSystem'), transaction.source),
+            value:
+              staffName(transaction.dealerEmail) ??
+              dotted(t('terms.tradingSystem'), transaction.source),
           },
-          { label: t('posting.detail.approvedBy'), value: transaction.approverEmail },
+          { label: t('posting.detail.approvedBy'), value: staffName(transaction.approverEmail) },
           { label: t('terms.comment'), value: transaction.comment },
           { label: t('terms.tradingSystem'), value: bookOnly && t('posting.delivery.bookOnly') },
           {

@@ -1,4 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
+import { Permitted } from '@/components/common/Permitted';
 import { PostingView } from '@/components/posting/PostingView';
 import { POSTING_TYPES } from '@/domain/records/history';
 
@@ -14,5 +15,9 @@ export default function PostingRoute() {
     amount,
     settles: settles === 'true',
   };
-  return <PostingView accountId={id} start={start} />;
+  return (
+    <Permitted to="post">
+      <PostingView accountId={id} start={start} />
+    </Permitted>
+  );
 }
