@@ -80,7 +80,7 @@ export interface PackedTable {
 }
 
 export interface MarketTable extends PackedTable, MarketKey {
-  /** New with each write, so that a warm function knows what to read again. */
+  /** A digest of the rows, so that a warm function knows what to read again. */
   version: string;
 }
 

@@ -105,7 +105,7 @@ const MONEY = { seq: 1, time: '2024-03-04T10:00:00Z', kind: 'money', type: 'depo
 test.for([
   ['none', { symbols: [cfd('FTSE100', 'GBP'), cfd('BTCUSDT', 'USDT')], quotes: null, extra: 1 }],
   ['none', { events: [{ ...MONEY, login: '7', account: null }] }],
-  ['symbols.0.baseCurrency', { symbols: [forex('EURUSD', { baseCurrency: null })] }],
+  ['symbols.0.baseCurrency', { symbols: [forex('EURUSD', { baseCurrency: 5 })] }],
   ['events.0.account', { events: [MONEY] }],
   ['events.0.account', { events: [{ ...MONEY, login: '7', account: 100001 }] }],
   ['events.0.amount', { events: [{ ...MONEY, login: '7', amount: '-1' }] }],

@@ -1,4 +1,4 @@
-import { randomBytes } from 'node:crypto';
+import { createHash } from 'node:crypto';
 import {
   marketIdOf,
   PRICE_TABLE,
@@ -25,11 +25,12 @@ function tablesIn<Row>(collection: 'market' | 'prices', format: TableFormat<Row>
       return rows;
     },
 
-    /** Gives the new version. If the commit fails, nothing ever asks for that one. */
+    /** Gives the new version. That is a digest, so the cache stays true if the commit fails. */
     write(commit: Commit, { source, accountType }: MarketKey, rows: Rows, page?: number): string {
       const id = marketIdOf({ source, accountType }, page);
-      const version = randomBytes(9).toString('base64');
-      commit.put(collection, id, { source, accountType, version, ...format.pack(rows.values()) });
+      const { packed } = format.pack(rows.values());
+      const version = createHash('sha256').update(packed).digest('base64').slice(0, 16);
+      commit.put(collection, id, { source, accountType, version, packed });
       commit.server.markets.set(`${collection}/${id}`, { version, rows });
       return version;
     },

@@ -1,5 +1,6 @@
 import { marketIdOf, UNSOURCED, type Price } from '@/domain/records/prices';
 import type { SymbolSpec } from '@/domain/schemas/symbols';
+import { instantOf } from '@/domain/time';
 import { Commit } from '../database/Commit';
 import { holdHead, writePrices, writeSymbols } from '../market/write';
 import type { Server } from '../server';
@@ -25,6 +26,7 @@ export const upgradeMarket = (server: Server): Promise<void> =>
       .at(-1);
     commit.put('marketHeads', marketIdOf(head), {
       ...head,
+      since: instantOf(0),
       symbols: await writeSymbols(commit, head, specs),
       prices: day ? { versions: writePrices(commit, head, new Map(), prices), day } : null,
     });
