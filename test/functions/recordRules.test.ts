@@ -30,7 +30,8 @@ describe.concurrent('a value that must be unique', () => {
     brokerage,
   }) => {
     const link = (login) => ({ source: 'live-1', login });
-    const { group, client, account } = await brokerage.desk({ account: link('MT5-7001') });
+    const { group, client, account } = await brokerage.desk({ account: link('\u200bMT5-7001') });
+    expect(account.login).toBe('MT5-7001');
     const open = (login) => brokerage.account(group, { clientId: client.id, ...link(login) });
     for (const login of ['mt5-7001', 'MT5-7001\u200e'])
       expect(await refusalOf(open(login))).toEqual({
