@@ -55,7 +55,7 @@ test('check 6: Adjustment comment', async ({ brokerage, phone }) => {
   await expect(phone.sheet()).toHaveCount(0);
 
   await phone.field('Comment').fill('Fee charged twice');
-  await phone.radio('− Subtract').click();
+  await expect(phone.radio('− Subtract')).toBeChecked();
   await phone.tap('Review');
   await phone.tap('Confirm');
   await expect(phone.figure('Balance')).toContainText('480.00 USD');
@@ -79,8 +79,8 @@ test('check 8: Reversal', async ({ brokerage, phone, secondPhone }) => {
   await phone.fact('Account').click();
   await expect(phone.figure('Balance')).toContainText('120.00 USD');
 
-  await secondPhone.tap('Confirm');
   await expect(secondPhone.sheet()).toContainText('Already reversed');
+  await expect(secondPhone.button('Confirm')).toBeDisabled();
 });
 
 withMotion(() => {
@@ -106,8 +106,12 @@ test('the server’s refusal is worded plainly and keeps what was typed', async 
 }) => {
   const account = await openAccount({ brokerage, phone }, ['deposit', '500']);
   await phone.review('Withdrawal', '400', 'To the bank');
-  await brokerage.admin.post(account, 'withdrawal', '200');
+  await phone.page.route('**/postMoneyTransaction', async (route) => {
+    await brokerage.admin.post(account, 'withdrawal', '200');
+    await route.fallback();
+  });
   await phone.tap('Confirm');
+  await expect(phone.sheet()).toHaveCount(0);
   await expect(phone.text(/^Insufficient funds\. At most 300\.00/)).toBeVisible();
   await expect(phone.field('Comment')).toHaveValue('To the bank');
 });
