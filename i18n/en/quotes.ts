@@ -28,7 +28,7 @@ export const quotes = {
   },
   dropped: {
     title: 'Dropped symbols',
-    hint: 'Have the connector corrected. A symbol leaves this list once it arrives in order.',
+    hint: 'Have the connector corrected. A symbol leaves this list once it is sent correctly.',
     noName: 'No name',
     problem: {
       'invalid-value': 'Its {{field}} is not valid',

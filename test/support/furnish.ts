@@ -1,4 +1,6 @@
 import { requireKnownFormat } from '@/functions/src/upgrade/format';
+import { forex } from './symbols';
+import { tradingServer } from './tradingServer';
 
 /** An office with one of everything that an office can have, all made through the real handlers. */
 export async function furnishOffice(brokerage, code, lastName) {
@@ -29,7 +31,14 @@ export async function furnishOffice(brokerage, code, lastName) {
 export async function furnish(brokerage) {
   await requireKnownFormat(brokerage.server);
   await brokerage.dealer([], { role: 'admin' });
-  await brokerage.feed.symbols('EURUSD');
-  await brokerage.feed.quote({ EURUSD: ['1.10500', '1.10512'] });
+  const { server, feed } = brokerage;
+  const yesterday = tradingServer(
+    { ...server, nowMs: () => server.nowMs() - 86_400_000 },
+    feed.source,
+  );
+  await yesterday.symbols(forex('EURUSD', { digits: 4 }));
+  await yesterday.quote({ EURUSD: '1.10500' });
+  await feed.symbols('EURUSD');
+  await feed.quote({ EURUSD: ['1.10500', '1.10512'] });
   return furnishOffice(brokerage, 'LDN', 'Lovelace');
 }
