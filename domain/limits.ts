@@ -18,6 +18,7 @@ export const LIMITS = {
   fileRows: 25_000,
   fileColumns: 100,
   batchBytes: 2 * 1024 * 1024,
+  checkpointLength: 200,
   batchEvents: 1000,
   batchTicks: 10_000,
   batchSymbols: 2000,

@@ -32,6 +32,7 @@ export const REFUSAL_REASONS = [
   'not-reversible',
   'own-request',
   'already-decided',
+  'position-stays-open',
   'too-large',
   'cursor-expired',
   'maker-lost-rights',

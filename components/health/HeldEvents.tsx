@@ -31,7 +31,8 @@ export function HeldRow({ held }: { held: HeldEvent }) {
   const { timeLabel } = useTimeLabels();
   const subject = dotted(
     account?.number ?? ('account' in event && (event.account ?? event.login)),
-    event.kind === 'money' && t(`terms.entry.${event.type}`),
+    event.kind === 'money' && t(`terms.entry.${event.type}`, { defaultValue: '' }),
+    event.kind === 'charge' && t(`terms.charge.${event.category}`, { defaultValue: '' }),
     'symbol' in event && event.symbol,
     timeLabel(event.time),
   );

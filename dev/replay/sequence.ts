@@ -1,4 +1,5 @@
-import type { Batch, FeedEvent } from '@/domain/schemas/feed';
+import type { FeedEvent } from '@/domain/schemas/events';
+import type { Batch } from '@/domain/schemas/feed';
 import { PlainError } from '../stack/command';
 import { lineError, type Line } from './recording';
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { byId, comment, optional, requiredComment, sourceName } from '../schemas/fields';
+import { byId, comment, flag, optional, requiredComment, sourceName } from '../schemas/fields';
 import { call } from './define';
 
 export interface RetryProgress {
@@ -16,7 +16,10 @@ export const healthCalls = {
     'reconcile',
     z.object({ source: sourceName, afterSeq: optional(z.int().min(0)) }),
   ).returns<RetryProgress>(),
-  dismissHeldEvent: call('reconcile', byId.extend({ comment: requiredComment })).returns<{
-    id: string;
-  }>(),
+  roundHeldEvent: call('reconcile', byId).returns<{ id: string; isApplied: boolean }>(),
+  dismissHeldEvent: call(
+    'reconcile',
+    byId.extend({ comment: requiredComment, keepOpen: flag }),
+  ).returns<{ id: string }>(),
+  retireSource: call('reconcile', z.object({ source: sourceName })).returns<{ source: string }>(),
 };

@@ -1,8 +1,8 @@
-import type { FeedEvent } from '../schemas/feed';
+import type { FeedEvent } from '../schemas/events';
 
 /** The money that an event names, in its account's currency. */
 export function amountOf(event: FeedEvent): string | null {
-  if ('settledPl' in event) return event.settledPl;
+  if ('settledPl' in event && event.settledPl !== null) return event.settledPl;
   if ('balance' in event) return event.balance;
   return 'amount' in event ? event.amount : null;
 }

@@ -9,5 +9,5 @@ export function mismatchWith(account: Account, theirs: Mismatch): Mismatch | nul
 /** What is left of a mismatch once our side has moved by `change`. */
 export function narrowMismatch(mismatch: Mismatch, change: Funds): Mismatch | null {
   const rest = subtractFunds(mismatch, change);
-  return isEmpty(rest) ? null : { ...mismatch, ...rest };
+  return isEmpty(rest) && !mismatch.positions && !mismatch.margin ? null : { ...mismatch, ...rest };
 }

@@ -6,7 +6,7 @@ import type { AuditEntry } from './controls';
 import type { Account, Client, Group, Office } from './directory';
 import type { MoneyTransaction, Position } from './history';
 import type { Entry } from './journal';
-import type { HeldEvent, Source } from './market';
+import type { Awaited, HeldEvent, Source } from './market';
 import type {
   FirstCloses,
   MarketHead,
@@ -68,6 +68,9 @@ export interface Collections {
   firstCloses: FirstCloses;
   sources: Source;
   heldEvents: HeldEvent;
+  awaited: Awaited;
+  /** A digest of each event that a source has numbered, in pages. */
+  eventDigests: { packed: string };
   deliveries: Delivery;
   approvals: Approval;
   auditEntries: AuditEntry;

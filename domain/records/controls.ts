@@ -16,6 +16,7 @@ export type AuditSubject =
   | 'approval'
   | 'delivery'
   | 'held-event'
+  | 'source'
   | 'totals';
 
 export type AuditAction =
@@ -30,7 +31,9 @@ export type AuditAction =
   | 'resend'
   | 'enter-by-hand'
   | 'retry'
+  | 'round'
   | 'dismiss'
+  | 'retire'
   | 'rebuild';
 
 export type AuditValue = string | number | boolean | string[] | null;

@@ -68,6 +68,9 @@ export interface Funds {
 export interface Mismatch extends Funds {
   source: string;
   comparedAt: Instant;
+  /** The tickets whose open lots differ, and the first few of them. */
+  positions?: { count: number; first: { ticket: string; theirs: string; ours: string }[] };
+  margin?: { theirs: string; ours: string };
 }
 
 /** An account's time in one group, which lasts until its next stay. */

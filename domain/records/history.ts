@@ -11,7 +11,7 @@ export const POSTING_TYPES = [
   'credit_out',
 ] as const;
 export type PostingType = (typeof POSTING_TYPES)[number];
-export type TransactionType = PostingType | 'transfer' | 'reversal';
+export type TransactionType = PostingType | 'transfer' | 'reversal' | 'correction';
 
 /** The totals that transactions count in. */
 export const MONEY_FLOWS = [...POSTING_TYPES, 'transfers'] as const;
@@ -30,7 +30,7 @@ export interface MoneyTerms {
   type: TransactionType;
   /** The type whose totals it counts in: for a reversal, the original's. */
   countsAs: MoneyFlow;
-  /** As entered. A transfer's and a reversal's are signed like their effect. */
+  /** As entered. That of a transfer, a reversal or a correction is signed like its effect. */
   amountMinor: number;
   change: Funds;
   comment: string;
@@ -57,26 +57,51 @@ export interface MoneyTransaction extends AccountStamp, MoneyTerms {
   dealerEmail: string | null;
   approverEmail: string | null;
   source: string | null;
+  /** The trading system's transaction that it amends or cancels. */
+  correctsId?: string;
   createdAt: Instant;
   day: Day;
 }
 
+export const CLOSE_REASONS = [
+  'client',
+  'dealer',
+  'stop-loss',
+  'take-profit',
+  'stop-out',
+  'other',
+] as const;
+export type CloseReason = (typeof CLOSE_REASONS)[number];
+
+/** What a trading server may add to a close. The two amounts are parts of its settled P/L. */
+export interface CloseItems {
+  swapMinor?: number | null;
+  commissionMinor?: number | null;
+  reason?: CloseReason | null;
+}
+
 /** A partial close makes a closed position of its own, and leaves the rest open. */
-export interface Position extends AccountStamp {
+export interface Position extends AccountStamp, CloseItems {
   id: string;
   source: string;
   ticket: string;
   symbol: string;
   side: Side;
   volume: string;
+  /** The weighted mean, where lots were added. */
   openPrice: string;
+  /** Units × open price, kept only where `openPrice` is a mean that had to be rounded. */
+  cost?: string | null;
   closePrice: string | null;
   contractSize: number;
-  status: 'open' | 'closed';
+  /** `cancelled`: the server took back its open, or the partial close that made it. */
+  status: 'open' | 'closed' | 'cancelled';
   openedAt: Instant;
   closedAt: Instant | null;
   closedDay: Day | null;
   settledPlMinor: number | null;
   /** Swap and commission that the server has not booked yet. */
   accruedMinor?: number;
+  /** The number of the feed event that last set that. */
+  accrualSeq?: number;
 }

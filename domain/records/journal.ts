@@ -1,6 +1,12 @@
 import type { Day, Instant } from '../time';
 import type { Funds } from './directory';
-import { POSTING_TYPES, type AccountStamp, type MoneyFlow, type MoneyTerms } from './history';
+import {
+  POSTING_TYPES,
+  type AccountStamp,
+  type CloseItems,
+  type MoneyFlow,
+  type MoneyTerms,
+} from './history';
 import type { PackedLegs, Side } from './legs';
 
 /** Decides what an entry counts as. See `effectsOf`. */
@@ -12,14 +18,29 @@ export const LOG_TYPES = [
   ...POSTING_TYPES,
   'transfer',
   'reversal',
+  'charge',
   'position_open',
+  'position_increase',
   'position_close',
+  'correction',
 ] as const;
 export type LogType = (typeof LOG_TYPES)[number];
 /** An account has `joined` a group from its first entry on. A move is `left`, and then `joined`. */
 export type EntryType = LogType | 'opening' | 'accrual' | 'joined' | 'left';
 
-export interface Trade {
+export const CHARGE_CATEGORIES = [
+  'commission',
+  'swap',
+  'fee',
+  'dividend',
+  'interest',
+  'tax',
+  'other',
+] as const;
+export type ChargeCategory = (typeof CHARGE_CATEGORIES)[number];
+
+/** A correction's has the corrected lots and price, and the changes to swap and commission. */
+export interface Trade extends CloseItems {
   ticket: string;
   symbol: string;
   side: Side;
@@ -38,6 +59,12 @@ export interface Entry extends AccountStamp {
   refId: string;
   /** The entry that this one corrects, or belongs with. */
   linkedId?: string;
+  /** Set on a correction, which has the kind of its linked entry and holds the difference. */
+  corrects?: { type: EntryType; isCancelled: boolean };
+  /** Stands for the feed event that booked it, or that it corrects. */
+  eventId?: string;
+  /** It opens a closed position again, whose last close is from now on the record with this id. */
+  movedCloseId?: string;
   /** The trading server that booked it; null where a person did. */
   source: string | null;
   change: Funds;
@@ -57,6 +84,7 @@ export interface Entry extends AccountStamp {
   /** The same in every entry of one ticket. */
   positionId?: string;
   trade: Trade | null;
+  charge?: { category: ChargeCategory; ticket: string | null };
   /** The account's own, from a `joined` on. */
   leverage?: number | null;
   /** It arrived late, and the account has changed its group this often since it happened. */

@@ -1,14 +1,23 @@
-import type { FeedEvent } from '../schemas/feed';
+import type { FeedEvent } from '../schemas/events';
 import type { Instant } from '../time';
 import type { AccountType } from './directory';
 
+/** How far a source has got: the number it is to use next, and its latest checkpoint. */
+export interface FeedCursor {
+  nextSeq: number;
+  checkpoint?: string;
+  checkpointSeq?: number;
+}
+
 /** One trading server. */
-export interface Source {
+export interface Source extends FeedCursor {
   name: string;
   accountType: AccountType;
   heartbeatAt: Instant;
-  nextSeq: number;
+  /** Of its events from formats 1 and 2, which left no digest to know a resent one by. */
   newestEventAt: Instant | null;
+  /** Nobody is warned of its silence. Its next batch ends this. */
+  retiredAt?: Instant | null;
   droppedTicks: number;
 }
 
@@ -22,6 +31,11 @@ export type HoldReason =
   | 'duplicate-position'
   | 'volume-too-large'
   | 'invalid-amount'
+  | 'invalid-value'
+  | 'unknown-event'
+  | 'already-cancelled'
+  | 'already-closed'
+  | 'amended-since'
   | 'unknown-posting';
 
 export interface HeldEvent {
@@ -34,9 +48,26 @@ export interface HeldEvent {
   /** Null where the event names no account of ours. */
   accountId: string | null;
   officeId: string | null;
-  state: 'held' | 'applied' | 'dismissed';
+  state: 'held' | 'applied' | 'dismissed' | 'cancelled';
   heldAt: Instant;
+  /** The id of what it waits for, in `awaited`. */
+  awaits: string | null;
+  /** It was held in format 1 or 2, and is never applied by itself. */
+  byHandOnly: boolean;
 }
+
+/** Something that held events wait for: a login, an account number, a symbol or a held open. */
+export interface Awaited {
+  id: string;
+  /** Whose events wait. Any source's may wait for an account number. */
+  source: string;
+  events: number;
+  /** Its source's next batch takes them up. A symbol is always due, and is looked for each time. */
+  isDue: boolean;
+  symbol: string | null;
+}
+
+export const ANY_SOURCE = '';
 
 /** Counts the held events that could belong to any office. */
 export const UNKNOWN_OFFICE = 'unknown';

@@ -2,8 +2,8 @@ import { addFunds, fundsText, netMinor } from '../ledger/funds';
 import { recordOf } from '../lists';
 import { fromMinor, minorText } from '../money';
 import type { Funds } from '../records/directory';
-import { POSTING_TYPES, type Position } from '../records/history';
-import type { Entry } from '../records/journal';
+import { POSTING_TYPES, type CloseReason, type Position } from '../records/history';
+import type { ChargeCategory, Entry } from '../records/journal';
 import { exactly } from '../valuation/valued';
 import { printTotals, type PrintedTotals, type RolledForward } from './figures';
 import { RECEIPT_COLUMNS, receiptCells, type ReceiptCells } from './receiptCells';
@@ -23,7 +23,17 @@ export interface StatementRow extends Partial<Trade>, ReceiptCells {
   currency: string;
   comment: string;
   reversesId?: string;
+  /** Of a charge. */
+  category?: ChargeCategory;
+  /** Of a close: two parts of its amount, and why it was closed. */
+  swap?: string;
+  commission?: string;
+  reason?: CloseReason;
+  /** Of a correction, whose amounts are differences. */
+  corrects?: Entry['corrects'];
 }
+
+export const CLOSE_COLUMNS = ['swap', 'commission', 'reason'] as const;
 
 export const STATEMENT_COLUMNS = [
   'time',
@@ -42,6 +52,7 @@ export const STATEMENT_COLUMNS = [
   'id',
   'reversesId',
   ...RECEIPT_COLUMNS,
+  ...CLOSE_COLUMNS,
 ] as const;
 
 const FIGURES = [
@@ -65,26 +76,36 @@ export const statementTotals = (rolled: RolledForward, currency: string): Statem
     currency,
   );
 
-function tradeOf({ trade }: Entry): Partial<Trade> {
+const hasOwnRecord = ({ kind, type }: Entry) => kind === 'money' || type === 'position_close';
+
+function particularsOf({ trade, charge, currency }: Entry): Partial<StatementRow> {
+  if (charge) return { category: charge.category, ...(charge.ticket && { ticket: charge.ticket }) };
   if (!trade) return {};
-  const { price: closePrice, ...rest } = trade;
-  return { ...rest, closePrice };
+  const { price: closePrice, swapMinor, commissionMinor, reason, ...rest } = trade;
+  return {
+    ...rest,
+    closePrice,
+    ...(swapMinor && { swap: minorText(swapMinor, currency) }),
+    ...(commissionMinor && { commission: minorText(commissionMinor, currency) }),
+    ...(reason && { reason }),
+  };
 }
 
 /** Runs the balance down some entries, and gives what is carried to the next page. */
 export function statementRows(entries: readonly Entry[], broughtForward: Funds, inZone: InZone) {
   let funds = broughtForward;
   const rows = entries.map((entry): StatementRow => {
-    const { refId: id, type, comment, reversesId, change, currency } = entry;
+    const { refId: id, type, comment, reversesId, corrects, change, currency } = entry;
     funds = addFunds(funds, change);
     return {
-      id,
+      id: hasOwnRecord(entry) ? id : entry.id,
       time: inZone(entry.occurredAt),
       type,
       comment,
       ...(reversesId && { reversesId }),
       ...receiptCells(entry),
-      ...tradeOf(entry),
+      ...(corrects && { corrects }),
+      ...particularsOf(entry),
       amount: minorText(netMinor(change), currency),
       currency,
       ...fundsText(funds, currency),

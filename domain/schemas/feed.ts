@@ -1,67 +1,10 @@
 import { z } from 'zod';
-import { decimal } from '../decimal';
-import { POSTING_TYPES, type TransactionType } from '../records/history';
-import { SIDES } from '../records/legs';
-import type { HoldReason } from '../records/market';
+import type { TransactionType } from '../records/history';
+import type { FeedCursor, HoldReason } from '../records/market';
 import type { Dropped } from '../records/prices';
+import { eventSchema } from './events';
 import * as field from './fields';
 import { symbolSchema, tickSchema } from './symbols';
-
-const { optional, plainDecimal, symbolName } = field;
-
-const ticket = field.line(64);
-const positive = plainDecimal.refine((value) => decimal(value).gt(0), 'must be above zero');
-
-const event = z.object({ seq: z.int().min(1), time: field.instant });
-
-const accountEvent = event
-  .extend({ account: optional(z.int()), login: optional(field.login) })
-  .refine(({ account, login }) => (account === null) !== (login === null), {
-    path: ['account'],
-    error: 'send either account or login',
-  });
-
-const eventSchema = z.discriminatedUnion('kind', [
-  accountEvent.safeExtend({
-    kind: z.literal('open'),
-    position: ticket,
-    symbol: symbolName,
-    side: z.enum(SIDES),
-    volume: positive,
-    price: positive,
-  }),
-  event.extend({
-    kind: z.literal('close'),
-    position: ticket,
-    price: plainDecimal,
-    settledPl: plainDecimal,
-    volume: optional(positive),
-  }),
-  accountEvent
-    .safeExtend({
-      kind: z.literal('money'),
-      type: z.enum(POSTING_TYPES),
-      amount: plainDecimal,
-      comment: field.comment,
-    })
-    .refine(({ type, amount }) => type === 'adjustment' || !amount.startsWith('-'), {
-      path: ['amount'],
-      error: 'only an adjustment may be negative',
-    }),
-  event.extend({
-    kind: z.literal('ack'),
-    posting: field.line(128),
-    accepted: z.boolean(),
-    reason: field.comment,
-  }),
-  accountEvent.safeExtend({
-    kind: z.literal('balance'),
-    balance: plainDecimal,
-    credit: plainDecimal,
-  }),
-]);
-export type FeedEvent = z.output<typeof eventSchema>;
-export type FeedEventOf<Kind extends FeedEvent['kind']> = Extract<FeedEvent, { kind: Kind }>;
 
 const listOf = <Item extends z.ZodType>(item: Item) =>
   z
@@ -102,7 +45,7 @@ export interface Hold {
 export type FeedReply =
   | {
       status: 200;
-      body: { nextSeq: number; held: Hold[]; postings?: OfferedPosting[]; dropped?: Dropped[] };
+      body: FeedCursor & { held: Hold[]; postings?: OfferedPosting[]; dropped?: Dropped[] };
     }
-  | { status: 409 | 422; body: { nextSeq: number; dropped?: Dropped[] } }
+  | { status: 409 | 422; body: FeedCursor & { dropped?: Dropped[] } }
   | { status: 400 | 401 | 405 | 413; body: { error: string; field?: string } };

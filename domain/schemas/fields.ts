@@ -82,13 +82,16 @@ export const typedDecimal = z.string().transform((typed, context) => {
 const FIRST_DAY = '1970-01-01';
 const LAST_DAY = '2999-12-31';
 
+export const isWithinCalendar = (time: string): boolean => time > FIRST_DAY && time < LAST_DAY;
+
 /** Databases print a space for the `T`, and `strftime` an offset with no colon. */
-export const instant = z
+export const anyInstant = z
   .string()
   .overwrite((text) => text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'))
   .check(z.iso.datetime({ offset: true, abort: true }))
-  .refine((time) => time > FIRST_DAY && time < LAST_DAY, problem('invalid'))
   .transform((text) => instantOf(Date.parse(text)));
+
+export const instant = anyInstant.refine(isWithinCalendar, problem('invalid'));
 
 /** `updatedAt` is absent to create, and is the loaded value to edit. */
 export const saved = { id, updatedAt: optional(instant) };

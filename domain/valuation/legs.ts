@@ -5,7 +5,7 @@ import { legKeyOf, packLegs, unpackLegs, type Leg, type PackedLegs } from '../re
 
 type Lots = Pick<Position, 'source' | 'symbol' | 'side' | 'volume' | 'contractSize' | 'openPrice'>;
 
-export function legOf(position: Lots & Pick<Position, 'accruedMinor'>): Leg {
+export function legOf(position: Lots & Pick<Position, 'accruedMinor' | 'cost'>): Leg {
   const { source, symbol, side, accruedMinor = 0 } = position;
   const lots = decimal(position.volume);
   const units = lots.times(position.contractSize);
@@ -16,7 +16,7 @@ export function legOf(position: Lots & Pick<Position, 'accruedMinor'>): Leg {
     positions: 1,
     lots: lots.toFixed(),
     units: units.toFixed(),
-    cost: units.times(position.openPrice).toFixed(),
+    cost: position.cost ?? units.times(position.openPrice).toFixed(),
     accruedMinor,
   };
 }

@@ -4,6 +4,7 @@ import type { OrderPreview } from '@/domain/calls/postings';
 import type { OrderTerms } from '@/domain/ledger/orders';
 import { minorText } from '@/domain/money';
 import type { Account } from '@/domain/records/directory';
+import { POSTING_TYPES } from '@/domain/records/history';
 import { Refusal } from '@/domain/refusal';
 import { useServices } from '../session/useServices';
 
@@ -18,9 +19,10 @@ interface Subject {
 }
 
 function entryOf({ account, terms, to }: Subject): CallInput<'previewOrder'>['entry'] {
-  const { type, amountMinor, reversesId } = terms;
-  if (type === 'reversal') return { reversesId: reversesId ?? '' };
-  if (type === 'transfer')
+  const { amountMinor, reversesId } = terms;
+  if (reversesId) return { reversesId };
+  const type = POSTING_TYPES.find((one) => one === terms.type);
+  if (!type)
     return { toAccountId: to.id, amount: minorText(Math.abs(amountMinor), account.currency) };
   return { ...terms, type, amount: minorText(amountMinor, account.currency) };
 }

@@ -33,6 +33,8 @@ const refusal = {
   'already-reversed': 'Already reversed',
   'not-reversible': 'A reversal, a trade and an entry from the trading system cannot be reversed.',
   'own-request': 'Another administrator must decide your request.',
+  'position-stays-open':
+    'Its position cannot be closed here. Dismiss its held open first, or choose to keep it open.',
   'already-decided': 'Someone has already dealt with this.',
   'too-large': 'This is more than Offdesk can handle at once.',
   'cursor-expired': 'These figures are too old to continue. Reload them.',

@@ -81,6 +81,9 @@ export const reports = {
     adjustment: 'Adjustments',
     transfers: terms.entry.transfers,
     charges: 'Charges',
+    swap: terms.charge.swap,
+    commission: terms.charge.commission,
+    reason: 'Reason',
     settledPl: terms.figure.settledPl,
     movedBalance: 'Accounts moved',
     balanceRounding: 'Rounding',
@@ -151,6 +154,6 @@ export const reports = {
     activity: 'Activity',
     details: 'Details',
     unbooked: 'Some trading activity had not yet been booked when this statement was made.',
-    note: 'Amounts are in {{currency}}. Settled P/L is net of charges. A reversal counts against the type that it reverses. Open positions are not included.',
+    note: 'Amounts are in {{currency}}. Settled P/L is net of the swap and commission shown with its trade. A reversal or correction counts against the type that it changes. Open positions are not included.',
   },
 } as const;

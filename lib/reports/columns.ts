@@ -1,8 +1,9 @@
 import { recordOf } from '@/domain/lists';
-import type { MoneyFlow } from '@/domain/records/history';
-import type { EntryType } from '@/domain/records/journal';
+import type { CloseReason, MoneyFlow } from '@/domain/records/history';
+import type { ChargeCategory, Entry, EntryType } from '@/domain/records/journal';
 import { SIDES, type Side } from '@/domain/records/legs';
 import { t } from '@/i18n';
+import { entryLabel } from '../labels/entries';
 
 /** Every column of every report, and what it holds. A `gain` is money that shows its sign. */
 const KINDS = {
@@ -11,6 +12,7 @@ const KINDS = {
   type: 'text',
   countsAs: 'text',
   side: 'text',
+  reason: 'text',
   currency: 'text',
   comment: 'text',
   receipt: 'text',
@@ -44,6 +46,8 @@ const KINDS = {
   adjustment: 'money',
   transfers: 'money',
   charges: 'money',
+  swap: 'money',
+  commission: 'money',
   movedBalance: 'money',
   balanceRounding: 'money',
   closingBalance: 'money',
@@ -68,6 +72,9 @@ export type Cells = Partial<Record<ColumnKey, string | number | null>> & {
   type?: EntryType;
   countsAs?: MoneyFlow;
   side?: Side;
+  reason?: CloseReason;
+  category?: ChargeCategory;
+  corrects?: Entry['corrects'];
   currency?: string;
   accountId?: string;
 };
@@ -85,6 +92,7 @@ export const columnLabel = (key: ColumnKey, currency = ''): string =>
 // Looked up once, since an export words them on each of its rows.
 const ENTRY_WORDS = t('terms.entry', { returnObjects: true });
 const SIDE_WORDS = recordOf(SIDES, (side) => t(`terms.side.${side}`));
+const REASON_WORDS = t('terms.closeReason', { returnObjects: true });
 const NO_DEALER = t('terms.tradingSystem');
 
 /** A cell in full, with codes put into words and figures left plain. */
@@ -92,7 +100,10 @@ export function cellText(cells: Cells, key: ColumnKey): string {
   const value = cells[key];
   if (value === null) return t('common.notAvailable');
   if (value === undefined) return key === 'dealer' && cells.type ? NO_DEALER : '';
-  if ((key === 'type' || key === 'countsAs') && cells[key]) return ENTRY_WORDS[cells[key]];
+  const { type, corrects } = cells;
+  if (key === 'type' && type) return entryLabel({ type, corrects }, cells.category);
+  if (key === 'countsAs' && cells.countsAs) return ENTRY_WORDS[cells.countsAs];
+  if (key === 'reason' && cells.reason) return REASON_WORDS[cells.reason];
   if (key === 'side' && cells.side) return SIDE_WORDS[cells.side];
   return KINDS[key] === 'time' ? String(value).slice(0, 19).replace('T', ' ') : String(value);
 }

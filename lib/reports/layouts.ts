@@ -3,6 +3,7 @@ import { recordOf } from '@/domain/lists';
 import { MONEY_FLOWS, POSTING_TYPES } from '@/domain/records/history';
 import { RECEIPT_COLUMNS } from '@/domain/reports/receiptCells';
 import { BALANCE_STEPS, CREDIT_STEPS, SUMMARY_FIGURES } from '@/domain/reports/officeSummary';
+import { CLOSE_COLUMNS } from '@/domain/reports/statement';
 import { t } from '@/i18n';
 import type { Cells } from './columns';
 import {
@@ -18,7 +19,7 @@ import {
 const BALANCE = [...BALANCE_STEPS, 'balanceRounding', 'closingBalance'] as const;
 const CREDIT = [...CREDIT_STEPS, 'creditRounding', 'closingCredit'] as const;
 const NOW = ['floatingPl', 'equity'] as const;
-const MOVEMENT = ['openingBalance', 'deposit', 'withdrawal', 'settledPl'] as const;
+const MOVEMENT = ['openingBalance', 'deposit', 'withdrawal', 'settledPl', 'charges'] as const;
 
 const fundsSections = (totals: Cells) => [
   { title: t('terms.figure.balance'), totals: totalsOf(totals, BALANCE) },
@@ -35,7 +36,7 @@ function statement({ rows, rowCount, totals }: Report<'account-statement'>): Lay
   if (rows.length >= rowCount) lines.push(fundsAt('closing'));
   const trade = ['symbol', 'side', 'volume', 'openPrice', 'closePrice', 'ticket'] as const;
   const details = filledColumns(
-    [...RECEIPT_COLUMNS, ...trade, 'comment', 'id', 'reversesId'],
+    [...RECEIPT_COLUMNS, ...trade, ...CLOSE_COLUMNS, 'comment', 'id', 'reversesId'],
     lines,
   );
   return {

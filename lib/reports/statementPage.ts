@@ -50,7 +50,13 @@ function particularsOf(cells: Cells, lines: readonly Line[]): string {
   }
   const text = (key: 'side' | 'volume' | 'symbol' | 'openPrice' | 'closePrice') =>
     cellText(cells, key);
-  return `${text('side')} ${text('volume')} ${text('symbol')}, ${text('openPrice')} → ${text('closePrice')}`;
+  return dotted(
+    `${text('side')} ${text('volume')} ${text('symbol')}, ${text('openPrice')} → ${text('closePrice')}`,
+    cellText(cells, 'reason'),
+    ...(['swap', 'commission'] as const).map(
+      (key) => cells[key] && `${columnLabel(key)} ${numberLabel(cells[key])}`,
+    ),
+  );
 }
 
 const activityRow = ({ label, cells }: Line, lines: readonly Line[]) => markup`

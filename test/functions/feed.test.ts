@@ -2,14 +2,13 @@ import { describe, expect } from 'vitest';
 import { test } from '../support/serverTest';
 import { forex } from '../support/symbols';
 import { balanceOf, moneyEvent, times, tradingDesk } from './scenes';
+import { reasonsOf } from './serverScenes';
 
 const TIME = '2024-03-04T10:00:00.000Z';
 
 /** Deposits of 1.00 with the given numbers. */
 const deposits = (account, numbers, time = TIME) =>
   numbers.map((seq) => moneyEvent(account, '1', { seq, time }));
-
-const reasonsOf = ({ body }) => body.held.map(({ reason }) => reason);
 
 describe.concurrent('the sequence', () => {
   test('skips what is sent again', async ({ brokerage }) => {

@@ -47,9 +47,9 @@ describe.concurrent('an event that cannot be applied', () => {
     const { admin, feed } = brokerage;
     const { group } = await brokerage.desk();
     await feed.close(await feed.open(NOT_YET_OPENED), '25');
-    const account = await brokerage.account(group);
     expect(await admin.call('retryHeldEvents', SOURCE)).toEqual({ applied: 0, stillHeld: 2 });
 
+    const account = await brokerage.account(group);
     await feed.symbols('EURUSD');
     const retries = await Promise.all(times(2, () => admin.call('retryHeldEvents', SOURCE)));
     expect(retries.map(({ applied }) => applied).sort()).toEqual([0, 2]);

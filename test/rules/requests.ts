@@ -55,6 +55,12 @@ export function requestsAbout(brokerage, { office, group, client, account, deale
     resendPosting: posted,
     markPostingEntered: posted,
     retryHeldEvents: () => ({ source: feed.source }),
+    retireSource: () => ({ source: feed.source }),
+    async roundHeldEvent() {
+      const event = { kind: 'money', type: 'deposit', amount: '0.015', comment: unique() };
+      await feed.events({ ...event, account: account.number });
+      return idOf((await brokerage.list('heldEvents', { 'event.comment': event.comment }))[0]);
+    },
     async dismissHeldEvent() {
       const position = await feed.open(account, { symbol: 'UNLISTED' });
       const [{ id }] = await brokerage.list('heldEvents', { 'event.position': position });

@@ -6,7 +6,9 @@ import { saveDealer } from '../directory/dealers';
 import { saveGroup } from '../directory/groups';
 import { saveOffice } from '../directory/offices';
 import { getLastSignIn, getStaff } from '../directory/staff';
-import { dismissHeldEvent, retryHeldEvents } from '../feed/review';
+import { thenApplyAnnounced } from '../feed/arrivals';
+import { retireSource } from '../feed/retire';
+import { dismissHeldEvent, retryHeldEvents, roundHeldEvent } from '../feed/review';
 import { markPostingEntered, resendPosting } from '../outbox/review';
 import { resolvePosting } from '../postings/keys';
 import { postMoneyTransaction } from '../postings/post';
@@ -29,8 +31,8 @@ export const HANDLERS: { [Name in CallName]: Handler<Name> } = {
   saveOffice,
   saveGroup,
   saveClient,
-  createAccount,
-  saveAccount,
+  createAccount: thenApplyAnnounced(createAccount),
+  saveAccount: thenApplyAnnounced(saveAccount),
   deleteClient,
   deleteAccount,
   saveDealer,
@@ -51,7 +53,9 @@ export const HANDLERS: { [Name in CallName]: Handler<Name> } = {
   resendPosting,
   markPostingEntered,
   retryHeldEvents,
+  roundHeldEvent,
   dismissHeldEvent,
+  retireSource,
   runReport,
   getMarginWatch,
   previewGroupTerms,

@@ -1,4 +1,4 @@
-import type { DocumentData, Transaction } from 'firebase-admin/firestore';
+import type { DocumentData, Query, Transaction } from 'firebase-admin/firestore';
 import type { CollectionName, Collections } from '@/domain/records/collections';
 import type { Server } from '../server';
 import { toFieldValues, withIncrements, type Increments } from './increments';
@@ -20,6 +20,7 @@ export class Commit extends Reader {
   readonly unlocked = new Reader(this.server);
   private readonly writes = new Map<string, Write>();
   private readonly replaced: [path: string, earlier: Write | undefined][] = [];
+  private readonly remembered = new Map<string, Promise<unknown>>();
 
   static run<Result>(server: Server, body: (commit: Commit) => Promise<Result>): Promise<Result> {
     const attempt = async (transaction: Transaction) => {
@@ -38,6 +39,38 @@ export class Commit extends Reader {
     const data = isPart ? { ...(await super.get(name, id)), ...write.data } : write.data;
     const sum = write.kind === 'add' ? withIncrements(data, write.increments) : data;
     return sum as Collections[Name] | undefined;
+  }
+
+  /** A read that many steps of one commit need, and that may be made ahead of them. */
+  once<Result>(key: string, read: () => Promise<Result>): Promise<Result> {
+    if (!this.remembered.has(key)) this.remembered.set(key, read());
+    return this.remembered.get(key) as Promise<Result>;
+  }
+
+  /**
+   * The documents with these values, in no order, as this commit's writes leave them. `first`
+   * bounds the stored ones. The query takes no lock: hold whatever their writers must take.
+   */
+  async matching<Name extends 'logEvents' | 'positions' | 'heldEvents'>(
+    name: Name,
+    where: Partial<Collections[Name]>,
+    first?: { limit: number; orderBy?: string },
+  ): Promise<Collections[Name][]> {
+    const filters = Object.entries(where);
+    const stored = await this.once(JSON.stringify([name, where, first]), () => {
+      let query: Query<Collections[Name]> = this.collection(name);
+      for (const [field, value] of filters) query = query.where(field, '==', value);
+      if (first?.orderBy) query = query.orderBy(first.orderBy);
+      return this.unlocked.list(first ? query.limit(first.limit) : query);
+    });
+    const written = [...this.writes.keys()].flatMap((path) =>
+      path.startsWith(`${name}/`) ? path.slice(name.length + 1) : [],
+    );
+    const matches = (row: DocumentData) => filters.every(([field, value]) => row[field] === value);
+    return [
+      ...stored.filter(({ id }) => !this.writes.has(`${name}/${id}`)),
+      ...(await this.getAll(name, written)).filter(matches),
+    ];
   }
 
   /** The commit fails if the document exists. */

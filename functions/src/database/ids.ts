@@ -14,3 +14,6 @@ export const reversalIdOf = (transactionId: string): string => derivedId('revers
 /** An account's entries are found by their numbers, with no query, and none can be written twice. */
 export const entryIdOf = (accountId: string, accountSeq: number): string =>
   derivedId('entry', accountId, accountSeq);
+
+/** Shared by the entry that a feed event booked and by its corrections. */
+export const eventIdOf = (source: string, seq: number): string => derivedId('event', source, seq);

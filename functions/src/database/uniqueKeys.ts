@@ -11,6 +11,7 @@ export const uniqueKey = {
   clientEmail: (officeId: string, email: string) =>
     derivedId('client-email', officeId, comparableText(email)),
   dealerEmail: (email: string) => derivedId('dealer-email', comparableText(email)),
+  heldOpen: (source: string, ticket: string) => derivedId('held-open', source, ticket),
   accountNumber: (number: number) => derivedId('account-number', number),
   login: (source: string, login: string) => derivedId('login', source, login),
   loginInAnySpelling: (source: string, login: string) =>

@@ -2,6 +2,7 @@ import { LIMITS } from '@/domain/limits';
 import type { Account, AccountRef } from '@/domain/records/directory';
 import { fieldRefusal } from '@/domain/refusal';
 import { searchableClient } from '@/domain/search/tokens';
+import { announceAccount } from '../feed/arrivals';
 import { bookMembership } from '../ledger/membership';
 import { readdressDeliveries } from '../outbox/queue';
 import { uniqueKey, type Claim } from '../database/uniqueKeys';
@@ -52,7 +53,8 @@ export const ACCOUNTS: RecordKind<'accounts'> = {
     await relist(commit, after, [{ id: after.id, number: after.number, login: after.login }]);
     const group = await commit.require('groups', after.groupId);
     if (!group.hasHadAccounts) commit.patch('groups', group.id, { hasHadAccounts: true });
-    if (before && (before.source !== after.source || before.login !== after.login))
-      await readdressDeliveries(commit, after);
+    if (before?.source === after.source && before.login === after.login) return;
+    if (before) await readdressDeliveries(commit, after);
+    await announceAccount(commit, after);
   },
 };

@@ -1,135 +1,64 @@
-import { decimal } from '@/domain/decimal';
-import { mismatchWith } from '@/domain/ledger/mismatch';
-import { postingTerms } from '@/domain/ledger/orders';
-import { LIMITS } from '@/domain/limits';
-import { toMinor } from '@/domain/money';
+import { rangeProblemOf } from '@/domain/feed/range';
 import type { Account } from '@/domain/records/directory';
 import type { HoldReason } from '@/domain/records/market';
 import { Refusal } from '@/domain/refusal';
-import type { FeedEvent, FeedEventOf } from '@/domain/schemas/feed';
-import { bookMoney } from '../ledger/money';
-import { bookClose, bookOpen } from '../ledger/trades';
-import { acceptDelivery, rejectDelivery, wasWithheld } from '../outbox/answers';
-import { derivedId } from '../database/ids';
+import type { FeedEvent, FeedEventOf } from '@/domain/schemas/events';
 import type { Commit } from '../database/Commit';
-import { findAccount, findDelivery, positionIdOf, type Sender } from './lookup';
-import type { SymbolTable } from '../market/read';
+import { acceptDelivery, rejectDelivery, wasWithheld } from '../outbox/answers';
+import { CannotApply, type Applier, type EventContext } from './applier';
+import { compare } from './compare';
+import { correct } from './correctionEvents';
+import type { Obstacle } from './held';
+import { findAccount, findDelivery, type Sender } from './lookup';
+import { charge, money } from './moneyEvents';
+import { accrue, close, increase, open } from './tradeEvents';
 
-export interface EventContext extends Sender {
-  symbols: SymbolTable;
-}
+/** The events that need an account of ours. */
+type BookedKind = Exclude<FeedEvent['kind'], 'ack'>;
 
-/** Why an event could not be applied, and whose figures may be wrong for it. */
-export interface Obstacle {
-  reason: HoldReason;
-  account: Account | undefined;
-}
-
-type Applier<Kind extends FeedEvent['kind']> = (
-  commit: Commit,
-  context: EventContext,
-  event: FeedEventOf<Kind>,
-  account: Account,
-) => Promise<HoldReason | void>;
-
-const isAbsurd = (minor: number) => Math.abs(minor) > LIMITS.feedAmountMinor;
-
-const open: Applier<'open'> = async (commit, { source, symbols }, event, account) => {
-  const { position: ticket, symbol, side, volume, price: openPrice, time: openedAt } = event;
-  const id = positionIdOf(source, ticket);
-  const contractSize = symbols.get(symbol)?.contractSize;
-  if (contractSize === undefined) return 'unknown-symbol';
-  if (await commit.get('positions', id)) return 'duplicate-position';
-  await bookOpen(
-    commit,
-    account,
-    { id, source, ticket, symbol, side, volume, openPrice, contractSize, openedAt },
-    event.seq,
-  );
+const APPLIERS: { [Kind in BookedKind]: Applier<Kind> } = {
+  open,
+  increase,
+  accrual: accrue,
+  close,
+  money,
+  charge,
+  amend: correct,
+  cancel: correct,
+  balance: compare,
 };
 
-const close: Applier<'close'> = async (commit, { source }, event, account) => {
-  const position = await commit.get('positions', positionIdOf(source, event.position));
-  if (position?.status !== 'open') return 'unknown-position';
-  const volume = event.volume ?? position.volume;
-  if (decimal(volume).gt(position.volume)) return 'volume-too-large';
-  const settledPlMinor = toMinor(event.settledPl, account.currency);
-  if (isAbsurd(settledPlMinor)) return 'invalid-amount';
-  await bookClose(
-    commit,
-    position,
-    { volume, closePrice: event.price, settledPlMinor, closedAt: event.time },
-    event.seq,
-  );
-};
-
-const money: Applier<'money'> = async (commit, { source }, event, account) => {
-  const order = {
-    ...postingTerms(event, account.currency),
-    transactionId: derivedId('money', source, event.seq),
-  };
-  if (isAbsurd(order.amountMinor)) return 'invalid-amount';
-  const origin = {
-    dealerId: null,
-    dealerEmail: null,
-    approverEmail: null,
-    source,
-  };
-  await bookMoney(commit, account.id, order, origin, {
-    occurredAt: event.time,
-    ordinal: event.seq,
-  });
-};
-
-const compare: Applier<'balance'> = async (commit, { source }, event, account) => {
-  const theirs = {
-    balanceMinor: toMinor(event.balance, account.currency),
-    creditMinor: toMinor(event.credit, account.currency),
-    source,
-    comparedAt: event.time,
-  };
-  const mismatch = mismatchWith(account, theirs);
-  if (mismatch ?? account.mismatch) commit.patch('accounts', account.id, { mismatch });
-};
-
-async function acknowledge(
-  commit: Commit,
-  sender: Sender,
-  event: FeedEventOf<'ack'>,
-): Promise<HoldReason | void> {
+async function acknowledge(commit: Commit, sender: Sender, event: FeedEventOf<'ack'>) {
   const delivery = await findDelivery(commit, event);
-  if (delivery?.source !== sender.source || delivery.accountType !== sender.accountType)
-    return 'unknown-posting';
-  if (wasWithheld(delivery)) return 'unknown-posting';
+  const isOwn = delivery?.source === sender.source && delivery.accountType === sender.accountType;
+  if (!isOwn || wasWithheld(delivery)) throw new CannotApply('unknown-posting');
   await (event.accepted
     ? acceptDelivery(commit, delivery)
     : rejectDelivery(commit, delivery, event.reason));
 }
 
-const mayTouch = (sender: Sender, account: Account) =>
-  account.type === sender.accountType && (account.source ?? sender.source) === sender.source;
+function whatIsUnknown(event: FeedEvent): HoldReason {
+  if ('account' in event) return 'unknown-account';
+  return 'of' in event ? 'unknown-event' : 'unknown-position';
+}
+
+/** A source goes on with its own positions and entries, even once their account is another's. */
+const mayTouch = ({ source, accountType }: Sender, event: FeedEvent, account: Account) =>
+  account.type === accountType && (!('account' in event) || (account.source ?? source) === source);
 
 async function dispatch(
   commit: Commit,
   context: EventContext,
-  event: FeedEvent,
+  sent: FeedEvent,
   account: Account | undefined,
-): Promise<HoldReason | void> {
+): Promise<void> {
+  // A server whose clock runs ahead must not book into a day that has not begun.
+  const event = sent.time > commit.now ? { ...sent, time: commit.now } : sent;
   if (event.kind === 'ack') return acknowledge(commit, context, event);
-  if (!account) return event.kind === 'close' ? 'unknown-position' : 'unknown-account';
-  // A source closes its own positions, even if their account has since been given to another.
-  const isOwnPosition = event.kind === 'close' && account.type === context.accountType;
-  if (!isOwnPosition && !mayTouch(context, account)) return 'forbidden-account';
-  switch (event.kind) {
-    case 'open':
-      return open(commit, context, event, account);
-    case 'close':
-      return close(commit, context, event, account);
-    case 'money':
-      return money(commit, context, event, account);
-    case 'balance':
-      return compare(commit, context, event, account);
-  }
+  if (!account) throw new CannotApply(whatIsUnknown(event));
+  const problem = mayTouch(context, event, account) ? rangeProblemOf(sent) : 'forbidden-account';
+  if (problem) throw new CannotApply(problem);
+  return (APPLIERS[event.kind] as Applier<BookedKind>)(commit, context, event, account);
 }
 
 /** Applies the event whole, or writes nothing and says what is in its way. */
@@ -139,12 +68,11 @@ export async function applyEvent(
   event: FeedEvent,
 ): Promise<Obstacle | null> {
   const account = await findAccount(commit, context, event);
-  // A server whose clock runs ahead must not book into a day that has not begun.
-  const timely = event.time > commit.now ? { ...event, time: commit.now } : event;
   try {
-    const reason = await commit.wholly(() => dispatch(commit, context, timely, account));
-    return reason ? { reason, account } : null;
+    await commit.wholly(() => dispatch(commit, context, event, account));
+    return null;
   } catch (error) {
+    if (error instanceof CannotApply) return { reason: error.reason, account };
     if (error instanceof Refusal) return { reason: 'invalid-amount', account };
     throw error;
   }

@@ -2,12 +2,13 @@ import { distinctDrops } from '@/domain/feed/dropped';
 import { LIMITS } from '@/domain/limits';
 import { sourceIdOf, type Source } from '@/domain/records/market';
 import type { MarketKey } from '@/domain/records/prices';
-import type { Batch, FeedEvent, FeedReply } from '@/domain/schemas/feed';
+import type { Batch, FeedReply } from '@/domain/schemas/feed';
 import { offerPostings } from '../outbox/offer';
 import type { Server } from '../server';
 import { Commit } from '../database/Commit';
 import { Reader } from '../database/Reader';
 import { readSymbols } from '../market/read';
+import { applyDue, readDue } from './arrivals';
 import { applyEvents } from './sequence';
 import { applySymbols } from './symbols';
 import { applyTicks } from './ticks';
@@ -29,6 +30,7 @@ function openBatch(server: Server, batch: Batch) {
       ...earlier,
       accountType: isFixed ? known.accountType : batch.demo ? 'demo' : 'live',
       heartbeatAt: commit.now,
+      retiredAt: null,
     };
     const sender: MarketKey = {
       source: source.name,
@@ -41,28 +43,23 @@ function openBatch(server: Server, batch: Batch) {
   });
 }
 
-const hasRestarted = ({ nextSeq, newestEventAt }: Source, events: FeedEvent[]) =>
-  newestEventAt !== null && events.some(({ seq, time }) => seq < nextSeq && time > newestEventAt);
-
 async function answerEvents(
   server: Server,
   source: Source,
   sender: MarketKey,
   batch: Batch,
 ): Promise<FeedReply> {
-  if (hasRestarted(source, batch.events)) return { status: 422, body: { nextSeq: source.nextSeq } };
-
-  const context = { ...sender, symbols: await readSymbols(new Reader(server), sender) };
-  const { nextSeq, held, hasGap } = await applyEvents(
-    server,
-    context,
-    batch.events,
-    source.nextSeq,
-  );
-  if (hasGap) return { status: 409, body: { nextSeq } };
+  const [symbols, due] = await Promise.all([
+    readSymbols(new Reader(server), sender),
+    readDue(server, source.name),
+  ]);
+  await applyDue(server, due, symbols);
+  const context = { ...sender, symbols };
+  const { cursor, held, halt } = await applyEvents(server, context, batch.events, source);
+  if (halt) return { status: halt === 'gap' ? 409 : 422, body: cursor };
 
   const postings = batch.wantPostings && (await offerPostings(server, context));
-  return { status: 200, body: { nextSeq, held, ...(postings && { postings }) } };
+  return { status: 200, body: { ...cursor, held, ...(postings && { postings }) } };
 }
 
 export async function ingestBatch(server: Server, batch: Batch): Promise<FeedReply> {

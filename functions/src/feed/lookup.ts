@@ -1,11 +1,9 @@
 import { validate as isUuid } from 'uuid';
 import type { Account, AccountType } from '@/domain/records/directory';
-import type { FeedEvent, FeedEventOf } from '@/domain/schemas/feed';
-import { readAffected } from '../outbox/answers';
-import { derivedId } from '../database/ids';
-import { accountIdOf, accountIdOfLogin } from '../database/uniqueKeys';
+import type { FeedEvent, FeedEventOf } from '@/domain/schemas/events';
+import { derivedId, eventIdOf } from '../database/ids';
+import { accountIdOf, accountIdOfLogin, uniqueKey } from '../database/uniqueKeys';
 import type { Commit } from '../database/Commit';
-import { readLegTotals } from '../totals/legs';
 
 export interface Sender {
   source: string;
@@ -15,8 +13,27 @@ export interface Sender {
 export const positionIdOf = (source: string, ticket: string): string =>
   derivedId('position', source, ticket);
 
+export const heldIdOf = (source: string, seq: number): string => derivedId('held', source, seq);
+
+/** Stands for the account that an event names, before there is one. */
+export const accountKeyOf = (
+  source: string,
+  { account, login }: { account: number | null; login: string | null },
+): string =>
+  account === null
+    ? uniqueKey.loginInAnySpelling(source, login ?? '')
+    : uniqueKey.accountNumber(account);
+
 export const findDelivery = async (commit: Commit, { posting }: FeedEventOf<'ack'>) =>
   isUuid(posting) ? commit.get('deliveries', posting) : undefined;
+
+async function findOwnerOfEvent(commit: Commit, source: string, seq: number) {
+  // Locked first, so that no retry can book it after the query.
+  const held = await commit.get('heldEvents', heldIdOf(source, seq));
+  const eventId = eventIdOf(source, seq);
+  const [entry] = await commit.matching('logEvents', { eventId }, { limit: 1 });
+  return entry?.accountId ?? held?.accountId ?? undefined;
+}
 
 async function findAccountId(
   commit: Commit,
@@ -24,7 +41,8 @@ async function findAccountId(
   event: FeedEvent,
 ): Promise<string | undefined> {
   if (event.kind === 'ack') return (await findDelivery(commit, event))?.accountId;
-  if (event.kind === 'close')
+  if ('of' in event) return findOwnerOfEvent(commit, source, event.of);
+  if (!('account' in event))
     return (await commit.get('positions', positionIdOf(source, event.position)))?.accountId;
   // A number is never another account's, so it needs no lock. A login can be corrected.
   if (event.account !== null) return accountIdOf(commit.unlocked, event.account);
@@ -41,24 +59,4 @@ export async function findAccount(
   if (id === undefined) return undefined;
   await commit.preloadAccount(id);
   return commit.get('accounts', id);
-}
-
-/** Loads what the events will ask for in three round trips, in place of three for each. */
-export async function prefetch(commit: Commit, sender: Sender, events: FeedEvent[]): Promise<void> {
-  const loads = events.map(async (event) => {
-    const [account, delivery] = await Promise.all([
-      findAccount(commit, sender, event),
-      event.kind === 'ack' && findDelivery(commit, event),
-      event.kind === 'open' && commit.get('positions', positionIdOf(sender.source, event.position)),
-    ]);
-    if (delivery) await readAffected(commit, delivery);
-    if (!account || event.kind === 'ack' || event.kind === 'balance') return;
-    const { id: accountId, officeId, groupId } = account;
-    const trade = { ...sender, accountId, officeId, groupId, day: commit.server.dayOf(event.time) };
-    await Promise.all([
-      commit.get('offices', officeId),
-      event.kind !== 'money' && readLegTotals(commit, trade),
-    ]);
-  });
-  await Promise.all(loads);
 }

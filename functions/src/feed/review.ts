@@ -1,38 +1,40 @@
+import { decimal } from '@/domain/decimal';
 import { amountOf } from '@/domain/feed/amountOf';
-import { narrowMismatch } from '@/domain/ledger/mismatch';
-import { subtractFunds } from '@/domain/ledger/funds';
-import { memoised } from '@/domain/memoised';
-import type { Account, AccountType } from '@/domain/records/directory';
+import { roundingsOf, withFigures, withoutMoney } from '@/domain/feed/figures';
 import type { HeldEvent } from '@/domain/records/market';
 import type { Dealer } from '@/domain/records/people';
-import { Refusal } from '@/domain/refusal';
+import { mustExist, Refusal } from '@/domain/refusal';
 import { audit } from '../audit';
 import type { Handler } from '../calls/context';
-import { readSymbols } from '../market/read';
-import { Reader } from '../database/Reader';
 import { Commit } from '../database/Commit';
-import { applyEvent, type EventContext } from './events';
-import { holdEvent, releaseEvent } from './held';
-import { findAccount, prefetch } from './lookup';
+import { Reader } from '../database/Reader';
+import { applyEvent } from './events';
+import { findHeldOpen, releaseEvent } from './held';
+import { findAccount, positionIdOf } from './lookup';
+import { contextOf, lockStillHeld, RETRIES_PER_COMMIT, retryEvent } from './retry';
 
-const RETRIES_PER_CALL = 100;
+interface Release {
+  action: 'retry' | 'round' | 'dismiss';
+  /** As it was applied, where that is not as it was sent. */
+  event?: HeldEvent['event'];
+  comment?: string;
+}
 
 async function auditRelease(
   commit: Commit,
   dealer: Dealer,
   held: HeldEvent,
-  state: 'applied' | 'dismissed',
-  comment?: string,
+  { action, event = held.event, comment }: Release,
 ): Promise<void> {
-  const { event, accountId } = held;
-  const account = accountId ? await commit.get('accounts', accountId) : undefined;
+  const account = await findAccount(commit, held, event);
+  const { state } = await commit.require('heldEvents', held.id);
   audit(commit, dealer, {
     subject: 'held-event',
     subjectId: held.id,
     label: `${held.source} #${held.seq}`,
     officeId: null,
-    action: state === 'applied' ? 'retry' : 'dismiss',
-    before: { state: 'held' },
+    action,
+    before: { state: 'held', ...(action === 'round' && { amount: amountOf(held.event) }) },
     after: {
       state,
       account: account?.number ?? ('account' in event ? (event.account ?? event.login) : null),
@@ -46,27 +48,10 @@ async function auditRelease(
   });
 }
 
-/** A comparison made after the event counted it as a difference, which must not be settled twice. */
-async function explainMismatch(
-  commit: Commit,
-  before: Account,
-  { event }: HeldEvent,
-): Promise<void> {
-  if (!before.mismatch || before.mismatch.comparedAt < event.time) return;
-  const change = subtractFunds(await commit.require('accounts', before.id), before);
-  commit.patch('accounts', before.id, { mismatch: narrowMismatch(before.mismatch, change) });
-}
-
-async function retry(commit: Commit, context: EventContext, held: HeldEvent): Promise<boolean> {
-  const { event } = held;
-  const account = await findAccount(commit, context, event);
-  // An old comparison says nothing of today's figures: it ends once its account can be found.
-  const isSpent = event.kind === 'balance' && account;
-  await releaseEvent(commit, held, 'applied');
-  const obstacle = isSpent ? null : await applyEvent(commit, context, event);
-  if (obstacle) await holdEvent(commit, context, event, obstacle, held.heldAt);
-  else if (account) await explainMismatch(commit, account, held);
-  return !obstacle;
+async function requireHeld(commit: Commit, id: string): Promise<HeldEvent> {
+  const held = await commit.require('heldEvents', id);
+  if (held.state !== 'held') throw new Refusal('already-decided');
+  return held;
 }
 
 export const retryHeldEvents: Handler<'retryHeldEvents'> = async (
@@ -80,39 +65,53 @@ export const retryHeldEvents: Handler<'retryHeldEvents'> = async (
     .where('source', '==', source)
     .orderBy('seq')
     .startAfter(afterSeq ?? 0)
-    .limit(RETRIES_PER_CALL);
+    .limit(RETRIES_PER_COMMIT);
   const listed = await reader.list(inOrder);
-  const symbolsOf = memoised((accountType: AccountType) =>
-    readSymbols(reader, { source, accountType }),
-  );
 
   return Commit.run(context, async (commit) => {
-    // Read again under lock, since another administrator may be retrying the same events.
-    const current = await commit.getAll(
-      'heldEvents',
-      listed.map(({ id }) => id),
-    );
-    const waiting = current.filter(({ state }) => state === 'held');
-    await Promise.all(waiting.map((held) => prefetch(commit, held, [held.event])));
-
+    const waiting = await lockStillHeld(commit, listed);
     let applied = 0;
     for (const held of waiting) {
-      const symbols = await symbolsOf(held.accountType);
-      if (!(await retry(commit, { source, accountType: held.accountType, symbols }, held)))
-        continue;
+      if (!(await retryEvent(commit, held))) continue;
       applied += 1;
-      await auditRelease(commit, context.dealer, held, 'applied');
+      await auditRelease(commit, context.dealer, held, { action: 'retry' });
     }
-    const next = listed[RETRIES_PER_CALL - 1]?.seq;
+    const next = listed[RETRIES_PER_COMMIT - 1]?.seq;
     return { applied, stillHeld: waiting.length - applied, ...(next && { next }) };
   });
 };
 
-export const dismissHeldEvent: Handler<'dismissHeldEvent'> = (context, { id, comment }) =>
+export const roundHeldEvent: Handler<'roundHeldEvent'> = (context, { id }) =>
   Commit.run(context, async (commit) => {
-    const held = await commit.require('heldEvents', id);
-    if (held.state !== 'held') throw new Refusal('already-decided');
+    const held = await requireHeld(commit, id);
+    const { currency } = mustExist(await findAccount(commit, held, held.event));
+    const roundings = roundingsOf(held.event, currency);
+    if (roundings.length === 0) throw new Refusal('invalid-amount');
+    const event = withFigures(held.event, roundings);
+    const isApplied = await retryEvent(commit, { ...held, event });
+    await auditRelease(commit, context.dealer, held, { action: 'round', event });
+    return { id, isApplied };
+  });
+
+/** The server no longer has these lots, so they close here too, with no money booked. */
+async function closeWithoutMoney(commit: Commit, held: HeldEvent) {
+  const { source, event } = held;
+  if (event.kind !== 'close') return;
+  if (await findHeldOpen(commit, source, event)) throw new Refusal('position-stays-open');
+  const position = await commit.get('positions', positionIdOf(source, event.position));
+  if (position?.status !== 'open') return;
+
+  const volume = event.volume && decimal(event.volume).lt(position.volume) ? event.volume : null;
+  const lots = { ...withoutMoney(event), volume, reason: null };
+  if (await applyEvent(commit, await contextOf(commit, held), lots))
+    throw new Refusal('position-stays-open');
+}
+
+export const dismissHeldEvent: Handler<'dismissHeldEvent'> = (context, { id, comment, keepOpen }) =>
+  Commit.run(context, async (commit) => {
+    const held = await requireHeld(commit, id);
+    if (!keepOpen) await closeWithoutMoney(commit, held);
     await releaseEvent(commit, held, 'dismissed');
-    await auditRelease(commit, context.dealer, held, 'dismissed', comment);
+    await auditRelease(commit, context.dealer, held, { action: 'dismiss', comment });
     return { id };
   });

@@ -1,71 +1,109 @@
 import { GrpcStatus } from 'firebase-admin/firestore';
-import { sourceIdOf } from '@/domain/records/market';
-import type { FeedEvent, Hold } from '@/domain/schemas/feed';
-import type { Server } from '../server';
-import { failedWith } from '../database/failedWith';
+import { fitsCheckpoint } from '@/domain/feed/range';
+import { sourceIdOf, type FeedCursor, type Source } from '@/domain/records/market';
+import type { FeedEvent } from '@/domain/schemas/events';
+import type { Hold } from '@/domain/schemas/feed';
 import { Commit } from '../database/Commit';
-import { applyEvent, type EventContext } from './events';
+import { failedWith } from '../database/failedWith';
+import type { Server } from '../server';
+import type { EventContext } from './applier';
+import { digestOf, keepDigest, readDigest } from './digests';
 import { holdEvent } from './held';
-import { prefetch } from './lookup';
+import { findAccount } from './lookup';
+import { prefetch } from './prefetch';
+import { takeEvent } from './take';
 
 /** One commit may add to 500 fields of a document, and a settled roster has a field an account. */
 export const EVENTS_PER_COMMIT = 500;
 
 interface Progress {
-  nextSeq: number;
+  cursor: FeedCursor;
   held: Hold[];
-  hasGap: boolean;
+  /** What kept the rest from being applied: a missing number, or a used one with other content. */
+  halt: 'gap' | 'reused' | null;
 }
+
+const cursorOf = ({ nextSeq, checkpoint, checkpointSeq }: Source): FeedCursor => ({
+  nextSeq,
+  ...(checkpointSeq && { checkpoint, checkpointSeq }),
+});
+
+async function isResent(commit: Commit, source: Source, event: FeedEvent): Promise<boolean> {
+  const digest = await readDigest(commit, source.name, event.seq);
+  return digest ? digest === digestOf(event) : event.time <= (source.newestEventAt ?? '');
+}
+
+const refuseAsTooLarge: typeof takeEvent = async (commit, context, event) => ({
+  reason: 'invalid-amount',
+  account: await findAccount(commit, context, event),
+});
 
 /** The cursor moves in the same transaction as the events' effects. */
 async function applyTogether(
   commit: Commit,
   context: EventContext,
-  events: FeedEvent[],
+  { events, knownNextSeq }: { events: FeedEvent[]; knownNextSeq: number },
+  take = takeEvent,
 ): Promise<Progress> {
   const sourceId = sourceIdOf(context.source);
+  const unseen = events.filter(({ seq }) => seq >= knownNextSeq);
   const [source] = await Promise.all([
     commit.require('sources', sourceId),
-    prefetch(commit, context, events),
+    prefetch(commit, context, unseen),
+    ...events.map(({ seq }) => readDigest(commit, context.source, seq)),
   ]);
-  let { nextSeq, newestEventAt } = source;
-  const held: Hold[] = [];
+  const progress: Progress = { cursor: cursorOf(source), held: [], halt: null };
+  const { cursor } = progress;
+  // The digests outlive a source's document that was deleted by hand.
+  while (await readDigest(commit, source.name, cursor.nextSeq)) cursor.nextSeq += 1;
 
   for (const event of events) {
-    if (event.seq !== nextSeq) continue;
-    const obstacle = await applyEvent(commit, context, event);
-    if (obstacle) {
-      await holdEvent(commit, context, event, obstacle);
-      held.push({ seq: event.seq, reason: obstacle.reason });
+    const { seq, checkpoint } = event;
+    if (seq < cursor.nextSeq && (await isResent(commit, source, event))) continue;
+    if (seq !== cursor.nextSeq) {
+      progress.halt = seq < cursor.nextSeq ? 'reused' : 'gap';
+      break;
     }
-    nextSeq += 1;
-    if (newestEventAt === null || event.time > newestEventAt) newestEventAt = event.time;
+    const obstacle = await take(commit, context, event);
+    if (obstacle) {
+      const unapplied = { ...context, event, heldAt: commit.now, byHandOnly: false };
+      await holdEvent(commit, unapplied, obstacle);
+      progress.held.push({ seq, reason: obstacle.reason });
+    }
+    await keepDigest(commit, source.name, event);
+    cursor.nextSeq += 1;
+    if (checkpoint !== null && fitsCheckpoint(checkpoint))
+      Object.assign(cursor, { checkpoint, checkpointSeq: seq });
   }
-  commit.patch('sources', sourceId, { nextSeq, newestEventAt });
-  return { nextSeq, held, hasGap: events.some(({ seq }) => seq > nextSeq) };
+  if (cursor.nextSeq > source.nextSeq) commit.patch('sources', sourceId, cursor);
+  return progress;
 }
 
-/** Applies the events from `nextSeq` on, in order, up to any gap in their numbers. */
+/** Applies the events that are new, in order, up to a gap or a number that was used for another. */
 export async function applyEvents(
   server: Server,
   context: EventContext,
   events: FeedEvent[],
-  nextSeq: number,
+  source: Source,
 ): Promise<Progress> {
-  let progress: Progress = { nextSeq, held: [], hasGap: false };
+  let progress: Progress = { cursor: cursorOf(source), held: [], halt: null };
   let size = EVENTS_PER_COMMIT;
-  let unseen = [...events].sort((a, b) => a.seq - b.seq);
-  for (;;) {
-    unseen = unseen.filter(({ seq }) => seq >= progress.nextSeq);
-    if (unseen.length === 0 || progress.hasGap) return progress;
-    const some = unseen.slice(0, size);
+  let take = takeEvent;
+  const rest = [...events].sort((a, b) => a.seq - b.seq);
+  while (rest.length > 0 && !progress.halt) {
+    const some = { events: rest.slice(0, size), knownNextSeq: progress.cursor.nextSeq };
     try {
-      const part = await Commit.run(server, (commit) => applyTogether(commit, context, some));
+      const part = await Commit.run(server, (commit) => applyTogether(commit, context, some, take));
       progress = { ...part, held: [...progress.held, ...part.held] };
+      rest.splice(0, size);
+      if (take === refuseAsTooLarge) [size, take] = [EVENTS_PER_COMMIT, takeEvent];
     } catch (error) {
-      // This is how Firestore refuses a commit past 10 MiB, which a resent batch would be too.
-      if (size === 1 || !failedWith(error, GrpcStatus.INVALID_ARGUMENT)) throw error;
-      size = Math.ceil(size / 3);
+      // This is how Firestore refuses a commit past 10 MiB or a document past 1 MiB. It would
+      // refuse the resent batch too, so fewer events are tried, and at last the one is held.
+      if (take === refuseAsTooLarge || !failedWith(error, GrpcStatus.INVALID_ARGUMENT)) throw error;
+      if (some.events.length === 1) take = refuseAsTooLarge;
+      size = Math.ceil(some.events.length / 3);
     }
   }
+  return progress;
 }

@@ -6,7 +6,7 @@ import { LOG_TYPES, type Entry } from '@/domain/records/journal';
 import { packLegs, type Leg } from '@/domain/records/legs';
 import { mustExist } from '@/domain/refusal';
 import type { Commit } from '../database/Commit';
-import { entryIdOf } from '../database/ids';
+import { entryIdOf, eventIdOf } from '../database/ids';
 import { applyEntry } from '../totals/applyEntry';
 import { sealOf } from './seal';
 
@@ -53,6 +53,7 @@ function entryOf(commit: Commit, account: Account, booking: Booking): Entry {
     dealerEmail: null,
     ordinal: 0,
     day: commit.server.dayOf(occurredAt),
+    ...(facts.source && facts.ordinal && { eventId: eventIdOf(facts.source, facts.ordinal) }),
     ...facts,
     ...subledgerOf(account, booking),
     id: entryIdOf(account.id, accountSeq),

@@ -1,4 +1,4 @@
-import { addFunds, subtractFunds } from '@/domain/ledger/funds';
+import { addFunds, isEmpty, subtractFunds } from '@/domain/ledger/funds';
 import { narrowMismatch } from '@/domain/ledger/mismatch';
 import { isPresent } from '@/domain/lists';
 import { minorText } from '@/domain/money';
@@ -59,10 +59,10 @@ export async function countAsDelivered(commit: Commit, { id, accountId, change }
   if (reversal?.state === 'cancelled') await moveDelivery(commit, reversal.id, 'waiting');
   if (!account) return;
   // A difference of just this posting means that they had booked it before they told us.
-  const isExplained = account.mismatch && !narrowMismatch(account.mismatch, change);
+  const mismatch = account.mismatch && narrowMismatch(account.mismatch, change);
   commit.patch('accounts', account.id, {
     undelivered: subtractFunds(account.undelivered, change),
-    ...(isExplained && { mismatch: null }),
+    ...((!mismatch || isEmpty(mismatch)) && { mismatch }),
   });
 }
 

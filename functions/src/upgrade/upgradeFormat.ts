@@ -5,6 +5,7 @@ import { Reader } from '../database/Reader';
 import type { Server } from '../server';
 import { upgradeApprovals } from './approvals';
 import { upgradeDirectory } from './directory';
+import { upgradeFeed } from './feed';
 import { formatStamp, requireKnownFormat } from './format';
 import type { OldMove } from './history';
 import { writeJournal } from './journal';
@@ -58,6 +59,7 @@ export async function upgradeFormat(server: Server): Promise<void> {
     await upgradeApprovals(server);
     await upgradeToJournal(server);
     await upgradeOutbox(server);
+    await upgradeFeed(server);
     await stamp.set({ version: FORMAT_VERSION });
   }
   await requireKnownFormat(server);

@@ -37,6 +37,11 @@ async function replay(books: Recomputation, entry: Entry): Promise<void> {
   }
   if (entry.kind === 'position_close')
     books.add(page, ['positions', refId], owner, { settledPlMinor: change.balanceMinor });
+  if (positionId && entry.movedCloseId) {
+    const settledPlMinor = (await books.get('positions', positionId))?.settledPlMinor ?? 0;
+    books.add(page, ['positions', entry.movedCloseId], owner, { settledPlMinor });
+    books.add(page, ['positions', positionId], owner, { settledPlMinor: 0 - settledPlMinor });
+  }
   if (positionId && entry.legs) {
     const { legs = '' } = { ...(await books.get('positions', positionId)) } as { legs?: string };
     const sum = unpackLegs(entry.legs).reduce(addToPacked, legs);

@@ -1,0 +1,67 @@
+import { GrpcStatus } from 'firebase-admin/firestore';
+import type { Account } from '@/domain/records/directory';
+import { ANY_SOURCE, type Awaited } from '@/domain/records/market';
+import type { CallContext } from '../calls/context';
+import { Commit } from '../database/Commit';
+import { failedWith } from '../database/failedWith';
+import { Reader } from '../database/Reader';
+import { uniqueKey } from '../database/uniqueKeys';
+import type { SymbolTable } from '../market/read';
+import type { Server } from '../server';
+import { reattribute } from './held';
+import { readAwaiting, retryAwaiting } from './retry';
+
+/** What is left after this goes on with the source's next batch. */
+const MOST_COMMITS = 20;
+
+/**
+ * Events that name a new account or login count against it from this commit on. They are booked
+ * in commits of their own, so that a dealer's save never waits for a source's totals.
+ */
+export async function announceAccount(commit: Commit, { number, source, login }: Account) {
+  const keys = [uniqueKey.accountNumber(number)];
+  if (source && login) keys.push(uniqueKey.loginInAnySpelling(source, login));
+  for (const { id } of await commit.getAll('awaited', keys)) {
+    commit.patch('awaited', id, { isDue: true });
+    for (const held of await readAwaiting(commit, id)) await reattribute(commit, held, id);
+  }
+}
+
+export function readDue(server: Server, source: string): Promise<Awaited[]> {
+  const reader = new Reader(server);
+  const due = reader.collection('awaited').where('isDue', '==', true);
+  return reader.list(due.where('source', 'in', [...new Set([source, ANY_SOURCE])]));
+}
+
+/** Says whether more events are due for the same reason. */
+const retrySome = (server: Server, id: string) =>
+  Commit.run(server, async (commit) => {
+    const isDue = async () => (await commit.get('awaited', id))?.isDue;
+    if (await isDue()) await retryAwaiting(commit, id);
+    return isDue();
+  }).catch(async (error: unknown) => {
+    // Too large to commit. They stay held for an administrator, and the feed goes on.
+    if (!failedWith(error, GrpcStatus.INVALID_ARGUMENT)) throw error;
+    await new Reader(server).collection('awaited').doc(id).update({ isDue: false });
+    return false;
+  });
+
+/** Books, in order, the held events whose login or symbol has come. */
+export async function applyDue(server: Server, due: Awaited[], symbols?: SymbolTable) {
+  let commits = 0;
+  for (const { id, symbol } of due) {
+    let hasMore = symbol === null || symbols?.get(symbol) !== undefined;
+    while (hasMore && commits++ < MOST_COMMITS) hasMore = (await retrySome(server, id)) ?? false;
+  }
+}
+
+/** The events of an account that a dealer has saved need not wait for its source's next batch. */
+export const thenApplyAnnounced =
+  <Input extends Pick<Account, 'source'>, Result>(
+    save: (context: CallContext, input: Input) => Promise<Result>,
+  ) =>
+  async (context: CallContext, input: Input): Promise<Result> => {
+    const saved = await save(context, input);
+    await applyDue(context, await readDue(context, input.source ?? ANY_SOURCE));
+    return saved;
+  };
