@@ -18,7 +18,7 @@ const PARTS = /^([+-]?) ?(\p{L}*\p{Sc}|\p{L}+\.?|) ?(.*?) ?(\p{L}*\p{Sc}|\p{L}{2
 const THOUSANDS = /^[+-]? ?[1-9]\d{0,2}[.,]\d{3}$/;
 
 /** Its code, its symbol, or the two together as in `US$`. */
-function isMarkOf(currency: string, mark: string): boolean {
+export function isMarkOf(currency: string, mark: string): boolean {
   const symbol = symbolOf(currency)?.replace(/\.$/, '').toUpperCase() ?? currency;
   const spellings = [0, 1, 2, 3].map((letters) => currency.slice(0, letters) + symbol);
   return [currency, ...spellings].includes(mark.replace(/\.$/, '').toUpperCase());
