@@ -9,7 +9,9 @@ service cloud.firestore {
     }
 
     function hasSession(dealer) {
-      return dealer.active == true && request.auth.token.auth_time > dealer.sessionsEndedAtSec;
+      return dealer.active == true
+        && request.auth.token.auth_time > dealer.sessionsEndedAtSec
+        && request.auth.token.get('email', dealer.email) == dealer.email;
     }
 
     function isDealer() {

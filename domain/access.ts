@@ -43,6 +43,15 @@ export function requireOffice(dealer: Rights, officeId: string): void {
   if (!seesOffice(dealer, officeId)) throw new Refusal('not-allowed');
 }
 
-/** A sign-in from before a suspension stays dead, also once the dealer is active again. */
-export const hasLiveSession = (dealer: Dealer, signedInAtSec: number): boolean =>
-  dealer.active && signedInAtSec > dealer.sessionsEndedAtSec;
+/** What a token says of its sign-in. */
+export interface SignIn {
+  signedInAtSec: number;
+  email?: string;
+}
+
+/**
+ * A sign-in from before a suspension stays dead, also once the dealer is active again. One under
+ * another address never lives: Authentication lets an old address's owner undo its replacement.
+ */
+export const hasLiveSession = (dealer: Dealer, { signedInAtSec, email = dealer.email }: SignIn) =>
+  dealer.active && signedInAtSec > dealer.sessionsEndedAtSec && email === dealer.email;

@@ -80,7 +80,10 @@ test('a corrected address is invited, and a new administrator once approved', as
   secondPhone,
 }) => {
   const second = await setLimit(brokerage, await brokerage.office());
-  const invited = async () => (await mailedLinks(brokerage)).map(({ email }) => email);
+  const invited = async () =>
+    (await mailedLinks(brokerage))
+      .filter(({ requestType }) => requestType === 'PASSWORD_RESET')
+      .map(({ email }) => email);
   const { id } = await brokerage.dealer([], { email: 'typo@example.com' });
   await phone.signIn(brokerage.admin, `/dealers/${id}/edit`);
   await fill(phone, { 'E-mail': 'meant@example.com' });

@@ -6,8 +6,9 @@ import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { HOST, PORTS } from '@/dev/settings';
 import { LIMITS } from '@/domain/limits';
 import { DEFAULT_PREFERENCES, REFRESH_CHOICES_SEC, THEME_CHOICES } from '@/domain/records/people';
+import { runCall } from '@/functions/src/calls/runCall';
 import { COLLECTIONS, NOBODY, OFFICE, PEOPLE } from './accessTable';
-import { shareWorld } from './world';
+import { outcomeOf, shareWorld } from './world';
 
 const { collection, collectionGroup, doc, documentId, query, where } = firestore;
 const { deleteDoc, getDoc, getDocs, setDoc, updateDoc } = firestore;
@@ -132,6 +133,19 @@ test('a dealer can tell a deleted record from a forbidden one', async () => {
   expect(await whoCan((other) => getDoc(doc(other, 'accounts', 'gone')))).toEqual(
     COLLECTIONS.sources.get,
   );
+});
+
+test('a sign-in under an address that is no longer the dealer’s gets nothing', async () => {
+  const { dealer, account } = world.home;
+  for (const email of [dealer.email, 'mistyped@example.com']) {
+    const token = { ...world.tokens["the office's dealer"], email };
+    const db = environment.authenticatedContext(dealer.id, { email }).firestore();
+    const call = runCall(world.brokerage.server, 'getServerTime', token, {});
+    expect([
+      await isAllowed(getDoc(doc(db, 'accounts', account.id))),
+      await outcomeOf(call),
+    ]).toEqual(email === dealer.email ? [true, 'allowed'] : [false, 'not-allowed']);
+  }
 });
 
 test('only administrators read the history of a dealer', async () => {

@@ -13,7 +13,11 @@ export const callableOf = (
 ) =>
   onCall<unknown>(options, async ({ auth, data }) => {
     try {
-      const caller = auth && { uid: auth.uid, signedInAtSec: auth.token.auth_time };
+      const caller = auth && {
+        uid: auth.uid,
+        signedInAtSec: auth.token.auth_time,
+        email: auth.token.email,
+      };
       const server = await openServer();
       if (caller && changesData(CALLS[name].permission))
         await requireUnrevokedSignIn(server, caller.uid, caller.signedInAtSec);

@@ -1,4 +1,4 @@
-import { hasLiveSession, requirePermission } from '@/domain/access';
+import { hasLiveSession, requirePermission, type SignIn } from '@/domain/access';
 import { CALLS, type CallName, type CallResult, type ParsedInput } from '@/domain/calls';
 import { LIMITS } from '@/domain/limits';
 import { attempt, Refusal } from '@/domain/refusal';
@@ -9,9 +9,8 @@ import { Reader } from '../database/Reader';
 import { HANDLERS } from './handlers';
 import { SignedOut } from './SignedOut';
 
-export interface Caller {
+export interface Caller extends SignIn {
   uid: string;
-  signedInAtSec: number;
 }
 
 /** The way into every callable: who is asking, then the input's shape, then the handler. */
@@ -24,7 +23,7 @@ export async function runCall<Name extends CallName>(
   if (!caller) throw new SignedOut();
   const snapshot = await new Reader(server).collection('dealers').doc(caller.uid).get();
   const dealer = snapshot.data();
-  if (!dealer || !hasLiveSession(dealer, caller.signedInAtSec)) throw new Refusal('not-allowed');
+  if (!dealer || !hasLiveSession(dealer, caller)) throw new Refusal('not-allowed');
   requirePermission(dealer, CALLS[name].permission);
 
   if (JSON.stringify(input ?? {}).length > LIMITS.requestCharacters) throw new Refusal('too-large');

@@ -3,6 +3,7 @@ import { memoised } from '@/domain/memoised';
 import { findAtRisk, type Assessment } from '@/domain/risk/watch';
 import { scopeSchema } from '@/domain/schemas/scope';
 import type { Subledger } from '@/domain/scope/scope';
+import { isInCall } from '@/domain/valuation/account';
 import { hasLimit } from '../approvals/limits';
 import type { Handler } from '../calls/context';
 import { readMarket } from '../market/read';
@@ -11,7 +12,7 @@ import { readRosterLines } from '../rosters/read';
 import { readScope } from '../scope/readScope';
 
 const idsInCall = (assessments: Assessment[]) =>
-  new Set(assessments.filter(({ state }) => state === 'call').map(({ account }) => account.id));
+  new Set(assessments.filter(({ state }) => isInCall(state)).map(({ account }) => account.id));
 
 const countOnlyIn = (ids: Set<string>, others: Set<string>) =>
   [...ids].filter((id) => !others.has(id)).length;
