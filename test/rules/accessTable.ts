@@ -112,6 +112,7 @@ export const CALLABLES = {
   getBreakdown: OFFICE,
   valueAccount: OFFICE,
   getMarginWatch: OFFICE,
+  previewGroupTerms: OFFICE_DEALERS,
   getExposure: OFFICE,
   getSymbolHolders: OFFICE,
   'runReport: account-statement': OFFICE,

@@ -72,6 +72,7 @@ export function requestsAbout(brokerage, { office, group, client, account, deale
     getBreakdown: () => ({ ...scope, figure: 'balance' }),
     valueAccount: () => ({ id: account.id }),
     getMarginWatch: () => scope,
+    previewGroupTerms: () => ({ ...group, groupId: group.id }),
     getExposure: () => scope,
     getSymbolHolders: () => ({ ...scope, symbol: 'EURUSD' }),
     'runReport: account-statement': () => ({ report: 'account-statement', accountId: account.id }),
