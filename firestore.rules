@@ -87,6 +87,7 @@ service cloud.firestore {
     match /logEvents/{id} { allow read: if seesRecord(); }
     match /deliveries/{id} { allow read: if seesRecord(); }
     match /approvals/{id} { allow read: if seesRecord(); }
+    match /jobs/{id} { allow read: if seesRecord(); }
     match /auditEntries/{id} { allow read: if seesRecord(); }
 
     match /quotes/{symbol} { allow read: if seesPrices(); }

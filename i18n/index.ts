@@ -6,6 +6,7 @@ import { approvals } from './en/approvals';
 import { common } from './en/common';
 import { controls } from './en/controls';
 import { directory } from './en/directory';
+import { imports } from './en/imports';
 import { log } from './en/log';
 import { posting } from './en/posting';
 import { problems } from './en/problems';
@@ -24,6 +25,7 @@ const translation = {
   common,
   controls,
   directory,
+  imports,
   log,
   posting,
   problems,

@@ -2,6 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { setStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
+import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
 import * as Haptics from 'expo-haptics';
 import { AppState, Linking } from 'react-native';
 import type { TextStore } from './firebase/sessionVault';
@@ -11,6 +13,22 @@ const FEELS = {
   success: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
   error: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error),
 };
+
+/** Null where none was chosen. One over `mostBytes` is not read. */
+async function pickSpreadsheet(mostBytes: number) {
+  // Any type, since mail apps and drives each give a CSV another.
+  const { name, uri, size = 0, base64: dataUrl } = (await getDocumentAsync()).assets?.[0] ?? {};
+  if (uri === undefined) return null;
+  const fits = size <= mostBytes;
+  // A browser hands over the content. A phone makes a copy, which must not stay on it.
+  if (dataUrl) return { name, base64: fits ? dataUrl.replace(/^[^,]*,?/, '') : null };
+  const copy = new File(uri);
+  try {
+    return { name, base64: fits ? await copy.base64() : null };
+  } finally {
+    copy.delete();
+  }
+}
 
 /** What phones and browsers both have. */
 export function createDevice() {
@@ -24,6 +42,7 @@ export function createDevice() {
     /** False where the clipboard did not take it. */
     copyText: (text: string) => setStringAsync(text),
     dial: async (phone: string): Promise<void> => Linking.openURL(`tel:${phone}`),
+    pickSpreadsheet,
     feel: (kind: keyof typeof FEELS) => void FEELS[kind]().catch(() => {}),
 
     watchNetwork: (onChange: (hasNetwork: boolean) => void) =>

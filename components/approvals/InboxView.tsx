@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { PAGE_SIZE } from '@/domain/limits';
+import { groupBy } from '@/domain/lists';
 import { useMarkRead } from '@/hooks/approvals/useMarkRead';
 import { useInbox } from '@/hooks/live/inbox';
 import { useLiveList } from '@/hooks/live/useLive';
@@ -10,6 +11,7 @@ import { DeliveryRow } from '../transaction/MoneyRow';
 import { EmptyState } from '../ui/EmptyState';
 import { Section } from '../ui/Section';
 import { ApprovalRow } from './ApprovalRow';
+import { BatchRow } from './BatchRow';
 
 export function InboxView() {
   const mayReconcile = useMay('reconcile');
@@ -42,9 +44,13 @@ export function InboxView() {
           )}
           {toDecide.length > 0 && (
             <Section title={t('approvals.inbox.toDecide')}>
-              {toDecide.map((approval) => (
-                <ApprovalRow key={approval.id} approval={approval} />
-              ))}
+              {[...groupBy(toDecide, ({ id, jobId }) => jobId ?? id)].map(([id, together]) =>
+                together.length > 1 ? (
+                  <BatchRow key={id} requests={together} />
+                ) : (
+                  <ApprovalRow key={id} approval={together[0]} />
+                ),
+              )}
             </Section>
           )}
           {unread.length > 0 && (

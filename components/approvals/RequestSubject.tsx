@@ -8,6 +8,7 @@ import { changeFigure } from '../transaction/MoneyRow';
 import { AmountCard } from '../ui/AmountCard';
 import { Facts, type Fact } from '../ui/Facts';
 import { RecordHead } from '../ui/RecordHead';
+import { ImportSubject } from './ImportSubject';
 import { RECORD_WORDS, requestTitle, stateBadge } from './requestLooks';
 
 function MoneySubject({ approval, request }: { approval: Approval; request: MoneyRequest }) {
@@ -92,5 +93,7 @@ export function RequestSubject({ approval }: { approval: Approval }) {
       return <MoneySubject approval={approval} request={request} />;
     case 'save':
       return <SaveSubject approval={approval} request={request} />;
+    case 'import':
+      return <ImportSubject approval={approval} request={request} />;
   }
 }

@@ -2,6 +2,7 @@ import type { Tone } from '@/constants/palette';
 import type { Approval, ApprovalRequest, SaveRequest } from '@/domain/records/approvals';
 import type { Announcement } from '@/hooks/device/useAnnounce';
 import { t } from '@/i18n';
+import { rowsLabel } from '@/lib/imports/labels';
 import { dotted } from '@/lib/labels/format';
 import type { BadgeProps } from '../ui/Badge';
 import type { IconName } from '../ui/Icon';
@@ -32,6 +33,8 @@ export function requestTitle(request: ApprovalRequest): string {
       return dotted(t(`terms.entry.${request.order.type}`), request.accountNumber);
     case 'save':
       return dotted(RECORD_WORDS[request.collection], request.label);
+    case 'import':
+      return t('imports.accounts.run', { rows: rowsLabel('accounts', request.total) });
   }
 }
 

@@ -28,6 +28,7 @@ const PLACES: Partial<Record<AuditSubject, (id: string) => Href>> = {
   account: (id) => `/accounts/${id}`,
   dealer: (id) => `/dealers/${id}`,
   approval: (id) => `/approvals/${id}`,
+  job: (id) => `/jobs/${id}`,
   delivery: (id) => `/transactions/${id}`,
   'held-event': (id) => `/held-events/${id}`,
 };

@@ -9,9 +9,11 @@ import { DIRECTORY_LISTS, type DirectoryList } from '@/lib/lists/directory';
 import { NoOffices } from '../common/NoOffices';
 import { TabScreen } from '../common/Screen';
 import { ScrollBody } from '../common/ScrollBody';
+import { ImportAccountsButton, ImportOffer } from '../imports/waysIn';
 import { IconButton } from '../ui/IconButton';
 import { SearchField } from '../ui/SearchField';
 import { Segments } from '../ui/Segments';
+import { Column, Row } from '../ui/Stack';
 import { OfficeList, RecordList } from './DirectoryLists';
 import { permissionToCreate } from './emptyStates';
 
@@ -25,6 +27,7 @@ export function DirectoryView() {
   const [typed, setTyped] = useState('');
   const search = useDebounced(typed.trim());
   const hasNoOffice = offices.data?.length === 0;
+  const mayImport = managesOffices && !hasNoOffice;
   const toCreate = hasNoOffice ? 'offices' : list;
   const mayCreate = useMay(permissionToCreate(toCreate));
 
@@ -52,7 +55,17 @@ export function DirectoryView() {
             value={list}
             onChange={setList}
           />
-          <SearchField label={t(`directory.${list}.search`)} value={typed} onChange={setTyped} />
+          <Row>
+            <Column grow>
+              <SearchField
+                label={t(`directory.${list}.search`)}
+                value={typed}
+                onChange={setTyped}
+              />
+            </Column>
+            {mayImport && <ImportAccountsButton />}
+          </Row>
+          {mayImport && <ImportOffer />}
         </>
       }
     >

@@ -23,12 +23,14 @@ interface Props extends FieldProps {
   children: (picker: { search: string; close: () => void }) => ReactNode;
 }
 
-function Picker({
+export function Picker({
   label,
   close,
   children,
 }: Pick<Props, 'label' | 'children'> & { close: () => void }) {
   const [search, setSearch] = useState('');
+  // A native modal would stand above the lock screen.
+  if (useLockStore((lock) => lock.isLocked)) return null;
   return (
     <Modal
       aria-label={label}
@@ -51,8 +53,6 @@ function Picker({
 /** A field that opens a searchable list. It fills the screen, since a sheet cannot hold an input. */
 export function PickerField({ chosen, children, ...field }: Props) {
   const [isOpen, setOpen] = useState(false);
-  // A native modal would stand above the lock screen.
-  const isAppLocked = useLockStore((lock) => lock.isLocked);
   const frame = useFieldFrame(field, isOpen);
   const isFixed = field.lockedBecause !== undefined;
   const shown = chosen ?? t('common.choose');
@@ -81,7 +81,7 @@ export function PickerField({ chosen, children, ...field }: Props) {
           {content}
         </Touchable>
       )}
-      {isOpen && !isAppLocked && (
+      {isOpen && (
         <Picker label={field.label} close={() => setOpen(false)}>
           {children}
         </Picker>

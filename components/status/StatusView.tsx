@@ -6,6 +6,8 @@ import { Loaded } from '../common/Loaded';
 import { NoOffices } from '../common/NoOffices';
 import { TabScreen } from '../common/Screen';
 import { ScrollBody } from '../common/ScrollBody';
+import { PostManyButton } from '../imports/waysIn';
+import { UnfinishedJobs } from '../jobs/JobProgress';
 import { UnknownNotices } from '../posting/UnknownNotices';
 import { MarginCallNotice } from '../risk/MarginCallNotice';
 import { RiskSummary } from '../risk/RiskSummary';
@@ -24,6 +26,7 @@ export function StatusView() {
     >
       <ScrollBody onRefresh={refreshAllInView}>
         <UnknownNotices />
+        <UnfinishedJobs />
         {!hasNoOffice && <StatusFilters withPeriod />}
         <Loaded reading={reading}>
           {(status) =>
@@ -35,6 +38,7 @@ export function StatusView() {
                 <StatusTotals status={status} reading={reading} />
                 <RiskSummary />
                 <OfficeRows status={status} />
+                <PostManyButton />
               </>
             )
           }

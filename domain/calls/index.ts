@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 import { directoryCalls } from './directory';
 import { healthCalls } from './health';
+import { importCalls } from './imports';
 import { postingCalls } from './postings';
 import { reportCalls } from './reports';
 import { riskCalls } from './risk';
@@ -13,6 +14,7 @@ export const CALLS = {
   ...directoryCalls,
   ...teamCalls,
   ...postingCalls,
+  ...importCalls,
   ...statusCalls,
   ...healthCalls,
   ...reportCalls,

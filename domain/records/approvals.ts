@@ -1,6 +1,7 @@
 import type { Instant } from '../time';
 import type { AuditValue, FieldChange, MoneyOrder } from './controls';
 import type { AccountType } from './directory';
+import type { Job } from './jobs';
 
 /** Why one person may not do it alone. */
 export type ApprovalCause =
@@ -9,6 +10,7 @@ export type ApprovalCause =
   | 'higher-limit'
   | 'easier-terms'
   | 'shared-source'
+  | 'opening-balances'
   | 'administrator';
 
 export interface MoneyRequest {
@@ -35,7 +37,13 @@ export interface SaveRequest {
   changes: FieldChange[];
 }
 
-export type ApprovalRequest = MoneyRequest | SaveRequest;
+/** A whole file of accounts. */
+export interface ImportRequest extends Pick<Job, 'name' | 'source' | 'total' | 'totals'> {
+  kind: 'import';
+  jobId: string;
+}
+
+export type ApprovalRequest = MoneyRequest | SaveRequest | ImportRequest;
 
 export interface Approval<Request extends ApprovalRequest = ApprovalRequest> {
   id: string;
@@ -44,6 +52,8 @@ export interface Approval<Request extends ApprovalRequest = ApprovalRequest> {
   accountId: string | null;
   request: Request;
   cause: ApprovalCause;
+  /** Set where it is one of a job's postings, which can be decided together. */
+  jobId?: string;
   /** `withdrawn`: its maker cancelled it. `lapsed`: its record changed. */
   state: 'pending' | 'approved' | 'declined' | 'withdrawn' | 'lapsed';
   makerId: string;

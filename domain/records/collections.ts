@@ -5,6 +5,7 @@ import type { Approval } from './approvals';
 import type { AuditEntry } from './controls';
 import type { Account, Client, Group, Office } from './directory';
 import type { MoneyTransaction, Position } from './history';
+import type { Job } from './jobs';
 import type { Entry } from './journal';
 import type { Awaited, HeldEvent, Source } from './market';
 import type {
@@ -74,6 +75,9 @@ export interface Collections {
   deliveries: Delivery;
   approvals: Approval;
   auditEntries: AuditEntry;
+  jobs: Job;
+  /** A job's rows, until it ends. */
+  jobParts: { json: string };
   runningTotals: RunningTotals;
   subledgerMonths: MonthOfDays & Share;
   accountMonths: AccountMonth;

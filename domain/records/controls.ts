@@ -16,6 +16,7 @@ export type AuditSubject =
   | 'approval'
   | 'delivery'
   | 'held-event'
+  | 'job'
   | 'source'
   | 'totals';
 

@@ -29,6 +29,7 @@ const SIZES: Partial<Record<CallName, CallableOptions>> = {
   getMarginWatch: SCANNING,
   getSymbolHolders: SCANNING,
   previewGroupTerms: SCANNING,
+  checkImport: { memory: '2GiB', concurrency: 2, timeoutSeconds: 180 },
   runReport: { memory: '1GiB', concurrency: 16 },
 };
 

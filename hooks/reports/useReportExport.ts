@@ -4,7 +4,7 @@ import { REPORT_LIMITS } from '@/domain/reports/terms';
 import { t } from '@/i18n';
 import { isRefused, readFailureMessage } from '@/lib/labels/failures';
 import { numberLabel } from '@/lib/labels/format';
-import { csvOf } from '@/lib/reports/csv';
+import { BYTE_ORDER_MARK, csvOf } from '@/lib/reports/csv';
 import { fileNameOf, rowsLabel } from '@/lib/reports/labels';
 import { withStaffNames } from '@/lib/reports/names';
 import { statementPage } from '@/lib/reports/statementPage';
@@ -12,9 +12,6 @@ import { useAnnounce } from '../device/useAnnounce';
 import { useIsOnline } from '../device/useConnection';
 import { useServices } from '../session/useServices';
 import { useStaffName } from '../session/useStaff';
-
-/** Without it, Excel reads a file in the computer's own code page. */
-const BYTE_ORDER_MARK = '\ufeff';
 
 const MOST_ROWS = { csv: REPORT_LIMITS.exportRows, pdf: REPORT_LIMITS.pdfRows };
 type Format = keyof typeof MOST_ROWS;

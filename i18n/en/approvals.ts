@@ -30,6 +30,7 @@ export const approvals = {
     'easier-terms': 'Easier terms let an account hold and pay out more.',
     'shared-source':
       'It is this office’s first account on a server that an office with a limit uses.',
+    'opening-balances': 'It brings accounts and their money into an office that has a limit.',
     administrator: 'Whoever signs in at this address could approve requests.',
   } satisfies Record<ApprovalCause, string>,
   nothingDone: { money: 'Nothing was booked.', other: 'Nothing was changed.' },

@@ -26,6 +26,7 @@ export const controls = {
       delivery: 'Posting',
       'held-event': 'Held event',
       source: 'Trading server',
+      job: 'Import',
       totals: 'Totals',
     } satisfies Record<AuditSubject, string>,
     action: {
@@ -75,6 +76,8 @@ export const controls = {
       transactionType: 'Type',
       amount: 'Amount',
       rejection: 'Rejection',
+      rows: 'Rows',
+      totals: 'Totals',
       account: 'Account',
       symbol: 'Symbol',
       lots: 'Lots',

@@ -45,6 +45,12 @@ export function timeLabelsOf(clock: BrokerageClock | undefined) {
       if (day === today) return second;
       return `${dayLabel(day).replace(` ${today.slice(0, 4)}`, '')}, ${minute}`;
     },
+    /** When the brokerage's clock showed this, which is ISO 8601 with no zone. */
+    instantAt(face: string): Instant {
+      const faceMs = Date.parse(`${face}Z`);
+      const lessOffsetAt = (epochMs: number) => faceMs - minutesAt(epochMs) * millisecondsInMinute;
+      return instantOf(lessOffsetAt(lessOffsetAt(faceMs)));
+    },
     minuteLabel: (epochMs: number): string => faceAt(epochMs).minute,
     /** Names the zone, where the phone keeps another. */
     zoneLabel: differsFromPhone

@@ -36,6 +36,7 @@ const OFFICE_FIELDS: Partial<Record<CollectionName, string>> = {
   logEvents: 'officeId',
   deliveries: 'officeId',
   approvals: 'officeId',
+  jobs: 'officeId',
   auditEntries: 'officeId',
 };
 

@@ -7,8 +7,12 @@ import { headingFacts } from './labels';
 import type { Layout, Line } from './layout';
 import { layoutOf } from './layouts';
 
+/** Without it, Excel reads a file in the computer's own code page. */
+export const BYTE_ORDER_MARK = '\ufeff';
+
 /** A leading apostrophe keeps a spreadsheet from running text as a formula. */
-const asText = (text: string) => (/^(\s*[-=+@－＝＋＠]|[\t\r])/.test(text) ? `'${text}` : text);
+export const asText = (text: string) =>
+  /^(\s*[-=+@－＝＋＠]|[\t\r])/.test(text) ? `'${text}` : text;
 
 /** The totals that the screen shows outside its table. The summary's table holds all of its own. */
 function totalLines({ report }: Report, { sections, bySymbol }: Layout): Line[] {

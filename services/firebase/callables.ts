@@ -12,6 +12,8 @@ const TIMEOUTS_MS: Partial<Record<CallName, number>> = {
   getStatus: 20_000,
   getExposure: 20_000,
   valueAccount: 20_000,
+  // It carries a file, and looks up every row.
+  checkImport: 190_000,
 };
 
 /** Rejects with a `Refusal` where the server said no. After any other error the outcome is unknown. */

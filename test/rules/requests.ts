@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { checkFile, importFile, importRequest } from '../support/imports';
 
 /** For each use of a callable, a fresh request about one office that succeeds for the right person. */
 export function requestsAbout(brokerage, { office, group, client, account, dealer }) {
@@ -22,6 +23,8 @@ export function requestsAbout(brokerage, { office, group, client, account, deale
     idempotencyKey: unique(),
     acknowledgeRisk: true,
   });
+  const accountsFile = () => `Name,Group\nAda ${unique()},${group.name}`;
+  const twoDeposits = () => `Account,Amount,Memo${`\n${account.number},2,${unique()}`.repeat(2)}`;
   const scope = { officeId: office.id, groupId: group.id };
 
   return {
@@ -52,6 +55,15 @@ export function requestsAbout(brokerage, { office, group, client, account, deale
     decideApproval: async () => ({ ...(await awaitingApproval()), approve: true }),
     withdrawApproval: awaitingApproval,
     markDecisionsRead: async () => ({ ids: [(await awaitingApproval()).id] }),
+    'checkImport: accounts': () => importRequest('accounts', office, accountsFile()),
+    'checkImport: postings': () => importRequest('postings', office, twoDeposits()),
+    'runImport: accounts': () =>
+      idOf(checkFile(brokerage.admin, 'accounts', office, accountsFile())),
+    'runImport: postings': () => idOf(checkFile(dealer, 'postings', office, twoDeposits())),
+    async postLeftRow() {
+      const { id } = await importFile(dealer, 'postings', office, twoDeposits());
+      return { id, row: 3, acknowledgeRisk: true };
+    },
     resendPosting: posted,
     markPostingEntered: posted,
     retryHeldEvents: () => ({ source: feed.source }),

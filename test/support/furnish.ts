@@ -1,4 +1,5 @@
 import { requireKnownFormat } from '@/functions/src/upgrade/format';
+import { checkFile } from './imports';
 import { forex } from './symbols';
 import { tradingServer } from './tradingServer';
 
@@ -24,7 +25,8 @@ export async function furnishOffice(brokerage, code, lastName) {
 
   const group = await brokerage.group(office, { name: `${code} premium` });
   await admin.edit('accounts', account, { groupId: group.id });
-  return { ...desk, group, dealer };
+  const job = await checkFile(dealer, 'postings', office, `Login,Amount\n${code}-1,250`);
+  return { ...desk, group, dealer, job };
 }
 
 /** One office and two administrators, with a document in every collection. */

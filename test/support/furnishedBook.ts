@@ -1,3 +1,5 @@
+import { importFile } from './imports';
+
 const LONG_NAME = {
   firstName: 'Maximiliana-Alexandrina',
   lastName: 'Wolfeschlegelsteinhausen von Bergerdorff',
@@ -49,6 +51,8 @@ export async function furnish(brokerage) {
   const rejected = await dealer.post(account, 'withdrawal', '4999999.99', {
     comment: 'Wire to the family office, as instructed by phone',
   });
+  const deposits = `Login,Amount${'\n55012,8765432.10'.repeat(2)}`;
+  const job = await importFile(dealer, 'postings', office, deposits);
   await feed.close(await feed.open(account), '1234567890.12');
   await feed.open(account, { volume: '9000000' });
   await feed.events(
@@ -70,6 +74,7 @@ export async function furnish(brokerage) {
     dealers: dealer,
     transactions: rejected,
     approvals: request,
+    jobs: job,
     trades: position,
     'held-events': held,
   };

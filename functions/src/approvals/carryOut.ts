@@ -62,6 +62,8 @@ export function permissionFor(request: ApprovalRequest): Permission {
       return request.order.reversesId ? 'reverse' : request.order.bookOnly ? 'reconcile' : 'post';
     case 'save':
       return SAVES[request.collection].permission;
+    case 'import':
+      return 'manage-offices';
   }
 }
 
@@ -86,6 +88,9 @@ export async function carryOut(approving: Approving): Promise<PostingResult> {
       return bookApproved(approving, request);
     case 'save':
       await SAVES[request.collection].apply(commit, approver, request);
+      break;
+    case 'import':
+    // Closing the request has let its job run.
   }
   return { outcome: 'posted', id, balance: null, credit: null };
 }

@@ -1,3 +1,4 @@
+import { auditedJob } from '@/domain/ledger/jobTotals';
 import { minorText } from '@/domain/money';
 import type { Approval, ApprovalRequest } from '@/domain/records/approvals';
 import type { AuditAction } from '@/domain/records/controls';
@@ -35,6 +36,8 @@ function auditedOf(request: ApprovalRequest): AuditedRequest {
         Object.fromEntries(request.changes.map((change) => [change.field, change[side]]));
       return { label: request.label, before: valuesAt('before'), after: valuesAt('after') };
     }
+    case 'import':
+      return { label: request.name, after: auditedJob(request) };
   }
 }
 
@@ -97,6 +100,13 @@ export function closeRequest(
     decision: { byEmail: actor?.email ?? null, at: commit.now, comment },
     isUnread: actor?.id !== approval.makerId,
   });
+  const { request } = approval;
+  if (request.kind === 'import')
+    commit.patch(
+      'jobs',
+      request.jobId,
+      state === 'approved' ? { state: 'running' } : { state: 'declined', expiresAt: commit.now },
+    );
 }
 
 /** A request is for a record as it was. One that this misses is refused at its approval. */

@@ -9,6 +9,8 @@ import { getLastSignIn, getStaff } from '../directory/staff';
 import { thenApplyAnnounced } from '../feed/arrivals';
 import { retireSource } from '../feed/retire';
 import { dismissHeldEvent, retryHeldEvents, roundHeldEvent } from '../feed/review';
+import { checkImport } from '../imports/check';
+import { postLeftRow, runImport } from '../jobs/run';
 import { markPostingEntered, resendPosting } from '../outbox/review';
 import { resolvePosting } from '../postings/keys';
 import { postMoneyTransaction } from '../postings/post';
@@ -46,6 +48,9 @@ export const HANDLERS: { [Name in CallName]: Handler<Name> } = {
   decideApproval,
   withdrawApproval,
   markDecisionsRead,
+  checkImport,
+  runImport,
+  postLeftRow,
   getServerTime,
   getStatus,
   getBreakdown,

@@ -26,7 +26,10 @@ export async function runCall<Name extends CallName>(
   if (!dealer || !hasLiveSession(dealer, caller)) throw new Refusal('not-allowed');
   requirePermission(dealer, CALLS[name].permission);
 
-  if (JSON.stringify(input ?? {}).length > LIMITS.requestCharacters) throw new Refusal('too-large');
+  // A file has limits of its own.
+  const counted = name === 'checkImport' ? Object.assign({}, input, { file: '' }) : input;
+  if (JSON.stringify(counted ?? {}).length > LIMITS.requestCharacters)
+    throw new Refusal('too-large');
   const context = { ...server, dealer, readTime: snapshot.readTime };
   const parsed = attempt(() => parseOrRefuse(CALLS[name].input, input ?? {}));
   if (parsed instanceof Refusal) {

@@ -56,8 +56,8 @@ async function withReference(reader: Reader, key: string, field: string, ownerId
 /** Refuses a reference that the account has for this type. Gives its use on another account. */
 export async function checkReference(
   reader: Reader,
-  { id, officeId, number }: Account,
-  { referenceKey, type }: MoneyOrder,
+  { id, officeId, number }: Pick<Account, 'id' | 'officeId' | 'number'>,
+  { referenceKey, type }: Twin['terms'],
 ): Promise<Twin | undefined> {
   if (!referenceKey) return;
   if (!(await reader.get('uniqueKeys', uniqueKey.reference(officeId, referenceKey)))) return;

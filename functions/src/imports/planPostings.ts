@@ -1,0 +1,94 @@
+import type { Match } from '@/domain/calls/imports';
+import { postingTerms, referenceKeyOf } from '@/domain/ledger/orders';
+import { isPresent } from '@/domain/lists';
+import { minorText } from '@/domain/money';
+import type { PostingRow } from '@/domain/records/jobs';
+import type { Reader } from '../database/Reader';
+import { refusalIn } from '../jobs/turn';
+import { checkReference } from '../postings/duplicates';
+import type { Row } from '../sheets/Row';
+import { bankRowMarker, wasImported, type BankRow } from './bankRows';
+import { accountsNamedIn, isSameName, type NamedAccount } from './matching';
+import { inWaves, tally, type Planner } from './plan';
+import { readPosting } from './readPosting';
+
+const matchOf = ({ id, number, clientName }: NamedAccount): Match => ({
+  accountId: id,
+  accountNumber: number,
+  clientName,
+});
+
+/** Never a guess between two. */
+function onlyAccount(row: Row, [account, other]: NamedAccount[]): NamedAccount | undefined {
+  const column = (['account', 'login'] as const).find((name) => row.text(name)) ?? 'description';
+  if (!account || other) return row.flag(column, other ? 'several-accounts' : 'no-account');
+  const payer = row.text('payer');
+  if (payer && !isSameName(payer, account.clientName)) row.flag('payer', 'other-payer');
+  return account;
+}
+
+/** A dealer may have posted it by hand. */
+async function flagUsedReference(
+  reader: Reader,
+  row: Row,
+  account: NamedAccount,
+  posting: PostingRow,
+) {
+  await checkReference(reader, account, postingTerms(posting, account.currency)).catch(
+    (error: unknown) => row.flag('reference', refusalIn(error).reason),
+  );
+}
+
+export const planPostings: Planner = async (reader, { officeId, assignments }, rows) => {
+  const assigned = new Map(assignments?.map(({ row, accountId }) => [row, accountId]));
+  const [marksOf, uses] = [bankRowMarker(officeId), tally()];
+  const read = await inWaves(rows, async (row) => {
+    const posting = readPosting(row);
+    if (!posting) return undefined;
+    const { reference } = posting.entry;
+    const marks = marksOf(row, posting.entry);
+    if (assigned.get(row.number) === null) return row.flag(null, 'skipped');
+    if (reference && uses(referenceKeyOf(reference)) > 1) return row.flag('reference', 'repeated');
+    if (await wasImported(reader, marks)) return row.flag(null, 'imported-before');
+    return { ...posting, row, marks };
+  });
+
+  const unposted = read.filter(isPresent);
+  const namedBy = await accountsNamedIn(
+    reader,
+    officeId,
+    unposted.map(({ row }) => row),
+  );
+  async function accountOf(row: Row) {
+    const id = assigned.get(row.number);
+    if (!id) return onlyAccount(row, namedBy(row));
+    const account = await reader.get('accounts', id);
+    return account?.officeId === officeId ? account : row.flag(null, 'no-account');
+  }
+
+  const matches = new Map<number, Match>();
+  const planned = await inWaves(unposted, async ({ row, column, entry, marks }) => {
+    const account = await accountOf(row);
+    if (!account) return undefined;
+    const { currency, type: accountType, status } = account;
+    matches.set(row.number, matchOf(account));
+    row.requireCurrency(currency, [column]);
+    if (status === 'disabled') row.flag(null, 'account-disabled');
+    const minor = row.minor(column, entry.amount, currency);
+    if (minor === undefined) return undefined;
+
+    const amount = minorText(minor, currency);
+    const posting = { ...entry, ...matchOf(account), row: row.number, amount, currency };
+    await flagUsedReference(reader, row, account, posting);
+    if (row.problems.length > 0) return undefined;
+    return { posting, marks, amount: { figure: entry.type, accountType, currency, minor } };
+  });
+
+  const ready = planned.filter(isPresent);
+  return {
+    ready: ready.map(({ posting, marks }): BankRow => ({ ...posting, marks })),
+    postings: ready.map(({ posting }) => posting),
+    amounts: ready.map(({ amount }) => amount),
+    matches,
+  };
+};

@@ -1,0 +1,139 @@
+import { expect } from 'vitest';
+import { checkFile, importFile, problemsOf, runWhole } from '../support/imports';
+import { reasonOf, test } from '../support/serverTest';
+
+/** Ada has 100001 with the login MT5-7001, and Grace 100002 with 2027. */
+async function deskOf(brokerage, fields) {
+  const {
+    office,
+    group,
+    account: ada,
+  } = await brokerage.desk({
+    office: fields,
+    account: { source: 'live-1', login: 'MT5-7001' },
+  });
+  const { id: clientId } = await brokerage.client(office, {
+    firstName: 'Grace',
+    lastName: 'Hopper',
+  });
+  const grace = await brokerage.account(group, { clientId, source: 'live-1', login: '2027' });
+  const dealer = await brokerage.dealer([office]);
+  return {
+    ...{ office, ada, grace, dealer },
+    post: (file, rest) => importFile(dealer, 'postings', office, file, rest),
+    balances: () =>
+      Promise.all(
+        [ada, grace].map(
+          async ({ id }) => (await brokerage.read('accounts', id)).balanceMinor / 100,
+        ),
+      ),
+  };
+}
+
+test('a row is ready only if it names one account, and the dealer decides the rest', async ({
+  brokerage,
+}) => {
+  const { office, ada, grace, dealer, post, balances } = await deskOf(brokerage);
+  const abroad = (await brokerage.desk()).account;
+  await dealer.post(ada, 'deposit', '0.5', { reference: 'BY HAND' });
+  const file = `Reference,Description,Payer,Currency,Amount
+R2,Top-up acc100001 on 07.01.2027,"BYRON, ADA",USD,1
+R3,login:mt5-7001.,,,2
+R4,100001 or 100002,,,4
+R5,Invoice 1000011 for ${abroad.number},,,8
+R6,2027,Ada Byron,,16
+R7,100002,,EUR,32
+R8,100002,,,-64
+r 2,100002,,,128
+byhand,100001,,,256`;
+  expect(problemsOf(await checkFile(dealer, 'postings', office, file))).toEqual([
+    '4 Description several-accounts',
+    '5 Description no-account',
+    '6 Payer other-payer',
+    '7 Currency wrong-currency',
+    '8 Amount pays-out',
+    '9 Reference repeated',
+    '10 Reference duplicate-reference',
+  ]);
+
+  const assignments = Object.entries({ 3: null, 4: ada, 5: abroad, 6: grace, 7: ada, 9: ada }).map(
+    ([row, account]) => ({ row: Number(row), accountId: account?.id }),
+  );
+  expect(await post(file, { assignments })).toMatchObject({
+    done: 3,
+    refused: 0,
+    totals: [{ figure: 'deposit', amount: '21.00', rows: 3 }],
+  });
+  expect(await balances()).toEqual([5.5, 16]);
+  expect(await brokerage.list('moneyTransactions', { reference: 'R6' })).toMatchObject([
+    { dealerId: dealer.id, comment: '2027' },
+  ]);
+  expect(await brokerage.list('deliveries')).toHaveLength(4);
+});
+
+test('no bank row posts twice: reversed, in an overlapping file, or saved another way', async ({
+  brokerage,
+}) => {
+  const { post, balances } = await deskOf(brokerage);
+  await post('Date,Reference,Text,Amount\n01/02/2027,R1,For 100001,5\n01/02/2027,,For 100002,7');
+  const [{ id }] = await brokerage.list('moneyTransactions', { reference: 'R1' });
+  await brokerage.admin.call('reverseTransaction', { id, acknowledgeRisk: true });
+
+  expect(problemsOf(await post('Account,Amount,Ref\n100002,9,r1'))).toEqual(['2 imported-before']);
+  const overlap = await post(`Text;Credit;Date
+FOR 100001;5,00;2027-02-01
+For 100002;7,00;1 Feb 2027
+For 100002;7,00;1 Feb 2027
+For 100001;3,00;2 Feb 2027`);
+  expect(problemsOf(overlap)).toEqual(['2 imported-before', '3 imported-before']);
+  expect(overlap.left).toMatchObject([{ row: 4, refusal: { risks: ['possible-duplicate'] } }]);
+  expect(await balances()).toEqual([3, 7]);
+});
+
+test('two dealers who run one file at once post each row once', async ({ brokerage }) => {
+  const { office, dealer, balances } = await deskOf(brokerage);
+  const file = 'Account,Amount\n100001,1\n100002,2\n100001,4';
+  const people = [dealer, brokerage.admin];
+  const jobs = [];
+  for (const person of people) jobs.push(await checkFile(person, 'postings', office, file));
+  const ends = await Promise.all(people.map((person, index) => runWhole(person, jobs[index])));
+  expect(ends.flatMap(({ left }) => left.map(({ refusal }) => refusal.reason))).toEqual(
+    Array(3).fill('imported-before'),
+  );
+  expect(await balances()).toEqual([5, 2]);
+});
+
+test('each row takes a single posting’s path, and a risk is left for the dealer', async ({
+  brokerage,
+}) => {
+  await brokerage.dealer([], { role: 'admin' });
+  const { dealer, post, balances } = await deskOf(brokerage, { approvalAbove: '1000' });
+  const file = `Account,Type,Amount
+100001,Deposit,300
+100001,Deposit,300
+100001,Withdrawal,900
+100002,Deposit,600
+100002,Deposit,601
+100002,Adjustment,-1`;
+  const job = await post(file);
+  expect(problemsOf(job)).toEqual(['7 comment-required']);
+  expect(job).toMatchObject({
+    done: 5,
+    held: 1,
+    left: [
+      { row: 3, refusal: { risks: ['possible-duplicate'] } },
+      { row: 4, refusal: { reason: 'insufficient-funds' } },
+    ],
+  });
+  expect(await balances()).toEqual([300, 600]);
+
+  const postLeft = (acknowledgeRisk) =>
+    dealer.call('postLeftRow', { id: job.id, row: 3, acknowledgeRisk });
+  expect(await reasonOf(postLeft(['margin-call']))).toBe('risk-not-acknowledged');
+  await postLeft(['possible-duplicate']);
+  expect(await reasonOf(postLeft(true))).toBe('already-decided');
+  const [request] = await brokerage.list('approvals', { jobId: job.id });
+  await brokerage.admin.call('decideApproval', { id: request.id, approve: true });
+  expect(await post(file)).toMatchObject({ ready: 1, refused: 1 });
+  expect(await balances()).toEqual([600, 1201]);
+});
