@@ -5,13 +5,14 @@ import { ingestBatch } from '@/functions/src/feed/ingest';
 import { answerTo, failingAt } from './faults';
 import { TradingSystem } from './TradingSystem';
 
-const BATCH_EVENTS = 400;
+const BATCH_EVENTS = 600;
 
 /** One office with its people and its trading server, on a network that fails. */
 export class Branch {
   clockMs = 0;
   accounts = [];
   symbols = ['EURUSD', 'GBPUSD', 'XAUUSD'];
+  lateSymbols = [];
   /** What the dealers were told was posted, by transaction or by what it reverses. */
   posted = new Map();
   /** Requests that wait for approval, by id. */
@@ -19,6 +20,8 @@ export class Branch {
   /** The connector's only memory: the event that it believes comes next. */
   nextSeq = 1;
   isCalm = false;
+  /** The trading system rejects this account's postings. */
+  frozenAccount = null;
   system;
   private server;
 
@@ -31,7 +34,7 @@ export class Branch {
   ) {
     const nowMs = () => this.clockMs;
     this.server = { ...brokerage.server, nowMs };
-    this.system = new TradingSystem(dice, setting.decimals, nowMs);
+    this.system = new TradingSystem(dice, setting, nowMs);
   }
 
   private anyFault(transactions) {
@@ -79,7 +82,10 @@ export class Branch {
     for (const { reason } of reply.body.held ?? []) this.note(`event held: ${reason}`);
     for (const posting of reply.body.postings ?? []) {
       const mishap = (odds) => !this.isCalm && dice.oneIn(odds);
-      system.take(posting, { rejects: mishap(6), forgets: mishap(8) });
+      system.take(posting, {
+        rejects: mishap(6) || posting.account === this.frozenAccount,
+        forgets: mishap(8),
+      });
     }
     return reply.body.postings?.length ?? null;
   }

@@ -1,6 +1,7 @@
 import { EVENTS_PER_COMMIT } from '@/functions/src/feed/sequence';
 import { cfd } from '../support/symbols';
-import { post, reverse } from './moneyOperations';
+import { knownIdOf } from './auditor/witnesses';
+import { decideAll, post, reverse, transfer } from './moneyOperations';
 import { moveAccount } from './recordOperations';
 
 const anyAccount = ({ dice, accounts }) => dice.pick(accounts);
@@ -39,8 +40,9 @@ async function retryHeld(branch, afterSeq = null) {
 /** Its events are held until the symbol is announced and an administrator retries them. */
 export async function tradeUnannouncedSymbol(branch) {
   const symbol = `${branch.setting.source}.${branch.system.journal.length}`;
+  branch.lateSymbols.push(symbol);
   branch.system.open(anyAccount(branch), symbol);
-  branch.system.close({ inPart: true });
+  branch.system.accrueSwap([...branch.system.positions.keys()].at(-1));
   await branch.sync({}, null);
   while ((await branch.sync({ symbols: [cfd(symbol, 'USD')] })) === null);
   await retryHeld(branch);
@@ -54,13 +56,28 @@ export async function reviewRejections(branch) {
   );
   for (const { id, type, accountNumber, change } of inOrder) {
     const way = branch.isCalm ? 'resend' : branch.dice.pick(['resend', 'reverse', 'enter by hand']);
-    if (way === 'reverse' && type !== 'reversal') await reverse(branch, id);
+    if (way === 'reverse' && type !== 'reversal')
+      await reverse(branch, knownIdOf(await branch.brokerage.read('moneyTransactions', id)));
     else if (way === 'enter by hand') {
       const typedIn = { balance: BigInt(change.balanceMinor), credit: BigInt(change.creditMinor) };
       branch.system.applyOnce(id, accountNumber, typedIn);
       await branch.insist(admins[0], 'markPostingEntered', { id });
     } else await branch.insist(admins[0], 'resendPosting', { id });
   }
+}
+
+/** Side 0 pays, and side 1 receives. */
+async function rejectTransfer(branch, side) {
+  const pair = branch.dice.shuffle(branch.accounts.filter(({ source }) => source));
+  await post(branch, { account: pair[0], type: 'deposit', size: 9_000_000 });
+  await decideAll(branch);
+  await transfer(branch, pair);
+  branch.frozenAccount = pair[side].number;
+  for (let round = 0; round < 3; round++) await branch.sync({}, null);
+  branch.frozenAccount = null;
+  const rejected = { type: 'transfer', state: 'rejected', accountId: pair[side].id };
+  for (const { change } of await branch.brokerage.list('deliveries', rejected))
+    branch.note(`transfer: ${change.balanceMinor < 0 ? 'paying' : 'receiving'} side rejected`);
 }
 
 /** The old connector's last request is still running when the new one sends the same. */
@@ -83,12 +100,20 @@ async function movePriceAndWatchMargins({ brokerage, dice, symbols }) {
 
 export const FEED_RACES = [raceConnectors, raceOnOneAccount];
 
-export const FEED_OPERATIONS = [
+export const TRADING_OPERATIONS = [
   [24, open],
-  [24, ({ system }) => system.close({ inPart: false })],
+  [16, ({ system }) => system.close({ inPart: false })],
   [10, ({ system }) => system.close({ inPart: true })],
   [8, (branch) => branch.system.moveMoney(anyAccount(branch))],
   [3, (branch) => branch.system.reportBalance(anyAccount(branch))],
+  [5, ({ system }) => system.accrueSwap()],
+  [3, ({ system }) => system.correct()],
+];
+
+export const FEED_OPERATIONS = [
+  ...TRADING_OPERATIONS,
+  [1, (branch) => rejectTransfer(branch, 0)],
+  [1, (branch) => rejectTransfer(branch, 1)],
   [4, (branch) => branch.sync()],
   [1, restartConnector],
   [1, leaveGap],

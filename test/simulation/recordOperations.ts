@@ -3,7 +3,10 @@ import { post } from './moneyOperations';
 
 async function edit(branch, collection, save, { id }, changesOf) {
   const stored = await branch.brokerage.read(collection, id);
-  await branch.insist(branch.setting.dealer, save, { ...stored, ...changesOf(stored) });
+  const { dealer, admins } = branch.setting;
+  const { result } = await branch.insist(dealer, save, { ...stored, ...changesOf(stored) });
+  if (result?.approvalId)
+    await branch.insist(admins[1], 'decideApproval', { id: result.approvalId, approve: true });
 }
 
 const editAccount = (branch, account, changesOf) =>
@@ -43,7 +46,11 @@ async function openAccount(branch) {
 async function openAndDeleteAccount(branch) {
   const account = await createAccount(branch, { source: branch.setting.source });
   for (const type of ['deposit', 'withdrawal']) await post(branch, { account, type, size: 500 });
-  await branch.insist(branch.setting.dealer, 'deleteAccount', { id: account.id });
+  // It is refused until the trading server has taken both.
+  for (let round = 0; round < 3; round++) {
+    await branch.insist(branch.setting.dealer, 'deleteAccount', { id: account.id });
+    await branch.sync({}, null);
+  }
 }
 
 /** A disabled account takes no posting, and its trades still settle. */
@@ -69,5 +76,6 @@ function editTerms(branch) {
 export const RECORD_OPERATIONS = [
   [2, moveAccount],
   [1, editTerms],
-  [1, (branch) => branch.dice.pick([openAccount, openAndDeleteAccount, disableForAWhile])(branch)],
+  [1, openAndDeleteAccount],
+  [1, (branch) => branch.dice.pick([openAccount, disableForAWhile])(branch)],
 ];

@@ -28,6 +28,10 @@ test('the run meets the troubles that it is for', () => {
       'saveAccount: done',
       'resendPosting: done',
       'event held: unknown-symbol',
+      'postMoneyTransaction: duplicate-reference',
+      'deleteAccount: done',
+      'transfer: paying side rejected',
+      'transfer: receiving side rejected',
       'batch: 409',
       'batch: applied in part',
     ]),
@@ -45,77 +49,61 @@ describe('the auditor', () => {
   const find = (rows, isWanted = () => true) => Object.values(rows).find(isWanted);
   const isDeposit = ({ type, dealerId }) => type === 'deposit' && dealerId;
 
-  /** Books a deposit once more, or once less, with every total in step: only a witness can tell. */
-  function rebook(database, times) {
-    const reversed = Object.values(database.moneyTransactions).map(({ reversesId }) => reversesId);
-    const row = find(
-      database.moneyTransactions,
-      (one) => isDeposit(one) && database.accounts[one.accountId] && !reversed.includes(one.id),
-    );
-    if (times > 0) database.moneyTransactions.copy = { ...row, id: 'copy' };
-    else delete database.moneyTransactions[row.id];
-
-    const { accountId, bookId, day } = row;
-    const [amount, month] = [times * row.amountMinor, day.slice(0, 7)];
-    database.accounts[accountId].balanceMinor += amount;
-    const { lines } = find(database.rosters, (roster) => row.accountNumber in roster.lines);
-    const line = JSON.parse(lines[row.accountNumber]);
-    lines[row.accountNumber] = JSON.stringify(line.with(2, line[2] + amount));
-    database.deskTotals[bookId].balanceMinor += amount;
-    for (const { days } of [
-      database.bookMonths[`${bookId}_${month}_desk`],
-      database.accountMonths[`${accountId}_${month}_${bookId}`],
-    ]) {
-      days[day].deposit += amount;
-      days[day].moneyCount += times;
-    }
-  }
-
   const FAULTS = {
     'a balance that is one cent out': [
       /^account \S+: balance/,
       ({ accounts }) => (find(accounts).balanceMinor += 1),
     ],
     "a group's total that is one cent out": [
-      /desk: credit/,
-      ({ deskTotals }) => (find(deskTotals).creditMinor -= 1),
+      /^subledger \S+: credit/,
+      ({ runningTotals }) => (find(runningTotals, (one) => one.creditMinor).creditMinor -= 1),
     ],
-    'a lost roster': [/^roster .* lines/, ({ rosters }) => (find(rosters).lines = {})],
+    'lost rosters': [/^roster .* accounts/, (database) => delete database.rosters],
     'a leg on the wrong side': [
-      /^book .* buy: lots/,
-      ({ feedTotals }) => {
-        const totals = find(feedTotals, ({ legs }) => legs.includes('buy'));
-        totals.legs = totals.legs.replace('buy', 'sell');
+      /^subledger .* buy lots/,
+      ({ runningTotals }) => {
+        const totals = find(runningTotals, ({ legs }) => legs?.includes('buy'));
+        totals.legs = totals.legs.replaceAll('buy', 'long');
       },
     ],
     'trades counted on the wrong day': [
       /tradeCount/,
-      ({ bookMonths }) => {
+      ({ subledgerMonths }) => {
         const hasTrades = ({ tradeCount }) => tradeCount;
-        const { days } = find(bookMonths, (month) => find(month.days, hasTrades));
+        const { days } = find(subledgerMonths, (month) => find(month.days, hasTrades));
         const day = Object.keys(days).find((one) => hasTrades(days[one]));
         Object.assign(days, { '2020-01-01': days[day], [day]: {} });
       },
     ],
     'a position that stayed behind in a move': [
-      /openPositions/,
+      /^positions of .* in former/,
       ({ positions }) => (find(positions, ({ status }) => status === 'open').groupId = 'former'),
     ],
     'a lost trade': [
-      /of T\d+ .* times is 0/,
-      ({ positions }) => delete positions[find(positions, ({ status }) => status === 'closed').id],
+      /^position_close .* times is/,
+      ({ logEvents }) =>
+        delete logEvents[find(logEvents, ({ kind }) => kind === 'position_close').id],
     ],
-    'a deposit booked twice, totals and all': [
+    'a deposit booked twice': [
       /^deposit copy .* times is 1/,
-      (database) => rebook(database, 1),
+      ({ moneyTransactions: rows }) => (rows.copy = { ...find(rows, isDeposit), id: 'copy' }),
     ],
-    'a confirmed deposit lost, totals and all': [
-      /^deposit .* times is 0/,
-      (database) => rebook(database, -1),
+    'a confirmed deposit that is not in the books': [
+      /^deposit lost .* times is 0/,
+      (_, { posted }) =>
+        posted.set(
+          'lost',
+          [...posted.values()].find(({ type }) => type === 'deposit'),
+        ),
     ],
     'books that differ from the trading server’s': [
       /^our side of \d+: balance/,
-      (database) => rebook(database, 1),
+      (_, { servers }) => ([...servers[0].funds.values()][0].balance += 1n),
+    ],
+    'money past the limit with no second person': [
+      /with no second person/,
+      ({ moneyTransactions }) =>
+        Object.values(moneyTransactions).forEach((row) => (row.approverEmail = null)),
     ],
     'a posting that was never delivered': [
       /on their way: waiting/,
@@ -125,8 +113,8 @@ describe('the auditor', () => {
 
   test.for(Object.keys(FAULTS))('catches %s', (name) => {
     const [finding, plant] = FAULTS[name];
-    const database = structuredClone(run.stored);
-    plant(database);
-    expect(audit(database, run.witnessed)).toContainEqual(expect.stringMatching(finding));
+    const { stored, witnessed } = structuredClone(run);
+    plant(stored, witnessed);
+    expect(audit(stored, witnessed)).toContainEqual(expect.stringMatching(finding));
   });
 });

@@ -21,4 +21,7 @@ export class Comparison {
       .map(([name, { stored, expected }]) => `${name} is ${stored}, and should be ${expected}`);
 }
 
-export const fundsOf = ({ balanceMinor: balance, creditMinor: credit }) => ({ balance, credit });
+export const fundsOf = ({ balanceMinor = 0, creditMinor = 0 }) => ({
+  balance: BigInt(balanceMinor),
+  credit: BigInt(creditMinor),
+});
