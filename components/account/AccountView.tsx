@@ -6,7 +6,7 @@ import { t } from '@/i18n';
 import { accountLabel, leverageLabel } from '@/lib/labels/directory';
 import { readFailureMessage } from '@/lib/labels/failures';
 import { dotted } from '@/lib/labels/format';
-import { differenceLabel } from '@/lib/labels/outbox';
+import { mismatchLabel } from '@/lib/labels/health';
 import { HistoryLink } from '../audit/HistoryLink';
 import { DetailScreen } from '../common/DetailScreen';
 import { officeFact } from '../directory/officeFact';
@@ -27,7 +27,7 @@ function Warnings({ account }: { account: Account }) {
       {account.mismatch && (
         <Notice
           text={t('account.mismatch', {
-            difference: differenceLabel(account.mismatch, account.currency),
+            difference: mismatchLabel(account.mismatch, account.currency),
           })}
         />
       )}

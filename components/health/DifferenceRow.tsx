@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { addFunds, subtractFunds } from '@/domain/ledger/funds';
 import { minorText } from '@/domain/money';
-import type { Account, Funds } from '@/domain/records/directory';
+import type { Account, Funds, Mismatch } from '@/domain/records/directory';
 import { useTimeLabels } from '@/hooks/time/useTimeLabels';
 import { t } from '@/i18n';
-import { dotted, moneyLabel } from '@/lib/labels/format';
-import { differenceLabel } from '@/lib/labels/outbox';
+import { dotted, moneyLabel, numberLabel } from '@/lib/labels/format';
+import { mismatchLabel } from '@/lib/labels/health';
 import { Button } from '../ui/Button';
 import { EntryRow } from '../ui/EntryRow';
 import { Facts } from '../ui/Facts';
@@ -56,6 +56,18 @@ function FundsDifference({ account, difference, part }: PartProps) {
   );
 }
 
+const sidesLabel = ({ theirs, ours }: { theirs: string; ours: string }) =>
+  t('controls.health.sides', { theirs: numberLabel(theirs), ours: numberLabel(ours) });
+
+function TradeDifferences({ mismatch: { margin, positions } }: { mismatch: Mismatch }) {
+  const lots = (positions?.first ?? []).map((sides) => ({
+    label: t('log.ticket', { ticket: sides.ticket }),
+    value: sidesLabel(sides),
+  }));
+  const ofMargin = { label: t('terms.figure.usedMargin'), value: margin && sidesLabel(margin) };
+  return <Facts facts={[ofMargin, ...lots]} />;
+}
+
 export function DifferenceRow({ account }: { account: Account }) {
   const { timeLabel } = useTimeLabels();
   const { id, number, clientName, currency, mismatch } = account;
@@ -66,13 +78,14 @@ export function DifferenceRow({ account }: { account: Account }) {
       tone="warning"
       title={dotted(number, clientName)}
       lines={[
-        t('controls.health.theirsLessOurs', { difference: differenceLabel(mismatch, currency) }),
+        t('controls.health.theirsLessOurs', { difference: mismatchLabel(mismatch, currency) }),
         dotted(mismatch.source, timeLabel(mismatch.comparedAt)),
       ]}
     >
       {PARTS.filter((part) => mismatch[`${part}Minor`] !== 0).map((part) => (
         <FundsDifference key={part} account={account} difference={mismatch} part={part} />
       ))}
+      {(mismatch.positions ?? mismatch.margin) && <TradeDifferences mismatch={mismatch} />}
       {account.heldEvents > 0 && (
         <Notice
           text={t('problems.refusal.events-held')}

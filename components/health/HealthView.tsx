@@ -17,30 +17,34 @@ import { RecordRow } from '../ui/RecordRow';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
 import { DroppedSymbols } from './DroppedSymbols';
+import { RetireSource } from './RetireSource';
 
 function SourceRow({ source }: { source: Source }) {
   const { timeLabel } = useTimeLabels();
   const nowMs = useServerNow(5000);
+  const isSilent = nowMs !== undefined && isStale(source.heartbeatAt, nowMs);
   const badges: BadgeProps[] = [];
-  if (nowMs !== undefined) {
-    badges.push(
-      isStale(source.heartbeatAt, nowMs)
-        ? { label: t('controls.health.silent'), tone: 'down' }
-        : { label: t('controls.health.alive'), tone: 'up' },
-    );
-  }
+  if (source.retiredAt) badges.push({ label: t('controls.health.retired'), tone: 'muted' });
+  else if (isSilent) badges.push({ label: t('controls.health.silent'), tone: 'down' });
+  else if (nowMs !== undefined) badges.push({ label: t('controls.health.alive'), tone: 'up' });
   if (source.accountType === 'demo')
     badges.push({ label: t('terms.accountType.demo'), tone: 'second' });
   return (
-    <RecordRow
-      title={source.name}
-      badges={badges}
-      subtitle={t('controls.health.heartbeat', { time: timeLabel(source.heartbeatAt) })}
-      facts={[
-        { icon: 'hash', text: t('controls.health.sequence', { seq: numberLabel(source.nextSeq) }) },
-        { icon: 'filter', text: t('controls.health.dropped', { count: source.droppedTicks }) },
-      ]}
-    />
+    <>
+      <RecordRow
+        title={source.name}
+        badges={badges}
+        subtitle={t('controls.health.heartbeat', { time: timeLabel(source.heartbeatAt) })}
+        facts={[
+          {
+            icon: 'hash',
+            text: t('controls.health.sequence', { seq: numberLabel(source.nextSeq) }),
+          },
+          { icon: 'filter', text: t('controls.health.dropped', { count: source.droppedTicks }) },
+        ]}
+      />
+      {isSilent && !source.retiredAt && <RetireSource source={source.name} />}
+    </>
   );
 }
 

@@ -1,9 +1,12 @@
 import { router } from 'expo-router';
+import { isPresent } from '@/domain/lists';
 import { minorText } from '@/domain/money';
 import type { Entry } from '@/domain/records/journal';
+import { unpackLegs } from '@/domain/records/legs';
 import { useStaffName } from '@/hooks/session/useStaff';
 import { useTimeLabels } from '@/hooks/time/useTimeLabels';
 import { t } from '@/i18n';
+import { entryLabel } from '@/lib/labels/entries';
 import { dotted, numberLabel } from '@/lib/labels/format';
 import { counterpartLabel } from '@/lib/labels/transfer';
 import { ENTRY_LOOKS } from '../common/entryLooks';
@@ -17,21 +20,46 @@ const dealLabel = ({ side, volume, symbol, price }: NonNullable<Entry['trade']>)
     price: numberLabel(price),
   });
 
-const faceOf = ({ type, amountMinor, currency }: Entry) => ({
-  ...ENTRY_LOOKS[type],
-  title: t(`terms.entry.${type}`),
-  figure: {
-    value: amountMinor === null ? null : minorText(amountMinor, currency),
-    blank: t('common.dash'),
-    signed: true,
-  },
-  note: currency,
-});
+function itemsLabel({ trade, currency }: Entry): string {
+  const items = (['swap', 'commission'] as const).map((item) => {
+    const minor = trade?.[`${item}Minor`];
+    return minor ? `${t(`terms.charge.${item}`)} ${numberLabel(minorText(minor, currency))}` : '';
+  });
+  return dotted(trade?.reason && t(`terms.closeReason.${trade.reason}`), ...items);
+}
+
+function subjectLabel(entry: Entry): string {
+  const { trade, charge } = entry;
+  if (trade) return dealLabel(trade);
+  return charge?.ticket
+    ? t('log.ticket', { ticket: charge.ticket })
+    : (counterpartLabel(entry) ?? '');
+}
+
+function faceOf(entry: Entry) {
+  const { kind, type, charge, currency } = entry;
+  const minor = kind === 'accrual' ? unpackLegs(entry.legs)[0]?.accruedMinor : entry.amountMinor;
+  return {
+    ...ENTRY_LOOKS[type],
+    title: entryLabel(entry, charge?.category),
+    figure: {
+      value: isPresent(minor) ? minorText(minor, currency) : null,
+      blank: t('common.dash'),
+      signed: true,
+    },
+    note: currency,
+  };
+}
+
+function addressOf({ id, kind, trade, refId }: Entry) {
+  if (trade) return `/trades/${refId}` as const;
+  return kind === 'money' ? (`/transactions/${refId}` as const) : (`/entries/${id}` as const);
+}
 
 export function LogRow({ entry, isReversed }: { entry: Entry; isReversed: boolean }) {
   const { timeLabel } = useTimeLabels();
   const staffName = useStaffName();
-  const { trade, currency, refId } = entry;
+  const { currency } = entry;
   const face = faceOf(entry);
   const isDemo = entry.accountType === 'demo';
   return (
@@ -39,7 +67,8 @@ export function LogRow({ entry, isReversed }: { entry: Entry; isReversed: boolea
       {...face}
       lines={[
         dotted(entry.accountNumber, timeLabel(entry.occurredAt)),
-        trade ? dealLabel(trade) : (counterpartLabel(entry) ?? ''),
+        subjectLabel(entry),
+        itemsLabel(entry),
         staffName(entry.dealerEmail) ?? t('terms.tradingSystem'),
       ]}
       figure={{ ...face.figure, tone: isDemo || isReversed ? 'muted' : undefined }}
@@ -48,19 +77,19 @@ export function LogRow({ entry, isReversed }: { entry: Entry; isReversed: boolea
         isDemo && t('terms.accountType.demo'),
         currency,
       )}
-      onPress={() => router.push(trade ? `/trades/${refId}` : `/transactions/${refId}`)}
+      onPress={() => router.push(addressOf(entry))}
     />
   );
 }
 
-/** An entry on its ticket's own screen, which has already named the account. */
-export function TicketRow({ entry }: { entry: Entry }) {
+/** An entry on a screen that has already named the account. */
+export function HistoryRow({ entry }: { entry: Entry }) {
   const { instantLabel } = useTimeLabels();
   const { trade, occurredAt, comment } = entry;
   return (
     <EntryRow
       {...faceOf(entry)}
-      lines={[trade ? dealLabel(trade) : '', instantLabel(occurredAt), comment]}
+      lines={[trade ? dealLabel(trade) : '', itemsLabel(entry), instantLabel(occurredAt), comment]}
     />
   );
 }

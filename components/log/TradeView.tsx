@@ -5,7 +5,7 @@ import { useTicket, useTicketEntries, type Ticket } from '@/hooks/live/ticket';
 import { symbolSegment } from '@/hooks/quotes/useSymbolParam';
 import { useTimeLabels } from '@/hooks/time/useTimeLabels';
 import { t } from '@/i18n';
-import { numberLabel } from '@/lib/labels/format';
+import { dotted, numberLabel } from '@/lib/labels/format';
 import { DetailScreen } from '../common/DetailScreen';
 import { ENTRY_LOOKS } from '../common/entryLooks';
 import { RelatedRows } from '../directory/RelatedRows';
@@ -13,11 +13,14 @@ import { AmountCard } from '../ui/AmountCard';
 import { Facts } from '../ui/Facts';
 import { Figure } from '../ui/Figure';
 import { Section } from '../ui/Section';
-import { TicketRow } from './LogRow';
+import { HistoryRow } from './LogRow';
 
-const settledFigure = ({ settledPlMinor, position: { currency } }: Ticket) => ({
-  value: minorText(settledPlMinor, currency),
-  unit: currency,
+const settledFigure = (
+  ticket: Ticket,
+  part: 'settledPl' | 'swap' | 'commission' = 'settledPl',
+) => ({
+  value: minorText(ticket[`${part}Minor`], ticket.position.currency),
+  unit: ticket.position.currency,
   signed: true,
 });
 
@@ -27,10 +30,13 @@ function Outcome({ ticket }: { ticket: Ticket }) {
   if (position.status !== 'open') {
     return (
       <AmountCard
-        badge={{ label: t('log.trade.status.closed'), tone: ENTRY_LOOKS.position_close.tone }}
+        badge={{
+          label: t(`log.trade.status.${position.status}`),
+          tone: ENTRY_LOOKS.position_close.tone,
+        }}
         isDemo={isDemo}
         figure={settledFigure(ticket)}
-        caption={t('terms.figure.settledPl')}
+        caption={dotted(t('terms.figure.settledPl'), ticket.isCorrected && t('log.corrected'))}
       />
     );
   }
@@ -55,10 +61,10 @@ function Outcome({ ticket }: { ticket: Ticket }) {
 function Trade({ ticket }: { ticket: Ticket }) {
   const { instantLabel } = useTimeLabels();
   const { position, valued, closedLots } = ticket;
-  const { symbol, accountId, closePrice, closedAt } = position;
+  const { symbol, accountId, closePrice, closedAt, reason } = position;
   const isOpen = position.status === 'open';
   const isPartlyClosed = isOpen && closedLots !== '0';
-  const lots = decimal(closedLots).plus(isOpen ? position.volume : 0);
+  const lots = decimal(closedLots).plus(position.status === 'closed' ? 0 : position.volume);
   return (
     <>
       <Outcome ticket={ticket} />
@@ -101,6 +107,11 @@ function Trade({ ticket }: { ticket: Ticket }) {
             label: t('log.trade.closePrice'),
             value: closePrice && lots.eq(position.volume) && <Figure value={closePrice} />,
           },
+          { label: t('log.trade.reason'), value: reason && t(`terms.closeReason.${reason}`) },
+          ...(['swap', 'commission'] as const).map((item) => ({
+            label: t(`log.trade.${item}`),
+            value: ticket[`${item}Minor`] !== 0 && <Figure {...settledFigure(ticket, item)} />,
+          })),
         ]}
       />
       <RelatedRows
@@ -108,7 +119,7 @@ function Trade({ ticket }: { ticket: Ticket }) {
         none={t('log.empty')}
         reading={useTicketEntries(position)}
       >
-        {(entry) => <TicketRow entry={entry} />}
+        {(entry) => <HistoryRow entry={entry} />}
       </RelatedRows>
       <Section title={t('account.details')}>
         <Facts

@@ -100,8 +100,9 @@ function Cell({ grid, line, column }: { grid: Grid; line: Line; column: ColumnKe
   );
 }
 
-function linkOf({ type, id, accountId }: Cells): Href | undefined {
-  if (type) return type === 'position_close' ? `/trades/${id}` : `/transactions/${id}`;
+function linkOf({ type, id, receipt, accountId }: Cells): Href | undefined {
+  if (receipt) return `/transactions/${id}`;
+  if (type) return type === 'position_close' ? `/trades/${id}` : `/entries/${id}`;
   return accountId ? `/accounts/${accountId}` : undefined;
 }
 

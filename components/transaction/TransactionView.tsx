@@ -9,6 +9,7 @@ import { t } from '@/i18n';
 import { dotted } from '@/lib/labels/format';
 import { DetailScreen } from '../common/DetailScreen';
 import { ENTRY_LOOKS } from '../common/entryLooks';
+import { Corrections } from '../log/Corrections';
 import { AmountCard } from '../ui/AmountCard';
 import { Notice } from '../ui/Notice';
 import { DeliveryPanel } from './DeliveryPanel';
@@ -50,6 +51,7 @@ function Transaction({ transaction }: { transaction: MoneyTransaction }) {
         />
       )}
       <TransactionFacts transaction={transaction} otherSide={otherSide} reversal={reversal} />
+      <Corrections of={transaction} />
       {delivery && <DeliveryPanel delivery={delivery} />}
       {mayReverse && isReversible(transaction) && givingBack && (
         <ReversalPanel original={givingBack} reversal={reversal} request={asked} />

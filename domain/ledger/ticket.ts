@@ -5,8 +5,13 @@ import { unpackLegs } from '../records/legs';
 /** What a ticket's closes add up to, however many parts it was closed in. */
 export function sumCloses(closes: readonly Entry[]) {
   const legs = closes.flatMap((close) => unpackLegs(close.legs));
+  const total = (minorOf: (close: Entry) => number | null | undefined) =>
+    closes.reduce((sum, close) => sum + (minorOf(close) ?? 0), 0);
   return {
     closedLots: sumDecimals(legs.map(({ lots }) => decimal(lots).neg())).toFixed(),
-    settledPlMinor: closes.reduce((sum, { change }) => sum + change.balanceMinor, 0),
+    settledPlMinor: total(({ change }) => change.balanceMinor),
+    swapMinor: total(({ trade }) => trade?.swapMinor),
+    commissionMinor: total(({ trade }) => trade?.commissionMinor),
+    isCorrected: closes.some(({ corrects }) => corrects),
   };
 }

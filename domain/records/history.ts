@@ -57,8 +57,8 @@ export interface MoneyTransaction extends AccountStamp, MoneyTerms {
   dealerEmail: string | null;
   approverEmail: string | null;
   source: string | null;
-  /** The trading system's transaction that it amends or cancels. */
-  correctsId?: string;
+  /** Its entry's. Set on a correction, and on the transaction that it corrects. */
+  eventId?: string;
   createdAt: Instant;
   day: Day;
 }

@@ -52,13 +52,13 @@ const doubt = (kind: Doubt['kind'], brief: string, ...facts: string[]): Doubt =>
 
 function silenceOf(basis: Basis, { sources, atMs }: Heartbeats): Doubt | false {
   const silent = sources.filter(
-    (source) => feeds(source, basis) && isStale(source.heartbeatAt, atMs),
+    (source) => !source.retiredAt && feeds(source, basis) && isStale(source.heartbeatAt, atMs),
   );
   if (silent.length === 0) return false;
   const heardMs = ({ heartbeatAt }: Source) => Date.parse(heartbeatAt);
   return doubt(
     'silent',
-    silent.length === sources.length
+    silent.length === sources.filter(({ retiredAt }) => !retiredAt).length
       ? t('trust.feedDown', { age: ageLabel(Math.max(...silent.map(heardMs)), atMs) })
       : t('trust.silent', { names: namesLabel(silent.map(({ name }) => name)) }),
     ...silent.map((source) =>

@@ -129,7 +129,7 @@ test('System health settles a balance difference, and finds a balance altered by
   await expect(phone.text('Next event 2')).toBeVisible();
   await phone.expectAccessible();
 
-  await phone.tap(/^Balance differences/);
+  await phone.tap(/^Differences/);
   await phone.tap('Settle in our books');
   await phone.field('Comment').fill('Swap booked at the server');
   await phone.tap('Review');

@@ -2,7 +2,8 @@ import fc from 'fast-check';
 import { describe, expect } from 'vitest';
 import { test } from '../support/serverTest';
 import { moneyEvent, tradingDesk } from './scenes';
-import { apply, closeEvent, expectBooks, openEvent, reasonsOf } from './serverScenes';
+import { closeEvent, openEvent } from '../support/feedEvents';
+import { apply, expectBooks, reasonsOf } from './serverScenes';
 
 const amend = (of, figures) => ({ kind: 'amend', of, ...figures });
 const cancel = (of) => ({ kind: 'cancel', of });

@@ -4,7 +4,8 @@ import { Commit } from '@/functions/src/database/Commit';
 import { openAccount } from '@/functions/src/directory/openAccount';
 import { reasonOf, test } from '../support/serverTest';
 import { moneyEvent, times } from './scenes';
-import { closeEvent, expectBooks, openEvent } from './serverScenes';
+import { closeEvent, openEvent } from '../support/feedEvents';
+import { expectBooks } from './serverScenes';
 
 const LOGIN = { login: 'A77' };
 const ON_SERVER = { source: 'live-1', login: 'a77' };

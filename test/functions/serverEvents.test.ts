@@ -1,7 +1,8 @@
 import { describe, expect } from 'vitest';
 import { test } from '../support/serverTest';
 import { moneyEvent, tradingDesk } from './scenes';
-import { apply, closeEvent, expectBooks, openEvent, reasonsOf } from './serverScenes';
+import { closeEvent, openEvent } from '../support/feedEvents';
+import { apply, expectBooks, reasonsOf } from './serverScenes';
 
 const OIL = { symbol: 'WTI', quoteCurrency: 'USD', digits: 2, contractSize: 1000, margin: 'cfd' };
 

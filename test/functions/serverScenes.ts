@@ -13,14 +13,3 @@ export async function expectBooks(brokerage, figures) {
   expect(await brokerage.admin.call('getStatus', { from: '2020-01-01' })).toMatchObject(figures);
   expect(await differencesIn(brokerage)).toEqual([]);
 }
-
-export const openEvent = (owner, position, rest = {}) => ({
-  ...{ kind: 'open', position, symbol: 'EURUSD', side: 'buy', volume: '1', price: '1.1' },
-  ...owner,
-  ...rest,
-});
-
-export const closeEvent = (position, settledPl, rest = {}) => ({
-  ...{ kind: 'close', position, price: '1.1', settledPl },
-  ...rest,
-});

@@ -47,6 +47,8 @@ export async function furnish(brokerage) {
     type: 'deposit',
     amount: '12345678901.23',
   });
+  const fee = { kind: 'charge', category: 'fee', amount: '-1500', comment: 'Custody' };
+  await feed.events({ ...fee, account: other.account.number });
   await admin.post(other.account, 'deposit', '9500000');
   const rejected = await dealer.post(account, 'withdrawal', '4999999.99', {
     comment: 'Wire to the family office, as instructed by phone',
@@ -57,7 +59,14 @@ export async function furnish(brokerage) {
   await feed.open(account, { volume: '9000000' });
   await feed.events(
     { kind: 'ack', posting: rejected.id, accepted: false, reason: 'Not enough free margin' },
-    { kind: 'balance', account: account.number, balance: '1', credit: '0' },
+    {
+      kind: 'balance',
+      account: account.number,
+      balance: '1',
+      credit: '0',
+      margin: '1',
+      positions: [],
+    },
     { kind: 'money', account: 999999, type: 'deposit', amount: '5' },
   );
   await admin.post(account, 'credit_in', '250');
@@ -65,7 +74,9 @@ export async function furnish(brokerage) {
 
   const [position] = await brokerage.list('positions', { status: 'open' });
   const [held] = await brokerage.list('heldEvents');
+  const [charge] = await brokerage.list('logEvents', { kind: 'charge' });
   const records = {
+    entries: charge,
     offices: office,
     groups: group,
     clients: client,

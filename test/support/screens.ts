@@ -13,6 +13,7 @@ export const SCREENS = {
   '/accounts/new': /^Save$/,
   '/transactions/:id': /Not enough free margin/,
   '/trades/:id': /1\.10000/,
+  '/entries/:id': /Custody/,
   '/symbols/EURUSD': /1\.09000/,
   '/offices/:id': /Institutional Desk/,
   '/offices/:id/edit': /^Save$/,

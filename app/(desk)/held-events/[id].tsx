@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { Permitted } from '@/components/common/Permitted';
-import { HeldEventView } from '@/components/health/HeldEvents';
+import { HeldEventView } from '@/components/health/HeldEventView';
 
 export default function HeldEventRoute() {
   return (

@@ -68,9 +68,9 @@ function bookingOf(correction: Correction): Booking {
 }
 
 async function correctMoney(commit: Commit, correction: Correction): Promise<void> {
-  const { accountId, source, countsAs, comment, refId: correctsId } = correction.original;
+  const { accountId, source, countsAs, comment } = correction.original;
   const change = changeOf(correction);
-  const { refId } = await bookServerMoney(
+  const { refId, eventId } = await bookServerMoney(
     commit,
     { accountId, source: mustExist(source) },
     {
@@ -79,7 +79,8 @@ async function correctMoney(commit: Commit, correction: Correction): Promise<voi
     },
     linkOf(correction),
   );
-  commit.patch('moneyTransactions', refId, { correctsId });
+  for (const id of [correction.original.refId, refId])
+    commit.patch('moneyTransactions', id, { eventId });
 }
 
 function openingChangeOf(position: Position, { original, before, after }: Correction) {
