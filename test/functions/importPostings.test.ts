@@ -75,11 +75,14 @@ test('no bank row posts twice: reversed, in an overlapping file, or saved anothe
   brokerage,
 }) => {
   const { post, balances } = await deskOf(brokerage);
-  await post('Date,Reference,Text,Amount\n01/02/2027,R1,For 100001,5\n01/02/2027,,For 100002,7');
+  const file = 'Date,Reference,Text,Amount\n01/02/2027,R1,For 100001,5\n01/02/2027,,For 100002,7';
+  await post(file);
   const [{ id }] = await brokerage.list('moneyTransactions', { reference: 'R1' });
   await brokerage.admin.call('reverseTransaction', { id, acknowledgeRisk: true });
 
   expect(problemsOf(await post('Account,Amount,Ref\n100002,9,r1'))).toEqual(['2 imported-before']);
+  const columns = [null, null, 'description', 'amount'];
+  expect(await post(file, { columns })).toMatchObject({ ready: 0 });
   const overlap = await post(`Text;Credit;Date
 FOR 100001;5,00;2027-02-01
 For 100002;7,00;1 Feb 2027

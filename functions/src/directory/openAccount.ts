@@ -65,17 +65,16 @@ export function openAccount(
 
 /** Loads what opening these will ask for in a few round trips, in place of as many for each. */
 export async function prefetchIncoming(commit: Commit, accounts: IncomingAccount[]): Promise<void> {
+  const loadKey = (key: string) =>
+    Promise.all([commit.get('uniqueKeys', key), commit.get('awaited', key)]);
   const loads = accounts.flatMap((incoming, index) => {
     const { id, source, login } = incoming;
     return [
       findClient(commit, incoming),
       commit.get('accounts', id),
-      ...[uniqueKey.login, uniqueKey.loginInAnySpelling].map(
-        (keyOf) => source && login && commit.get('uniqueKeys', keyOf(source, login)),
-      ),
-      nextAccountNumber(commit).then((next) =>
-        commit.get('uniqueKeys', uniqueKey.accountNumber(next + index)),
-      ),
+      source && login && commit.get('uniqueKeys', uniqueKey.login(source, login)),
+      source && login && loadKey(uniqueKey.loginInAnySpelling(source, login)),
+      nextAccountNumber(commit).then((next) => loadKey(uniqueKey.accountNumber(next + index))),
     ];
   });
   await Promise.all(loads);

@@ -20,7 +20,7 @@ const FULL_AT_BYTES = 4.5 * 1024 * 1024;
 /** A search token is in two indexes, each time with a path, an office and a name to sort by. */
 async function bytesWrittenFor(commit: Commit, account: Account): Promise<number> {
   const records = [account, await commit.require('clients', account.clientId)];
-  const allElse = 30_000;
+  const allElse = 30_000 + account.heldEvents * 3000;
   return records.reduce(
     (sum, { searchTokens, sortKey }) =>
       sum + 2 * searchTokens.length * (160 + Buffer.byteLength(sortKey)),

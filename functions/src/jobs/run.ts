@@ -8,6 +8,7 @@ import { audit } from '../audit';
 import type { CallContext, Handler } from '../calls/context';
 import { Commit } from '../database/Commit';
 import { Reader } from '../database/Reader';
+import { applyDue, readDue } from '../feed/arrivals';
 import { postBankRow } from '../imports/bankRows';
 import { openAccounts } from './openAccounts';
 import { oneAtATime, type RowPoster } from './postRows';
@@ -104,6 +105,8 @@ export const runImport: Handler<'runImport'> = async (context, { id }) => {
   let job = await Commit.run(context, step);
   while (job.state === 'running' && (job.done === 0 || context.nowMs() < endMs))
     job = await Commit.run(context, step);
+  if (job.source) await applyDue(context, await readDue(context, job.source));
+
   const { done, total, held, refused, left, state, approvalId } = job;
   const waiting = state === 'awaiting-approval' && approvalId ? { approvalId } : {};
   return { done, total, held, refused, left, ...waiting };
