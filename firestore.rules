@@ -80,6 +80,7 @@ service cloud.firestore {
 
     match /groups/{id} { allow read: if seesRecord(); }
     match /clients/{id} { allow read: if seesRecord(); }
+    match /notes/{id} { allow read: if seesRecord(); }
     match /accounts/{id} { allow read: if seesRecord(); }
     match /deletedAccounts/{id} { allow read: if seesRecord(); }
     match /moneyTransactions/{id} { allow read: if seesRecord(); }

@@ -7,6 +7,7 @@ import {
   officeSchema,
 } from '../schemas/directory';
 import { byId } from '../schemas/fields';
+import { noteSchema } from '../schemas/note';
 import type { Instant } from '../time';
 import { call } from './define';
 
@@ -25,5 +26,6 @@ export const directoryCalls = {
   saveAccount: call('edit-records', accountSchema).returns<Saved>(),
   deleteClient: call('edit-records', byId).returns<{ id: string }>(),
   deleteAccount: call('edit-records', byId).returns<{ id: string }>(),
+  addNote: call('edit-records', noteSchema).returns<{ id: string }>(),
   saveDealer: call('manage-team', dealerSchema).returns<Saved>(),
 };

@@ -16,6 +16,7 @@ import type {
   Quote,
   QuoteCloses,
 } from './prices';
+import type { Note } from './notes';
 import type { Delivery } from './outbox';
 import type { Dealer, Preferences } from './people';
 import type { Roster, RosterVersions, SettledRoster } from './rosters';
@@ -48,6 +49,7 @@ export interface Collections {
   offices: Office;
   groups: Group;
   clients: Client;
+  notes: Note;
   accounts: Account;
   /** Kept for their transactions and statements. */
   deletedAccounts: Account;

@@ -30,6 +30,7 @@ const OFFICE_FIELDS: Partial<Record<CollectionName, string>> = {
   offices: 'id',
   groups: 'officeId',
   clients: 'officeId',
+  notes: 'officeId',
   accounts: 'officeId',
   moneyTransactions: 'officeId',
   positions: 'officeId',

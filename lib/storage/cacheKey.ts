@@ -25,5 +25,7 @@ export function subjectOfKey(key: string): { from?: unknown; id?: string } {
   return isList ? { from: (subject as Selection<CollectionName>).from } : {};
 }
 
-/** What was typed into a search may be an ID number. */
-export const isSearchKey = (key: string): boolean => key.startsWith(`["${SEARCH}"`);
+/** Kept out of the offline copy: a search or a note can hold anything, such as an ID number. */
+export const isPrivateKey = (key: string): boolean =>
+  [`["${SEARCH}"`, `["call","${SEARCH}"`].some((start) => key.startsWith(start)) ||
+  key.includes('"notes"');

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { isSearchKey } from './cacheKey';
+import { isPrivateKey } from './cacheKey';
 import { PHONE_FORMAT_VERSION, readStored } from './stored';
 
 /** Android holds 2 MB an entry, and a character can take three bytes. */
@@ -48,7 +48,7 @@ export function packCopy({ ownerId, entries }: OfflineCopy): string {
   const members: string[] = [];
   let room = COPY_CHARACTERS - head.length - 2;
   for (const [key, entry] of newestFirst(entries)) {
-    if (isSearchKey(key)) continue;
+    if (isPrivateKey(key)) continue;
     const member = `${JSON.stringify(key)}:${packEntry(entry)}`;
     if (member.length >= room) continue;
     members.push(member);

@@ -38,6 +38,7 @@ export function requestsAbout(brokerage, { office, group, client, account, deale
     saveAccount: () => read('accounts', account.id),
     deleteClient: () => idOf(brokerage.client(office)),
     deleteAccount: () => idOf(brokerage.account(group)),
+    addNote: () => ({ id: randomUUID(), clientId: client.id, accountId: account.id, text: 'Rang' }),
     'saveDealer: invite': () => copyOf('dealers', dealer, { email: `${unique()}@example.com` }),
     'saveDealer: edit': () => read('dealers', dealer.id),
     getStaff: () => ({}),

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { requireKnownFormat } from '@/functions/src/upgrade/format';
 import { checkFile } from './imports';
 import { forex } from './symbols';
@@ -26,7 +27,12 @@ export async function furnishOffice(brokerage, code, lastName) {
   const group = await brokerage.group(office, { name: `${code} premium` });
   await admin.edit('accounts', account, { groupId: group.id });
   const job = await checkFile(dealer, 'postings', office, `Login,Amount\n${code}-1,250`);
-  return { ...desk, group, dealer, job };
+  const note = await dealer.call('addNote', {
+    id: randomUUID(),
+    clientId: desk.client.id,
+    text: 'Prefers to be rung before noon.',
+  });
+  return { ...desk, group, dealer, job, note };
 }
 
 /** One office and two administrators, with a document in every collection. */

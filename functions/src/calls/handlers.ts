@@ -4,6 +4,7 @@ import { createAccount, deleteAccount, saveAccount } from '../directory/accounts
 import { deleteClient, saveClient } from '../directory/clients';
 import { saveDealer } from '../directory/dealers';
 import { saveGroup } from '../directory/groups';
+import { addNote } from '../directory/notes';
 import { saveOffice } from '../directory/offices';
 import { getLastSignIn, getStaff } from '../directory/staff';
 import { thenApplyAnnounced } from '../feed/arrivals';
@@ -37,6 +38,7 @@ export const HANDLERS: { [Name in CallName]: Handler<Name> } = {
   saveAccount: thenApplyAnnounced(saveAccount),
   deleteClient,
   deleteAccount,
+  addNote,
   saveDealer,
   getStaff,
   getLastSignIn,

@@ -7,6 +7,7 @@ import { parseOrRefuse } from '@/domain/schemas/parse';
 import { searchableAccount, searchableClient } from '@/domain/search/tokens';
 import type { Handler } from '../calls/context';
 import { uniqueKey } from '../database/uniqueKeys';
+import { moveNotes } from './notes';
 import { deleteRecord, saveRecord, type RecordKind } from './save';
 
 export const CLIENTS: RecordKind<'clients'> = {
@@ -22,8 +23,9 @@ export const CLIENTS: RecordKind<'clients'> = {
     email === ''
       ? []
       : [{ key: uniqueKey.clientEmail(officeId, email), field: 'email', refusal: 'email-taken' }],
-  async propagate(commit, _before, client) {
+  async propagate(commit, before, client) {
     if (!client) return;
+    if (before && before.officeId !== client.officeId) await moveNotes(commit, client);
     for (const account of client.accounts) {
       commit.patch('accounts', account.id, {
         clientName: fullName(client),
