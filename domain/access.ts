@@ -10,6 +10,7 @@ const OF_ADMINS = [
   'see-all-offices',
   'reverse',
   'approve',
+  'lift-blocks',
   'manage-offices',
   'manage-team',
   /** System health: held events, unsent postings, differences and Verify books. */

@@ -9,6 +9,7 @@ export const LIMITS = {
   /** Custom claims hold 1,000 bytes. */
   officesPerDealer: 24,
   accountsPerClient: 200,
+  serverGroupsPerGroup: 100,
   /** Positions or waiting postings that one edit of an account may rewrite. */
   rowsPerAccountEdit: 10_000,
   favourites: 200,

@@ -1,3 +1,4 @@
+import { hasBlock } from '../blocks';
 import { ZERO, type Decimal } from '../decimal';
 import { amountText, fromMinor } from '../money';
 import type { Account, Funds } from '../records/directory';
@@ -9,7 +10,7 @@ import { settlesPartOf } from './settles';
 
 /** All that a decision needs to know of an account. Plain JSON, so the app can preview with it. */
 export interface AccountState
-  extends Valuation, Pick<Account, 'status' | 'heldEvents' | 'mismatch'> {
+  extends Valuation, Pick<Account, 'status' | 'blocks' | 'heldEvents' | 'mismatch'> {
   /** It holds positions, and its trading server has gone quiet. */
   sourceSilent: boolean;
   oldPrices: boolean;
@@ -29,6 +30,7 @@ function shortfall(reason: RefusalReason, available: Decimal, currency: string):
 }
 
 function checkWithdrawal(before: AccountState, amountMinor: number): void {
+  if (hasBlock(before, 'withdrawals')) throw new Refusal('withdrawals-blocked');
   const free = freeFundsOf(before);
   if (free === null) throw new Refusal('rate-unavailable', { missing: before.missing });
   if (fromMinor(amountMinor, before.currency).gt(free)) {

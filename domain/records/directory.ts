@@ -8,6 +8,9 @@ export const ACCOUNT_STATUSES = ['active', 'disabled'] as const;
 export const HEDGING_RULES = ['both', 'larger', 'net'] as const;
 export const FIRST_ACCOUNT_NUMBER = 100001;
 
+export const BLOCKS = ['trading', 'withdrawals'] as const;
+export type Block = (typeof BLOCKS)[number];
+
 export interface Editable {
   id: string;
   createdAt: Instant;
@@ -30,6 +33,12 @@ export interface Office extends Editable, Searchable {
   sources: Record<AccountType, string[]>;
 }
 
+/** A group as one trading server names it. */
+export interface ServerGroup {
+  source: string;
+  name: string;
+}
+
 export interface Group extends Editable, Searchable {
   officeId: string;
   name: string;
@@ -40,7 +49,7 @@ export interface Group extends Editable, Searchable {
   stopOutPct?: string | null;
   hedging: (typeof HEDGING_RULES)[number];
   /** What trading servers call it. */
-  serverGroups?: { source: string; name: string }[];
+  serverGroups?: ServerGroup[];
   /** Stays true after the last account has left, since its history is in this currency. */
   hasHadAccounts: boolean;
 }
@@ -127,6 +136,9 @@ export interface Account extends Editable, Searchable, AccountLedger, ServerGaps
   source: string | null;
   login: string | null;
   opening?: Opening;
+  blocks?: Block[];
+  /** Null with a block that the trading server made. */
+  blockReason?: string | null;
 }
 
 const EAST_ASIAN_NAME =

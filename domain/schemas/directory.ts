@@ -4,8 +4,9 @@ import { decimal, fitsDecimals } from '../decimal';
 import { LIMITS } from '../limits';
 import { unique } from '../lists';
 import { amountText } from '../money';
-import { ACCOUNT_STATUSES, ACCOUNT_TYPES, HEDGING_RULES } from '../records/directory';
+import { ACCOUNT_STATUSES, ACCOUNT_TYPES, BLOCKS, HEDGING_RULES } from '../records/directory';
 import { ROLES } from '../records/people';
+import { isSameServerGroup } from '../serverGroups';
 import * as field from './fields';
 
 const { optional, problem, reject, saved } = field;
@@ -40,6 +41,15 @@ const marginLevelPct = field.plainDecimal
   )
   .transform((level) => decimal(level).toFixed());
 
+export const serverGroupSchema = z.object({ source: field.sourceName, name: field.line(128) });
+
+const serverGroups = z
+  .array(serverGroupSchema)
+  .max(LIMITS.serverGroupsPerGroup, problem('too-long'))
+  .transform((links) =>
+    links.filter((link) => links.find((other) => isSameServerGroup(link, other)) === link),
+  );
+
 // In an edit, a `nullish` field that is absent keeps its value, and null clears it.
 
 export const groupSchema = z.object({
@@ -51,6 +61,7 @@ export const groupSchema = z.object({
   marginCallPct: marginLevelPct,
   stopOutPct: marginLevelPct.nullish(),
   hedging: optional(z.enum(HEDGING_RULES)),
+  serverGroups: serverGroups.nullish(),
 });
 
 export const newAccountSchema = z
@@ -71,6 +82,8 @@ export const newAccountSchema = z
 export const accountSchema = newAccountSchema.safeExtend({
   updatedAt: field.instant,
   status: z.enum(ACCOUNT_STATUSES),
+  blocks: z.array(z.enum(BLOCKS)).nullish(),
+  blockReason: field.commentText.nullish(),
 });
 
 export const dealerSchema = z.object({

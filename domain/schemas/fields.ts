@@ -57,13 +57,13 @@ export const email = z
 
 export const currency = present.refine(isCurrency, problem('invalid'));
 
-export const comment = z
+export const commentText = z
   .string()
   .trim()
   .refine((text) => [...text].length <= LIMITS.commentLength, problem('too-long'))
-  .refine(isWhole, problem('invalid'))
-  .nullish()
-  .transform((text) => text ?? '');
+  .refine(isWhole, problem('invalid'));
+
+export const comment = commentText.nullish().transform((text) => text ?? '');
 
 export const requiredComment = comment.refine((text) => text !== '', problem('comment-required'));
 

@@ -25,10 +25,11 @@ function bookedPartOf({
   creditMinor,
   currency,
   status,
+  blocks,
   heldEvents,
   mismatch,
 }: Account) {
-  return { balanceMinor, creditMinor, currency, status, heldEvents, mismatch };
+  return { balanceMinor, creditMinor, currency, status, blocks, heldEvents, mismatch };
 }
 
 /** What the account's document tells by itself, which with no positions is everything. */

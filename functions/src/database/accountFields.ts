@@ -19,6 +19,8 @@ export const ACCOUNT_FIELDS = Object.keys({
   source: true,
   login: true,
   opening: true,
+  blocks: true,
+  blockReason: true,
   heldEvents: true,
   undelivered: true,
   mismatch: true,

@@ -1,3 +1,4 @@
+import type { ServerGroup } from '@/domain/records/directory';
 import { Refusal, type RefusalReason } from '@/domain/refusal';
 import { comparableText } from '@/domain/visibleText';
 import { derivedId } from './ids';
@@ -8,6 +9,8 @@ export const uniqueKey = {
   officeCode: (code: string) => derivedId('office-code', code),
   groupName: (officeId: string, name: string) =>
     derivedId('group-name', officeId, comparableText(name)),
+  serverGroup: ({ source, name }: ServerGroup) =>
+    derivedId('server-group', source, comparableText(name)),
   clientEmail: (officeId: string, email: string) =>
     derivedId('client-email', officeId, comparableText(email)),
   dealerEmail: (email: string) => derivedId('dealer-email', comparableText(email)),

@@ -30,9 +30,19 @@ export const ACCOUNTS: RecordKind<'accounts'> = {
   officeOf: ({ officeId }) => officeId,
   labelOf: ({ number }) => String(number),
 
-  async auditedOf({ clientName: client, groupId, type, status, source, login, leverage }, commit) {
-    const { name: group } = await commit.require('groups', groupId);
-    return { client, group, type, status, source, login, leverage };
+  async auditedOf(account, commit) {
+    const {
+      clientName: client,
+      type,
+      status,
+      source,
+      login,
+      leverage,
+      blockReason = null,
+    } = account;
+    const { name: group } = await commit.require('groups', account.groupId);
+    const blocks = account.blocks?.length ? account.blocks : null;
+    return { client, group, type, status, source, login, leverage, blocks, blockReason };
   },
 
   claimsOf({ number, source, login }) {

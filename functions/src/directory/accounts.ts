@@ -1,4 +1,5 @@
-import { requireOffice } from '@/domain/access';
+import { requireOffice, requirePermission } from '@/domain/access';
+import { blocksAfter, liftsBlock } from '@/domain/blocks';
 import type { ParsedInput } from '@/domain/calls';
 import { BEFORE_ANY_ENTRY } from '@/domain/ledger/effects';
 import { NO_FUNDS } from '@/domain/ledger/funds';
@@ -72,8 +73,18 @@ export const createAccount: Handler<'createAccount'> = (context, input) =>
     },
   });
 
-export const accountSave = (input: ParsedInput<'saveAccount'>): Save<'accounts'> => ({
-  authorise: authoriseOwners(input),
+export const accountSave = ({
+  blocks,
+  blockReason,
+  ...input
+}: ParsedInput<'saveAccount'>): Save<'accounts'> => ({
+  async authorise(commit, dealer) {
+    await authoriseOwners(input)(commit, dealer);
+    const stored = await commit.get('accounts', input.id);
+    // A form from before the block lifts nothing: it is refused as out of date.
+    if (stored?.updatedAt === input.updatedAt && liftsBlock(stored, { blocks }))
+      requirePermission(dealer, 'lift-blocks');
+  },
   async decide(commit, found, isApproved) {
     const before = mustExist(found);
     requireUnchanged(lockedAccountFields(before, await awaitsMoney(commit, before)), before, input);
@@ -87,7 +98,8 @@ export const accountSave = (input: ParsedInput<'saveAccount'>): Save<'accounts'>
       ? { content: wanted }
       : await holdBackAccount(commit, before, wanted);
     const placement = await placementOf(commit, allowed, before.number);
-    return { content: { ...before, ...placement, status: input.status }, held };
+    const blocked = blocksAfter(before, { blocks, blockReason });
+    return { content: { ...before, ...placement, ...blocked, status: input.status }, held };
   },
 });
 

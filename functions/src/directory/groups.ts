@@ -1,17 +1,20 @@
+import { isDeepStrictEqual } from 'node:util';
 import { requireOffice, requirePermission } from '@/domain/access';
 import { easedTerms } from '@/domain/approvals/terms';
 import type { ParsedInput } from '@/domain/calls';
 import { decimal } from '@/domain/decimal';
+import { groupBy } from '@/domain/lists';
 import { lockedGroupFields, requireUnchanged } from '@/domain/locks';
-import type { Group } from '@/domain/records/directory';
+import type { Group, ServerGroup } from '@/domain/records/directory';
 import { fieldRefusal } from '@/domain/refusal';
 import { searchable } from '@/domain/search/tokens';
-import { hasLimit } from '../approvals/limits';
+import { serverGroupsBeyond } from '@/domain/serverGroups';
+import { hasLimit, joinsGuardedSource } from '../approvals/limits';
 import { holdBack } from '../approvals/saves';
 import type { Handler } from '../calls/context';
 import type { Commit } from '../database/Commit';
-import { uniqueKey } from '../database/uniqueKeys';
-import { saveRecord, type RecordKind, type Save } from './save';
+import { uniqueKey, type Claim } from '../database/uniqueKeys';
+import { saveRecord, type Content, type RecordKind, type Save } from './save';
 
 async function relist(commit: Commit, { id, officeId }: Group, entry: string[]): Promise<void> {
   const { groupIds } = await commit.require('offices', officeId);
@@ -25,15 +28,20 @@ export const GROUPS: RecordKind<'groups'> = {
   subject: 'group',
   officeOf: ({ officeId }) => officeId,
   labelOf: ({ name }) => name,
-  async auditedOf(
-    { name, officeId, currency, leverage, marginCallPct, stopOutPct = null, hedging },
-    commit,
-  ) {
-    const { code: office } = await commit.require('offices', officeId);
-    return { name, office, currency, leverage, marginCallPct, stopOutPct, hedging };
+  async auditedOf(group, commit) {
+    const { name, currency, leverage, marginCallPct, stopOutPct = null, hedging } = group;
+    const { code: office } = await commit.require('offices', group.officeId);
+    const links = group.serverGroups?.map((link) => `${link.source}: ${link.name}`);
+    const serverGroups = links?.length ? links : null;
+    return { name, office, currency, leverage, marginCallPct, stopOutPct, hedging, serverGroups };
   },
-  claimsOf: ({ officeId, name }) => [
+  claimsOf: ({ officeId, name, serverGroups = [] }) => [
     { key: uniqueKey.groupName(officeId, name), field: 'name', refusal: 'name-taken' },
+    ...serverGroups.map((link): Claim => ({
+      key: uniqueKey.serverGroup(link),
+      field: 'serverGroups',
+      refusal: 'name-taken',
+    })),
   ],
   async propagate(commit, before, after) {
     if (after && before?.officeId !== after.officeId) {
@@ -43,10 +51,32 @@ export const GROUPS: RecordKind<'groups'> = {
   },
 };
 
-export const groupSave = (input: ParsedInput<'saveGroup'>): Save<'groups'> => ({
-  authorise(_commit, dealer) {
+/** A link brings accounts onto its source, so it waits where the first of them would. */
+async function guardedLinksOf(
+  commit: Commit,
+  before: Group | undefined,
+  wanted: Content<'groups'>,
+) {
+  const known = before?.officeId === wanted.officeId ? before.serverGroups : [];
+  const added = serverGroupsBeyond(wanted.serverGroups, known);
+  const guarded: ServerGroup[] = [];
+  for (const [source, links] of groupBy(added, (link) => link.source))
+    if (await joinsGuardedSource(commit.unlocked, wanted.officeId, source)) guarded.push(...links);
+  return guarded;
+}
+
+export const groupSave = ({
+  serverGroups,
+  ...input
+}: ParsedInput<'saveGroup'>): Save<'groups'> => ({
+  async authorise(commit, dealer) {
     if (!input.updatedAt) requirePermission(dealer, 'manage-offices');
     requireOffice(dealer, input.officeId);
+    const stored = await commit.get('groups', input.id);
+    if (serverGroups === undefined || stored?.updatedAt !== input.updatedAt) return;
+    // Links decide which office sees a server's clients.
+    if (!isDeepStrictEqual(serverGroups ?? [], stored.serverGroups ?? []))
+      requirePermission(dealer, 'manage-offices');
   },
   async decide(commit, before, isApproved) {
     if (before) requireUnchanged(lockedGroupFields(before), before, input);
@@ -57,16 +87,22 @@ export const groupSave = (input: ParsedInput<'saveGroup'>): Save<'groups'> => ({
     if (stopOutPct !== null && decimal(stopOutPct).gt(input.marginCallPct))
       throw fieldRefusal('stopOutPct', 'stop-out-level');
 
+    const links = serverGroups === undefined ? before?.serverGroups : serverGroups;
     const content = {
       ...input,
+      ...((links?.length || before?.serverGroups) && { serverGroups: links ?? [] }),
       stopOutPct,
       hedging: input.hedging ?? before?.hedging ?? 'both',
       hasHadAccounts: before?.hasHadAccounts ?? false,
       ...searchable(input.name),
     };
-    if (!before || !isGuarded || isApproved) return { content };
-    const meanwhile = easedTerms(before, content).map((term) => [term, before[term]] as const);
-    return holdBack(content, 'easier-terms', Object.fromEntries(meanwhile));
+    if (isApproved) return { content };
+    const eased = before && isGuarded ? easedTerms(before, content) : [];
+    const meanwhile = Object.fromEntries(eased.map((term) => [term, before?.[term]]));
+    const guarded = await guardedLinksOf(commit, before, content);
+    if (guarded.length === 0) return holdBack(content, 'easier-terms', meanwhile);
+    const allowed = serverGroupsBeyond(content.serverGroups, guarded);
+    return holdBack(content, 'shared-source', { ...meanwhile, serverGroups: allowed });
   },
 });
 

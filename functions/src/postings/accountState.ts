@@ -20,12 +20,13 @@ export async function readAccountState(reader: Reader, account: Account) {
     readMarket(feedReader, account.type),
     isSourceSilent(feedReader, account),
   ]);
-  const { status, heldEvents, mismatch } = account;
+  const { status, blocks = [], heldEvents, mismatch } = account;
   const valuation = valuationOf(account, group, market);
   const oldPrices = isOldPrice(valuation.oldestPriceAt, reader.nowMs);
   const accountState: AccountState = {
     ...valuation,
     status,
+    blocks,
     heldEvents,
     mismatch,
     sourceSilent,
