@@ -24,7 +24,7 @@ export const approvals = {
   } satisfies Record<Approval['state'], string>,
   cause: {
     'over-limit':
-      'With the client’s other money of the last 24 hours, it is above the office’s limit.',
+      'With the client’s other money of the last 24 hours, it is above the office’s limit, or has no rate to tell.',
     'negative-equity': 'It would leave the account’s equity below 0.',
     'higher-limit': 'More money would move with no second person.',
     'easier-terms': 'Easier terms let an account hold and pay out more.',

@@ -140,11 +140,10 @@ test('a sign-in under an address that is no longer the dealer’s gets nothing',
   for (const email of [dealer.email, 'mistyped@example.com']) {
     const token = { ...world.tokens["the office's dealer"], email };
     const db = environment.authenticatedContext(dealer.id, { email }).firestore();
-    const call = runCall(world.brokerage.server, 'getServerTime', token, {});
-    expect([
-      await isAllowed(getDoc(doc(db, 'accounts', account.id))),
-      await outcomeOf(call),
-    ]).toEqual(email === dealer.email ? [true, 'allowed'] : [false, 'not-allowed']);
+    const outcome = await outcomeOf(runCall(world.brokerage.server, 'getServerTime', token, {}));
+    expect([await isAllowed(getDoc(doc(db, 'accounts', account.id))), outcome]).toEqual(
+      email === dealer.email ? [true, 'allowed'] : [false, 'not-allowed'],
+    );
   }
 });
 
