@@ -46,7 +46,7 @@ test('Status leaves out what that reading finds no price or rate for', async ({ 
   const book = await seedBook(brokerage, 5);
   await book.feed.symbols('USDMXN');
   await book.feed.open(book.accounts[3], { symbol: 'USDMXN' });
-  const dinars = await book.group(book.offices[1], { currency: 'KWD' });
+  const dinars = await book.group(book.offices[1], { name: 'Dinar', currency: 'KWD' });
   await book.admin.post(await book.account(dinars), 'deposit', '40');
 
   const literal = await literalStatus(book.server);
