@@ -60,7 +60,7 @@ export function OrderSheet(props: Props) {
     [unlessRefused(decision), preview, question].flatMap((one) => one?.risks ?? []),
   );
   const isAcknowledged = covers(accepted, risks);
-  const isReady = isAcknowledged && (!toAccountId || Boolean(preview));
+  const awaitsRate = Boolean(toAccountId) && !preview;
 
   async function confirm() {
     if (isDone.current) return;
@@ -85,7 +85,11 @@ export function OrderSheet(props: Props) {
   return (
     <ConfirmSheet
       title={t('posting.confirmTitle', { type: t(`terms.entry.${terms.type}`) })}
-      confirm={{ label: t('posting.confirm'), disabled: !isReady, onPress: confirm }}
+      confirm={{
+        label: t('posting.confirm'),
+        disabled: !isAcknowledged || awaitsRate,
+        onPress: confirm,
+      }}
       refusal={refusal && withEarlier(refusalMessage(refusal), refusal.earlier)}
       onClose={props.onClose}
     >
@@ -101,6 +105,7 @@ export function OrderSheet(props: Props) {
       <WaitingRequests account={account} exceptId={approvalId} />
       {!refusal && (
         <>
+          {awaitsRate && <Notice tone="muted" icon="clock" text={t('posting.transfer.checking')} />}
           {preview?.waits && <Notice icon="user-check" text={t('posting.willWait')} />}
           {change.balanceMinor < 0 && addFunds(accountState, change).balanceMinor < 0 && (
             <Notice text={t('posting.belowZero')} />

@@ -43,7 +43,7 @@ export function exchange(
 ) {
   const rate = market.rate(from, to);
   if (!rate || isOldPrice(rate.age.oldestPriceAt, nowMs))
-    throw new Refusal('rate-unavailable', { missing: [from, to] });
+    throw new Refusal('rate-unavailable', { missing: [`${from}/${to}`] });
   const { known } = market.convert(fromMinor(paidMinor, from), from, to);
   const receivedMinor = toMinor(amountText(known, to), to);
   if (receivedMinor <= 0) throw new Refusal('invalid-amount', { fields: { amount: 'too-small' } });

@@ -32,7 +32,8 @@ export const posting = {
     toAccount: 'To account {{number}}',
     fromAccount: 'From account {{number}}',
     rate: 'Rate',
-    rateNow: '1 {{from}} = {{rate}} now. It is booked at the mid rate of that moment.',
+    rateNow: '1 {{from}} = {{rate}} now. The rate is taken again at booking.',
+    checking: 'Asking the server what will arrive…',
     none: {
       live: 'This client has no other live account. Open one from the client’s page first.',
       demo: 'This client has no other demo account. Open one from the client’s page first.',

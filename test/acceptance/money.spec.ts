@@ -59,18 +59,23 @@ test('a refusal shows before Confirm, and goes with its cause', async ({ brokera
 });
 
 withMotion(() => {
-  test('the second tap of a double tap on Review does nothing', async ({ brokerage, phone }) => {
+  test('further taps just after Review neither confirm nor close the sheet', async ({
+    brokerage,
+    phone,
+  }) => {
     const { account } = await brokerage.desk();
     await phone.signIn(brokerage.admin, `/accounts/${account.id}/post?amount=500`);
     await phone.button('Review').scrollIntoViewIfNeeded();
-    // In the page, so that a busy machine cannot make the second tap late.
+    // In the page, so that a busy machine cannot make them late.
     await phone.button('Review').evaluate(async (review) => {
+      const until = performance.now() + 500;
       review.click();
-      for (;;) {
+      while (performance.now() < until) {
+        for (const button of [document.querySelector('[aria-label="Confirm"]'), review]) {
+          const box = button?.getBoundingClientRect();
+          if (box) document.elementFromPoint(box.x + 50, box.y + 20)?.click();
+        }
         await new Promise(requestAnimationFrame);
-        const box = document.querySelector('[aria-label="Confirm"]')?.getBoundingClientRect();
-        if (box && box.bottom < innerHeight)
-          return document.elementFromPoint(box.x + 50, box.y + 20).click();
       }
     });
     await phone.tap('Cancel');

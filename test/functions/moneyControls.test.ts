@@ -148,6 +148,21 @@ describe.concurrent('a withdrawal is questioned', () => {
     expect(await risksOf(withdrawAfter(5.1))).toEqual(['old-prices']);
   });
 
+  test('or refused, where one was held for the login before its account was opened', async ({
+    brokerage,
+  }) => {
+    const { admin, feed } = brokerage;
+    const { group } = await brokerage.desk();
+    const withdrawAfter = async (login, amount) => {
+      await feed.events({ kind: 'money', login, type: 'withdrawal', amount });
+      const account = await brokerage.account(group, { source: 'live-1', login });
+      await admin.post(account, 'deposit', '1000');
+      return refusalOf(admin.post(account, 'withdrawal', '1000'));
+    };
+    expect(await withdrawAfter('81', '900')).toMatchObject({ available: { amount: '100.00' } });
+    expect(await withdrawAfter('82', '900.001')).toMatchObject({ risks: ['held-events'] });
+  });
+
   test('again for a risk that the dealer had not seen', async ({ brokerage }) => {
     const { admin, feed } = brokerage;
     const { account } = await brokerage.desk(LINKED);
