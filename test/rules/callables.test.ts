@@ -48,6 +48,8 @@ test.for(dealersUses)("%s refuses another office's id in any field", async (use)
     groupId: group.id,
     clientId: client.id,
     accountId: account.id,
+    fromAccountId: account.id,
+    toAccountId: account.id,
   };
   const fields = fieldsOf(use).filter((field) => /^id$|Ids?$/.test(field));
   expect(fields).not.toEqual([]);
