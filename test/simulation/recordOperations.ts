@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { post } from './moneyOperations';
+import { decideAll, post } from './moneyOperations';
 
 async function edit(branch, collection, save, { id }, changesOf) {
   const stored = await branch.brokerage.read(collection, id);
@@ -33,6 +33,8 @@ export const moveAccount = (branch, account = branch.dice.pick(branch.accounts))
 export async function attachAccounts(branch) {
   const { source } = branch.setting;
   for (const account of branch.accounts.filter((one) => !one.source)) {
+    // A request that waits locks the account's server.
+    await decideAll(branch);
     await editAccount(branch, account, () => ({ source }));
     account.source = source;
   }
@@ -45,7 +47,10 @@ async function openAccount(branch) {
 
 async function openAndDeleteAccount(branch) {
   const account = await createAccount(branch, { source: branch.setting.source });
-  for (const type of ['deposit', 'withdrawal']) await post(branch, { account, type, size: 500 });
+  for (const type of ['deposit', 'withdrawal']) {
+    await post(branch, { account, type, size: 500 });
+    await decideAll(branch);
+  }
   // It is refused until the trading server has taken both.
   for (let round = 0; round < 3; round++) {
     await branch.insist(branch.setting.dealer, 'deleteAccount', { id: account.id });

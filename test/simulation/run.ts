@@ -30,7 +30,7 @@ runCommand(async () => {
     console.log(String(happened[what]).padStart(6), what);
   const findings = [
     ...audit(stored, witnessed),
-    ...differences.map((difference) => `Verify books: ${JSON.stringify(difference)}`),
+    ...differences.map((difference) => JSON.stringify(difference)),
   ];
   for (const finding of findings) console.error(finding);
   const count = (collection) => Object.keys(stored[collection] ?? {}).length;

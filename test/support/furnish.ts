@@ -3,6 +3,7 @@ import { requireKnownFormat } from '@/functions/src/upgrade/format';
 import { checkFile } from './imports';
 import { forex } from './symbols';
 import { tradingServer } from './tradingServer';
+import { verifyWhole } from './verify';
 
 /** An office with one of everything that an office can have, all made through the real handlers. */
 export async function furnishOffice(brokerage, code, lastName) {
@@ -48,5 +49,13 @@ export async function furnish(brokerage) {
   await yesterday.quote({ EURUSD: '1.10500' });
   await feed.symbols('EURUSD');
   await feed.quote({ EURUSD: ['1.10500', '1.10512'] });
-  return furnishOffice(brokerage, 'LDN', 'Lovelace');
+  const office = await furnishOffice(brokerage, 'LDN', 'Lovelace');
+
+  const { admin } = brokerage;
+  const time = new Date(server.nowMs() - 40 * 86_400_000).toISOString();
+  await feed.close(await feed.open(office.account, { time }), '0', { time });
+  const spare = await brokerage.account(office.group, { clientId: office.client.id });
+  await admin.call('deleteAccount', spare);
+  await verifyWhole(admin);
+  return office;
 }

@@ -32,10 +32,15 @@ function addTo(sums, more) {
 
 /** A transaction's effect comes from its type and amount, and not from what is stored beside them. */
 export function moneyOf({ moneyTransactions }, row) {
-  const original = moneyTransactions[row.reversesId ?? row.correctsId] ?? row;
+  const isCorrection = row.type === 'correction';
+  const original = isCorrection
+    ? Object.values(moneyTransactions).find(
+        (one) => one.eventId === row.eventId && one.type !== row.type,
+      )
+    : (moneyTransactions[row.reversesId] ?? row);
   const effect = effectOf(original.type, original.amountMinor);
   const difference = effectOf(effect.credit ? 'credit_in' : 'adjustment', row.amountMinor);
-  const change = row.reversesId ? opposite(effect) : row.correctsId ? difference : effect;
+  const change = row.reversesId ? opposite(effect) : isCorrection ? difference : effect;
   const flow = original.type === 'transfer' ? 'transfers' : original.type;
   return { change, flows: { [flow]: change.balance + change.credit, moneyCount: 1n } };
 }

@@ -89,6 +89,8 @@ function collectTotals(stored, database) {
     daysOf(`subledger ${subledgerOf(month)}`, month);
   for (const month of rowsOf(database, 'accountMonths'))
     daysOf(`account ${month.accountId} in ${subledgerOf(month)}`, month);
+  for (const end of rowsOf(database, 'monthEndLegs'))
+    stored(`${subledgerOf(end)} ${end.source} after ${end.period}`, legSumsOf(end.legs));
   for (const { period: day, legs, ...share } of rowsOf(database, 'dayLegs'))
     stored(`subledger ${subledgerOf(share)} ${day.slice(0, 7)} ${day}`, legSumsOf(legs));
 }
