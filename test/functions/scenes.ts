@@ -38,3 +38,10 @@ export async function allRows(person, name, input) {
   const { rows, next } = await person.call(name, input);
   return next ? [...rows, ...(await allRows(person, name, { ...input, cursor: next }))] : rows;
 }
+
+/** An office with an approval limit of 1,000, a second administrator and a dealer. */
+export async function limitedDesk(brokerage, fields = {}) {
+  const second = await brokerage.dealer([], { role: 'admin' });
+  const desk = await brokerage.desk({ office: { approvalAbove: '1000' }, ...fields });
+  return { ...desk, second, dealer: await brokerage.dealer([desk.office]) };
+}

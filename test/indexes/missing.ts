@@ -3,11 +3,17 @@
  * The emulator reports `a == 1, b == 2` just like `a == 1` ordered by `b`, so these are named here.
  */
 const EQUALITY_ONLY = [
+  'accounts: clientId, officeId',
   'approvals: accountId, officeId, state',
+  'approvals: accountId, request.order.referenceKey, state',
+  'approvals: officeId, request.order.referenceKey, state',
   'dealers: active, role',
   'deliveries: accountId, officeId, state',
   'deliveries: accountId, state',
+  'heldEvents: accountId, state',
   'heldEvents: accountType, officeId, state',
+  'moneyTransactions: accountId, referenceKey',
+  'moneyTransactions: officeId, referenceKey',
   'moneyTransactions: officeId, reversesId',
   'positions: accountId, status',
 ];

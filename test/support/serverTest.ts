@@ -19,3 +19,5 @@ export async function refusalOf(call) {
 }
 
 export const reasonOf = async (call) => (await refusalOf(call)).reason;
+
+export const risksOf = async (call) => (await refusalOf(call)).risks;
