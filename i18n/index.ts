@@ -13,6 +13,7 @@ import { problems } from './en/problems';
 import { quotes } from './en/quotes';
 import { reports } from './en/reports';
 import { risk } from './en/risk';
+import { serverLink } from './en/serverLink';
 import { session } from './en/session';
 import { settings } from './en/settings';
 import { status } from './en/status';
@@ -32,6 +33,7 @@ const translation = {
   quotes,
   reports,
   risk,
+  serverLink,
   session,
   settings,
   status,

@@ -30,6 +30,7 @@ const PLACES: Partial<Record<AuditSubject, (id: string) => Href>> = {
   approval: (id) => `/approvals/${id}`,
   job: (id) => `/jobs/${id}`,
   delivery: (id) => `/transactions/${id}`,
+  command: (id) => `/commands/${id}`,
   'held-event': (id) => `/held-events/${id}`,
 };
 
@@ -71,7 +72,7 @@ export function AuditCard({ entry, officeCode }: { entry: AuditEntry; officeCode
       </Row>
       <Text variant="small" tone="accent">
         {dotted(
-          staffName(entry.dealerEmail) ?? t('controls.audit.operator'),
+          staffName(entry.dealerEmail) ?? entry.source ?? t('controls.audit.operator'),
           instantLabel(entry.createdAt),
         )}
       </Text>

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import type { Approval } from '@/domain/records/approvals';
-import type { Delivery } from '@/domain/records/outbox';
+import { isCommand, type Delivery } from '@/domain/records/outbox';
 import { useLiveRecord } from '@/hooks/live/useLive';
 import { useAnnounce, type Announcement } from '@/hooks/device/useAnnounce';
 import { t } from '@/i18n';
@@ -12,7 +12,7 @@ import { endingOf } from '../approvals/requestLooks';
 
 function answerOf(record: Approval | Delivery): [Announcement, string, string] | null {
   if ('request' in record) return record.state === 'pending' ? null : endingOf(record);
-  if (record.state === 'waiting' || record.state === 'blocked') return null;
+  if (isCommand(record) || record.state === 'waiting' || record.state === 'blocked') return null;
   return [
     record.state === 'rejected' ? 'error' : 'success',
     dotted(t(`terms.entry.${record.type}`), record.accountNumber),

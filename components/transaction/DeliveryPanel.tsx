@@ -40,9 +40,9 @@ function Reviews({ delivery: { id: subjectId, officeId } }: { delivery: Delivery
   );
 }
 
-/** Where a posting stands with the trading system, and what an administrator can do about it. */
+/** Where an item stands with the trading system, and what an administrator can do about it. */
 export function DeliveryPanel({ delivery }: { delivery: Delivery }) {
-  const { id, state, source } = delivery;
+  const { id, kind, state, source } = delivery;
   const canAct = useMay('reconcile') && (state === 'waiting' || state === 'rejected');
   const announce = useAnnounce();
   const commands = {
@@ -88,7 +88,11 @@ export function DeliveryPanel({ delivery }: { delivery: Delivery }) {
       {asked && (
         <ConfirmSheet
           title={t(`posting.detail.${asked}`)}
-          body={t(`posting.detail.${asked}Body`)}
+          body={t(
+            kind === 'command' && asked === 'resend'
+              ? 'serverLink.command.resendBody'
+              : `posting.detail.${asked}Body`,
+          )}
           confirm={{ label: t('posting.confirm'), onPress: () => carryOut(asked) }}
           onClose={() => setAsked(null)}
         />

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { netMinor } from '@/domain/ledger/funds';
 import { minorText } from '@/domain/money';
-import type { Delivery } from '@/domain/records/outbox';
+import { isCommand, type Delivery, type Posting } from '@/domain/records/outbox';
 import type { Funds } from '@/domain/records/directory';
 import type { MoneyTransaction } from '@/domain/records/history';
 import { useClientName } from '@/hooks/directory/useClientName';
@@ -9,6 +9,7 @@ import { useTimeLabels } from '@/hooks/time/useTimeLabels';
 import { t } from '@/i18n';
 import { dotted } from '@/lib/labels/format';
 import { deliveryLabel } from '@/lib/labels/outbox';
+import { CommandRow } from '../commands/CommandRow';
 import { ENTRY_LOOKS } from '../common/entryLooks';
 import { EntryRow } from '../ui/EntryRow';
 import type { FigureProps } from '../ui/Figure';
@@ -39,7 +40,7 @@ export function MoneyRow({ money: { id, type, change, currency }, lines, isRever
   );
 }
 
-export function DeliveryRow({ delivery }: { delivery: Delivery }) {
+function PostingRow({ delivery }: { delivery: Posting }) {
   const { timeLabel } = useTimeLabels();
   const clientName = useClientName(delivery.accountId);
   return (
@@ -51,5 +52,13 @@ export function DeliveryRow({ delivery }: { delivery: Delivery }) {
         deliveryLabel(delivery),
       ]}
     />
+  );
+}
+
+export function DeliveryRow({ delivery }: { delivery: Delivery }) {
+  return isCommand(delivery) ? (
+    <CommandRow command={delivery} />
+  ) : (
+    <PostingRow delivery={delivery} />
   );
 }

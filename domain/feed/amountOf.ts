@@ -4,5 +4,6 @@ import type { FeedEvent } from '../schemas/events';
 export function amountOf(event: FeedEvent): string | null {
   if ('settledPl' in event && event.settledPl !== null) return event.settledPl;
   if ('balance' in event) return event.balance;
+  if ('opening' in event) return event.opening?.balance ?? null;
   return 'amount' in event ? event.amount : null;
 }

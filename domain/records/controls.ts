@@ -15,6 +15,7 @@ export type AuditSubject =
   | 'dealer'
   | 'approval'
   | 'delivery'
+  | 'command'
   | 'held-event'
   | 'job'
   | 'source'
@@ -56,9 +57,11 @@ export interface AuditEntry {
   action: AuditAction;
   changes: FieldChange[];
   comment: string;
-  /** Null for an operator's command. */
+  /** Null for an operator's command, and for a trading server. */
   dealerId: string | null;
   dealerEmail: string | null;
+  /** The trading server that did it. */
+  source?: string;
   createdAt: Instant;
   day: Day;
 }

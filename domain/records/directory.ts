@@ -122,6 +122,17 @@ export interface Opening {
   seq: number | null;
 }
 
+/** What an account's trading server has said of it, and has yet to accept. */
+export interface ServerLink {
+  /** Its group there, by the server's name. */
+  group: string | null;
+  tradingStopped: boolean;
+  /** The number of the server's latest event about its terms. */
+  heardSeq: number;
+  /** Its unsent commands, oldest first. */
+  commandIds: string[];
+}
+
 export interface Account extends Editable, Searchable, AccountLedger, ServerGaps {
   number: number;
   clientId: string;
@@ -136,6 +147,7 @@ export interface Account extends Editable, Searchable, AccountLedger, ServerGaps
   source: string | null;
   login: string | null;
   opening?: Opening;
+  serverLink?: ServerLink;
   blocks?: Block[];
   /** Null with a block that the trading server made. */
   blockReason?: string | null;

@@ -19,6 +19,10 @@ export interface Source extends FeedCursor {
   /** Nobody is warned of its silence. Its next batch ends this. */
   retiredAt?: Instant | null;
   droppedTicks: number;
+  /** One of its batches has asked for them. */
+  takesCommands?: boolean;
+  /** Groups whose new leverage is still to be queued for its accounts after `afterId`. */
+  leverageChanges?: { groupId: string; dealerId: string; afterId: string }[];
 }
 
 export const sourceIdOf = (name: string): string => encodeURIComponent(name);
@@ -26,6 +30,7 @@ export const sourceIdOf = (name: string): string => encodeURIComponent(name);
 export type HoldReason =
   | 'unknown-account'
   | 'forbidden-account'
+  | 'unknown-group'
   | 'unknown-symbol'
   | 'unknown-position'
   | 'duplicate-position'
@@ -36,7 +41,9 @@ export type HoldReason =
   | 'already-cancelled'
   | 'already-closed'
   | 'amended-since'
-  | 'unknown-posting';
+  | 'unknown-posting'
+  | 'unknown-command'
+  | 'login-taken';
 
 export interface HeldEvent {
   id: string;
@@ -56,7 +63,7 @@ export interface HeldEvent {
   byHandOnly: boolean;
 }
 
-/** Something that held events wait for: a login, an account number, a symbol or a held open. */
+/** Something that held events wait for: a login, an account number, a group, a symbol or a held open. */
 export interface Awaited {
   id: string;
   /** Whose events wait. Any source's may wait for an account number. */

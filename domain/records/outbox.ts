@@ -3,7 +3,8 @@ import type { AccountStamp, MoneyTransaction } from './history';
 
 /**
  * `blocked`: it follows an item that the trading system has yet to accept.
- * `cancelled`: a posting that was reversed and never booked there, or that reversal.
+ * `cancelled`: a posting that was reversed and never booked there, or that reversal; or a command
+ * that is no longer needed.
  */
 export type DeliveryState = 'waiting' | 'blocked' | 'accepted' | 'rejected' | 'cancelled';
 
@@ -13,7 +14,7 @@ export const UNSENT_STATES: readonly DeliveryState[] = ['waiting', 'blocked', 'r
 /** Where an item of the outbox goes, and how far it has got. */
 export interface Envelope extends AccountStamp {
   id: string;
-  /** Its own account, and the other one of a transfer. */
+  /** Whose money it moves: a posting's own account, and the other one of a transfer. */
   accountIds: string[];
   source: string | null;
   login: string | null;
@@ -40,10 +41,34 @@ interface PostingContent extends Pick<
   kind: 'posting';
 }
 
-export type DeliveryContent = PostingContent;
+export interface CommandTerms {
+  /** By the server's name. Null leaves the choice to the server. */
+  group: string | null;
+  leverage: number;
+  tradingBlocked: boolean;
+  name: string;
+  email: string;
+}
+
+interface CommandContent {
+  kind: 'command';
+  type: 'create-account' | 'update-account';
+  terms: CommandTerms;
+  /** The account is new to its group. */
+  isPlacing: boolean;
+}
+
+export type DeliveryContent = PostingContent | CommandContent;
+export type Posting = Envelope & PostingContent;
+export type Command = Envelope & CommandContent;
 
 /** One item of the outbox, `deliveries`: something on its way to the trading system. */
-export type Delivery = Envelope & DeliveryContent;
+export type Delivery = Posting | Command;
+
+export const isCommand = (delivery: Delivery): delivery is Command => delivery.kind === 'command';
+
+export const mayBeApplied = ({ state, wasOffered }: Envelope): boolean =>
+  state === 'accepted' || (wasOffered && state !== 'rejected');
 
 const OVERDUE_AFTER_MS = 60_000;
 

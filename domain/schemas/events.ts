@@ -78,7 +78,32 @@ export const eventSchema = z.discriminatedUnion('kind', [
     amount: optional(figure),
   }),
   event.extend({ kind: z.literal('cancel'), of: z.int() }),
-  event.extend({ kind: z.literal('ack'), posting: word, accepted: z.boolean(), reason: comment }),
+  event.extend({
+    kind: z.literal('account'),
+    login: word,
+    group: word,
+    name: word,
+    email: optional(word),
+    phone: optional(word),
+    country: optional(word),
+    idNumber: optional(word),
+    leverage: optional(z.number()),
+    tradingBlocked: optional(z.boolean()),
+    opening: optional(z.object({ balance: figure, credit: optional(figure) })),
+  }),
+  event
+    .extend({
+      kind: z.literal('ack'),
+      posting: optional(word),
+      command: optional(word),
+      accepted: z.boolean(),
+      reason: comment,
+      login: optional(word),
+    })
+    .refine(({ posting, command }) => (posting === null) !== (command === null), {
+      path: ['posting'],
+      error: 'send either posting or command',
+    }),
   accountEvent.safeExtend({
     kind: z.literal('balance'),
     balance: figure,

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { TransactionType } from '../records/history';
 import type { FeedCursor, HoldReason } from '../records/market';
+import type { Command } from '../records/outbox';
 import type { Dropped } from '../records/prices';
 import { eventSchema } from './events';
 import * as field from './fields';
@@ -16,6 +17,7 @@ export const batchSchema = z.object({
   source: field.sourceName,
   demo: field.flag,
   wantPostings: field.flag,
+  wantCommands: field.flag,
   symbols: listOf(symbolSchema),
   quotes: listOf(tickSchema),
   events: listOf(eventSchema),
@@ -37,6 +39,18 @@ export interface OfferedPosting {
   reference?: string;
 }
 
+export interface OfferedCommand {
+  id: string;
+  kind: Command['type'];
+  account: number;
+  login?: string;
+  group?: string;
+  leverage: number;
+  tradingBlocked: boolean;
+  name: string;
+  email?: string;
+}
+
 export interface Hold {
   seq: number;
   reason: HoldReason;
@@ -45,7 +59,12 @@ export interface Hold {
 export type FeedReply =
   | {
       status: 200;
-      body: FeedCursor & { held: Hold[]; postings?: OfferedPosting[]; dropped?: Dropped[] };
+      body: FeedCursor & {
+        held: Hold[];
+        postings?: OfferedPosting[];
+        commands?: OfferedCommand[];
+        dropped?: Dropped[];
+      };
     }
-  | { status: 409 | 422; body: FeedCursor & { dropped?: Dropped[] } }
+  | { status: 409 | 422; body: FeedCursor & { held?: Hold[]; dropped?: Dropped[] } }
   | { status: 400 | 401 | 405 | 413; body: { error: string; field?: string } };

@@ -4,8 +4,8 @@ import type { Dealer } from '@/domain/records/people';
 import { newId } from './database/ids';
 import type { Commit } from './database/Commit';
 
-/** Null is an operator's command. */
-export type Actor = Pick<Dealer, 'id' | 'email'> | null;
+/** A dealer, a trading server, or null for an operator's command. */
+export type Actor = Pick<Dealer, 'id' | 'email'> | { id: null; email: null; source: string } | null;
 
 export type AuditedFields = Record<string, AuditValue>;
 
@@ -32,6 +32,7 @@ export function audit(commit: Commit, actor: Actor, deed: Deed): void {
     comment,
     dealerId: actor?.id ?? null,
     dealerEmail: actor?.email ?? null,
+    ...(actor?.id === null && { source: actor.source }),
     createdAt: commit.now,
     day: commit.today,
   });

@@ -13,9 +13,11 @@ export const DELIVERY_TONES: Record<DeliveryState, Tone> = {
   cancelled: 'muted',
 };
 
-export function deliveryLabel({ state, source, enteredByHand, rejection }: Delivery): string {
+export function deliveryLabel({ kind, state, source, enteredByHand, rejection }: Delivery): string {
   if (enteredByHand) return t('posting.delivery.byHand');
   if (source === null) return t('posting.delivery.none');
+  if (kind === 'command' && (state === 'blocked' || state === 'cancelled'))
+    return t(`serverLink.command.${state}`, { source });
   const label = t(`posting.delivery.${state}`, { source });
   return rejection ? `${label}: ${rejection}` : label;
 }

@@ -1,4 +1,5 @@
 import type { Account } from '@/domain/records/directory';
+import { isCommand } from '@/domain/records/outbox';
 import { usePagedList } from '@/hooks/queries/usePagedList';
 import { useTimeLabels } from '@/hooks/time/useTimeLabels';
 import { t } from '@/i18n';
@@ -29,12 +30,14 @@ export function UnsentPostings({ account: { id: accountId, officeId }, source }:
       none={t('directory.accounts.noneUnsent')}
       reading={reading}
     >
-      {(delivery) => (
-        <MoneyRow
-          money={delivery}
-          lines={[dotted(timeLabel(delivery.createdAt), delivery.comment)]}
-        />
-      )}
+      {(delivery) =>
+        !isCommand(delivery) && (
+          <MoneyRow
+            money={delivery}
+            lines={[dotted(timeLabel(delivery.createdAt), delivery.comment)]}
+          />
+        )
+      }
     </RelatedRows>
   );
 }

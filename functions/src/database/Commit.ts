@@ -1,5 +1,6 @@
 import type { DocumentData, Query, Transaction } from 'firebase-admin/firestore';
 import type { CollectionName, Collections } from '@/domain/records/collections';
+import type { Searchable } from '@/domain/records/directory';
 import type { Server } from '../server';
 import { toFieldValues, withIncrements, type Increments } from './increments';
 import { Reader } from './Reader';
@@ -10,6 +11,14 @@ type Write =
   | { kind: 'remove'; data?: undefined };
 
 const MAX_ATTEMPTS = 12;
+
+/** A commit holds 10 MiB, index entries included, and the account that passes this adds under 4. */
+const FULL_AT_BYTES = 4.5 * 1024 * 1024;
+const BYTES_PER_DOCUMENT = 3000;
+
+/** A search token is in two indexes, each time with a path, an office and a name to sort by. */
+const bytesOf = ({ searchTokens = [], sortKey = '' }: Partial<Searchable> = {}) =>
+  BYTES_PER_DOCUMENT + 2 * searchTokens.length * (160 + Buffer.byteLength(sortKey));
 
 /**
  * One database transaction. Its writes wait until the end, so reads may follow them, `get` sees
@@ -71,6 +80,12 @@ export class Commit extends Reader {
       ...stored.filter(({ id }) => !this.writes.has(`${name}/${id}`)),
       ...(await this.getAll(name, written)).filter(matches),
     ];
+  }
+
+  /** By estimate. Work that opens or edits many accounts goes on in another commit from here. */
+  get isFull(): boolean {
+    const writes = [...this.writes.values()];
+    return writes.reduce((sum, { data }) => sum + bytesOf(data), 0) > FULL_AT_BYTES;
   }
 
   /** The commit fails if the document exists. */

@@ -18,6 +18,7 @@ import { ACCOUNT_FIELDS } from './accountFields';
 /** Typed reads for one request. Documents asked for together travel together, and only once. */
 export class Reader {
   private readonly loader = this.loaderOf();
+  private readonly wholeAccountIds = new Set<string>();
   private readonly accountLoader = this.loaderOf({ fieldMask: ACCOUNT_FIELDS });
 
   constructor(
@@ -58,11 +59,19 @@ export class Reader {
 
   /**
    * From here on, `get` gives only the ledger's fields of the account, a fraction of its bytes.
-   * Only for a commit that patches accounts and never puts one back whole.
+   * Whatever puts the account back must first ask `getWholeAccount`.
    */
   async preloadAccount(id: string): Promise<void> {
+    if (this.wholeAccountIds.has(id)) return;
     const path = `accounts/${id}`;
     this.loader.prime(path, await this.accountLoader.load(path));
+  }
+
+  /** From here on, `get` gives all of the account, preloaded or not. */
+  getWholeAccount(id: string) {
+    if (!this.wholeAccountIds.has(id)) this.loader.clear(`accounts/${id}`);
+    this.wholeAccountIds.add(id);
+    return this.get('accounts', id);
   }
 
   /** Refuses with `not-found`. */

@@ -19,6 +19,7 @@ export const ACCOUNT_FIELDS = Object.keys({
   source: true,
   login: true,
   opening: true,
+  serverLink: true,
   blocks: true,
   blockReason: true,
   heldEvents: true,

@@ -15,6 +15,8 @@ export const uniqueKey = {
     derivedId('client-email', officeId, comparableText(email)),
   dealerEmail: (email: string) => derivedId('dealer-email', comparableText(email)),
   heldOpen: (source: string, ticket: string) => derivedId('held-open', source, ticket),
+  heldOpening: (source: string, login: string) =>
+    derivedId('held-opening', source, comparableText(login)),
   accountNumber: (number: number) => derivedId('account-number', number),
   login: (source: string, login: string) => derivedId('login', source, login),
   loginInAnySpelling: (source: string, login: string) =>

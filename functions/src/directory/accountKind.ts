@@ -2,8 +2,9 @@ import { LIMITS } from '@/domain/limits';
 import type { Account, AccountRef } from '@/domain/records/directory';
 import { fieldRefusal } from '@/domain/refusal';
 import { searchableClient } from '@/domain/search/tokens';
-import { announceAccount } from '../feed/arrivals';
+import { announceAccount } from '../feed/announce';
 import { bookMembership } from '../ledger/membership';
+import { commandDeletion, commandSave } from '../outbox/accountChanges';
 import { readdressDeliveries } from '../outbox/queue';
 import { uniqueKey, type Claim } from '../database/uniqueKeys';
 import type { Commit } from '../database/Commit';
@@ -55,16 +56,18 @@ export const ACCOUNTS: RecordKind<'accounts'> = {
     return claims;
   },
 
-  async propagate(commit, before, after) {
+  async propagate(commit, before, after, actor) {
     if (before) await relist(commit, before, []);
-    if (!after) return;
+    if (!after) return before && commandDeletion(commit, before);
     await bookMembership(commit, before, after);
 
     await relist(commit, after, [{ id: after.id, number: after.number, login: after.login }]);
     const group = await commit.require('groups', after.groupId);
     if (!group.hasHadAccounts) commit.patch('groups', group.id, { hasHadAccounts: true });
-    if (before?.source === after.source && before.login === after.login) return;
-    if (before) await readdressDeliveries(commit, after);
-    await announceAccount(commit, after);
+    if (before?.source !== after.source || before.login !== after.login) {
+      if (before) await readdressDeliveries(commit, after);
+      await announceAccount(commit, after);
+    }
+    if (actor?.id) await commandSave(commit, actor.id, before, after);
   },
 };

@@ -3,7 +3,7 @@ import { requireOffice, requirePermission } from '@/domain/access';
 import { easedTerms } from '@/domain/approvals/terms';
 import type { ParsedInput } from '@/domain/calls';
 import { decimal } from '@/domain/decimal';
-import { groupBy } from '@/domain/lists';
+import { groupBy, unique } from '@/domain/lists';
 import { lockedGroupFields, requireUnchanged } from '@/domain/locks';
 import type { Group, ServerGroup } from '@/domain/records/directory';
 import { fieldRefusal } from '@/domain/refusal';
@@ -14,6 +14,9 @@ import { holdBack } from '../approvals/saves';
 import type { Handler } from '../calls/context';
 import type { Commit } from '../database/Commit';
 import { uniqueKey, type Claim } from '../database/uniqueKeys';
+import { announceGroup } from '../feed/announce';
+import { applyDue, readDue } from '../feed/arrivals';
+import { noteLeverageChange } from '../outbox/groupLeverage';
 import { saveRecord, type Content, type RecordKind, type Save } from './save';
 
 async function relist(commit: Commit, { id, officeId }: Group, entry: string[]): Promise<void> {
@@ -43,8 +46,12 @@ export const GROUPS: RecordKind<'groups'> = {
       refusal: 'name-taken',
     })),
   ],
-  async propagate(commit, before, after) {
-    if (after && before?.officeId !== after.officeId) {
+  async propagate(commit, before, after, actor) {
+    if (!after) return;
+    await announceGroup(commit, after);
+    if (actor?.id && before?.hasHadAccounts && before.leverage !== after.leverage)
+      await noteLeverageChange(commit, after.id, actor.id);
+    if (before?.officeId !== after.officeId) {
       if (before) await relist(commit, before, []);
       await relist(commit, after, [after.id]);
     }
@@ -106,5 +113,10 @@ export const groupSave = ({
   },
 });
 
-export const saveGroup: Handler<'saveGroup'> = (context, input) =>
-  saveRecord(context, GROUPS, input, groupSave(input));
+export const saveGroup: Handler<'saveGroup'> = async (context, input) => {
+  const saved = await saveRecord(context, GROUPS, input, groupSave(input));
+  const sources = unique(input.serverGroups?.map(({ source }) => source) ?? []);
+  const due = await Promise.all(sources.map((source) => readDue(context, source)));
+  await applyDue(context, due.flat());
+  return saved;
+};

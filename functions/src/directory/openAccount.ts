@@ -15,7 +15,7 @@ import { writeRecord } from './save';
 /** An account that a file or a trading server brings in. */
 export interface IncomingAccount extends Pick<
   Account,
-  'id' | 'groupId' | 'type' | 'source' | 'login' | 'leverage'
+  'id' | 'groupId' | 'type' | 'source' | 'login' | 'leverage' | 'blocks' | 'blockReason'
 > {
   /** As `clientSchema` gives it. Unused where the office has a client with that e-mail. */
   client: Pick<Client, 'firstName' | 'lastName' | 'email' | 'phone' | 'country' | 'idNumber'>;
@@ -30,7 +30,7 @@ async function findClient(commit: Commit, { id, groupId, client: { email } }: In
 }
 
 /** Once an account, and before any other money or trade. It is never sent to a trading server. */
-async function bookOpening(
+export async function bookOpening(
   commit: Commit,
   accountId: string,
   { funds: change, ...opening }: NonNullable<IncomingAccount['opening']>,
@@ -71,7 +71,7 @@ export async function prefetchIncoming(commit: Commit, accounts: IncomingAccount
     const { id, source, login } = incoming;
     return [
       findClient(commit, incoming),
-      commit.get('accounts', id),
+      commit.getWholeAccount(id),
       source && login && commit.get('uniqueKeys', uniqueKey.login(source, login)),
       source && login && loadKey(uniqueKey.loginInAnySpelling(source, login)),
       nextAccountNumber(commit).then((next) => loadKey(uniqueKey.accountNumber(next + index))),

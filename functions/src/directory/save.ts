@@ -30,7 +30,12 @@ export interface RecordKind<Name extends RecordName, Row = Collections[Name]> {
   auditedOf: (record: Row, commit: Commit) => AuditedFields | Promise<AuditedFields>;
   claimsOf?: (record: Row) => Claim[];
   /** Keeps other documents in step with a create, an edit or a delete. */
-  propagate?: (commit: Commit, before: Row | undefined, after: Row | undefined) => Promise<void>;
+  propagate?: (
+    commit: Commit,
+    before: Row | undefined,
+    after: Row | undefined,
+    actor: Actor,
+  ) => Promise<void>;
 }
 
 async function applyChange<Name extends RecordName>(
@@ -45,7 +50,7 @@ async function applyChange<Name extends RecordName>(
   await moveClaims(commit, record.id, claimsOf(before), claimsOf(after));
   if (after) commit.put(kind.collection, record.id, after);
   else commit.remove(kind.collection, record.id);
-  await kind.propagate?.(commit, before, after);
+  await kind.propagate?.(commit, before, after, actor);
   if (before) await lapseRequests(commit, actor, record.id);
 
   audit(commit, actor, {

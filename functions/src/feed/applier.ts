@@ -1,8 +1,10 @@
+import type { z } from 'zod';
 import { LIMITS } from '@/domain/limits';
 import { toMinor } from '@/domain/money';
 import type { Account } from '@/domain/records/directory';
 import type { HoldReason } from '@/domain/records/market';
 import type { FeedEvent, FeedEventOf } from '@/domain/schemas/events';
+import type { Actor } from '../audit';
 import type { Commit } from '../database/Commit';
 import type { Timing } from '../ledger/trades';
 import type { SymbolTable } from '../market/read';
@@ -29,7 +31,15 @@ export class CannotApply extends Error {
 
 export const timingOf = ({ time, seq }: FeedEvent): Timing => ({ occurredAt: time, ordinal: seq });
 
-export function minorOf(amount: string, { currency }: Account): number {
+export const actorOf = ({ source }: Sender): Actor => ({ id: null, email: null, source });
+
+export function inRange<Value>(schema: z.ZodType<Value>, sent: unknown): Value {
+  const parsed = schema.safeParse(sent);
+  if (!parsed.success) throw new CannotApply('invalid-value');
+  return parsed.data;
+}
+
+export function minorOf(amount: string, { currency }: Pick<Account, 'currency'>): number {
   const minor = toMinor(amount, currency);
   if (Math.abs(minor) > LIMITS.feedAmountMinor) throw new CannotApply('invalid-amount');
   return minor;

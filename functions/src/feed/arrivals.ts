@@ -5,27 +5,13 @@ import type { CallContext } from '../calls/context';
 import { Commit } from '../database/Commit';
 import { failedWith } from '../database/failedWith';
 import { Reader } from '../database/Reader';
-import { uniqueKey } from '../database/uniqueKeys';
 import type { SymbolTable } from '../market/read';
 import type { Server } from '../server';
-import { reattribute } from './held';
-import { readAwaiting, retryAwaiting } from './retry';
+import { retryAwaiting } from './retry';
 
-/** What is left after this goes on with the source's next batch. */
+/** What is left after either goes on with the source's next batch. */
 const MOST_COMMITS = 20;
-
-/**
- * Events that name a new account or login count against it from this commit on. They are booked
- * in commits of their own, so that a dealer's save never waits for a source's totals.
- */
-export async function announceAccount(commit: Commit, { number, source, login }: Account) {
-  const keys = [uniqueKey.accountNumber(number)];
-  if (source && login) keys.push(uniqueKey.loginInAnySpelling(source, login));
-  for (const { id } of await commit.getAll('awaited', keys)) {
-    commit.patch('awaited', id, { isDue: true });
-    for (const held of await readAwaiting(commit, id)) await reattribute(commit, held, id);
-  }
-}
+const MOST_MS = 10_000;
 
 export function readDue(server: Server, source: string): Promise<Awaited[]> {
   const reader = new Reader(server);
@@ -46,12 +32,14 @@ const retrySome = (server: Server, id: string) =>
     return false;
   });
 
-/** Books, in order, the held events whose login or symbol has come. */
+/** Books, in order, the held events whose login, group or symbol has come. */
 export async function applyDue(server: Server, due: Awaited[], symbols?: SymbolTable) {
+  const endMs = server.nowMs() + MOST_MS;
   let commits = 0;
   for (const { id, symbol } of due) {
     let hasMore = symbol === null || symbols?.get(symbol) !== undefined;
-    while (hasMore && commits++ < MOST_COMMITS) hasMore = (await retrySome(server, id)) ?? false;
+    while (hasMore && commits++ < MOST_COMMITS && server.nowMs() < endMs)
+      hasMore = (await retrySome(server, id)) ?? false;
   }
 }
 

@@ -2,19 +2,20 @@ import { rangeProblemOf } from '@/domain/feed/range';
 import type { Account } from '@/domain/records/directory';
 import type { HoldReason } from '@/domain/records/market';
 import { Refusal } from '@/domain/refusal';
-import type { FeedEvent, FeedEventOf } from '@/domain/schemas/events';
+import type { FeedEvent } from '@/domain/schemas/events';
 import type { Commit } from '../database/Commit';
-import { acceptDelivery, rejectDelivery, wasWithheld } from '../outbox/answers';
+import { takeAccount } from './accountEvents';
+import { acknowledge } from './acknowledge';
 import { CannotApply, type Applier, type EventContext } from './applier';
 import { compare } from './compare';
 import { correct } from './correctionEvents';
 import type { Obstacle } from './held';
-import { findAccount, findDelivery, type Sender } from './lookup';
+import { findAccount, type Sender } from './lookup';
 import { charge, money } from './moneyEvents';
 import { accrue, close, increase, open } from './tradeEvents';
 
 /** The events that need an account of ours. */
-type BookedKind = Exclude<FeedEvent['kind'], 'ack'>;
+type BookedKind = Exclude<FeedEvent['kind'], 'ack' | 'account'>;
 
 const APPLIERS: { [Kind in BookedKind]: Applier<Kind> } = {
   open,
@@ -28,15 +29,6 @@ const APPLIERS: { [Kind in BookedKind]: Applier<Kind> } = {
   balance: compare,
 };
 
-async function acknowledge(commit: Commit, sender: Sender, event: FeedEventOf<'ack'>) {
-  const delivery = await findDelivery(commit, event);
-  const isOwn = delivery?.source === sender.source && delivery.accountType === sender.accountType;
-  if (!isOwn || wasWithheld(delivery)) throw new CannotApply('unknown-posting');
-  await (event.accepted
-    ? acceptDelivery(commit, delivery)
-    : rejectDelivery(commit, delivery, event.reason));
-}
-
 function whatIsUnknown(event: FeedEvent): HoldReason {
   if ('account' in event) return 'unknown-account';
   return 'of' in event ? 'unknown-event' : 'unknown-position';
@@ -45,6 +37,12 @@ function whatIsUnknown(event: FeedEvent): HoldReason {
 /** A source goes on with its own positions and entries, even once their account is another's. */
 const mayTouch = ({ source, accountType }: Sender, event: FeedEvent, account: Account) =>
   account.type === accountType && (!('account' in event) || (account.source ?? source) === source);
+
+function requireFit(sender: Sender, event: FeedEvent, account: Account | undefined): void {
+  const isForbidden = account && !mayTouch(sender, event, account);
+  const problem = isForbidden ? 'forbidden-account' : rangeProblemOf(event);
+  if (problem) throw new CannotApply(problem);
+}
 
 async function dispatch(
   commit: Commit,
@@ -55,9 +53,12 @@ async function dispatch(
   // A server whose clock runs ahead must not book into a day that has not begun.
   const event = sent.time > commit.now ? { ...sent, time: commit.now } : sent;
   if (event.kind === 'ack') return acknowledge(commit, context, event);
+  if (event.kind === 'account') {
+    requireFit(context, sent, account);
+    return takeAccount(commit, context, event, account);
+  }
   if (!account) throw new CannotApply(whatIsUnknown(event));
-  const problem = mayTouch(context, event, account) ? rangeProblemOf(sent) : 'forbidden-account';
-  if (problem) throw new CannotApply(problem);
+  requireFit(context, sent, account);
   return (APPLIERS[event.kind] as Applier<BookedKind>)(commit, context, event, account);
 }
 

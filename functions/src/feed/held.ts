@@ -10,7 +10,7 @@ import type { FeedEvent } from '@/domain/schemas/events';
 import type { Commit } from '../database/Commit';
 import { derivedId } from '../database/ids';
 import { uniqueKey } from '../database/uniqueKeys';
-import { accountKeyOf, findAccount, heldIdOf } from './lookup';
+import { accountKeyOf, findAccount, groupKeyOf, heldIdOf } from './lookup';
 
 /** Why an event could not be applied, and whose figures may be wrong for it. */
 export interface Obstacle {
@@ -50,6 +50,8 @@ function waitOf({ source, event, byHandOnly }: Unapplied, obstacle: Obstacle): W
     const id = accountKeyOf(source, event);
     return { id, source: event.login === null ? ANY_SOURCE : source, isDue: false };
   }
+  if (obstacle.reason === 'unknown-group' && event.kind === 'account')
+    return { id: groupKeyOf({ source, name: event.group }, obstacle.account), isDue: false };
   if (obstacle.reason === 'unknown-symbol' && !byHandOnly && 'symbol' in event)
     return { id: derivedId('symbol', source, event.symbol), symbol: event.symbol, isDue: true };
   return undefined;
@@ -85,6 +87,8 @@ export async function holdEvent(
   commit.put('heldEvents', held.id, held);
   if (event.kind === 'open' && reason !== 'duplicate-position')
     commit.put('uniqueKeys', uniqueKey.heldOpen(source, event.position), { ownerId: held.id });
+  if (event.kind === 'account' && event.opening && reason === 'unknown-group')
+    commit.put('uniqueKeys', uniqueKey.heldOpening(source, event.login), { ownerId: held.id });
   await count(commit, held, 1, wait);
 }
 
@@ -105,6 +109,22 @@ export async function holdAgain(
 ): Promise<void> {
   await holdEvent(commit, held, obstacle, stillAwaits);
   await count(commit, held, -1);
+}
+
+export const RETRIES_PER_COMMIT = 100;
+
+/** Reads listed events again under lock, since someone else may be retrying the same ones. */
+export async function lockStillHeld(commit: Commit, listed: HeldEvent[]): Promise<HeldEvent[]> {
+  const ids = listed.map(({ id }) => id);
+  return (await commit.getAll('heldEvents', ids)).filter(({ state }) => state === 'held');
+}
+
+/** The first of the events that wait for one thing, in order. */
+export async function readAwaiting(commit: Commit, awaits: string): Promise<HeldEvent[]> {
+  const first = { orderBy: 'seq', limit: RETRIES_PER_COMMIT };
+  const listed = await commit.matching('heldEvents', { awaits }, first);
+  listed.sort((a, b) => a.seq - b.seq);
+  return lockStillHeld(commit, listed.slice(0, RETRIES_PER_COMMIT));
 }
 
 /** Counts a held event against the account that it names by now, and books nothing. */

@@ -3,7 +3,8 @@ import { LIMITS } from '@/domain/limits';
 import { sourceIdOf, type Source } from '@/domain/records/market';
 import type { MarketKey } from '@/domain/records/prices';
 import type { Batch, FeedReply } from '@/domain/schemas/feed';
-import { offerPostings } from '../outbox/offer';
+import { queueLeverageChanges } from '../outbox/groupLeverage';
+import { offerCommands, offerPostings } from '../outbox/offer';
 import type { Server } from '../server';
 import { Commit } from '../database/Commit';
 import { Reader } from '../database/Reader';
@@ -12,6 +13,9 @@ import { applyDue, readDue } from './arrivals';
 import { applyEvents } from './sequence';
 import { applySymbols } from './symbols';
 import { applyTicks } from './ticks';
+
+/** Of a function's 60 seconds. A thousand new accounts are some thirty commits. */
+const EVENTS_MS = 40_000;
 
 /** The heartbeat and the symbols. Null where the source would have too many of those. */
 function openBatch(server: Server, batch: Batch) {
@@ -31,6 +35,7 @@ function openBatch(server: Server, batch: Batch) {
       accountType: isFixed ? known.accountType : batch.demo ? 'demo' : 'live',
       heartbeatAt: commit.now,
       retiredAt: null,
+      ...(batch.wantCommands && { takesCommands: true }),
     };
     const sender: MarketKey = {
       source: source.name,
@@ -49,17 +54,25 @@ async function answerEvents(
   sender: MarketKey,
   batch: Batch,
 ): Promise<FeedReply> {
+  const endMs = Date.parse(source.heartbeatAt) + EVENTS_MS;
   const [symbols, due] = await Promise.all([
     readSymbols(new Reader(server), sender),
     readDue(server, source.name),
+    queueLeverageChanges(server, source),
   ]);
   await applyDue(server, due, symbols);
   const context = { ...sender, symbols };
-  const { cursor, held, halt } = await applyEvents(server, context, batch.events, source);
-  if (halt) return { status: halt === 'gap' ? 409 : 422, body: cursor };
+  const { cursor, held, halt } = await applyEvents(server, context, batch.events, source, endMs);
+  // Out of time, the rest is as good as missing: a connector answers 409 by sending it again.
+  const status = halt === 'reused' ? 422 : 409;
+  if (halt) return { status, body: { ...cursor, ...(halt === 'time' && { held }) } };
 
-  const postings = batch.wantPostings && (await offerPostings(server, context));
-  return { status: 200, body: { ...cursor, held, ...(postings && { postings }) } };
+  const [postings, commands] = await Promise.all([
+    batch.wantPostings && offerPostings(server, context),
+    batch.wantCommands && offerCommands(server, context),
+  ]);
+  const offers = { ...(postings && { postings }), ...(commands && { commands }) };
+  return { status: 200, body: { ...cursor, held, ...offers } };
 }
 
 export async function ingestBatch(server: Server, batch: Batch): Promise<FeedReply> {

@@ -1,5 +1,5 @@
 import { validate as isUuid } from 'uuid';
-import type { Account, AccountType } from '@/domain/records/directory';
+import type { Account, AccountType, ServerGroup } from '@/domain/records/directory';
 import type { FeedEvent, FeedEventOf } from '@/domain/schemas/events';
 import { derivedId, eventIdOf } from '../database/ids';
 import { accountIdOf, accountIdOfLogin, uniqueKey } from '../database/uniqueKeys';
@@ -24,8 +24,21 @@ export const accountKeyOf = (
     ? uniqueKey.loginInAnySpelling(source, login ?? '')
     : uniqueKey.accountNumber(account);
 
-export const findDelivery = async (commit: Commit, { posting }: FeedEventOf<'ack'>) =>
-  isUuid(posting) ? commit.get('deliveries', posting) : undefined;
+/** Stands for a server's group before it is linked. A known account needs it in its own office and currency. */
+export const groupKeyOf = (link: ServerGroup, place?: Pick<Account, 'officeId' | 'currency'>) =>
+  derivedId(uniqueKey.serverGroup(link), place?.officeId, place?.currency);
+
+export async function findDelivery(commit: Commit, { posting, command }: FeedEventOf<'ack'>) {
+  const id = command ?? posting ?? '';
+  const delivery = isUuid(id) ? await commit.get('deliveries', id) : undefined;
+  return delivery?.kind === (command ? 'command' : 'posting') ? delivery : undefined;
+}
+
+/** Such an event may make an account or write one back whole, with all its search tokens. */
+export const savesAccount = (
+  event: FeedEvent,
+): event is FeedEventOf<'account' | 'ack'> & { login: string } =>
+  event.kind === 'account' || (event.kind === 'ack' && Boolean(event.command && event.login));
 
 async function findOwnerOfEvent(commit: Commit, source: string, seq: number) {
   // Locked first, so that no retry can book it after the query.
@@ -41,6 +54,7 @@ async function findAccountId(
   event: FeedEvent,
 ): Promise<string | undefined> {
   if (event.kind === 'ack') return (await findDelivery(commit, event))?.accountId;
+  if (event.kind === 'account') return accountIdOfLogin(commit, source, event.login);
   if ('of' in event) return findOwnerOfEvent(commit, source, event.of);
   if (!('account' in event))
     return (await commit.get('positions', positionIdOf(source, event.position)))?.accountId;
@@ -57,6 +71,7 @@ export async function findAccount(
 ): Promise<Account | undefined> {
   const id = await findAccountId(commit, source, event);
   if (id === undefined) return undefined;
+  if (savesAccount(event)) return commit.getWholeAccount(id);
   await commit.preloadAccount(id);
   return commit.get('accounts', id);
 }

@@ -3,6 +3,7 @@ import type { FeedEvent } from '@/domain/schemas/events';
 import type { Commit } from '../database/Commit';
 import { readAffected } from '../outbox/answers';
 import { readLegTotals } from '../totals/legs';
+import { prefetchAccounts } from './accountEvents';
 import { readOurSide } from './compare';
 import { readBooked } from './correctionEvents';
 import { findHeldOpen } from './held';
@@ -12,7 +13,9 @@ import { accountKeyOf, findAccount, findDelivery, positionIdOf, type Sender } fr
 export async function prefetch(commit: Commit, sender: Sender, events: FeedEvent[]): Promise<void> {
   const { source, accountType } = sender;
   const opened = new Set(events.map((event) => event.kind === 'open' && event.position));
+  const reports = events.filter((event) => event.kind === 'account');
   const loads = events.map(async (event) => {
+    if (event.kind === 'account') return undefined;
     const [account, delivery] = await Promise.all([
       findAccount(commit, sender, event),
       event.kind === 'ack' && findDelivery(commit, event),
@@ -37,5 +40,5 @@ export async function prefetch(commit: Commit, sender: Sender, events: FeedEvent
       'of' in event && readBooked(commit, source, event.of),
     ]);
   });
-  await Promise.all(loads);
+  await Promise.all([...loads, prefetchAccounts(commit, sender, reports)]);
 }

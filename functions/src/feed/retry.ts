@@ -2,6 +2,7 @@ import { withoutMoney } from '@/domain/feed/figures';
 import { precedesOpening } from '@/domain/feed/opening';
 import { subtractFunds } from '@/domain/ledger/funds';
 import { narrowMismatch } from '@/domain/ledger/mismatch';
+import { groupBy } from '@/domain/lists';
 import type { Account } from '@/domain/records/directory';
 import { ANY_SOURCE, type HeldEvent } from '@/domain/records/market';
 import type { FeedEvent } from '@/domain/schemas/events';
@@ -9,11 +10,9 @@ import type { Commit } from '../database/Commit';
 import { readSymbols } from '../market/read';
 import type { EventContext } from './applier';
 import { applyEvent } from './events';
-import { holdAgain, reattribute, releaseEvent } from './held';
-import { findAccount, type Sender } from './lookup';
+import { holdAgain, readAwaiting, reattribute, releaseEvent } from './held';
+import { accountKeyOf, findAccount, savesAccount, type Sender } from './lookup';
 import { prefetch } from './prefetch';
-
-export const RETRIES_PER_COMMIT = 100;
 
 export const contextOf = (commit: Commit, { source, accountType }: Sender): Promise<EventContext> =>
   commit.once(`context ${accountType} ${source}`, async () => {
@@ -35,6 +34,7 @@ async function explainMismatch(
 /** An old comparison says nothing of today's figures, and old money may be in them already. */
 function whatIsLeftOf(event: FeedEvent, account: Account): FeedEvent | null {
   if (event.kind === 'balance') return null;
+  if (event.kind === 'account' && account.hasHistory) return { ...event, opening: null };
   if (!precedesOpening(event, account)) return event;
   if (event.kind === 'close') return withoutMoney(event);
   return event.kind === 'money' || event.kind === 'charge' ? null : event;
@@ -50,34 +50,40 @@ export async function retryEvent(commit: Commit, held: HeldEvent): Promise<boole
   return !obstacle;
 }
 
-/** Reads listed events again under lock, since someone else may be retrying the same ones. */
-export async function lockStillHeld(commit: Commit, listed: HeldEvent[]): Promise<HeldEvent[]> {
-  const ids = listed.map(({ id }) => id);
-  const waiting = (await commit.getAll('heldEvents', ids)).filter(({ state }) => state === 'held');
-  await Promise.all(
-    waiting.flatMap((held) => [
-      prefetch(commit, held, [held.event]),
-      ...(held.awaits ? [commit.get('awaited', held.awaits)] : []),
-    ]),
-  );
-  return waiting;
-}
-
-/** The first of the events that wait for one thing, in order. */
-export async function readAwaiting(commit: Commit, awaits: string): Promise<HeldEvent[]> {
-  const first = { orderBy: 'seq', limit: RETRIES_PER_COMMIT };
-  const listed = await commit.matching('heldEvents', { awaits }, first);
-  listed.sort((a, b) => a.seq - b.seq);
-  return lockStillHeld(commit, listed.slice(0, RETRIES_PER_COMMIT));
+export async function prefetchHeld(commit: Commit, waiting: HeldEvent[]): Promise<void> {
+  const bySender = groupBy(waiting, ({ source, accountType }) => `${accountType} ${source}`);
+  await Promise.all([
+    ...[...bySender.values()].map((some) =>
+      prefetch(
+        commit,
+        some[0],
+        some.map(({ event }) => event),
+      ),
+    ),
+    commit.getAll(
+      'awaited',
+      waiting.flatMap(({ awaits }) => awaits ?? []),
+    ),
+  ]);
 }
 
 /** Takes up a commit's worth of the events that waited for something which now exists. */
 export async function retryAwaiting(commit: Commit, id: string) {
   const awaited = await commit.get('awaited', id);
   if (!awaited) return;
-  for (const held of await readAwaiting(commit, id)) {
+  const waiting = await readAwaiting(commit, id);
+  await prefetchHeld(commit, waiting);
+  for (const held of waiting) {
     // A number that no account had was sent in error, and is now some stranger's.
     const isForAPerson = held.byHandOnly || awaited.source === ANY_SOURCE;
-    await (isForAPerson ? reattribute(commit, held) : retryEvent(commit, held));
+    if (isForAPerson) await reattribute(commit, held);
+    else if (await retryEvent(commit, held)) await retryFreedBy(commit, held.source, held.event);
+    if (savesAccount(held.event) && commit.isFull) return;
   }
+}
+
+/** An applied event may have given us the login that others waited for. */
+export async function retryFreedBy(commit: Commit, source: string, event: FeedEvent) {
+  if (savesAccount(event))
+    await retryAwaiting(commit, accountKeyOf(source, { account: null, login: event.login }));
 }

@@ -9,9 +9,9 @@ import type { Handler } from '../calls/context';
 import { Commit } from '../database/Commit';
 import { Reader } from '../database/Reader';
 import { applyEvent } from './events';
-import { findHeldOpen, releaseEvent } from './held';
+import { findHeldOpen, lockStillHeld, releaseEvent, RETRIES_PER_COMMIT } from './held';
 import { findAccount, positionIdOf } from './lookup';
-import { contextOf, lockStillHeld, RETRIES_PER_COMMIT, retryEvent } from './retry';
+import { contextOf, prefetchHeld, retryEvent } from './retry';
 
 interface Release {
   action: 'retry' | 'round' | 'dismiss';
@@ -70,8 +70,12 @@ export const retryHeldEvents: Handler<'retryHeldEvents'> = async (
 
   return Commit.run(context, async (commit) => {
     const waiting = await lockStillHeld(commit, listed);
+    await prefetchHeld(commit, waiting);
     let applied = 0;
-    for (const held of waiting) {
+    for (const [tried, { id, seq }] of waiting.entries()) {
+      if (commit.isFull) return { applied, stillHeld: tried - applied, next: seq - 1 };
+      // An account that an earlier one has opened may have claimed it by now.
+      const held = await commit.require('heldEvents', id);
       if (!(await retryEvent(commit, held))) continue;
       applied += 1;
       await auditRelease(commit, context.dealer, held, { action: 'retry' });

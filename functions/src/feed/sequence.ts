@@ -9,18 +9,21 @@ import type { Server } from '../server';
 import type { EventContext } from './applier';
 import { digestOf, keepDigest, readDigest } from './digests';
 import { holdEvent } from './held';
-import { findAccount } from './lookup';
+import { findAccount, savesAccount } from './lookup';
 import { prefetch } from './prefetch';
 import { takeEvent } from './take';
 
 /** One commit may add to 500 fields of a document, and a settled roster has a field an account. */
 export const EVENTS_PER_COMMIT = 500;
 
+/** More than this never fit a commit, so reading ahead for them would be wasted. */
+const ACCOUNTS_PER_COMMIT = 40;
+
 interface Progress {
   cursor: FeedCursor;
   held: Hold[];
-  /** What kept the rest from being applied: a missing number, or a used one with other content. */
-  halt: 'gap' | 'reused' | null;
+  /** What kept the rest from being applied: a missing number, a used one with other content, or time. */
+  halt: 'gap' | 'reused' | 'time' | null;
 }
 
 const cursorOf = ({ nextSeq, checkpoint, checkpointSeq }: Source): FeedCursor => ({
@@ -44,7 +47,7 @@ async function applyTogether(
   context: EventContext,
   { events, knownNextSeq }: { events: FeedEvent[]; knownNextSeq: number },
   take = takeEvent,
-): Promise<Progress> {
+): Promise<Progress & { untried: number }> {
   const sourceId = sourceIdOf(context.source);
   const unseen = events.filter(({ seq }) => seq >= knownNextSeq);
   const [source] = await Promise.all([
@@ -57,7 +60,11 @@ async function applyTogether(
   // The digests outlive a source's document that was deleted by hand.
   while (await readDigest(commit, source.name, cursor.nextSeq)) cursor.nextSeq += 1;
 
+  const canFill = unseen.some(savesAccount);
+  let untried = events.length;
   for (const event of events) {
+    if (canFill && commit.isFull) break;
+    untried -= 1;
     const { seq, checkpoint } = event;
     if (seq < cursor.nextSeq && (await isResent(commit, source, event))) continue;
     if (seq !== cursor.nextSeq) {
@@ -76,26 +83,39 @@ async function applyTogether(
       Object.assign(cursor, { checkpoint, checkpointSeq: seq });
   }
   if (cursor.nextSeq > source.nextSeq) commit.patch('sources', sourceId, cursor);
-  return progress;
+  return { ...progress, untried };
 }
 
-/** Applies the events that are new, in order, up to a gap or a number that was used for another. */
+function nextPart(rest: FeedEvent[], size: number, knownNextSeq: number) {
+  const events = rest.slice(0, size);
+  const accounts = events.filter((event) => event.seq >= knownNextSeq && savesAccount(event));
+  const tooMany = accounts[ACCOUNTS_PER_COMMIT];
+  return { events: tooMany ? events.slice(0, events.indexOf(tooMany)) : events, knownNextSeq };
+}
+
+/**
+ * Applies the events that are new, in order, up to a gap or a number that was used for another.
+ * Once it has got somewhere, it starts no commit after `endMs`.
+ */
 export async function applyEvents(
   server: Server,
   context: EventContext,
   events: FeedEvent[],
   source: Source,
+  endMs: number,
 ): Promise<Progress> {
   let progress: Progress = { cursor: cursorOf(source), held: [], halt: null };
   let size = EVENTS_PER_COMMIT;
   let take = takeEvent;
   const rest = [...events].sort((a, b) => a.seq - b.seq);
   while (rest.length > 0 && !progress.halt) {
-    const some = { events: rest.slice(0, size), knownNextSeq: progress.cursor.nextSeq };
+    const { nextSeq } = progress.cursor;
+    if (nextSeq > source.nextSeq && server.nowMs() > endMs) return { ...progress, halt: 'time' };
+    const some = nextPart(rest, size, nextSeq);
     try {
       const part = await Commit.run(server, (commit) => applyTogether(commit, context, some, take));
       progress = { ...part, held: [...progress.held, ...part.held] };
-      rest.splice(0, size);
+      rest.splice(0, some.events.length - part.untried);
       if (take === refuseAsTooLarge) [size, take] = [EVENTS_PER_COMMIT, takeEvent];
     } catch (error) {
       // This is how Firestore refuses a commit past 10 MiB or a document past 1 MiB. It would

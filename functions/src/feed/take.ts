@@ -7,7 +7,7 @@ import type { EventContext } from './applier';
 import { applyEvent } from './events';
 import { releaseEvent, type Obstacle } from './held';
 import { findAccount, heldIdOf } from './lookup';
-import { retryAwaiting, retryEvent } from './retry';
+import { retryAwaiting, retryEvent, retryFreedBy } from './retry';
 
 /** Nothing was booked, so the event itself is corrected and tried again, or ended. */
 async function correctHeld(
@@ -38,5 +38,7 @@ export async function takeEvent(
     const held = await commit.get('heldEvents', heldIdOf(context.source, event.of));
     if (held?.state === 'held') return correctHeld(commit, context, event, held);
   }
-  return applyEvent(commit, context, event);
+  const obstacle = await applyEvent(commit, context, event);
+  if (!obstacle) await retryFreedBy(commit, context.source, event);
+  return obstacle;
 }

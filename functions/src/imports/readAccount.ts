@@ -9,6 +9,7 @@ import * as field from '@/domain/schemas/fields';
 import { comparableText } from '@/domain/visibleText';
 import type { Row } from '../sheets/Row';
 import { countryCodeOf } from './countries';
+import { splitName } from './names';
 
 export interface Destination {
   officeId: string;
@@ -20,7 +21,6 @@ export interface Destination {
   defaultGroup: string | undefined;
 }
 
-const COMPANY = /,|\b(ltd|limited|llc|llp|inc|corp|plc|gmbh|ag|s\.?a|b\.?v|pty|fze)\.?$/i;
 /** What people put in a cell that has nothing to say. */
 const NOTHING = /^([-–—]+|n\/a|none|null)$/i;
 const TYPES = new Map<string, AccountType>([
@@ -36,11 +36,8 @@ function namesIn(row: Row) {
   const lacks = (part: string) => whole && part && !` ${whole} `.includes(` ${part} `);
   if (lacks(first)) return { firstName: first, lastName: whole };
   if (lacks(last)) return { firstName: whole, lastName: last };
-  const space = COMPANY.test(whole) ? -1 : whole.lastIndexOf(' ');
-  return {
-    firstName: whole.slice(0, space + 1),
-    lastName: whole.slice(space + 1) || last || first,
-  };
+  const { firstName, lastName } = splitName(whole);
+  return { firstName, lastName: lastName || last || first };
 }
 
 function clientIn(row: Row, officeId: string) {

@@ -13,9 +13,9 @@ export async function bookMembership(commit: Commit, before: Account | undefined
   if (before) await book(commit, { accountId, kind: 'move', type: 'left' });
   await book(commit, { accountId, kind: 'move', type: 'joined', leverage });
   if (before?.groupId === groupId || after.openPositions === 0) return;
-  const open = commit.collection('positions').where('status', '==', 'open');
-  for (const id of await rowsToRewrite(commit, after, open))
-    commit.patch('positions', id, { groupId });
+  const open = (limit: number) =>
+    commit.matching('positions', { accountId, status: 'open' }, { limit });
+  for (const { id } of await rowsToRewrite(open)) commit.patch('positions', id, { groupId });
 }
 
 /** The account leaves the totals. What its transactions and its statement need of it is kept. */

@@ -1,6 +1,7 @@
-import type { Delivery } from '@/domain/records/outbox';
+import { isCommand, type Delivery } from '@/domain/records/outbox';
 import type { Commit } from '../database/Commit';
 import { reversalIdOf } from '../database/ids';
+import { countAsApplied } from './commands';
 import { cancelIfReversed, countAsDelivered } from './postings';
 import { moveDelivery } from './queue';
 
@@ -15,14 +16,18 @@ export const readAffected = (commit: Commit, { id, accountId, followers }: Deliv
 export const wasWithheld = ({ state, wasOffered }: Delivery): boolean =>
   !wasOffered && (state === 'blocked' || state === 'cancelled');
 
+/** `ackSeq` is the number of the server's answer, or null where a person has entered it by hand. */
 export async function acceptDelivery(
   commit: Commit,
   delivery: Delivery,
-  enteredByHand = false,
+  ackSeq: number | null,
 ): Promise<void> {
   if (delivery.state === 'accepted') return;
+  const enteredByHand = ackSeq === null;
   await moveDelivery(commit, delivery.id, 'accepted', { rejection: null, enteredByHand });
-  await countAsDelivered(commit, delivery);
+  await (isCommand(delivery)
+    ? countAsApplied(commit, delivery, ackSeq)
+    : countAsDelivered(commit, delivery));
 }
 
 export async function rejectDelivery(

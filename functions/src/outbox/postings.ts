@@ -4,22 +4,20 @@ import { isPresent } from '@/domain/lists';
 import { minorText } from '@/domain/money';
 import type { Account } from '@/domain/records/directory';
 import type { MoneyTransaction } from '@/domain/records/history';
-import type { Delivery } from '@/domain/records/outbox';
+import { mayBeApplied, type Posting } from '@/domain/records/outbox';
 import type { OfferedPosting } from '@/domain/schemas/feed';
 import type { Commit } from '../database/Commit';
 import { reversalIdOf } from '../database/ids';
 import { stampOf } from '../ledger/book';
+import { readUnsentCreations } from './commands';
 import { enqueue, moveDelivery } from './queue';
 
 // What is particular to the postings in the outbox.
 
-const mayBeBookedThere = ({ state, wasOffered }: Delivery) =>
-  state === 'accepted' || (wasOffered && state !== 'rejected');
-
 /** A posting that the trading system does not have, and its reversal, need not be sent at all. */
 export async function cancelIfReversed(commit: Commit, id: string): Promise<void> {
   const [posting, reversal] = await commit.getAll('deliveries', [id, reversalIdOf(id)]);
-  if (!posting || !reversal || mayBeBookedThere(posting)) return;
+  if (!posting || !reversal || mayBeApplied(posting)) return;
   await moveDelivery(commit, reversal.id, 'cancelled');
   await moveDelivery(commit, posting.id, 'cancelled');
 }
@@ -44,13 +42,16 @@ export async function queuePosting(
       ...(reference && { reference }),
       accountIds: [account.id, counterpart?.accountId].filter(isPresent),
     },
-    ahead.filter((other) => other.id === reversesId || other.source !== null),
+    [
+      ...ahead.filter((other) => other.id === reversesId || other.source !== null),
+      ...(await readUnsentCreations(commit, account)),
+    ],
   );
   commit.patch('accounts', account.id, { undelivered: addFunds(account.undelivered, change) });
   if (reversesId) await cancelIfReversed(commit, reversesId);
 }
 
-export async function countAsDelivered(commit: Commit, { id, accountId, change }: Delivery) {
+export async function countAsDelivered(commit: Commit, { id, accountId, change }: Posting) {
   const [account, reversal] = await Promise.all([
     commit.get('accounts', accountId),
     commit.get('deliveries', reversalIdOf(id)),
@@ -66,7 +67,7 @@ export async function countAsDelivered(commit: Commit, { id, accountId, change }
   });
 }
 
-export function offeredPosting(delivery: Delivery): OfferedPosting {
+export function offeredPosting(delivery: Posting): OfferedPosting {
   const { id, accountNumber, login, type, change, currency, comment, receipt, reference } =
     delivery;
   return {

@@ -70,7 +70,10 @@ export async function hasDelivery(
 /** Sends an account's earlier items to the server that it has just been given. */
 export async function readdressDeliveries(commit: Commit, account: Account): Promise<void> {
   const { source, login } = account;
-  const unsent = commit.collection('deliveries').where('state', 'in', UNSENT_STATES);
-  for (const id of await rowsToRewrite(commit, account, unsent))
+  const unsent = commit
+    .collection('deliveries')
+    .where('state', 'in', UNSENT_STATES)
+    .where('accountId', '==', account.id);
+  for (const { id } of await rowsToRewrite((limit) => commit.unlocked.list(unsent.limit(limit))))
     commit.patch('deliveries', id, { source, login, since: commit.now });
 }

@@ -1,10 +1,11 @@
 import type { AuditAction } from '@/domain/records/controls';
-import type { Delivery } from '@/domain/records/outbox';
+import { isCommand, type Delivery } from '@/domain/records/outbox';
 import { Refusal } from '@/domain/refusal';
 import { audit } from '../audit';
 import type { CallContext, Handler } from '../calls/context';
 import { Commit } from '../database/Commit';
 import { acceptDelivery } from './answers';
+import { refreshCommand } from './commands';
 import { moveDelivery } from './queue';
 
 function review(
@@ -20,7 +21,7 @@ function review(
     await act(commit, before);
     const after = await commit.require('deliveries', id);
     audit(commit, context.dealer, {
-      subject: 'delivery',
+      subject: isCommand(before) ? 'command' : 'delivery',
       subjectId: id,
       label: String(before.accountNumber),
       officeId: before.officeId,
@@ -34,11 +35,14 @@ function review(
 }
 
 export const resendPosting: Handler<'resendPosting'> = (context, input) =>
-  review(context, input, 'resend', (commit, { id }) =>
-    moveDelivery(commit, id, 'waiting', { rejection: null }),
-  );
+  review(context, input, 'resend', async (commit, delivery) => {
+    // One that may have been applied is known there by its id, so its content must stand.
+    if (isCommand(delivery) && delivery.state === 'rejected')
+      await refreshCommand(commit, delivery);
+    await moveDelivery(commit, delivery.id, 'waiting', { rejection: null });
+  });
 
 export const markPostingEntered: Handler<'markPostingEntered'> = (context, input) =>
   review(context, input, 'enter-by-hand', (commit, delivery) =>
-    acceptDelivery(commit, delivery, true),
+    acceptDelivery(commit, delivery, null),
   );

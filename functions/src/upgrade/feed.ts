@@ -3,9 +3,8 @@ import { sourceIdOf, type HeldEvent, type Source } from '@/domain/records/market
 import { eventSchema } from '@/domain/schemas/events';
 import type { Instant } from '@/domain/time';
 import { Commit } from '../database/Commit';
-import { reattribute } from '../feed/held';
+import { reattribute, RETRIES_PER_COMMIT } from '../feed/held';
 import type { Sender } from '../feed/lookup';
-import { RETRIES_PER_COMMIT } from '../feed/retry';
 import type { Server } from '../server';
 import { rewriteEach } from './rewriteEach';
 
