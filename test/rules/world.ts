@@ -5,7 +5,6 @@ import { Refusal } from '@/domain/refusal';
 import { runCall } from '@/functions/src/calls/runCall';
 import { openBrokerage } from '../support/brokerage';
 import { furnish, furnishOffice } from '../support/furnish';
-import { differencesIn } from '../support/verify';
 import { callableOf } from './accessTable';
 import { requestsAbout } from './requests';
 
@@ -41,21 +40,12 @@ async function issueTokens(brokerage, { home, abroad }) {
   };
 }
 
-/** Gives a document to the collections that only deleting, a second month and verifying fill. */
-async function addHistory(brokerage, { group, account }) {
-  const { admin, feed } = brokerage;
-  await admin.call('deleteAccount', await brokerage.account(group));
-  await feed.open(account, { time: new Date(Date.now() - 40 * 86_400_000).toISOString() });
-  await differencesIn(brokerage);
-}
-
 async function openWorld() {
   const brokerage = await openBrokerage();
   const offices = {
     home: await furnish(brokerage),
     abroad: await furnishOffice(brokerage, 'NYC', 'Hopper'),
   };
-  await addHistory(brokerage, offices.home);
   const tokens = await issueTokens(brokerage, offices);
   return {
     brokerage,
