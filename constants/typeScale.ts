@@ -10,6 +10,7 @@ export const TYPE_SCALE = {
   body: { fontSize: 16, fontWeight: '400' },
   input: { fontSize: 16, fontWeight: '600' },
   row: { fontSize: 15, fontWeight: '900' },
+  denseRow: { fontSize: 14, fontWeight: '800' },
   value: { fontSize: 15, fontWeight: '700' },
   caption: { fontSize: 14, fontWeight: '500' },
   chip: { fontSize: 13, fontWeight: '700' },

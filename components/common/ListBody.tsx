@@ -18,6 +18,8 @@ interface Props<Row> extends Pick<FlashListProps<Row>, 'onScroll'> {
   reading: ListReading<Row>;
   keyOf: (row: Row) => string;
   renderRow: (row: Row) => ReactElement;
+  /** Its rows are dense, and stand closer together. */
+  dense?: boolean;
   empty?: EmptyStateProps;
   header?: ReactNode;
   /** Follows the last row of the last page. */
@@ -25,12 +27,14 @@ interface Props<Row> extends Pick<FlashListProps<Row>, 'onScroll'> {
 }
 
 const Gap = () => <View style={styles.gap} />;
+const NarrowGap = () => <View style={styles.narrowGap} />;
 
 /** A list with all its states: loading, failed, offline, empty, and more on scrolling. */
 export function ListBody<Row>({
   reading,
   keyOf,
   renderRow,
+  dense = false,
   empty,
   header,
   footer,
@@ -58,7 +62,7 @@ export function ListBody<Row>({
       renderItem={({ item }) => renderRow(item)}
       keyboardDismissMode="on-drag"
       onEndReached={canGrow ? loadMore : undefined}
-      ItemSeparatorComponent={Gap}
+      ItemSeparatorComponent={dense ? NarrowGap : Gap}
       ListHeaderComponent={
         <>
           <TrustLine spaced reading={reading} />
@@ -89,6 +93,7 @@ export function ListBody<Row>({
 
 const styles = StyleSheet.create({
   gap: { height: SPACE.sm },
+  narrowGap: { height: SPACE.xs },
   header: { paddingBottom: SPACE.row },
   footer: { paddingTop: SPACE.sm },
 });

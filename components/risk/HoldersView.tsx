@@ -1,18 +1,51 @@
 import { router } from 'expo-router';
+import type { ExposureFigures } from '@/domain/risk/netExposure';
 import { useSymbolHolders } from '@/hooks/queries/risk';
 import { t } from '@/i18n';
 import { accountLine } from '@/lib/labels/directory';
+import { dotted } from '@/lib/labels/format';
 import { ListBody } from '../common/ListBody';
 import { RoundingRow } from '../common/RoundingRow';
 import { PushedScreen } from '../common/Screen';
 import { StatusFilters } from '../status/StatusFilters';
 import { Badge } from '../ui/Badge';
+import { Figure } from '../ui/Figure';
 import { Hero } from '../ui/Hero';
-import { Section } from '../ui/Section';
 import { Column } from '../ui/Stack';
-import { LEAN_TONES, leanOf } from './lean';
-import { NetFacts } from './NetFacts';
+import { Text } from '../ui/Text';
+import { LEAN_TONES, leanLabel, leanOf, sideLabel } from './lean';
+import { Line } from './Line';
 import { NetRow } from './NetRow';
+
+const SIDES = ['bought', 'sold'] as const;
+
+/** A hedged account has a mean price for each side. */
+function openPricesOf(exposure: ExposureFigures): string {
+  const prices = SIDES.flatMap((side) => exposure[side].meanOpenPrice ?? []);
+  if (prices.length < SIDES.length) return dotted(...prices);
+  return dotted(
+    ...SIDES.map((side) => `${t(`risk.exposure.${side}`)} ${sideLabel(exposure[side])}`),
+  );
+}
+
+function Sides({ exposure, currency }: { exposure: ExposureFigures; currency: string }) {
+  const { floatingPl, partial } = exposure;
+  const isPartial = partial && floatingPl !== null;
+  return (
+    <Column gap="xs">
+      {SIDES.map((side) => (
+        <Line key={side} label={t(`risk.exposure.${side}`)}>
+          <Text variant="chip" align="right">
+            {sideLabel(exposure[side])}
+          </Text>
+        </Line>
+      ))}
+      <Line label={dotted(t('risk.exposure.clientsPl'), isPartial && t('common.partial'))}>
+        <Figure variant="chip" signed value={floatingPl} unit={currency} />
+      </Line>
+    </Column>
+  );
+}
 
 export function HoldersView({ symbol }: { symbol: string }) {
   const reading = useSymbolHolders(symbol);
@@ -31,10 +64,13 @@ export function HoldersView({ symbol }: { symbol: string }) {
                 label={t(`risk.exposure.clients.${leanOf(head.exposure)}`)}
               />
             }
-            caption={t('status.accounts', { count: head.holders })}
-          />
-          <NetFacts exposure={head.exposure} currency={head.currency} />
-          <Section title={t('risk.exposure.holders')} />
+            caption={dotted(
+              leanLabel(head.exposure),
+              t('status.accounts', { count: head.holders }),
+            )}
+          >
+            <Sides exposure={head.exposure} currency={head.currency} />
+          </Hero>
         </>
       )}
     </>
@@ -58,14 +94,16 @@ export function HoldersView({ symbol }: { symbol: string }) {
   return (
     <PushedScreen title={t('risk.exposure.titleOf', { symbol })}>
       <ListBody
+        dense
         reading={reading}
         header={header}
         footer={footer}
         keyOf={(row) => row.accountId}
         renderRow={(row) => (
           <NetRow
-            title={row.clientName}
-            line={accountLine(row)}
+            title={accountLine(row)}
+            owner={row.clientName}
+            line={openPricesOf(row)}
             exposure={row}
             head={head}
             onPress={() => router.push(`/accounts/${row.accountId}`)}

@@ -29,7 +29,7 @@ export function NetBar({ value, largest }: Props) {
 }
 
 const useStyles = paletteStyles((palette) => ({
-  track: { height: 8, borderRadius: RADIUS.pill, backgroundColor: palette.border.faint },
+  track: { height: 4, borderRadius: RADIUS.pill, backgroundColor: palette.border.faint },
   bar: { position: 'absolute', top: 0, bottom: 0, minWidth: 3 },
   long: {
     left: '50%',
@@ -46,8 +46,8 @@ const useStyles = paletteStyles((palette) => ({
   axis: {
     position: 'absolute',
     left: '50%',
-    top: -3,
-    bottom: -3,
+    top: -2,
+    bottom: -2,
     width: 1,
     backgroundColor: palette.border.strong,
   },

@@ -61,6 +61,7 @@ export function NetExposureView() {
   return (
     <PushedScreen title={t('risk.exposure.title')}>
       <ListBody
+        dense
         reading={reading}
         header={header}
         footer={footer}

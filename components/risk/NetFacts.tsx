@@ -8,11 +8,9 @@ import { leanLabel, sideLabel } from './lean';
 interface Props {
   exposure: ExposureFigures;
   currency: string;
-  /** Where no hero shows the net value. */
-  withValue?: boolean;
 }
 
-export function NetFacts({ exposure, currency, withValue = false }: Props) {
+export function NetFacts({ exposure, currency }: Props) {
   const { bought, sold, netValue, floatingPl, partial } = exposure;
   return (
     <Facts
@@ -22,7 +20,7 @@ export function NetFacts({ exposure, currency, withValue = false }: Props) {
         { label: t('risk.exposure.netLots'), value: leanLabel(exposure) },
         {
           label: t('risk.exposure.netValue'),
-          value: withValue && <Figure value={netValue} unit={currency} />,
+          value: <Figure value={netValue} unit={currency} />,
         },
         {
           label: dotted(

@@ -22,7 +22,7 @@ export function SymbolExposure({ symbol }: { symbol: string }) {
       <Loaded reading={reading} shape="row">
         {({ currency }) =>
           exposure ? (
-            <NetFacts withValue exposure={exposure} currency={currency} />
+            <NetFacts exposure={exposure} currency={currency} />
           ) : (
             <Notice tone="muted" text={t('risk.exposure.notHeldHint')} />
           )

@@ -40,6 +40,7 @@ function AccountShare({
     });
   return (
     <EntryRow
+      dense
       title={row.clientName}
       lines={[accountLine(row), dotted(counted)]}
       figure={{ value: isUnknown ? null : row.value, unit: isMoney ? currency : undefined, signed }}
@@ -72,6 +73,7 @@ export function BreakdownView({ figure }: Props) {
   return (
     <PushedScreen title={t('status.breakdown.title', { figure: t(`terms.figure.${figure}`) })}>
       <ListBody
+        dense
         reading={reading}
         header={header}
         keyOf={(row) => row.accountId}

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE } from '@/constants/layout';
 import { tintOf, type Tone } from '@/constants/palette';
 import { usePalette } from '@/hooks/appearance/usePalette';
+import { Row } from './Stack';
 import { Text } from './Text';
 
 export interface BadgeProps {
@@ -16,6 +17,17 @@ export function Badge({ label, tone = 'accent' }: BadgeProps) {
         {label}
       </Text>
     </View>
+  );
+}
+
+export function Badges({ badges }: { badges: BadgeProps[] }) {
+  if (badges.length === 0) return null;
+  return (
+    <Row gap="xs" wrap>
+      {badges.map((badge) => (
+        <Badge key={badge.label} {...badge} />
+      ))}
+    </Row>
   );
 }
 

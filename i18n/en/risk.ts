@@ -42,7 +42,7 @@ export const risk = {
     symbols_one: '{{count}} symbol',
     symbols_other: '{{count}} symbols',
     order: 'Clients’ net, largest first',
-    holders: 'Held by, largest first',
+    pl: 'P/L {{amount}}',
     seeHolders: 'Accounts',
     empty: 'No open positions',
     emptyHint: 'Symbols show here once accounts under these filters hold them.',
