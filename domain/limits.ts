@@ -5,6 +5,7 @@ export const LIMITS = {
   commentLength: 500,
   referenceLength: 140,
   nameLength: 80,
+  searchLength: 254,
   leverage: 1000,
   /** Custom claims hold 1,000 bytes. */
   officesPerDealer: 24,

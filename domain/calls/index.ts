@@ -2,6 +2,7 @@ import type { z } from 'zod';
 import { directoryCalls } from './directory';
 import { healthCalls } from './health';
 import { importCalls } from './imports';
+import { lookupCalls } from './lookups';
 import { postingCalls } from './postings';
 import { reportCalls } from './reports';
 import { riskCalls } from './risk';
@@ -12,6 +13,7 @@ import { verifyCalls } from './verify';
 /** Every callable. The app and the server both take their types from this map. */
 export const CALLS = {
   ...directoryCalls,
+  ...lookupCalls,
   ...teamCalls,
   ...postingCalls,
   ...importCalls,

@@ -6,7 +6,7 @@ import { scopeSchema } from '../schemas/scope';
 import { FIGURES, type Totals } from '../status/totals';
 import type { Day, DayRange, Instant, UtcOffset } from '../time';
 import type { ValuedPosition } from '../valuation/position';
-import type { AccountFigures } from '../valuation/account';
+import type { AccountFigures, MarginState } from '../valuation/account';
 import { call, type Page } from './define';
 
 /** What every result that values a scope says of itself. */
@@ -69,6 +69,7 @@ export const statusCalls = {
     Page<ValuedPosition> &
       Pick<Account, 'legs'> & {
         situation: AccountState;
+        marginState: MarginState;
         asOf: Instant;
         missing: string[];
         stale: string[];

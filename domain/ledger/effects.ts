@@ -1,3 +1,4 @@
+import { addMinor, negateMinor } from '../money';
 import type { AccountLedger, Funds, Stay } from '../records/directory';
 import type { Entry } from '../records/journal';
 import { unpackLegs, type Leg } from '../records/legs';
@@ -20,6 +21,8 @@ export const BEFORE_ANY_ENTRY: AccountLedger = {
   legs: '',
   openPositions: 0,
   hasPositions: false,
+  depositedMinor: 0,
+  withdrawnMinor: 0,
   lastSeq: 0,
   hasHistory: false,
   leverage: null,
@@ -102,7 +105,7 @@ function countedEarlier({ day }: Entry, [first, ...later]: Stay[]): Outcome {
 }
 
 function booking(entry: Entry, before: AccountLedger): Outcome {
-  const { groupId, day, change } = entry;
+  const { groupId, day, change, countsAs } = entry;
   const legs = unpackLegs(entry.legs);
   const funds = addFunds(before, change);
   // Refuses funds whose sum, and so the equity, would be past the safe range.
@@ -116,6 +119,12 @@ function booking(entry: Entry, before: AccountLedger): Outcome {
         legs: legs.reduce(addToPacked, before.legs),
         openPositions,
         hasPositions: openPositions > 0,
+      }),
+      ...(countsAs === 'deposit' && {
+        depositedMinor: addMinor(before.depositedMinor, change.balanceMinor),
+      }),
+      ...(countsAs === 'withdrawal' && {
+        withdrawnMinor: addMinor(before.withdrawnMinor, negateMinor(change.balanceMinor)),
       }),
       ...(!before.hasHistory && { hasHistory: true }),
       ...earlier.account,

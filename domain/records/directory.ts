@@ -95,6 +95,9 @@ export interface AccountLedger extends Funds {
   legs: PackedLegs;
   openPositions: number;
   hasPositions: boolean;
+  /** All that was ever paid in and out, less reversals and corrections. */
+  depositedMinor: number;
+  withdrawnMinor: number;
   /** The number of its latest entry. */
   lastSeq: number;
   /** It has had an entry other than joining or leaving a group. */

@@ -68,6 +68,8 @@ export interface Entry extends AccountStamp {
   /** The trading server that booked it; null where a person did. */
   source: string | null;
   change: Funds;
+  /** The account's balance and credit once it was booked: the running balance. */
+  fundsAfter: Funds;
   /** The change to the account's legs. */
   legs: PackedLegs;
   /** The signed effect on balance and credit together; null where it has none by its kind. */

@@ -13,12 +13,11 @@ import type { Market } from '../valuation/Market';
 import {
   equityOf,
   marginLevelPctOf,
-  marginStateOf,
   NEAR_CALL_FACTOR,
-  valuationWith,
   type MarginState,
   type Valuation,
 } from '../valuation/account';
+import { assessMargin } from '../valuation/pricedPart';
 
 /** In the order that they are listed. */
 export const WATCH_STATES = ['stop-out', 'call', 'near', 'unknown'] as const;
@@ -44,29 +43,6 @@ function safetyTestOf(terms: MarginTerms, market: Market) {
     worth(balanceMinor + creditMinor, legs).atLeast > mostMargin(legs, leverage) * nearShare;
 }
 
-/** What is not known of an account can never clear it, and never hides a call on the rest. */
-function assess(
-  account: RosterLine & { subledger: Subledger },
-  market: Market,
-  hasHeldEvents: boolean,
-): Assessment<MarginState> {
-  const value = (legs: RosterLine['legs']) =>
-    valuationWith(
-      account,
-      legs,
-      account.subledger.group,
-      market.seenBy(account.subledger.accountType),
-    );
-  const whole = value(account.legs);
-  const isPriced = ({ missing }: Valuation) => missing.length === 0;
-  const valuation = isPriced(whole)
-    ? whole
-    : value(account.legs.filter((leg) => isPriced(value([leg]))));
-  const state = marginStateOf(valuation);
-  const isSure = isPriced(whole) && !hasHeldEvents;
-  return { account, valuation, state: state === 'safe' && !isSure ? 'unknown' : state };
-}
-
 /** The accounts that are not safe. Only those that an estimate cannot clear are valued exactly. */
 export function findAtRisk(
   accounts: readonly (RosterLine & { subledger: Subledger })[],
@@ -78,7 +54,11 @@ export function findAtRisk(
   );
   return accounts
     .filter((account) => withHeldEvents.has(account.id) || !safetyTest(account.subledger)(account))
-    .map((account) => assess(account, market, withHeldEvents.has(account.id)))
+    .map((account): Assessment<MarginState> => {
+      const { group, accountType } = account.subledger;
+      const isHeld = withHeldEvents.has(account.id);
+      return { account, ...assessMargin(account, group, market.seenBy(accountType), isHeld) };
+    })
     .filter(isAtRisk);
 }
 

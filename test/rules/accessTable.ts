@@ -120,6 +120,8 @@ export const CALLABLES = {
   getStatus: OFFICE,
   getBreakdown: OFFICE,
   valueAccount: OFFICE,
+  valueClient: OFFICE,
+  search: STAFF,
   getMarginWatch: OFFICE,
   previewGroupTerms: OFFICE_DEALERS,
   getExposure: OFFICE,

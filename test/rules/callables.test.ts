@@ -37,11 +37,15 @@ test.for(uses)('%s serves everyone whom its row names', async (use) => {
 });
 
 test.for(dealersUses)("%s refuses another office's id in any field", async (use) => {
-  const { office, group, client, account, job } = world.abroad;
+  const { office, group, client, account, job, note } = world.abroad;
   const theirRequest = await requestsAbout(world.brokerage, world.abroad)[use]();
   const theirRecord =
-    { 'saveClient: create': client, createAccount: account, 'checkImport: postings': job }[use] ??
-    theirRequest;
+    {
+      'saveClient: create': client,
+      createAccount: account,
+      addNote: note,
+      'checkImport: postings': job,
+    }[use] ?? theirRequest;
   const theirIds = {
     id: theirRecord.id,
     officeId: office.id,

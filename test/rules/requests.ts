@@ -84,6 +84,8 @@ export function requestsAbout(brokerage, { office, group, client, account, deale
     getStatus: () => scope,
     getBreakdown: () => ({ ...scope, figure: 'balance' }),
     valueAccount: () => ({ id: account.id }),
+    valueClient: () => ({ id: client.id }),
+    search: () => ({ text: client.lastName }),
     getMarginWatch: () => scope,
     previewGroupTerms: () => ({ ...group, groupId: group.id }),
     getExposure: () => scope,

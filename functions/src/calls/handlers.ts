@@ -23,10 +23,12 @@ import { getExposure } from '../risk/getExposure';
 import { getMarginWatch } from '../risk/getMarginWatch';
 import { getSymbolHolders } from '../risk/getSymbolHolders';
 import { previewGroupTerms } from '../risk/previewGroupTerms';
+import { search } from '../search/search';
 import { getBreakdown } from '../status/getBreakdown';
 import { getServerTime } from '../status/getServerTime';
 import { getStatus } from '../status/getStatus';
 import { valueAccount } from '../status/valueAccount';
+import { valueClient } from '../status/valueClient';
 import { verifyBooks } from '../verify/verifyBooks';
 import type { Handler } from './context';
 
@@ -57,6 +59,8 @@ export const HANDLERS: { [Name in CallName]: Handler<Name> } = {
   getStatus,
   getBreakdown,
   valueAccount,
+  valueClient,
+  search,
   resendPosting,
   markPostingEntered,
   retryHeldEvents,

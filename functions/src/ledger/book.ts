@@ -1,4 +1,4 @@
-import { netMinor, NO_FUNDS } from '@/domain/ledger/funds';
+import { addFunds, netMinor, NO_FUNDS } from '@/domain/ledger/funds';
 import { minorText } from '@/domain/money';
 import type { Account } from '@/domain/records/directory';
 import type { AccountStamp } from '@/domain/records/history';
@@ -13,6 +13,7 @@ import { sealOf } from './seal';
 type WorkedOut =
   | keyof AccountStamp
   | 'id'
+  | 'fundsAfter'
   | 'legs'
   | 'amountMinor'
   | 'movesMoney'
@@ -64,6 +65,7 @@ function entryOf(commit: Commit, account: Account, booking: Booking): Entry {
     clientName,
     rosterPage,
     change: change ?? NO_FUNDS,
+    fundsAfter: addFunds(account, change ?? NO_FUNDS),
     legs: packLegs(legs),
     amountMinor: change ? netMinor(change) : null,
     movesMoney: change !== undefined,

@@ -1,10 +1,14 @@
 import { z } from 'zod';
 import { requireOffice } from '@/domain/access';
 import { PAGE_SIZE } from '@/domain/limits';
+import type { Account } from '@/domain/records/directory';
+import { unpackLegs } from '@/domain/records/legs';
 import { mustExist } from '@/domain/refusal';
 import { floatingPlOf } from '@/domain/valuation/floating';
 import { legOf } from '@/domain/valuation/legs';
+import type { Market } from '@/domain/valuation/Market';
 import { valuePosition } from '@/domain/valuation/position';
+import { assessMargin } from '@/domain/valuation/pricedPart';
 import { caveatsOf } from '@/domain/valuation/valued';
 import type { Handler } from '../calls/context';
 import type { Reader } from '../database/Reader';
@@ -14,6 +18,13 @@ import { readPage } from '../paging/snapshot';
 async function readOne(reader: Reader, accountId: string, positionId: string) {
   const position = await reader.get('positions', positionId);
   return [mustExist(position?.accountId === accountId ? position : undefined)];
+}
+
+/** As the margin watch has it. */
+export async function readMarginState(reader: Reader, account: Account, market: Market) {
+  const held = { ...account, legs: unpackLegs(account.legs) };
+  const group = await reader.require('groups', account.groupId);
+  return assessMargin(held, group, market.seenBy(account.type), account.heldEvents > 0).state;
 }
 
 export const valueAccount: Handler<'valueAccount'> = (context, { id, positionId, cursor }) =>
@@ -41,6 +52,7 @@ export const valueAccount: Handler<'valueAccount'> = (context, { id, positionId,
     const last = positions.length > PAGE_SIZE && positions[PAGE_SIZE - 1];
     return {
       situation: accountState,
+      marginState: await readMarginState(reader, account, market),
       legs: account.legs,
       asOf: reader.now,
       ...caveatsOf([floatingPlOf(page.map(legOf), account.currency, market)]),
