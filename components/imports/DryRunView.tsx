@@ -9,7 +9,9 @@ import { PushedScreen } from '../common/Screen';
 import { PostingCard } from '../jobs/PostingCard';
 import { Button } from '../ui/Button';
 import type { EmptyStateProps } from '../ui/EmptyState';
+import { IconButton } from '../ui/IconButton';
 import { Segments } from '../ui/Segments';
+import { Column, Row } from '../ui/Stack';
 import { AccountPicker } from './AccountPicker';
 import { ColumnCard, ProblemCard } from './rows';
 import { Verdict } from './Verdict';
@@ -54,15 +56,18 @@ export function DryRunView({ first, onBack, leave }: Props) {
       )),
     ready: () =>
       check.postings.map((posting) => (
-        <PostingCard key={posting.row} posting={posting}>
-          <Button
-            writes
-            kind="link"
-            label={t('imports.skip')}
+        <Row key={posting.row} gap="none">
+          <Column grow>
+            <PostingCard posting={posting} />
+          </Column>
+          <IconButton
+            look="bare"
+            icon="x"
+            label={t('imports.skipRow', { row: String(posting.row) })}
             disabled={isBusy}
             onPress={() => assign(posting.row, null)}
           />
-        </PostingCard>
+        </Row>
       )),
     columns: () =>
       columns.map((column, index) => (

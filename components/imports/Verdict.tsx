@@ -30,6 +30,8 @@ export function Verdict({ dryRun, leave }: Props) {
   const label = t(`imports.${request.kind}.run`, { rows: rowsLabel(request.kind, ready) });
   const toFix = problemRows.length - problems.filter(({ problem }) => problem === 'skipped').length;
   const ofColumns = findProblem(check, 'column-missing', 'column-twice');
+  const lacksBalances =
+    request.kind === 'accounts' && !dryRun.columns.some(({ field }) => field === 'balance');
 
   function confirm() {
     void start();
@@ -56,6 +58,7 @@ export function Verdict({ dryRun, leave }: Props) {
         </Text>
       )}
       {ofColumns && <Notice text={problemLabel(ofColumns)} />}
+      {lacksBalances && <Notice text={t('imports.noBalances')} />}
       <Questions dryRun={dryRun} />
       {error && <Notice tone="down" text={fileFailureMessage(error)} />}
       {dryRun.isOutdated ? (

@@ -1,11 +1,12 @@
 import { router } from 'expo-router';
 import type { Job } from '@/domain/records/jobs';
+import { Refusal } from '@/domain/refusal';
 import { useResumedJob } from '@/hooks/imports/useJobRun';
 import { useLiveList } from '@/hooks/live/useLive';
 import { useDealer, useMay } from '@/hooks/session/useDealer';
 import { t } from '@/i18n';
 import { counted, rowsLabel } from '@/lib/imports/labels';
-import { writeFailureMessage } from '@/lib/labels/failures';
+import { refusalMessage } from '@/lib/labels/failures';
 import { numberLabel } from '@/lib/labels/format';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
@@ -35,7 +36,14 @@ export function JobProgress({ job }: { job: Job }) {
       {state !== 'done' && (
         <>
           <ProgressBar label={t('imports.job.progress', countsOf(job))} done={done} total={total} />
-          {error && <Notice tone="down" text={writeFailureMessage(error)} />}
+          {error && (
+            <Notice
+              tone="down"
+              text={
+                error instanceof Refusal ? refusalMessage(error.details) : t('imports.job.stopped')
+              }
+            />
+          )}
           {mayRun && !isBusy && <Button writes label={t('imports.job.continue')} onPress={start} />}
         </>
       )}

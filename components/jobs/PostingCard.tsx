@@ -5,7 +5,7 @@ import { dotted } from '@/lib/labels/format';
 import { ENTRY_LOOKS } from '../common/entryLooks';
 import { EntryRow } from '../ui/EntryRow';
 
-export function PostingCard({ posting, children }: { posting: PostingRow; children: ReactNode }) {
+export function PostingCard({ posting, children }: { posting: PostingRow; children?: ReactNode }) {
   const { row, type, accountNumber, clientName, reference, comment, amount, currency } = posting;
   return (
     <EntryRow

@@ -1,6 +1,5 @@
 import type { Account, Client, Funds, Opening } from '@/domain/records/directory';
 import { Refusal } from '@/domain/refusal';
-import { searchableClient } from '@/domain/search/tokens';
 import type { Actor } from '../audit';
 import type { Commit } from '../database/Commit';
 import { derivedId } from '../database/ids';
@@ -53,7 +52,8 @@ export function openAccount(
   return commit.wholly(async () => {
     const { officeId, clientId, isNew } = await findClient(commit, incoming);
     if (isNew) {
-      const content = { ...client, officeId, accounts: [], ...searchableClient(client, []) };
+      // It gets its search tokens with its first account.
+      const content = { ...client, officeId, accounts: [], sortKey: '', searchTokens: [] };
       await writeRecord(commit, actor, CLIENTS, clientId, content);
     }
     const content = await newAccount(commit, { ...terms, clientId });
