@@ -67,7 +67,7 @@ export interface ImportCheck {
 /** The account that a posting's row names. */
 export type Match = Pick<PostingRow, 'accountId' | 'accountNumber' | 'clientName'>;
 
-export type JobProgress = Pick<Job, 'done' | 'total' | 'held' | 'refused' | 'left'> & {
+type JobProgress = Pick<Job, 'done' | 'total' | 'held' | 'refused' | 'left'> & {
   /** Set while the whole of it waits. */
   approvalId?: string;
 };

@@ -5,7 +5,7 @@ import { chunk } from '@/domain/lists';
 import type { Reader } from '../database/Reader';
 import type { Row } from '../sheets/Row';
 
-export interface Plan {
+interface Plan {
   ready: { row: number }[];
   amounts: JobAmount[];
   postings?: ImportCheck['postings'];

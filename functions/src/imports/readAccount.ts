@@ -11,7 +11,7 @@ import type { Row } from '../sheets/Row';
 import { countryCodeOf } from './countries';
 import { splitName } from './names';
 
-export interface Destination {
+interface Destination {
   officeId: string;
   source: string | null;
   /** Null until the source has connected. */

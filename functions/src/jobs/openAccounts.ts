@@ -11,7 +11,7 @@ export interface AccountRow {
   mark: string | null;
 }
 
-const MOST_ROWS = 50;
+const MOST_ROWS = 40;
 
 async function open({ commit, job }: Turn, { account, currency, mark }: AccountRow) {
   // A group with no account yet can change its office and its currency.
