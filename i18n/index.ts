@@ -6,8 +6,10 @@ import { approvals } from './en/approvals';
 import { common } from './en/common';
 import { controls } from './en/controls';
 import { directory } from './en/directory';
+import { find } from './en/find';
 import { imports } from './en/imports';
 import { log } from './en/log';
+import { notes } from './en/notes';
 import { posting } from './en/posting';
 import { problems } from './en/problems';
 import { quotes } from './en/quotes';
@@ -26,8 +28,10 @@ const translation = {
   common,
   controls,
   directory,
+  find,
   imports,
   log,
+  notes,
   posting,
   problems,
   quotes,

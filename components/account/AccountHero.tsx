@@ -1,15 +1,15 @@
 import { router } from 'expo-router';
 import type { Tone } from '@/constants/palette';
 import { keysOf } from '@/domain/lists';
-import { isInCall, marginStateOf } from '@/domain/valuation/account';
+import { isInCall } from '@/domain/valuation/account';
 import type { ValuedAccount } from '@/hooks/live/account';
 import { useSentPostings } from '@/hooks/postings/useUnknownOutcomes';
 import { t } from '@/i18n';
+import { accountBadges } from './accountBadges';
 import { accountFigure, type AccountFigureName } from './accountFigure';
-import { Badge } from '../ui/Badge';
+import { Badges } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { Hero } from '../ui/Hero';
-import { Row } from '../ui/Stack';
 import { Tiles } from '../ui/Tiles';
 
 const TILE_TONES = {
@@ -21,8 +21,8 @@ const TILE_TONES = {
   marginLevelPct: 'muted',
 } as const satisfies Partial<Record<AccountFigureName, Tone>>;
 
-export function AccountHero({ valued: { account, accountState } }: { valued: ValuedAccount }) {
-  const state = marginStateOf(accountState);
+export function AccountHero({ valued }: { valued: ValuedAccount }) {
+  const { account, accountState, marginState } = valued;
   const isDisabled = account.status === 'disabled';
   const awaitsOutcome = useSentPostings()?.some(({ accountId }) => accountId === account.id);
   return (
@@ -30,22 +30,17 @@ export function AccountHero({ valued: { account, accountState } }: { valued: Val
       <Hero
         label={t('terms.figure.balance')}
         figure={accountFigure(accountState, 'balance')}
-        tone={isInCall(state) || accountState.balanceMinor < 0 ? 'down' : 'accent'}
-        caption={account.clientName}
+        tone={isInCall(marginState) || accountState.balanceMinor < 0 ? 'down' : 'accent'}
         badge={
-          <Row gap="xs" wrap>
-            {state !== 'safe' && (
-              <Badge
-                label={t(`terms.marginState.${state}`)}
-                tone={isInCall(state) ? 'down' : 'warning'}
-              />
-            )}
-            {isDisabled && <Badge label={t('terms.accountStatus.disabled')} tone="down" />}
-            <Badge
-              label={t(`account.kind.${account.type}`)}
-              tone={account.type === 'live' ? 'up' : 'second'}
-            />
-          </Row>
+          <Badges
+            badges={[
+              ...accountBadges({ marginState, status: account.status }),
+              {
+                label: t(`account.kind.${account.type}`),
+                tone: account.type === 'live' ? 'up' : 'second',
+              },
+            ]}
+          />
         }
       >
         <Button

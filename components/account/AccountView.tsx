@@ -1,11 +1,12 @@
 import { router } from 'expo-router';
 import type { Account } from '@/domain/records/directory';
+import { foundAccount } from '@/domain/search/found';
+import { useVisit } from '@/hooks/find/useVisit';
 import { useValuedAccount } from '@/hooks/live/account';
 import { useLiveRecord } from '@/hooks/live/useLive';
 import { t } from '@/i18n';
-import { accountLabel, leverageLabel } from '@/lib/labels/directory';
+import { accountLabel } from '@/lib/labels/directory';
 import { readFailureMessage } from '@/lib/labels/failures';
-import { dotted } from '@/lib/labels/format';
 import { mismatchLabel } from '@/lib/labels/health';
 import { HistoryLink } from '../audit/HistoryLink';
 import { DetailScreen } from '../common/DetailScreen';
@@ -14,10 +15,12 @@ import { UnknownNotices } from '../posting/UnknownNotices';
 import { Facts } from '../ui/Facts';
 import { Notice } from '../ui/Notice';
 import { Section } from '../ui/Section';
-import { RecentTransactions, WaitingOnAccount } from './AccountActivity';
+import { AccountHead } from './AccountHead';
 import { AccountHero } from './AccountHero';
+import { Activity } from './Activity';
 import { DeletedAccountView } from './DeletedAccountView';
 import { NewestPositions } from './Positions';
+import { WaitingOnAccount } from './WaitingOnAccount';
 
 function Warnings({ account }: { account: Account }) {
   return (
@@ -36,30 +39,13 @@ function Warnings({ account }: { account: Account }) {
 }
 
 function Details({ account }: { account: Account }) {
-  const { leverage } = account;
-  const group = useLiveRecord('groups', account.groupId).data;
   const office = useLiveRecord('offices', account.officeId).data;
   return (
     <Section title={t('account.details')}>
       <Facts
         facts={[
-          {
-            label: t('terms.client'),
-            value: account.clientName,
-            onPress: () => router.push(`/clients/${account.clientId}`),
-          },
-          {
-            label: t('terms.group'),
-            value: group && dotted(group.name, !leverage && leverageLabel(group)),
-            onPress: () => router.push(`/groups/${account.groupId}`),
-          },
-          {
-            label: t('directory.accounts.leverage'),
-            value: leverage && leverageLabel({ leverage }),
-          },
           officeFact(office ?? undefined),
           { label: t('terms.tradingServer'), value: account.source ?? t('account.none') },
-          { label: t('terms.login'), value: account.login },
         ]}
       />
       <HistoryLink subjectId={account.id} />
@@ -70,6 +56,8 @@ function Details({ account }: { account: Account }) {
 export function AccountView({ id }: { id: string }) {
   const reading = useValuedAccount(id);
   const deleted = useLiveRecord('deletedAccounts', reading.data === null ? id : null).data;
+  const account = reading.data?.account ?? deleted;
+  useVisit(id, account && foundAccount(account, account === deleted));
   if (deleted) return <DeletedAccountView account={deleted} />;
   return (
     <DetailScreen
@@ -80,12 +68,13 @@ export function AccountView({ id }: { id: string }) {
       {(valued) => (
         <>
           {reading.error && <Notice tone="down" text={readFailureMessage(reading.error)} />}
+          <AccountHead account={valued.account} />
           <Warnings account={valued.account} />
           <AccountHero valued={valued} />
           {valued.account.source === null && <Notice tone="muted" text={t('account.noServer')} />}
           <WaitingOnAccount account={valued.account} />
           <NewestPositions valued={valued} />
-          <RecentTransactions account={valued.account} />
+          <Activity account={valued.account} />
           <Details account={valued.account} />
         </>
       )}

@@ -7,7 +7,7 @@ import { PushedScreen } from '../common/Screen';
 import { ScrollBody } from '../common/ScrollBody';
 import { Notice } from '../ui/Notice';
 import { RecordRow } from '../ui/RecordRow';
-import { RecentTransactions } from './AccountActivity';
+import { Activity } from './Activity';
 
 export function DeletedAccountView({ account }: { account: Account }) {
   const { type, currency, source, login } = account;
@@ -20,7 +20,7 @@ export function DeletedAccountView({ account }: { account: Account }) {
           subtitle={dotted(t(`account.kind.${type}`), currency, source, login)}
         />
         <Notice tone="muted" text={t('account.deletedHint')} />
-        <RecentTransactions account={account} />
+        <Activity account={account} />
         <HistoryLink subjectId={account.id} />
       </ScrollBody>
     </PushedScreen>

@@ -47,6 +47,12 @@ export function TabScreen({
         {actions}
         <IconButton
           look="large"
+          icon="search"
+          label={t('find.title')}
+          onPress={() => router.push('/find')}
+        />
+        <IconButton
+          look="large"
           icon="settings"
           label={t('common.settings')}
           onPress={() => router.push('/settings')}

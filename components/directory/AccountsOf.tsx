@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useDirectoryList } from '@/hooks/directory/useDirectoryList';
 import { t } from '@/i18n';
+import type { ButtonProps } from '../ui/Button';
 import { RelatedRows } from './RelatedRows';
 import { AccountRow } from './rows';
 
@@ -9,17 +10,19 @@ interface Props {
   owner: { clientId: string } | { groupId: string };
 }
 
+export const addAccountTo = (owner: Props['owner']): ButtonProps => ({
+  label: t('directory.accounts.add'),
+  needs: 'edit-records',
+  onPress: () => router.push({ pathname: '/accounts/new', params: owner }),
+});
+
 export function AccountsOf({ officeId, owner }: Props) {
   return (
     <RelatedRows
       title={t('directory.accounts.title')}
       none={t('directory.accounts.none')}
       reading={useDirectoryList('accounts', { officeId, ...owner })}
-      add={{
-        label: t('directory.accounts.add'),
-        needs: 'edit-records',
-        onPress: () => router.push({ pathname: '/accounts/new', params: owner }),
-      }}
+      add={addAccountTo(owner)}
     >
       {(account) => <AccountRow record={account} />}
     </RelatedRows>

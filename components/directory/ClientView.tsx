@@ -1,5 +1,7 @@
 import { fullName, type Client } from '@/domain/records/directory';
 import { missingDetailsOf } from '@/domain/schemas/client';
+import { foundClient } from '@/domain/search/found';
+import { useVisit } from '@/hooks/find/useVisit';
 import { useOffice } from '@/hooks/live/places';
 import { useLiveRecord } from '@/hooks/live/useLive';
 import { useDialler } from '@/hooks/device/useDialler';
@@ -7,12 +9,13 @@ import { t } from '@/i18n';
 import { phoneLabel } from '@/lib/labels/directory';
 import { COUNTRY_CHOICES, labelOfChoice } from '@/lib/forms/choices';
 import { HistoryLink } from '../audit/HistoryLink';
+import { ClientMoney } from '../client/ClientMoney';
+import { ClientNotes } from '../client/ClientNotes';
 import { DetailScreen } from '../common/DetailScreen';
 import { Facts } from '../ui/Facts';
 import { Notice } from '../ui/Notice';
 import { RecordHead } from '../ui/RecordHead';
 import { Column } from '../ui/Stack';
-import { AccountsOf } from './AccountsOf';
 import { DeleteClient } from './deleting/DeleteClient';
 import { LIST_ICONS } from './emptyStates';
 import { officeFact } from './officeFact';
@@ -30,6 +33,7 @@ export function ClientView({ id }: { id: string }) {
   const reading = useLiveRecord('clients', id);
   const office = useOffice(reading.data?.officeId);
   const dial = useDialler();
+  useVisit(id, reading.data && foundClient(reading.data));
   return (
     <DetailScreen
       title={t('terms.client')}
@@ -60,7 +64,8 @@ export function ClientView({ id }: { id: string }) {
               officeFact(office),
             ]}
           />
-          <AccountsOf officeId={client.officeId} owner={{ clientId: id }} />
+          <ClientMoney clientId={id} />
+          <ClientNotes client={client} />
           <Column>
             <HistoryLink subjectId={id} />
             <DeleteClient client={client} />

@@ -58,6 +58,7 @@ export function RecordList<Name extends PagedList>({
   const codes = new Map(offices.data?.map(({ id, code }) => [id, code]));
   return (
     <ListBody
+      dense={list === 'accounts'}
       reading={reading}
       header={
         reading.isPartial && (

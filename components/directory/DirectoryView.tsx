@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useOffices } from '@/hooks/live/places';
+import { useLiveList } from '@/hooks/live/useLive';
+import { useKept } from '@/hooks/queries/useKept';
 import { useMay } from '@/hooks/session/useDealer';
 import { useCanWrite } from '@/hooks/device/useConnection';
 import { useDebounced } from '@/hooks/time/useDebounced';
@@ -19,11 +21,18 @@ import { permissionToCreate } from './emptyStates';
 
 const SEGMENTS = DIRECTORY_LISTS.map((value) => ({ value, label: t(`directory.${value}.title`) }));
 
+/** The one last chosen. Until then it is Accounts, unless there turn out to be none. */
+function useSegment(whileEmpty: DirectoryList) {
+  const [chosen, choose] = useKept('directoryList');
+  const first = useLiveList({ from: 'accounts', limit: 1 }, { enabled: !chosen }).data;
+  return [chosen ?? (first?.length === 0 ? whileEmpty : 'accounts'), choose] as const;
+}
+
 export function DirectoryView() {
   const managesOffices = useMay('manage-offices');
   const canWrite = useCanWrite();
   const offices = useOffices();
-  const [list, setList] = useState<DirectoryList>(managesOffices ? 'offices' : 'clients');
+  const [list, setList] = useSegment(managesOffices ? 'offices' : 'clients');
   const [typed, setTyped] = useState('');
   const search = useDebounced(typed.trim());
   const hasNoOffice = offices.data?.length === 0;

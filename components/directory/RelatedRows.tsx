@@ -11,25 +11,17 @@ import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
 
 interface Props<Row> {
-  title: string;
-  add?: ButtonProps;
   reading: ListReading<Row>;
   none: string;
   children: (row: Row) => ReactNode;
 }
 
-/** A section that lists what belongs to a record, a page at a time. */
-export function RelatedRows<Row extends { id: string }>({
-  title,
-  add,
-  reading,
-  none,
-  children,
-}: Props<Row>) {
+/** Rows within a screen that scrolls, a page at a time. */
+export function PagedRows<Row extends { id: string }>({ reading, none, children }: Props<Row>) {
   const { data: rows, error, refresh, hasMore, loadMore } = reading;
   const isOnline = useIsOnline();
   return (
-    <Section title={title} action={add && { ...add, writes: true }}>
+    <>
       {/* Offline, the screen's own line speaks for all of it. */}
       {isOnline && <TrustLine reading={reading} />}
       {!rows && <Unloaded reading={reading} shape="row" />}
@@ -50,6 +42,19 @@ export function RelatedRows<Row extends { id: string }>({
           onPress={loadMore}
         />
       )}
+    </>
+  );
+}
+
+/** A section that lists what belongs to a record. */
+export function RelatedRows<Row extends { id: string }>({
+  title,
+  add,
+  ...rows
+}: Props<Row> & { title: string; add?: ButtonProps }) {
+  return (
+    <Section title={title} action={add && { ...add, writes: true }}>
+      <PagedRows {...rows} />
     </Section>
   );
 }

@@ -10,10 +10,9 @@ import {
 import { t } from '@/i18n';
 import { leverageLabel, phoneLabel } from '@/lib/labels/directory';
 import { dotted, moneyLabel, namesLabel } from '@/lib/labels/format';
-import { Badge } from '../ui/Badge';
+import { accountBadges } from '../account/accountBadges';
 import { EntryRow } from '../ui/EntryRow';
 import { RecordRow } from '../ui/RecordRow';
-import { Row } from '../ui/Stack';
 
 export interface RowProps<Record> {
   record: Record;
@@ -77,21 +76,17 @@ export function ClientRow({ record: client, officeCode }: RowProps<Client>) {
 }
 
 export function AccountRow({ record: account, officeCode }: RowProps<Account>) {
-  const { type, status, currency } = account;
+  const { currency } = account;
   return (
     <EntryRow
+      dense
       title={String(account.number)}
-      lines={[account.clientName, dotted(officeCode, account.source, account.login)]}
+      owner={account.clientName}
+      lines={[dotted(officeCode, account.source, account.login)]}
+      badges={accountBadges(account)}
       figure={{ value: minorText(account.balanceMinor, currency) }}
       note={currency}
       onPress={() => router.push(`/accounts/${account.id}`)}
-    >
-      {(type === 'demo' || status === 'disabled') && (
-        <Row gap="xs" wrap>
-          {type === 'demo' && <Badge label={t('terms.accountType.demo')} tone="second" />}
-          {status === 'disabled' && <Badge label={t('terms.accountStatus.disabled')} tone="down" />}
-        </Row>
-      )}
-    </EntryRow>
+    />
   );
 }

@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
+import { fundsText } from '@/domain/ledger/funds';
 import { isPresent } from '@/domain/lists';
 import { minorText } from '@/domain/money';
-import type { Entry } from '@/domain/records/journal';
+import type { Entry, Trade } from '@/domain/records/journal';
 import { unpackLegs } from '@/domain/records/legs';
 import { useStaffName } from '@/hooks/session/useStaff';
 import { useTimeLabels } from '@/hooks/time/useTimeLabels';
@@ -12,13 +13,11 @@ import { counterpartLabel } from '@/lib/labels/transfer';
 import { ENTRY_LOOKS } from '../common/entryLooks';
 import { EntryRow } from '../ui/EntryRow';
 
-const dealLabel = ({ side, volume, symbol, price }: NonNullable<Entry['trade']>) =>
-  t('log.deal', {
-    side: t(`terms.side.${side}`),
-    volume: numberLabel(volume),
-    symbol,
-    price: numberLabel(price),
-  });
+const lotsLabel = ({ side, volume, symbol }: Trade) =>
+  t('account.position', { side: t(`terms.side.${side}`), volume: numberLabel(volume), symbol });
+
+const dealLabel = (trade: Trade, gap = ' ') =>
+  lotsLabel(trade) + gap + t('log.atPrice', { price: numberLabel(trade.price) });
 
 function itemsLabel({ trade, currency }: Entry): string {
   const items = (['swap', 'commission'] as const).map((item) => {
@@ -28,12 +27,9 @@ function itemsLabel({ trade, currency }: Entry): string {
   return dotted(trade?.reason && t(`terms.closeReason.${trade.reason}`), ...items);
 }
 
-function subjectLabel(entry: Entry): string {
-  const { trade, charge } = entry;
-  if (trade) return dealLabel(trade);
-  return charge?.ticket
-    ? t('log.ticket', { ticket: charge.ticket })
-    : (counterpartLabel(entry) ?? '');
+function ticketLabel({ trade, charge }: Entry) {
+  const ticket = trade?.ticket ?? charge?.ticket;
+  return ticket && `#${ticket}`;
 }
 
 function faceOf(entry: Entry) {
@@ -59,24 +55,55 @@ function addressOf({ id, kind, trade, refId }: Entry) {
 export function LogRow({ entry, isReversed }: { entry: Entry; isReversed: boolean }) {
   const { timeLabel } = useTimeLabels();
   const staffName = useStaffName();
-  const { currency } = entry;
-  const face = faceOf(entry);
+  const { trade, movesMoney, currency } = entry;
+  const { figure, ...face } = faceOf(entry);
   const isDemo = entry.accountType === 'demo';
+  const tone = isDemo || isReversed ? 'muted' : undefined;
+  // With no amount, the deal takes its place.
+  const deal = trade && (movesMoney ? lotsLabel(trade) : dealLabel(trade, '\n'));
   return (
     <EntryRow
+      dense
       {...face}
+      owner={entry.clientName}
       lines={[
-        dotted(entry.accountNumber, timeLabel(entry.occurredAt)),
-        subjectLabel(entry),
-        itemsLabel(entry),
-        staffName(entry.dealerEmail) ?? t('terms.tradingSystem'),
+        dotted(
+          entry.accountNumber,
+          timeLabel(entry.occurredAt),
+          ticketLabel(entry),
+          trade?.reason === 'stop-out' && t('terms.closeReason.stop-out'),
+        ),
       ]}
-      figure={{ ...face.figure, tone: isDemo || isReversed ? 'muted' : undefined }}
+      figure={movesMoney ? { ...figure, unit: currency, tone } : undefined}
       note={dotted(
         isReversed && t('posting.reversed'),
         isDemo && t('terms.accountType.demo'),
-        currency,
+        deal ?? staffName(entry.dealerEmail) ?? t('terms.tradingSystem'),
       )}
+      onPress={() => router.push(addressOf(entry))}
+    />
+  );
+}
+
+/** An entry of one account, with the balance or credit that it left. `fate` says what undid it. */
+export function ActivityRow({ entry, fate }: { entry: Entry; fate: string | undefined }) {
+  const { timeLabel } = useTimeLabels();
+  const { trade, change, currency } = entry;
+  const face = faceOf(entry);
+  const moved = change.creditMinor !== 0 && change.balanceMinor === 0 ? 'credit' : 'balance';
+  const left = numberLabel(fundsText(entry.fundsAfter, currency)[moved]);
+  return (
+    <EntryRow
+      dense
+      {...face}
+      lines={[
+        dotted(timeLabel(entry.occurredAt), ticketLabel(entry), entry.receipt),
+        dotted(trade && dealLabel(trade), counterpartLabel(entry), entry.reference, entry.comment),
+        itemsLabel(entry),
+      ]}
+      figure={{ ...face.figure, unit: currency, tone: fate ? 'muted' : undefined }}
+      note={`${t(`terms.figure.${moved}`)} ${left}`}
+      badges={fate ? [{ label: fate, tone: 'muted' }] : []}
       onPress={() => router.push(addressOf(entry))}
     />
   );

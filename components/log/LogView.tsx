@@ -72,6 +72,7 @@ export function LogView() {
     >
       <Column grow>
         <ListBody
+          dense
           ref={list}
           reading={reading}
           keyOf={({ id }) => id}

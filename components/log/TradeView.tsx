@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
 import { decimal } from '@/domain/decimal';
 import { minorText } from '@/domain/money';
+import { foundTrade } from '@/domain/search/found';
+import { useVisit } from '@/hooks/find/useVisit';
 import { useTicket, useTicketEntries, type Ticket } from '@/hooks/live/ticket';
 import { symbolSegment } from '@/hooks/quotes/useSymbolParam';
 import { useTimeLabels } from '@/hooks/time/useTimeLabels';
@@ -137,8 +139,14 @@ function Trade({ ticket }: { ticket: Ticket }) {
 }
 
 export function TradeView({ id }: { id: string }) {
+  const reading = useTicket(id);
+  const { position, clientName = '' } = reading.data ?? {};
+  useVisit(id, position && foundTrade({ ...position, clientName }));
   return (
-    <DetailScreen title={t('log.trade.title')} reading={useTicket(id)}>
+    <DetailScreen
+      title={position ? t('log.ticket', { ticket: position.ticket }) : t('log.trade.title')}
+      reading={reading}
+    >
       {(ticket) => <Trade ticket={ticket} />}
     </DetailScreen>
   );

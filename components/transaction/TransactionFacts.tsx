@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
 import { minorText } from '@/domain/money';
 import type { MoneyTransaction } from '@/domain/records/history';
+import { foundTransaction } from '@/domain/search/found';
+import { useVisit } from '@/hooks/find/useVisit';
 import { useLiveRecord } from '@/hooks/live/useLive';
 import { useStaffName } from '@/hooks/session/useStaff';
 import { t } from '@/i18n';
@@ -37,6 +39,9 @@ export function TransactionFacts({ transaction, otherSide, reversal }: Props) {
   const staffName = useStaffName();
   const account = useLiveRecord('accounts', accountId).data;
   const deleted = useLiveRecord('deletedAccounts', account === null ? accountId : null).data;
+  const clientName = (account ?? deleted)?.clientName ?? '';
+  const { id, createdAt: occurredAt } = transaction;
+  useVisit(id, foundTransaction({ ...transaction, clientName, occurredAt }));
   return (
     <Section title={t('account.details')}>
       <Facts
@@ -48,7 +53,7 @@ export function TransactionFacts({ transaction, otherSide, reversal }: Props) {
             value: dotted(transaction.accountNumber, deleted && t('account.deleted')),
             onPress: () => router.push(`/accounts/${accountId}`),
           },
-          { label: t('terms.client'), value: (account ?? deleted)?.clientName },
+          { label: t('terms.client'), value: clientName },
           ...(otherSide ? transferFacts(transaction, otherSide) : []),
           {
             label: t('terms.dealer'),

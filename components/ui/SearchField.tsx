@@ -12,9 +12,10 @@ interface Props {
   onChange: (text: string) => void;
   /** Also its placeholder. */
   label?: string;
+  autoFocus?: boolean;
 }
 
-export function SearchField({ value, onChange, label = t('common.search') }: Props) {
+export function SearchField({ value, onChange, label = t('common.search'), autoFocus }: Props) {
   const styles = useStyles();
   const [isFocused, setFocused] = useState(false);
   return (
@@ -25,6 +26,7 @@ export function SearchField({ value, onChange, label = t('common.search') }: Pro
         aria-label={label}
         placeholder={label}
         value={value}
+        autoFocus={autoFocus}
         onChangeText={onChange}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}

@@ -19,15 +19,19 @@ const pagesInMemory = () =>
       ),
     );
 
+/** All that the phone holds, while it is wanted. */
+export function useHeldReads(isWanted: boolean) {
+  const entries = useCacheStore((cache) => (isWanted ? cache.entries : null));
+  return entries && [...pagesInMemory(), ...Object.entries(entries)];
+}
+
 /** Lists and searches the whole book or, while offline, all of it that is on the phone. */
 export function useDirectorySearch<Name extends PagedList>(list: Name, search: string) {
   const isOnline = useIsOnline();
   const reading = useDirectoryList(list, undefined, search);
   const isAnswered = isOnline || (reading.data !== undefined && !reading.hasMore);
-  const entries = useCacheStore((cache) => (isAnswered ? null : cache.entries));
-  const found = entries
-    ? searchHeldRecords(list, [...pagesInMemory(), ...Object.entries(entries)], search)
-    : [];
+  const reads = useHeldReads(!isAnswered);
+  const found = reads ? searchHeldRecords(list, reads, search) : [];
 
   // To find nothing in a part of the book is no answer.
   if (found.length === 0) return { ...reading, isPartial: false };

@@ -4,6 +4,7 @@ import type { CallResult } from '@/domain/calls';
 import type { AccountState } from '@/domain/ledger/decide';
 import type { Account } from '@/domain/records/directory';
 import type { Instant } from '@/domain/time';
+import { marginStateOf, type MarginState } from '@/domain/valuation/account';
 import type { ValuedPosition } from '@/domain/valuation/position';
 import type { Basis } from '@/lib/trust/doubts';
 import { useCall, usePagedCall } from '../queries/useCall';
@@ -15,6 +16,7 @@ import { useLiveRecord } from './useLive';
 export interface ValuedAccount {
   account: Account;
   accountState: AccountState;
+  marginState: MarginState;
   positions: ValuedPosition[];
   /** When its positions were priced. */
   valuedAt?: Instant;
@@ -91,14 +93,17 @@ export function useValuedAccount(id: string | null): Reading<ValuedAccount | nul
       ...valuation.data.situation,
       ...(legs === account.legs && bookedPartOf(account)),
     };
-    return { ...reading, data: { account, accountState, positions, valuedAt } };
+    // A copy that an older release saved has none.
+    const { marginState = marginStateOf(accountState) } = valuation.data;
+    return { ...reading, data: { account, accountState, marginState, positions, valuedAt } };
   }
+  const accountState = stateWithoutPrices(account);
   const isBeingValued = account.hasPositions && isOnline && !valuation.error;
   return {
     ...reading,
     error: valuation.error,
     data: isBeingValued
       ? undefined
-      : { account, accountState: stateWithoutPrices(account), positions: [] },
+      : { account, accountState, marginState: marginStateOf(accountState), positions: [] },
   };
 }

@@ -9,7 +9,7 @@ export const log = {
   emptyHint: 'Transactions and trades appear here as they happen.',
   filteredHint: 'Nothing matches these filters.',
   clearFilters: 'Clear filters',
-  deal: '{{side}} {{volume}} {{symbol}} at {{price}}',
+  atPrice: 'at {{price}}',
   ticket: 'Ticket {{ticket}}',
   corrected: 'Corrected by the trading server',
   trade: {

@@ -14,6 +14,7 @@ export const cacheKey = {
     hashKey(search ? [SEARCH, selection, search] : ['pages', selection]),
   quotes: () => hashKey(['quotes']),
   positionValue: (id: string, volume: string) => hashKey(['positionValue', id, volume]),
+  kept: (name: string) => hashKey(['kept', name]),
   clock: () => hashKey(['clock']),
 };
 

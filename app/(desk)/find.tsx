@@ -1,0 +1,1 @@
+export { FindView as default } from '@/components/find/FindView';

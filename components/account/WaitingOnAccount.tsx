@@ -1,0 +1,39 @@
+import { PAGE_SIZE } from '@/domain/limits';
+import type { Account } from '@/domain/records/directory';
+import { UNSENT_STATES } from '@/domain/records/outbox';
+import { useLiveList } from '@/hooks/live/useLive';
+import { useWaitingRequests } from '@/hooks/live/waitingRequests';
+import { t } from '@/i18n';
+import { ApprovalRow } from '../approvals/ApprovalRow';
+import { DeliveryRow } from '../transaction/MoneyRow';
+import { Section } from '../ui/Section';
+
+interface Props {
+  account: Account;
+}
+
+/** Requests for approval, and postings that its trading server has not accepted. */
+export function WaitingOnAccount({ account: { id: accountId, officeId, source } }: Props) {
+  const approvals = useWaitingRequests(officeId, accountId);
+  const deliveries =
+    useLiveList(
+      {
+        from: 'deliveries',
+        where: { officeId, accountId },
+        anyOf: { state: UNSENT_STATES },
+        limit: PAGE_SIZE,
+      },
+      { enabled: source !== null },
+    ).data ?? [];
+  if (approvals.length + deliveries.length === 0) return null;
+  return (
+    <Section title={t('account.waiting')}>
+      {approvals.map((approval) => (
+        <ApprovalRow key={approval.id} approval={approval} />
+      ))}
+      {deliveries.map((delivery) => (
+        <DeliveryRow key={delivery.id} delivery={delivery} />
+      ))}
+    </Section>
+  );
+}
