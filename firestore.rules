@@ -98,5 +98,6 @@ service cloud.firestore {
     match /sources/{name} { allow read: if isDealer(); }
     match /marketHeads/{id} { allow read: if isAdmin(); }
     match /heldEvents/{id} { allow read: if isAdmin(); }
+    match /awaited/{id} { allow read: if isAdmin(); }
   }
 }

@@ -9,6 +9,8 @@ import { accountLabel } from '@/lib/labels/directory';
 import { readFailureMessage } from '@/lib/labels/failures';
 import { mismatchLabel } from '@/lib/labels/health';
 import { HistoryLink } from '../audit/HistoryLink';
+import { BlockNotices } from '../blocks/BlockNotices';
+import { AccountCommands } from '../commands/AccountCommands';
 import { DetailScreen } from '../common/DetailScreen';
 import { officeFact } from '../directory/officeFact';
 import { UnknownNotices } from '../posting/UnknownNotices';
@@ -27,6 +29,7 @@ function Warnings({ account }: { account: Account }) {
     <>
       <UnknownNotices accountId={account.id} />
       {account.status === 'disabled' && <Notice text={t('problems.refusal.account-disabled')} />}
+      <BlockNotices account={account} />
       {account.mismatch && (
         <Notice
           text={t('account.mismatch', {
@@ -75,6 +78,7 @@ export function AccountView({ id }: { id: string }) {
           <WaitingOnAccount account={valued.account} />
           <NewestPositions valued={valued} />
           <Activity account={valued.account} />
+          <AccountCommands account={valued.account} />
           <Details account={valued.account} />
         </>
       )}

@@ -11,6 +11,7 @@ import { COUNTRY_CHOICES, labelOfChoice } from '@/lib/forms/choices';
 import { HistoryLink } from '../audit/HistoryLink';
 import { ClientMoney } from '../client/ClientMoney';
 import { ClientNotes } from '../client/ClientNotes';
+import { BlockAllButton } from '../blocks/BlockAllButton';
 import { DetailScreen } from '../common/DetailScreen';
 import { Facts } from '../ui/Facts';
 import { Notice } from '../ui/Notice';
@@ -68,6 +69,7 @@ export function ClientView({ id }: { id: string }) {
           <ClientNotes client={client} />
           <Column>
             <HistoryLink subjectId={id} />
+            <BlockAllButton client={client} />
             <DeleteClient client={client} />
           </Column>
         </>

@@ -1,3 +1,4 @@
+import { serverGroupText } from '@/domain/serverGroups';
 import { useOffice } from '@/hooks/live/places';
 import { useLiveRecord } from '@/hooks/live/useLive';
 import { t } from '@/i18n';
@@ -40,6 +41,10 @@ export function GroupView({ id }: { id: string }) {
               {
                 label: t('directory.groups.hedging'),
                 value: t(`directory.groups.hedgingRule.${group.hedging}`),
+              },
+              {
+                label: t('serverLink.groups.title'),
+                value: group.serverGroups?.map(serverGroupText).join('\n'),
               },
             ]}
           />

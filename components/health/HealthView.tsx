@@ -18,6 +18,7 @@ import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
 import { DroppedSymbols } from './DroppedSymbols';
 import { RetireSource } from './RetireSource';
+import { UnknownGroups } from './UnknownGroups';
 
 function SourceRow({ source }: { source: Source }) {
   const { timeLabel } = useTimeLabels();
@@ -78,6 +79,7 @@ export function HealthView() {
               <SourceRow key={source.name} source={source} />
             ))}
           </Section>
+          <UnknownGroups />
           <Section title={t('controls.health.lists')}>
             {keysOf(HEALTH_LISTS).map((name) => (
               <ListLink key={name} name={name} />

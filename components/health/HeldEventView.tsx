@@ -59,7 +59,10 @@ function HeldForm({ held }: { held: HeldEvent }) {
   const isHeld = held.state === 'held';
   const isClose = held.event.kind === 'close';
   // Under the feed's own field names, which is how the connector's author knows them.
-  const fields = Object.entries(held.event).map(([label, value]) => ({
+  const fields = Object.entries({
+    ...held.event,
+    ...('opening' in held.event && held.event.opening),
+  }).map(([label, value]) => ({
     label,
     value: typeof value !== 'object' && String(value),
   }));

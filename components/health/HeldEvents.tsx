@@ -25,6 +25,7 @@ export function HeldRow({ held }: { held: HeldEvent }) {
     account?.number ?? ('account' in event && (event.account ?? event.login)),
     event.kind === 'money' && t(`terms.entry.${event.type}`, { defaultValue: '' }),
     event.kind === 'charge' && t(`terms.charge.${event.category}`, { defaultValue: '' }),
+    event.kind === 'account' && dotted(!account && event.login, event.group),
     'symbol' in event && event.symbol,
     timeLabel(event.time),
   );

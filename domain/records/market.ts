@@ -72,6 +72,8 @@ export interface Awaited {
   /** Its source's next batch takes them up. A symbol is always due, and is looked for each time. */
   isDue: boolean;
   symbol: string | null;
+  /** By the server's name, where it is a group that they wait for. */
+  group?: string;
 }
 
 export const ANY_SOURCE = '';

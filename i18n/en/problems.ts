@@ -8,7 +8,7 @@ const refusal = {
   'code-taken': 'Another office has this code.',
   'email-taken': 'This e-mail is already in use.',
   'login-taken': 'Another account has this login on that server.',
-  'name-taken': 'Another group of this office has this name.',
+  'name-taken': 'Another group already goes by this name.',
   'field-locked': 'A field that you changed is locked.',
   'client-has-accounts': 'This client has accounts, so cannot be deleted.',
   'account-not-empty':

@@ -2,12 +2,14 @@ import { z } from 'zod';
 import type { Account } from '@/domain/records/directory';
 import { accountSchema, newAccountSchema } from '@/domain/schemas/directory';
 import { optional } from '@/domain/schemas/fields';
+import { blockFields } from './blocks';
 import { blankAsNull, stampOf, type Start } from './recordForm';
 import { typedLeverage } from './terms';
 
 const createdOrEdited = newAccountSchema.safeExtend({
   updatedAt: optional(accountSchema.shape.updatedAt),
   status: accountSchema.shape.status,
+  ...blockFields,
 });
 
 export const accountForm = {
@@ -30,6 +32,8 @@ export const accountForm = {
     source: account.source ?? '',
     login: account.login ?? '',
     leverage: String(account.leverage ?? ''),
+    blocks: account.blocks ?? [],
+    blockReason: account.blockReason ?? '',
   }),
 };
 

@@ -1,9 +1,10 @@
 import { countries } from 'countries-list';
 import { CURRENCIES } from '@/domain/currency';
 import { ascending } from '@/domain/lists';
-import type { Office } from '@/domain/records/directory';
+import type { Group, Office } from '@/domain/records/directory';
 import { compact } from '@/domain/search/normalise';
-import { officeLabel } from '../labels/directory';
+import { leverageLabel, officeLabel } from '../labels/directory';
+import { dotted } from '../labels/format';
 
 export interface Choice {
   value: string;
@@ -39,6 +40,12 @@ export const officeChoice = (office: Office): Choice => ({
   label: officeLabel(office),
   detail: office.baseCurrency,
   names: [office.code, office.name],
+});
+
+export const groupOption = (group: Group, offices: Office[] = []) => ({
+  value: group.id,
+  label: dotted(group.name, group.currency),
+  detail: dotted(offices.find(({ id }) => id === group.officeId)?.code, leverageLabel(group)),
 });
 
 export const labelOfChoice = (choices: Choice[] | undefined, value: string): string | undefined =>

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { HEDGING_RULES, type Group } from '@/domain/records/directory';
-import { groupSchema } from '@/domain/schemas/directory';
+import { groupSchema, serverGroupSchema } from '@/domain/schemas/directory';
 import { asTyped } from './asTyped';
 import { blankAsNull, stampOf, type Start } from './recordForm';
 import { typedLeverage, typedMarginLevel } from './terms';
@@ -11,6 +11,7 @@ export const groupForm = {
     marginCallPct: typedMarginLevel,
     hedging: z.enum(HEDGING_RULES),
     stopOutPct: blankAsNull.pipe(typedMarginLevel.nullable()),
+    serverGroups: z.array(serverGroupSchema),
   }),
 
   valuesOf: (group: Start<Group>) => ({
@@ -22,5 +23,6 @@ export const groupForm = {
     marginCallPct: group.marginCallPct ? asTyped(group.marginCallPct) : '',
     stopOutPct: group.stopOutPct ? asTyped(group.stopOutPct) : '',
     hedging: group.hedging ?? 'larger',
+    serverGroups: group.serverGroups?.map(({ source, name }) => ({ source, name })) ?? [],
   }),
 };

@@ -45,7 +45,7 @@ test('a refusal stands until its own field is corrected, and the toast hides no 
   await phone.signIn(brokerage.admin, '/groups/new');
   await fill(phone, { Name: 'standard', Leverage: '30', 'Margin-call level %': '50' });
   await phone.tap('Save');
-  const banner = phone.text('Another group of this office has this name.');
+  const banner = phone.text('Another group already goes by this name.');
   await expect(banner).toBeVisible();
   await fill(phone, { Leverage: '50' });
   await expect(banner).toBeVisible();

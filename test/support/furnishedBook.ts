@@ -70,10 +70,24 @@ export async function furnish(brokerage) {
     { kind: 'money', account: 999999, type: 'deposit', amount: '5' },
   );
   await admin.post(account, 'credit_in', '250');
+  await feed.send({ wantCommands: true });
+  await admin.edit('groups', group, { serverGroups: [{ source: 'live-1', name: 'real\\pro' }] });
+  await admin.edit('accounts', account, { blocks: ['trading'], blockReason: 'Passport expired' });
+  const [command] = (await feed.send({ wantCommands: true })).body.commands;
+  await feed.events(
+    { kind: 'ack', command: command.id, accepted: false, reason: 'Login is locked' },
+    {
+      kind: 'account',
+      login: '55013',
+      group: 'real\\london\\professional-raw-swap-free',
+      name: 'Li',
+    },
+  );
   const request = await dealer.post(account, 'deposit', '9999999.99');
 
   const [position] = await brokerage.list('positions', { status: 'open' });
-  const [held] = await brokerage.list('heldEvents');
+  const [held] = await brokerage.list('heldEvents', { reason: 'unknown-account' });
+  const [unlinked] = await brokerage.list('awaited', { source: 'live-1' });
   const [charge] = await brokerage.list('logEvents', { kind: 'charge' });
   const records = {
     entries: charge,
@@ -88,6 +102,8 @@ export async function furnish(brokerage) {
     jobs: job,
     trades: position,
     'held-events': held,
+    'server-groups': unlinked,
+    commands: command,
   };
   return Object.fromEntries(Object.entries(records).map(([folder, { id }]) => [folder, id]));
 }

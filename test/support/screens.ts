@@ -25,6 +25,7 @@ export const SCREENS = {
   '/clients/:id': /Net deposits/,
   '/clients/:id/note': /Bergerdorff/,
   '/clients/:id/edit': /^Save$/,
+  '/clients/:id/block': /Bergerdorff/,
   '/clients/new': /^Save$/,
   '/dealers': /featherstonehaugh/,
   '/dealers/:id': /featherstonehaugh/,
@@ -53,6 +54,8 @@ export const SCREENS = {
   '/health/waiting': /Waiting for live-1/,
   '/health/differences': /Theirs less ours/,
   '/health/verify': /Start the check/,
+  '/server-groups/:id': /professional-raw/,
+  '/commands/:id': /Login is locked/,
   '/held-events/:id': /999999/,
 };
 

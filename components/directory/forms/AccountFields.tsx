@@ -6,10 +6,9 @@ import { useFormField } from '@/hooks/forms/useFormField';
 import { useOffices } from '@/hooks/live/places';
 import { useLiveList, useLiveRecord } from '@/hooks/live/useLive';
 import { t } from '@/i18n';
-import { leverageLabel } from '@/lib/labels/directory';
 import { dotted } from '@/lib/labels/format';
 import type { AccountInput, AccountValues } from '@/lib/forms/account';
-import type { Choice } from '@/lib/forms/choices';
+import { groupOption, type Choice } from '@/lib/forms/choices';
 import { ChoicePicker } from '../../forms/ChoicePicker';
 import { FormText } from '../../forms/FormText';
 import { Field } from '../../ui/Field';
@@ -39,7 +38,8 @@ export function OwnerFields({ control, lockOf, account }: Props & { account?: Ac
   const groupId = useFormField({ control, name: 'groupId' });
   const client = useLiveRecord('clients', clientId.value).data;
   const group = useLiveRecord('groups', groupId.value).data;
-  const codes = new Map(useOffices().data?.map(({ id, code }) => [id, code]));
+  const offices = useOffices().data;
+  const codes = new Map(offices?.map(({ id, code }) => [id, code]));
 
   return (
     <>
@@ -74,11 +74,7 @@ export function OwnerFields({ control, lockOf, account }: Props & { account?: Ac
         officeId={account?.officeId ?? client?.officeId}
         accepts={account && (({ currency }) => currency === account.currency)}
         chosen={group}
-        optionOf={(option) => ({
-          value: option.id,
-          label: dotted(option.name, option.currency),
-          detail: dotted(codes.get(option.officeId), leverageLabel(option)),
-        })}
+        optionOf={(option) => groupOption(option, offices)}
         onPick={({ id }) => groupId.onChange(id)}
       />
     </>

@@ -12,6 +12,7 @@ import { t } from '@/i18n';
 import { accountForm } from '@/lib/forms/account';
 import { accountLabel } from '@/lib/labels/directory';
 import { dotted } from '@/lib/labels/format';
+import { BlockFields } from '../../blocks/BlockFields';
 import { FormSegments } from '../../forms/FormSegments';
 import { FormText } from '../../forms/FormText';
 import { RecordFormScreen } from '../../forms/RecordFormScreen';
@@ -21,6 +22,7 @@ import { RecordRow } from '../../ui/RecordRow';
 import { DeleteAccount } from '../deleting/DeleteAccount';
 import { OwnerFields, ServerFields } from './AccountFields';
 import { AttachSheet, UnsentPostings } from './Attaching';
+import { ServerEffect } from './ServerEffect';
 
 interface Start {
   clientId?: string;
@@ -53,8 +55,14 @@ function AccountForm({ title, record, start, onDeleted }: Props) {
     kind: accountForm,
     record,
     start,
-    send: ({ updatedAt, status, ...account }): Promise<Saved & { number?: number }> =>
-      updatedAt ? edit({ ...account, updatedAt, status }) : create(account),
+    send: ({
+      updatedAt,
+      status,
+      blocks,
+      blockReason,
+      ...account
+    }): Promise<Saved & { number?: number }> =>
+      updatedAt ? edit({ ...account, updatedAt, status, blocks, blockReason }) : create(account),
     onSaved: (saved) =>
       tellSaved(
         saved,
@@ -120,6 +128,8 @@ function AccountForm({ title, record, start, onDeleted }: Props) {
           options={STATUS_OPTIONS}
         />
       )}
+      {record && <BlockFields control={control} standing={record.blocks} />}
+      <ServerEffect values={values} account={record} />
       {record && isConfirming && (
         <AttachSheet
           account={record}

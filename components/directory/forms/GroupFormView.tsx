@@ -5,6 +5,7 @@ import { useRecordForm } from '@/hooks/forms/useRecordForm';
 import { useLikelyOffice } from '@/hooks/live/places';
 import { useCommand } from '@/hooks/mutations/useCommand';
 import { useSavedToast } from '@/hooks/approvals/useSavedToast';
+import { useMay } from '@/hooks/session/useDealer';
 import { t } from '@/i18n';
 import { CURRENCY_CHOICES } from '@/lib/forms/choices';
 import { groupForm } from '@/lib/forms/group';
@@ -13,6 +14,7 @@ import { FormSegments } from '../../forms/FormSegments';
 import { FormText } from '../../forms/FormText';
 import { RecordFormScreen } from '../../forms/RecordFormScreen';
 import { RecordLoader, type Opened } from '../../forms/RecordLoader';
+import { ServerGroupFields } from './ServerGroupFields';
 import { changedTerms, TermsSheet, type TermsChange } from './TermsSheet';
 
 const HEDGING_OPTIONS = HEDGING_RULES.map((value) => ({
@@ -23,6 +25,7 @@ const HEDGING_OPTIONS = HEDGING_RULES.map((value) => ({
 function GroupForm({ title, record, officeId }: Opened<'groups'> & { officeId?: string }) {
   const tellSaved = useSavedToast();
   const office = useLikelyOffice(officeId);
+  const mayLink = useMay('manage-offices');
   const send = useCommand('saveGroup');
   const form = useRecordForm({
     from: 'groups',
@@ -96,6 +99,7 @@ function GroupForm({ title, record, officeId }: Opened<'groups'> & { officeId?: 
         hint={t('directory.groups.hedgingHint')}
         options={HEDGING_OPTIONS}
       />
+      {mayLink && <ServerGroupFields control={control} />}
       {change && (
         <TermsSheet
           {...change}

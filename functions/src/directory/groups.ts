@@ -8,7 +8,7 @@ import { lockedGroupFields, requireUnchanged } from '@/domain/locks';
 import type { Group, ServerGroup } from '@/domain/records/directory';
 import { fieldRefusal } from '@/domain/refusal';
 import { searchable } from '@/domain/search/tokens';
-import { serverGroupsBeyond } from '@/domain/serverGroups';
+import { serverGroupsBeyond, serverGroupText } from '@/domain/serverGroups';
 import { hasLimit, joinsGuardedSource } from '../approvals/limits';
 import { holdBack } from '../approvals/saves';
 import type { Handler } from '../calls/context';
@@ -34,7 +34,7 @@ export const GROUPS: RecordKind<'groups'> = {
   async auditedOf(group, commit) {
     const { name, currency, leverage, marginCallPct, stopOutPct = null, hedging } = group;
     const { code: office } = await commit.require('offices', group.officeId);
-    const links = group.serverGroups?.map((link) => `${link.source}: ${link.name}`);
+    const links = group.serverGroups?.map(serverGroupText);
     const serverGroups = links?.length ? links : null;
     return { name, office, currency, leverage, marginCallPct, stopOutPct, hedging, serverGroups };
   },

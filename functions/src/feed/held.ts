@@ -51,7 +51,11 @@ function waitOf({ source, event, byHandOnly }: Unapplied, obstacle: Obstacle): W
     return { id, source: event.login === null ? ANY_SOURCE : source, isDue: false };
   }
   if (obstacle.reason === 'unknown-group' && event.kind === 'account')
-    return { id: groupKeyOf({ source, name: event.group }, obstacle.account), isDue: false };
+    return {
+      id: groupKeyOf({ source, name: event.group }, obstacle.account),
+      group: event.group,
+      isDue: false,
+    };
   if (obstacle.reason === 'unknown-symbol' && !byHandOnly && 'symbol' in event)
     return { id: derivedId('symbol', source, event.symbol), symbol: event.symbol, isDue: true };
   return undefined;

@@ -1,7 +1,7 @@
 import { LIMITS } from '@/domain/limits';
 import type { Account, Group } from '@/domain/records/directory';
 import { clientSchema } from '@/domain/schemas/client';
-import { groupSchema } from '@/domain/schemas/directory';
+import { groupSchema, serverGroupSchema } from '@/domain/schemas/directory';
 import type { FeedEventOf } from '@/domain/schemas/events';
 import * as field from '@/domain/schemas/fields';
 import { visibleText } from '@/domain/visibleText';
@@ -25,7 +25,10 @@ export async function requireGroup(
   { group: name }: Report,
   account?: Account,
 ): Promise<Group> {
-  const key = await commit.get('uniqueKeys', uniqueKey.serverGroup({ source, name }));
+  const key = await commit.get(
+    'uniqueKeys',
+    uniqueKey.serverGroup(inRange(serverGroupSchema, { source, name })),
+  );
   const group = key && (await commit.get('groups', key.ownerId));
   const { officeId, currency } = account ?? group ?? {};
   if (!group || group.officeId !== officeId || group.currency !== currency)

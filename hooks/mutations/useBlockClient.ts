@@ -1,0 +1,27 @@
+import { hasBlock } from '@/domain/blocks';
+import type { Client } from '@/domain/records/directory';
+import { accountSchema } from '@/domain/schemas/directory';
+import type { ClientBlock } from '@/lib/forms/blocks';
+import type { Selection } from '@/lib/lists/selection';
+import { useServices } from '../session/useServices';
+import { useCommand } from './useCommand';
+
+export const accountsOfClient = ({ id: clientId, officeId }: Client): Selection<'accounts'> => ({
+  from: 'accounts',
+  where: { officeId, clientId },
+});
+
+/** Saves each account that lacks one of the blocks, so trying again finishes the work. Counts them all. */
+export function useBlockClient() {
+  const { database } = useServices();
+  const save = useCommand('saveAccount');
+  return async (client: Client, { blocks: added, blockReason }: ClientBlock) => {
+    const accounts = await database.fetch(accountsOfClient(client));
+    for (const account of accounts) {
+      if (added.every((block) => hasBlock(account, block))) continue;
+      const blocks = [...(account.blocks ?? []), ...added];
+      await save(accountSchema.parse({ ...account, blocks, blockReason }));
+    }
+    return accounts.length;
+  };
+}
