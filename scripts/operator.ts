@@ -4,10 +4,11 @@ import { Refusal } from '@/domain/refusal';
 import { createServer, type Server } from '@/functions/src/server';
 import { requireKnownFormat } from '@/functions/src/upgrade/format';
 
-/** Something that the operator can put right. It is printed as one line. */
+/** Something that the operator can put right. It is printed as it is. */
 export class OperatorError extends Error {}
 
 interface Invocation {
+  projectId: string;
   operands: string[];
   options: Record<string, string | undefined>;
   /** Opens the project. A command that cuts days must give the deployment's time zone. */
@@ -39,6 +40,16 @@ function readArguments({ usage, operands = 0, options = [] }: OperatorCommand) {
   }
 }
 
+export async function readAccessToken(): Promise<string> {
+  try {
+    return (await applicationDefault().getAccessToken()).access_token;
+  } catch {
+    throw new OperatorError(
+      'No working Google credentials: run "gcloud auth application-default login" as docs/deployment.md shows.',
+    );
+  }
+}
+
 /** Firestore would retry for a minute and then crash, where credentials are missing. */
 async function requireCredentials(): Promise<void> {
   const firestore = process.env.FIRESTORE_EMULATOR_HOST;
@@ -48,13 +59,7 @@ async function requireCredentials(): Promise<void> {
     throw new OperatorError(
       'Set both FIRESTORE_EMULATOR_HOST and FIREBASE_AUTH_EMULATOR_HOST, or neither.',
     );
-  try {
-    await applicationDefault().getAccessToken();
-  } catch {
-    throw new OperatorError(
-      "No working Google credentials: set GOOGLE_APPLICATION_CREDENTIALS to the project's service account key.",
-    );
-  }
+  await readAccessToken();
 }
 
 function wordsFor(error: unknown): string {
@@ -71,7 +76,7 @@ async function invoke(command: OperatorCommand): Promise<void> {
     const server = createServer(app, timeZone);
     return command.takesAnyFormat ? server : requireKnownFormat(server);
   }
-  await command.run({ ...input, connect }).finally(() => deleteApp(app));
+  await command.run({ ...input, projectId, connect }).finally(() => deleteApp(app));
 }
 
 /** Runs a command on the project that `--project` names, with the operator's own credentials. */

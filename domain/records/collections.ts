@@ -99,6 +99,8 @@ export interface Collections {
   counters: Record<string, number>;
   /** `format` holds the version; `offices` lists them all, so that Status needs no query. */
   meta: { version?: number; upgradedBelow?: number; officeIds?: string[] };
+  /** An edit whose copies did not all fit its commit. */
+  staleCopies: { collection: 'positions' | 'deliveries' | 'accounts' | 'notes'; ownerId: string };
   recomputed: Recomputed;
   /** `progress` numbers the pass, and lists the offices that it has searched for stray documents. */
   verification: { pass: number; steps: number; searchedOfficeIds: string[] };

@@ -1,12 +1,13 @@
 import { initializeApp } from 'firebase-admin/app';
-import { onRequest, type CallableOptions } from 'firebase-functions/https';
+import { onRequest } from 'firebase-functions/https';
 import { CALLS, type CallName } from '@/domain/calls';
 import { keysOf, recordOf } from '@/domain/lists';
 import { callableOf } from './calls/callable';
 import { toHttpsError } from './calls/httpsError';
 import { receiveBatch } from './feed/receive';
-import { feedSecret, region, timeZone, warmInstances } from './params';
+import { feedSecret, region, timeZone } from './params';
 import { createServer, type Server } from './server';
+import { sizeOf } from './sizes';
 import { requireKnownFormat } from './upgrade/format';
 
 const app = initializeApp();
@@ -16,27 +17,10 @@ async function openServer(): Promise<Server> {
   return (opened ??= await requireKnownFormat(createServer(app, timeZone.value())));
 }
 
-const ORDINARY = { region, memory: '512MiB' } as const;
-const WARM = { minInstances: warmInstances };
-/** These may hold a large part of the book in memory. */
-const SCANNING = { memory: '2GiB', concurrency: 8 } as const;
-
-const SIZES: Partial<Record<CallName, CallableOptions>> = {
-  postMoneyTransaction: WARM,
-  getStatus: WARM,
-  getBreakdown: SCANNING,
-  verifyBooks: SCANNING,
-  getMarginWatch: SCANNING,
-  getSymbolHolders: SCANNING,
-  previewGroupTerms: SCANNING,
-  checkImport: { memory: '2GiB', concurrency: 2, timeoutSeconds: 180 },
-  runReport: { memory: '1GiB', concurrency: 16 },
-};
-
-const callable = (name: CallName) => callableOf(name, openServer, { ...ORDINARY, ...SIZES[name] });
+const callable = (name: CallName) => callableOf(name, openServer, { region, ...sizeOf(name) });
 
 const ingestTrading = onRequest(
-  { ...ORDINARY, secrets: [feedSecret] },
+  { region, ...sizeOf('ingestTrading'), secrets: [feedSecret] },
   async (request, response) => {
     try {
       const reply = await receiveBatch(await openServer(), request, feedSecret.value());

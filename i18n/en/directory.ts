@@ -138,7 +138,8 @@ export const directory = {
     added: 'Added',
     suspended: 'Suspended',
     email: 'E-mail',
-    inviteHint: 'They get a link at this address to set their password.',
+    inviteHint:
+      'They get a link at this address to set their password. It runs out after an hour. They can then tap “Forgot password” on Sign-in, or you can resend it.',
     emailHint: 'Changing it ends their sessions and their password, and invites the new address.',
     name: 'Name',
     nameHint: 'Shown in place of their e-mail.',

@@ -40,6 +40,14 @@ describe('a callable', () => {
   const call = (data, headers = { authorization: `Bearer ${token}` }) =>
     post('postMoneyTransaction', JSON.stringify({ data }), headers);
 
+  test('refuses arrays nested 3,000 deep', async () => {
+    const body = `{"data":${'['.repeat(3000)}${']'.repeat(3000)}}`;
+    expect(await post('getStatus', body, { authorization: `Bearer ${token}` })).toMatchObject({
+      status: 400,
+      body: { error: { details: { reason: 'too-large' } } },
+    });
+  });
+
   test('takes null for an absent field and a number for an amount', async () => {
     const nulls = { comment: null, acknowledgeRisk: null, bookOnly: null };
     expect(

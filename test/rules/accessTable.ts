@@ -65,6 +65,7 @@ export const COLLECTIONS = {
   subledgerMonths: SERVER_ONLY,
   dayLegs: SERVER_ONLY,
   monthEndLegs: SERVER_ONLY,
+  staleCopies: SERVER_ONLY,
   recomputed: SERVER_ONLY,
   verification: SERVER_ONLY,
   rosterVersions: SERVER_ONLY,

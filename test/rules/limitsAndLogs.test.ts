@@ -61,6 +61,16 @@ describe('logs', () => {
     expect(write).not.toHaveBeenCalled();
   });
 
+  test.for([
+    [9, 'The query requires an index. You can create it here: https://console.example/x'],
+    [7, 'Missing or insufficient permissions.'],
+    [3, 'Transaction too big. Decrease transaction size.', 'too big'],
+    ['auth/internal-error', 'No user "ada@example.com"', 'No user "(an address)"'],
+  ])('tell the cause of error %s', ([code, message, cause = message]) => {
+    toHttpsError(Object.assign(new Error(message), { code }));
+    expect(write).toHaveBeenLastCalledWith(expect.objectContaining({ code, cause }));
+  });
+
   test("tell a failure's kind and place, and neither they nor the reply quote it", () => {
     vi.mocked(write).mockClear();
     const { lastName, email, phone, idNumber } = world.home.client;

@@ -6,6 +6,7 @@ import { connectServer } from '@/dev/stack/server';
 import { runCall } from '@/functions/src/calls/runCall';
 import { makeFirstAdmin } from '@/functions/src/directory/dealers';
 import { recordIndexUsage } from '../indexes/usage';
+import { holdToProductionLimits } from './productionLimits';
 import { tradingServer } from './tradingServer';
 
 const SAVES = {
@@ -32,6 +33,7 @@ export async function openBrokerage({
   projectId = `demo-${randomUUID().slice(0, 13)}`,
   timeZone = 'UTC',
   tenant = null,
+  isHeldToLimits = true,
 } = {}) {
   await wipe(projectId);
   let clockOffsetMs = 0;
@@ -40,6 +42,7 @@ export async function openBrokerage({
     timeZone,
     nowMs: () => Date.now() + clockOffsetMs,
   });
+  if (isHeldToLimits) holdToProductionLimits(server.db);
   if (tenant) server.auth = tenant;
   const read = async (collection, id) =>
     (await server.db.collection(collection).doc(id).get()).data();

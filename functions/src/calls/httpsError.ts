@@ -1,3 +1,4 @@
+import { GrpcStatus } from 'firebase-admin/firestore';
 import { HttpsError, type FunctionsErrorCode } from 'firebase-functions/https';
 import { write } from 'firebase-functions/logger';
 import { Refusal, type RefusalReason } from '@/domain/refusal';
@@ -15,13 +16,27 @@ const CODES: Partial<Record<RefusalReason, FunctionsErrorCode>> = {
 const sentenceOf = (reason: RefusalReason) =>
   reason.replace(/-/g, ' ').replace(/^./, (first) => first.toUpperCase());
 
-/** An error's message can quote a client's details, so the log gets only its kind and place. */
+const BROKEN_LIMIT =
+  /too (big|large|many [a-z ]+)|exceeds the [a-z ]+|longer than \d+ bytes|has expired/i;
+
+/**
+ * An error with a code comes from Google's services, and names the index, role or quota that is
+ * missing. One that rejects a value may quote a client's details, and so may any other error.
+ */
+function causeOf({ message }: Error, code: unknown): string | null {
+  if (code === null || code === GrpcStatus.INVALID_ARGUMENT)
+    return BROKEN_LIMIT.exec(message)?.[0] ?? null;
+  return message.replace(/[^\s"']+@(?![\w.-]*gserviceaccount)[^\s"']+/g, '(an address)');
+}
+
 export function logFailure(error: unknown): void {
   const failure = error instanceof Error ? error : new Error();
+  const code = 'code' in failure ? failure.code : null;
   write({
     severity: 'ERROR',
     message: `Call failed with ${failure.name}`,
-    code: 'code' in failure ? failure.code : null,
+    code,
+    cause: causeOf(failure, code),
     frames: failure.stack
       ?.replace(failure.message, '')
       .split('\n')

@@ -1,4 +1,4 @@
-import { hasLiveSession, requirePermission, type SignIn } from '@/domain/access';
+import { hasLiveSession, requirePermission, type Permission, type SignIn } from '@/domain/access';
 import { CALLS, type CallName, type CallResult, type ParsedInput } from '@/domain/calls';
 import { LIMITS } from '@/domain/limits';
 import { attempt, Refusal } from '@/domain/refusal';
@@ -6,12 +6,15 @@ import { parseOrRefuse } from '@/domain/schemas/parse';
 import { authoriseMalformedPosting } from '../postings/post';
 import type { Server } from '../server';
 import { Reader } from '../database/Reader';
+import { finishCopies } from '../directory/copies';
 import { HANDLERS } from './handlers';
 import { SignedOut } from './SignedOut';
 
 export interface Caller extends SignIn {
   uid: string;
 }
+
+const MAY_EDIT_RECORDS: Permission[] = ['edit-records', 'approve', 'reconcile'];
 
 /** The way into every callable: who is asking, then the input's shape, then the handler. */
 export async function runCall<Name extends CallName>(
@@ -37,5 +40,8 @@ export async function runCall<Name extends CallName>(
       await authoriseMalformedPosting(context, input);
     throw parsed;
   }
-  return HANDLERS[name](context, parsed as ParsedInput<Name>);
+  const answer = HANDLERS[name](context, parsed as ParsedInput<Name>);
+  return MAY_EDIT_RECORDS.includes(CALLS[name].permission)
+    ? answer.finally(() => finishCopies(server))
+    : answer;
 }

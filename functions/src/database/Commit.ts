@@ -1,24 +1,28 @@
-import type { DocumentData, Query, Transaction } from 'firebase-admin/firestore';
+import {
+  GrpcStatus,
+  type DocumentData,
+  type Query,
+  type Transaction,
+} from 'firebase-admin/firestore';
 import type { CollectionName, Collections } from '@/domain/records/collections';
-import type { Searchable } from '@/domain/records/directory';
 import type { Server } from '../server';
+import { failedWith } from './failedWith';
 import { toFieldValues, withIncrements, type Increments } from './increments';
 import { Reader } from './Reader';
+import { estimatedBytes } from './writeSize';
 
 type Write =
   | { kind: 'create' | 'put' | 'patch'; data: DocumentData }
   | { kind: 'add'; data: DocumentData; increments: Increments }
   | { kind: 'remove'; data?: undefined };
 
-const MAX_ATTEMPTS = 12;
+/** The SDK's pauses grow with each attempt, so it is started again after a few. */
+const ATTEMPTS_PER_RUN = 3;
+/** A function has 60 seconds. */
+const RETRY_FOR_MS = 40_000;
 
 /** A commit holds 10 MiB, index entries included, and the account that passes this adds under 4. */
-const FULL_AT_BYTES = 4.5 * 1024 * 1024;
-const BYTES_PER_DOCUMENT = 3000;
-
-/** A search token is in two indexes, each time with a path, an office and a name to sort by. */
-const bytesOf = ({ searchTokens = [], sortKey = '' }: Partial<Searchable> = {}) =>
-  BYTES_PER_DOCUMENT + 2 * searchTokens.length * (160 + Buffer.byteLength(sortKey));
+const FULL_AT_BYTES = 4.5 * 2 ** 20;
 
 /**
  * One database transaction. Its writes wait until the end, so reads may follow them, `get` sees
@@ -27,6 +31,8 @@ const bytesOf = ({ searchTokens = [], sortKey = '' }: Partial<Searchable> = {}) 
 export class Commit extends Reader {
   /** For what the feed writes all the time: reading it under lock would make the two wait in turn. */
   readonly unlocked = new Reader(this.server);
+  /** What its writes will count for, by estimate. Those that were taken back still count. */
+  bytes = 0;
   private readonly writes = new Map<string, Write>();
   private readonly replaced: [path: string, earlier: Write | undefined][] = [];
   private readonly remembered = new Map<string, Promise<unknown>>();
@@ -38,7 +44,17 @@ export class Commit extends Reader {
       commit.flush(transaction);
       return result;
     };
-    return server.db.runTransaction(attempt, { maxAttempts: MAX_ATTEMPTS });
+    const endMs = performance.now() + RETRY_FOR_MS;
+    const run = (): Promise<Result> =>
+      server.db
+        .runTransaction(attempt, { maxAttempts: ATTEMPTS_PER_RUN })
+        .catch((error: unknown) => {
+          const hasLost =
+            failedWith(error, GrpcStatus.ABORTED) || /transaction has expired/.test(String(error));
+          if (hasLost && performance.now() < endMs) return run();
+          throw error;
+        });
+    return run();
   }
 
   override async get<Name extends CollectionName>(name: Name, id: string) {
@@ -60,7 +76,9 @@ export class Commit extends Reader {
    * The documents with these values, in no order, as this commit's writes leave them. `first`
    * bounds the stored ones. The query takes no lock: hold whatever their writers must take.
    */
-  async matching<Name extends 'logEvents' | 'positions' | 'heldEvents'>(
+  async matching<
+    Name extends 'logEvents' | 'heldEvents' | Collections['staleCopies']['collection'],
+  >(
     name: Name,
     where: Partial<Collections[Name]>,
     first?: { limit: number; orderBy?: string },
@@ -84,8 +102,7 @@ export class Commit extends Reader {
 
   /** By estimate. Work that opens or edits many accounts goes on in another commit from here. */
   get isFull(): boolean {
-    const writes = [...this.writes.values()];
-    return writes.reduce((sum, { data }) => sum + bytesOf(data), 0) > FULL_AT_BYTES;
+    return this.bytes > FULL_AT_BYTES;
   }
 
   /** The commit fails if the document exists. */
@@ -142,7 +159,9 @@ export class Commit extends Reader {
 
   private write(path: string, after: (earlier: Write | undefined) => Write): void {
     const earlier = this.writes.get(path);
-    this.writes.set(path, after(earlier));
+    const write = after(earlier);
+    this.writes.set(path, write);
+    this.bytes += estimatedBytes(path, write) - (earlier ? estimatedBytes(path, earlier) : 0);
     this.replaced.push([path, earlier]);
   }
 

@@ -5,9 +5,9 @@ import { searchableClient } from '@/domain/search/tokens';
 import { announceAccount } from '../feed/announce';
 import { bookMembership } from '../ledger/membership';
 import { commandDeletion, commandSave } from '../outbox/accountChanges';
-import { readdressDeliveries } from '../outbox/queue';
 import { uniqueKey, type Claim } from '../database/uniqueKeys';
 import type { Commit } from '../database/Commit';
+import { renewCopies } from './copies';
 import type { RecordKind } from './save';
 
 /** A client lists its accounts, so that their numbers and logins find it. */
@@ -60,12 +60,14 @@ export const ACCOUNTS: RecordKind<'accounts'> = {
     if (before) await relist(commit, before, []);
     if (!after) return before && commandDeletion(commit, before);
     await bookMembership(commit, before, after);
+    if (after.hasPositions && before?.groupId !== after.groupId)
+      await renewCopies(commit, 'positions', after.id);
 
     await relist(commit, after, [{ id: after.id, number: after.number, login: after.login }]);
     const group = await commit.require('groups', after.groupId);
     if (!group.hasHadAccounts) commit.patch('groups', group.id, { hasHadAccounts: true });
     if (before?.source !== after.source || before.login !== after.login) {
-      if (before) await readdressDeliveries(commit, after);
+      if (before) await renewCopies(commit, 'deliveries', after.id);
       await announceAccount(commit, after);
     }
     if (actor?.id) await commandSave(commit, actor.id, before, after);

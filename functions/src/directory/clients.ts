@@ -4,10 +4,10 @@ import { fullName } from '@/domain/records/directory';
 import { Refusal } from '@/domain/refusal';
 import { enteredClientSchema } from '@/domain/schemas/client';
 import { parseOrRefuse } from '@/domain/schemas/parse';
-import { searchableAccount, searchableClient } from '@/domain/search/tokens';
+import { searchableClient } from '@/domain/search/tokens';
 import type { Handler } from '../calls/context';
 import { uniqueKey } from '../database/uniqueKeys';
-import { moveNotes } from './notes';
+import { renewCopies } from './copies';
 import { deleteRecord, saveRecord, type RecordKind } from './save';
 
 export const CLIENTS: RecordKind<'clients'> = {
@@ -24,14 +24,9 @@ export const CLIENTS: RecordKind<'clients'> = {
       ? []
       : [{ key: uniqueKey.clientEmail(officeId, email), field: 'email', refusal: 'email-taken' }],
   async propagate(commit, before, client) {
-    if (!client) return;
-    if (before && before.officeId !== client.officeId) await moveNotes(commit, client);
-    for (const account of client.accounts) {
-      commit.patch('accounts', account.id, {
-        clientName: fullName(client),
-        ...searchableAccount(client, account),
-      });
-    }
+    if (!before || !client) return;
+    if (before.officeId !== client.officeId) await renewCopies(commit, 'notes', client.id);
+    if (client.accounts.length > 0) await renewCopies(commit, 'accounts', client.id);
   },
 };
 

@@ -1,6 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
 import { requireOffice } from '@/domain/access';
-import type { Client } from '@/domain/records/directory';
 import { fieldRefusal, Refusal } from '@/domain/refusal';
 import type { Handler } from '../calls/context';
 import { Commit } from '../database/Commit';
@@ -33,10 +32,3 @@ export const addNote: Handler<'addNote'> = (context, input) =>
     });
     return { id };
   });
-
-/** Notes follow their client to another office. Adding one takes the client, which is held here. */
-export async function moveNotes(commit: Commit, { id, officeId }: Client): Promise<void> {
-  const notes = commit.collection('notes').where('clientId', '==', id);
-  for (const note of await commit.unlocked.list(notes))
-    commit.patch('notes', note.id, { officeId });
-}

@@ -5,6 +5,7 @@ import type { FeedEvent } from '@/domain/schemas/events';
 import type { Hold } from '@/domain/schemas/feed';
 import { Commit } from '../database/Commit';
 import { failedWith } from '../database/failedWith';
+import { finishCopies } from '../directory/copies';
 import type { Server } from '../server';
 import type { EventContext } from './applier';
 import { digestOf, keepDigest, readDigest } from './digests';
@@ -13,8 +14,9 @@ import { findAccount, savesAccount } from './lookup';
 import { prefetch } from './prefetch';
 import { takeEvent } from './take';
 
-/** One commit may add to 500 fields of a document, and a settled roster has a field an account. */
-export const EVENTS_PER_COMMIT = 500;
+/** This many mostly fit a commit, whose 10 MiB leave room for one more of any size. */
+export const EVENTS_PER_COMMIT = 250;
+const FULL_OF_TRADES_AT_BYTES = 8.5 * 2 ** 20;
 
 /** More than this never fit a commit, so reading ahead for them would be wasted. */
 const ACCOUNTS_PER_COMMIT = 40;
@@ -60,10 +62,9 @@ async function applyTogether(
   // The digests outlive a source's document that was deleted by hand.
   while (await readDigest(commit, source.name, cursor.nextSeq)) cursor.nextSeq += 1;
 
-  const canFill = unseen.some(savesAccount);
   let untried = events.length;
   for (const event of events) {
-    if (canFill && commit.isFull) break;
+    if (savesAccount(event) ? commit.isFull : commit.bytes > FULL_OF_TRADES_AT_BYTES) break;
     untried -= 1;
     const { seq, checkpoint } = event;
     if (seq < cursor.nextSeq && (await isResent(commit, source, event))) continue;
@@ -115,6 +116,7 @@ export async function applyEvents(
     try {
       const part = await Commit.run(server, (commit) => applyTogether(commit, context, some, take));
       progress = { ...part, held: [...progress.held, ...part.held] };
+      if (some.events.some(savesAccount)) await finishCopies(server);
       rest.splice(0, some.events.length - part.untried);
       if (take === refuseAsTooLarge) [size, take] = [EVENTS_PER_COMMIT, takeEvent];
     } catch (error) {

@@ -1,7 +1,6 @@
 import type { Account } from '@/domain/records/directory';
 import type { Commit } from '../database/Commit';
 import { book } from './book';
-import { rowsToRewrite } from './rowsToRewrite';
 
 /** Totals and rosters depend on these, so a change of any is in the journal. */
 const TERMS = ['groupId', 'type', 'leverage'] as const;
@@ -9,13 +8,9 @@ const TERMS = ['groupId', 'type', 'leverage'] as const;
 /** A new account joins its group. An edited one moves, with its money and its open positions. */
 export async function bookMembership(commit: Commit, before: Account | undefined, after: Account) {
   if (TERMS.every((term) => before?.[term] === after[term])) return;
-  const { id: accountId, groupId, leverage } = after;
+  const { id: accountId, leverage } = after;
   if (before) await book(commit, { accountId, kind: 'move', type: 'left' });
   await book(commit, { accountId, kind: 'move', type: 'joined', leverage });
-  if (before?.groupId === groupId || after.openPositions === 0) return;
-  const open = (limit: number) =>
-    commit.matching('positions', { accountId, status: 'open' }, { limit });
-  for (const { id } of await rowsToRewrite(open)) commit.patch('positions', id, { groupId });
 }
 
 /** The account leaves the totals. What its transactions and its statement need of it is kept. */

@@ -9,7 +9,6 @@ import {
 } from '@/domain/records/outbox';
 import type { Commit } from '../database/Commit';
 import type { Reader } from '../database/Reader';
-import { rowsToRewrite } from '../ledger/rowsToRewrite';
 
 type Item = DeliveryContent & AccountStamp & Pick<Envelope, 'id' | 'accountIds' | 'dealerId'>;
 
@@ -65,15 +64,4 @@ export async function hasDelivery(
     .where('source', '>', '')
     .limit(1);
   return (await reader.list(any)).length > 0;
-}
-
-/** Sends an account's earlier items to the server that it has just been given. */
-export async function readdressDeliveries(commit: Commit, account: Account): Promise<void> {
-  const { source, login } = account;
-  const unsent = commit
-    .collection('deliveries')
-    .where('state', 'in', UNSENT_STATES)
-    .where('accountId', '==', account.id);
-  for (const { id } of await rowsToRewrite((limit) => commit.unlocked.list(unsent.limit(limit))))
-    commit.patch('deliveries', id, { source, login, since: commit.now });
 }

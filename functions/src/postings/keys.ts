@@ -46,6 +46,15 @@ function answerOf(key: PostingKey): PostingResult {
     : new Refusal(key.refusal.reason, key.refusal);
 }
 
+/** A restored database forgets a key. Its retry then has the id that the trading server knows. */
+const withIdsOf = (request: string, { counterpart, ...order }: MoneyOrder): MoneyOrder => ({
+  ...order,
+  transactionId: derivedId('order', request),
+  ...(counterpart && {
+    counterpart: { ...counterpart, transactionId: derivedId('counterpart', request) },
+  }),
+});
+
 interface Submission {
   /** What makes a request a retry of another. Its digest is stored, so it must not change. */
   identity: unknown[];
@@ -76,7 +85,7 @@ export async function submitOnce(
     if (used && !(asked && covers(input.acknowledgeRisk, asked))) return used;
 
     const account = mustExist(found);
-    const order = await orderOf(mustExist(terms), commit);
+    const order = withIdsOf(keyId + inputDigest, await orderOf(mustExist(terms), commit));
     const answer = await submitOrder(commit, dealer, account, order, input.acknowledgeRisk).then(
       (result): PostingKey => ({ state: 'answered', inputDigest, result }),
       (error: unknown): PostingKey => {

@@ -12,8 +12,8 @@ export async function requireKnownFormat(server: Server): Promise<Server> {
   else if (version !== FORMAT_VERSION) {
     const remedy = version < FORMAT_VERSION ? 'Run npm run upgrade-data.' : 'Use a newer release.';
     const message = `The database has format ${version}, and this release reads ${FORMAT_VERSION}. ${remedy}`;
-    // The log takes an error's code, and never its message.
-    throw Object.assign(new Error(message), { code: message });
+    // The log takes the message only of an error that has a code.
+    throw Object.assign(new Error(message), { code: 'other-format' });
   }
   return server;
 }
