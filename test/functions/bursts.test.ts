@@ -100,26 +100,31 @@ describe.concurrent('a full batch', () => {
     brokerage,
   }) => {
     const { admin, feed } = brokerage;
-    const { account } = await brokerage.desk();
+    const { account, group } = await brokerage.desk();
     const type = (n) => (n % 2 ? 'withdrawal' : 'deposit');
-    const largest = (time) =>
-      times(722, (n) => moneyEvent(account, '249999999999.99', { type: type(n), time }));
-    for (const time of ['2024-01-02T03:04:05Z', '2024-02-02T03:04:05Z']) {
-      const { held } = (await feed.events(...largest(time))).body;
+    const largest = (owner, time) =>
+      times(722, (n) => moneyEvent(owner, '249999999999.99', { type: type(n), time }));
+    for (const [owner, time] of [
+      [account, '2024-01-02T03:04:05Z'],
+      [await brokerage.account(group), '2024-02-02T03:04:05Z'],
+    ]) {
+      const { held } = (await feed.events(...largest(owner, time))).body;
       expect(held).toEqual(
         times(82, () => ({ seq: expect.any(Number), reason: 'invalid-amount' })),
       );
     }
 
-    const range = { from: '2024-01-01', accountId: account.id };
+    const range = { from: '2024-01-01' };
     expect(await admin.call('getStatus', range)).toMatchObject({
       balance: '0.00',
       heldEvents: 164,
     });
-    for (const report of ['office-summary', 'account-statement', 'transactions']) {
+    for (const report of ['office-summary', 'transactions']) {
       const { totals } = await admin.call('runReport', { report, ...range });
       expect(totals.deposit).toBe('159999999999993.60');
     }
+    const statement = { report: 'account-statement', accountId: account.id, ...range };
+    expect((await admin.call('runReport', statement)).totals.deposit).toBe('79999999999996.80');
     expect(await differencesIn(brokerage)).toEqual([]);
   });
 });

@@ -6,9 +6,10 @@ import { ADMINS, CALLABLES } from './accessTable';
 import { fieldsOf, outcomeOf, shareWorld, tracesIn } from './world';
 
 const HOUR_MICROS = 3600e6;
-const NEVER_PAGED = ['runReport: office-summary'];
+/** One has no pages, and the other's cursor holds no instant. */
+const NEVER_PINNED = ['runReport: office-summary', 'verifyBooks'];
 const pagedUses = Object.keys(CALLABLES).filter(
-  (use) => fieldsOf(use).includes('cursor') && !NEVER_PAGED.includes(use),
+  (use) => fieldsOf(use).includes('cursor') && !NEVER_PINNED.includes(use),
 );
 const world = shareWorld();
 
@@ -87,4 +88,12 @@ describe.for(pagedUses)('%s', (use) => {
     const reply = await borrow({ officeId: null, groupId: null }).catch((error) => error.details);
     expect(tracesIn(reply, world.home)).toEqual([]);
   });
+});
+
+test('verifyBooks refuses a cursor that names no place in the books', async () => {
+  const place = { areaId: `${world.home.office.id} null`, progress: { searching: 0, after: '' } };
+  const turnTo = (cursor) => outcomeOf(world.call('administrator', 'verifyBooks', { cursor }));
+  const altered = [...alterations(place, () => ['a/b', 99])].map(encode);
+  for (const cursor of ['nonsense', ...altered]) expect(await turnTo(cursor)).toBe('invalid-input');
+  expect(await turnTo(encode(place))).toBe('allowed');
 });

@@ -67,7 +67,6 @@ export function holdToProductionLimits(db): void {
         (sum, write) => sum + bytesOf(write, before.get(write.ref.path)),
         0,
       );
-      if (process.env.SHOW_COMMITS && bytes > 1e6) console.log(writes.length, bytes);
       requireAtMost('commitBytes', bytes, `a commit of ${writes.length} writes`);
     };
   }
