@@ -138,6 +138,7 @@ test('a viewer reads their office and its audit trail, and is offered no change'
   await phone.signIn(await brokerage.dealer([office], { role: 'viewer' }), '/margin-watch');
   await expectOnlyReading(phone.button(/^Ring /));
   await phone.page.goto('/directory');
+  await phone.radio('Clients').click();
   await expectOnlyReading(phone.button(/Ada Byron/));
   await phone.tap(/Ada Byron/);
   await expectOnlyReading(phone.fact('E-mail'));

@@ -88,6 +88,7 @@ test('search covers the whole book, and its details link both ways', async ({
   await brokerage.client(office, { firstName: 'ليلى', lastName: 'منصور' });
   await brokerage.client(await brokerage.office(), { firstName: 'Zoe', lastName: 'Elsewhere' });
   await phone.signIn(await brokerage.dealer([office]), '/directory');
+  await phone.radio('Clients').click();
   const search = phone.page.getByRole('searchbox');
   const zoe = phone.button(/Zoë Żukowska/);
 
@@ -142,6 +143,7 @@ test('offline, a search covers the rows on the phone and says so', async ({ brok
   await Promise.all(Array.from({ length: 25 }, () => brokerage.client(office)));
   await brokerage.client(office, { lastName: 'Zeller' });
   await phone.signIn(await brokerage.dealer([office]), '/directory');
+  await phone.radio('Clients').click();
   await expect(phone.button(/Åberg/)).toBeVisible();
   await phone.page.context().setOffline(true);
   await expect(phone.button('New client')).toBeDisabled();

@@ -19,7 +19,7 @@ const deposit = (feed, account, first, last) =>
 
 /** The amounts on the screen, from top to bottom. */
 const inView = (page) =>
-  page.getByRole('button', { name: /^Deposit 1/ }).evaluateAll((rows) =>
+  page.getByRole('button', { name: /^Deposit Ada/ }).evaluateAll((rows) =>
     rows
       .map((row) => ({ top: row.getBoundingClientRect().top, text: row.textContent }))
       .filter(({ top }) => top > 0 && top < innerHeight)
@@ -59,7 +59,7 @@ test('entries arrive at the top with every field, however late they are', async 
 
   await dealer.post(account, 'deposit', '1500');
   const posted = phone.button(
-    new RegExp(`^Deposit 100001 · [\\d:]{8} ${dealer.email} \\+1,500\\.00 USD$`),
+    new RegExp(`^Deposit Ada Byron 100001 · [\\d:]{8} \\+1,500\\.00 USD ${dealer.email}$`),
   );
   await expect(posted).toBeInViewport();
   await brokerage.feed.events({
@@ -69,7 +69,9 @@ test('entries arrive at the top with every field, however late they are', async 
     amount: '20',
     time: '2024-03-05T09:30:00Z',
   });
-  const late = phone.button(/^Withdrawal 100001 · 5 Mar.* 09:30 Trading system −20\.00 USD$/);
+  const late = phone.button(
+    /^Withdrawal Ada Byron 100001 · 5 Mar.* 09:30 −20\.00 USD Trading system$/,
+  );
   await expect(late).toBeInViewport({ ratio: 1 });
   expect((await late.boundingBox()).y).toBeLessThan((await posted.boundingBox()).y);
   await phone.expectAccessible();
@@ -105,7 +107,7 @@ test('any mix of chips works for a dealer with 24 offices, and shows no other of
   await phone.checkbox('Adjustment').click();
   await expect(rows).toHaveCount(3);
   await phone.checkbox('AAA').click();
-  await expect(rows).toHaveText([/Credit in100001/]);
+  await expect(rows).toHaveText([/Credit inAda Byron100001/]);
   await phone.checkbox('Credit in').click();
   await phone.tap('Clear filters');
 
@@ -241,11 +243,11 @@ test('a trade’s detail follows it from open to closed, and leads to its accoun
   const ticket = await feed.open(account);
   await phone.signIn(await brokerage.dealer([office]), '/log');
 
-  await phone.tap(/^Position opened 100001.*Sell 1 EURGBP/);
+  await phone.tap(/^Position opened Ada Byron 100001 .* #7001 Sell 1 EURGBP at 0\.85\d*$/);
   await expect(phone.text(/^No price or rate for .*EURGBP/)).toBeVisible();
   await expect(phone.fact('Current price')).toContainText('n/a');
   await phone.tap('Back');
-  await phone.tap(/^Position opened 100001.*Buy 1 EURUSD at 1\.1/);
+  await phone.tap(/^Position opened .*Buy 1 EURUSD at 1\.1/);
   await expect(phone.text('+500.00 USD')).toBeVisible();
   await expect(phone.fact('Current price')).toContainText('1.10500');
   await phone.expectAccessible();
@@ -260,7 +262,7 @@ test('a trade’s detail follows it from open to closed, and leads to its accoun
 
   await phone.tap('Back');
   await phone.tap(/^Position closed.*\+198\.00/);
-  await expect(phone.heading('Trade')).toBeVisible();
+  await expect(phone.heading(`Ticket ${ticket}`)).toBeVisible();
   await expect(phone.fact('Lots')).toHaveText('Lots1');
   await expect(phone.text('+136.50 USD')).toBeVisible();
   await expect(phone.text(/^Buy .* at /)).toHaveText([

@@ -18,7 +18,7 @@ async function visitAccount({ brokerage, phone }) {
   await phone.figure('Balance').click();
   await phone.tap(/100001/);
   await expect(phone.button(/Deposit.*\+500\.00/)).toBeVisible();
-  await expect.poll(() => storedCopy(phone)).toContain('moneyTransactions');
+  await expect.poll(() => storedCopy(phone)).toContain('fundsAfter');
   return { ...desk, dealer };
 }
 

@@ -64,10 +64,10 @@ test('Live Log keeps demo money apart, and marks it', async ({ brokerage, phone 
   await brokerage.admin.post(account, 'deposit', '500');
   await brokerage.admin.post(await brokerage.account(group, { type: 'demo' }), 'deposit', '90000');
   await phone.signIn(await brokerage.dealer([office, await brokerage.office()]), '/log');
-  const rows = phone.button(/^Deposit 1/);
-  await expect(rows).toHaveText([/\+500\.00USD/]);
+  const rows = phone.button(/^Deposit Ada/);
+  await expect(rows).toHaveText([/\+500\.00 USD/]);
   await phone.radio('All').click();
-  await expect(rows).toHaveText([/\+90,000\.00Demo · USD/, /\+500\.00USD/]);
+  await expect(rows).toHaveText([/\+90,000\.00 USDDemo/, /\+500\.00 USD/]);
   await phone.radio('Demo').click();
   await expect(rows).toHaveText([/90,000/]);
   await rows.click();
@@ -96,6 +96,8 @@ test('totals say what they add, and a breakdown shows n/a where its account does
   await phone.tap('Back');
   await phone.tap('1 account is in margin call.');
   await expect(phone.button(/100001/)).toContainText(/90\.91%In call.*other positions alone/);
+  await phone.page.goto(`/accounts/${account.id}`);
+  await expect(phone.figure('Balance')).toContainText('Margin call');
 });
 
 test('a held event shows its amount, and audit cards name and open their subject', async ({

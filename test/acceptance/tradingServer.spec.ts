@@ -38,7 +38,7 @@ test('a trade shows its swap, commission, reason and correction, and charges hav
   await phone.tap('Statement');
   await expect(phone.text('Dividend: cancelled')).toBeVisible();
   await phone.text('Position closed: corrected').click();
-  await expect(phone.heading('Trade')).toBeVisible();
+  await expect(phone.heading(/^Ticket /)).toBeVisible();
 });
 
 test('System health rounds a held amount, lists other positions and margin, and retires a server', async ({
