@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { Account } from '@/domain/records/directory';
 import { foundAccount } from '@/domain/search/found';
 import { useVisit } from '@/hooks/find/useVisit';
