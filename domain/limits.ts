@@ -14,6 +14,9 @@ export const LIMITS = {
   /** Positions or waiting postings that one edit of an account may rewrite. */
   rowsPerAccountEdit: 10_000,
   favourites: 200,
+  writeOffs: 500,
+  shocks: 500,
+  shockPct: 1000,
   requestCharacters: 64_000,
   fileBytes: 10 * 1024 * 1024,
   unpackedFileBytes: 60 * 1024 * 1024,

@@ -6,4 +6,5 @@ export const WATCH_TONES: Record<WatchState, Tone> = {
   call: 'down',
   near: 'warning',
   unknown: 'plain',
+  negative: 'down',
 };

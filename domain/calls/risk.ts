@@ -1,14 +1,29 @@
 import { z } from 'zod';
+import { decimal } from '../decimal';
+import { LIMITS } from '../limits';
 import { HEDGING_RULES, type Account } from '../records/directory';
+import type { JobTotal } from '../records/jobs';
+import type { MarginPrices } from '../risk/marginPrices';
 import type { ExposureFigures, ExposureTotals } from '../risk/netExposure';
-import type { WatchCounts, WatchState } from '../risk/watch';
+import { shocksSchema } from '../risk/shocks';
+import { WATCH_STATES, type WatchCounts, type WatchState } from '../risk/watch';
 import { groupSchema } from '../schemas/directory';
-import { cursor, flag, id, optional, symbolName } from '../schemas/fields';
+import {
+  byId,
+  cursor,
+  flag,
+  id,
+  optional,
+  plainDecimal,
+  problem,
+  symbolName,
+} from '../schemas/fields';
 import { scopeSchema } from '../schemas/scope';
 import { call, type Page } from './define';
 import type { AccountRow, ScopeFigures } from './status';
 
 export interface WatchRow extends AccountRow {
+  officeId: string;
   state: WatchState;
   marginCallPct: string;
   /** The margin level of those positions that can be valued. */
@@ -20,8 +35,17 @@ export interface WatchRow extends AccountRow {
 }
 
 export interface MarginWatch extends Page<WatchRow>, ScopeFigures {
-  /** Of all pages. */
+  /** Of the whole scope, as are the figures below. */
   counts: WatchCounts;
+  currency: string;
+  /** How many accounts have an equity below 0, with positions or without, and what they lack. */
+  belowZero: number;
+  uncovered: string;
+  /** The part of `uncovered` that is in `negative` accounts. */
+  owed: string;
+  /** With `shocks`: the clients' floating P/L, and how far that is from what it is now. */
+  floatingPl?: string;
+  floatingPlChange?: string;
   /** Old quotes that any account in the scope is valued from, listed or not. */
   stale: string[];
   missing: string[];
@@ -47,12 +71,33 @@ export interface HoldersPage extends Page<HolderRow>, ScopeFigures {
   stale: string[];
 }
 
+const debtSchema = z.object({
+  accountId: id,
+  amount: plainDecimal.refine((amount) => decimal(amount).gt(0), problem('negative')),
+});
+
 export const riskCalls = {
-  /** `countsOnly` leaves `rows`, `stale` and `missing` empty, and spares their reads. */
+  /** `countsOnly` spares the reads for `rows`, the P/L, and the positions' `stale` and `missing`. */
   getMarginWatch: call(
     'read',
-    scopeSchema.extend({ countsOnly: flag, cursor }),
+    scopeSchema.extend({
+      countsOnly: flag,
+      state: optional(z.enum(WATCH_STATES)),
+      shocks: optional(shocksSchema),
+      cursor,
+    }),
   ).returns<MarginWatch>(),
+  getMarginPrices: call('read', byId).returns<{ prices: MarginPrices | null }>(),
+  prepareWriteOffs: call(
+    'reconcile',
+    byId.extend({
+      officeId: id,
+      debts: z
+        .array(debtSchema)
+        .min(1, problem('required'))
+        .max(LIMITS.writeOffs, problem('too-long')),
+    }),
+  ).returns<{ id: string; totals: JobTotal[] }>(),
   /** How many of a group's accounts other terms would take into margin call, and out of it. */
   previewGroupTerms: call(
     'edit-records',

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { AccountState } from '../ledger/decide';
 import type { Account } from '../records/directory';
-import { byId, cursor, id, noInput, optional } from '../schemas/fields';
+import { byId, cursor, flag, id, noInput, optional } from '../schemas/fields';
 import { scopeSchema } from '../schemas/scope';
 import { FIGURES, type Totals } from '../status/totals';
 import type { Day, DayRange, Instant, UtcOffset } from '../time';
@@ -25,6 +25,8 @@ export interface OfficeTotals extends Totals {
 export interface Status extends Totals, DayRange, ScopeFigures {
   /** Each in its own base currency. */
   offices: OfficeTotals[];
+  /** Today's deposits less withdrawals, whatever the period. Null where a part has no rate. */
+  netDeposits: string | null;
 }
 
 export interface AccountRow
@@ -62,7 +64,7 @@ export const statusCalls = {
   getStatus: call('read', scopeSchema).returns<Status>(),
   getBreakdown: call(
     'read',
-    scopeSchema.extend({ figure: z.enum(FIGURES), cursor }),
+    scopeSchema.extend({ figure: z.enum(FIGURES), smallestFirst: flag, cursor }),
   ).returns<Breakdown>(),
   /** An account's valuation, with a page of its open positions, or just one, at the same prices. */
   valueAccount: call('read', byId.extend({ positionId: optional(id), cursor })).returns<

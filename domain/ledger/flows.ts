@@ -25,6 +25,9 @@ export const daysWithin = (months: Months, { from, to }: { from: Day; to?: Day }
 export const sumOfFlow = (days: readonly { flows: Flows }[], name: FlowName): bigint =>
   sumMinor(days.map(({ flows }) => flows[name]));
 
+export const netDepositsOf = (days: readonly { flows: Flows }[]): bigint =>
+  sumOfFlow(days, 'deposit') + sumOfFlow(days, 'withdrawal');
+
 export function sumFlows(months: Months, range: { from: Day; to?: Day }): FlowSums {
   const days = daysWithin(months, range);
   return recordOf(FLOWS, (name) => sumOfFlow(days, name));

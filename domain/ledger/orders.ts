@@ -13,6 +13,7 @@ export interface PostingEntry {
   reference?: string;
   bookOnly?: boolean;
   settles?: boolean;
+  writesOff?: true;
 }
 
 export type OrderTerms = MoneyTerms;
@@ -36,7 +37,7 @@ export const referenceKeyOf = (reference: string): string =>
   comparableText(reference).replace(/ /g, '');
 
 export function postingTerms(entry: PostingEntry, currency: string): OrderTerms {
-  const { type, comment, reference, bookOnly = false, settles } = entry;
+  const { type, comment, reference, bookOnly = false, settles, writesOff } = entry;
   const amountMinor = toMinor(entry.amount, currency);
   return {
     type,
@@ -47,6 +48,7 @@ export function postingTerms(entry: PostingEntry, currency: string): OrderTerms 
     ...(reference && { reference, referenceKey: referenceKeyOf(reference) }),
     bookOnly,
     ...(settles && { settles }),
+    ...(writesOff && { writesOff }),
     reversesId: null,
   };
 }

@@ -41,6 +41,8 @@ export interface MoneyTerms {
   bookOnly: boolean;
   /** It takes up a difference from the trading server, and is booked only while that stands. */
   settles?: true;
+  /** It clears the debt of an account with no position, and is booked only while that stands. */
+  writesOff?: true;
   reversesId: string | null;
   /** The other side of a transfer, or of its reversal. */
   counterpart?: { accountId: string; accountNumber: number; transactionId: string };

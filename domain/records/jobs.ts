@@ -4,7 +4,7 @@ import type { AccountType } from './directory';
 import type { PostingType } from './history';
 import type { ImportKind } from './imports';
 
-export type JobKind = ImportKind;
+export type JobKind = ImportKind | 'write-offs';
 
 /** What a job's rows add up to, for one figure in one currency. */
 export interface JobTotal {
@@ -25,6 +25,7 @@ export interface PostingRow {
   currency: string;
   comment: string;
   reference: string;
+  writesOff?: true;
 }
 
 /** A row that was refused when its turn came. */

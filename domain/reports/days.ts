@@ -1,4 +1,4 @@
-import { daysWithin, sumOfFlow } from '../ledger/flows';
+import { daysWithin, netDepositsOf, sumOfFlow } from '../ledger/flows';
 import { ascending, groupBy, keysOf } from '../lists';
 import { fromMinor } from '../money';
 import type { MonthOfDays } from '../records/totals';
@@ -34,7 +34,7 @@ export function figuresByDay(
         day,
         subledger,
         figures: {
-          netDeposits: booked(sumOfFlow(ofDay, 'deposit') + sumOfFlow(ofDay, 'withdrawal')),
+          netDeposits: booked(netDepositsOf(ofDay)),
           settledPl: booked(sumOfFlow(ofDay, 'settledPl')),
         },
       }));

@@ -1,14 +1,14 @@
 import { decimalsOf } from '../currency';
-import { decimal, roundTo, type Decimal } from '../decimal';
+import { decimal, roundTo, withoutResidue, type Decimal } from '../decimal';
 import { LIMITS } from '../limits';
 import { recordOf } from '../lists';
 import { memoised } from '../memoised';
 import { amountText } from '../money';
 import type { RosterLine } from '../records/rosters';
 import { mustExist } from '../refusal';
-import type { Subledger } from '../scope/scope';
+import { convertFromSubledger, type Subledger } from '../scope/scope';
+import { boundsOf, sliceByBounds, UNBOUNDED, type Bounds, type Slice } from '../valuation/bounds';
 import { estimatorOf } from '../valuation/estimate';
-import type { MarginTerms } from '../valuation/margin';
 import type { Market } from '../valuation/Market';
 import {
   equityOf,
@@ -19,65 +19,125 @@ import {
 } from '../valuation/account';
 import { assessMargin } from '../valuation/pricedPart';
 
-/** In the order that they are listed. */
-export const WATCH_STATES = ['stop-out', 'call', 'near', 'unknown'] as const;
+/** In the order that they are listed. A `negative` account is below 0 with no position left. */
+export const WATCH_STATES = ['stop-out', 'call', 'near', 'unknown', 'negative'] as const;
 export type WatchState = (typeof WATCH_STATES)[number];
 export type WatchCounts = Record<WatchState, number>;
 
-export interface Assessment<State = WatchState> {
-  account: RosterLine;
-  /** Of the positions that can be valued. */
-  valuation: Valuation;
-  state: State;
+type Watched = RosterLine & { subledger: Subledger };
+
+export interface Finding {
+  account: Watched;
+  /** A wholly hedged account may use no margin, and so be safe though it is below 0. */
+  state: WatchState | 'safe';
+  /** Of its equity. False where that is not known. */
+  isBelowZero: boolean;
+  /** On minus its margin level, so that the worst is the largest. */
+  bounds: Bounds;
 }
 
-const isAtRisk = (assessment: Assessment<MarginState>): assessment is Assessment =>
-  assessment.state !== 'safe';
+const assess = (account: Watched, market: Market, hasHeldEvents = false) =>
+  assessMargin(
+    account,
+    account.subledger.group,
+    market.seenBy(account.subledger.accountType),
+    hasHeldEvents,
+  );
 
-function safetyTestOf(terms: MarginTerms, market: Market) {
-  const { worth, mostMargin } = estimatorOf(terms, market);
-  const nearPct = Number(terms.marginCallPct) * Number(NEAR_CALL_FACTOR);
-  const nearShare = Math.max(nearPct, Number(terms.stopOutPct ?? 0)) / 100;
-  return ({ balanceMinor, creditMinor, legs, leverage }: RosterLine) =>
-    legs.length === 0 ||
-    worth(balanceMinor + creditMinor, legs).atLeast > mostMargin(legs, leverage) * nearShare;
+function exactFinding(account: Watched, market: Market, hasHeldEvents: boolean): Finding {
+  const { state, valuation, isWhole } = assess(account, market, hasHeldEvents);
+  const isBelowZero = isWhole && withoutResidue(mustExist(equityOf(valuation))).lt(0);
+  return { account, state, isBelowZero, bounds: UNBOUNDED };
 }
 
-/** The accounts that are not safe. Only those that an estimate cannot clear are valued exactly. */
+/** Values an account exactly only where its bounds leave its state or its sign in doubt. */
+function finderOf({ group, accountType }: Subledger, market: Market) {
+  const estimate = estimatorOf(group, market.seenBy(accountType));
+  const stopOut = group.stopOutPct ? Number(group.stopOutPct) / 100 : -Infinity;
+  const call = Number(group.marginCallPct) / 100;
+  const near = Math.max(call * Number(NEAR_CALL_FACTOR), stopOut);
+  const stateAt = (level: number): MarginState =>
+    level <= stopOut ? 'stop-out' : level <= call ? 'call' : level <= near ? 'near' : 'safe';
+
+  return (account: Watched, hasHeldEvents: boolean): Finding | null => {
+    const { legs, leverage } = account;
+    const bookedMinor = account.balanceMinor + account.creditMinor;
+    if (legs.length === 0 && bookedMinor < 0)
+      return { account, state: 'negative', isBelowZero: true, bounds: UNBOUNDED };
+    if (hasHeldEvents) return exactFinding(account, market, true);
+    if (legs.length === 0) return null;
+
+    const equity = estimate.worth(bookedMinor, legs);
+    const margin = estimate.margin(legs, leverage);
+    if (equity.atLeast > margin.atMost * near) return null;
+    const bounds = boundsOf(
+      -equity.atLeast / margin.atLeast,
+      -equity.atLeast / margin.atMost,
+      -equity.atMost / margin.atLeast,
+      -equity.atMost / margin.atMost,
+    );
+    const state = stateAt(-bounds.atMost);
+    const hasOneSign = bounds.atLeast * bounds.atMost > 0;
+    return margin.atLeast > 0 && hasOneSign && state === stateAt(-bounds.atLeast)
+      ? { account, state, isBelowZero: equity.atMost < 0, bounds }
+      : exactFinding(account, market, false);
+  };
+}
+
+/** The accounts that are not safe, or are below 0. */
 export function findAtRisk(
-  accounts: readonly (RosterLine & { subledger: Subledger })[],
+  accounts: readonly Watched[],
   market: Market,
   withHeldEvents: ReadonlySet<string> = new Set(),
-): Assessment[] {
-  const safetyTest = memoised((subledger: Subledger) =>
-    safetyTestOf(subledger.group, market.seenBy(subledger.accountType)),
-  );
+): Finding[] {
+  const finder = memoised((subledger: Subledger) => finderOf(subledger, market));
   return accounts
-    .filter((account) => withHeldEvents.has(account.id) || !safetyTest(account.subledger)(account))
-    .map((account): Assessment<MarginState> => {
-      const { group, accountType } = account.subledger;
-      const isHeld = withHeldEvents.has(account.id);
-      return { account, ...assessMargin(account, group, market.seenBy(accountType), isHeld) };
-    })
-    .filter(isAtRisk);
+    .map((account) => finder(account.subledger)(account, withHeldEvents.has(account.id)))
+    .filter((finding) => finding !== null)
+    .filter(({ state, isBelowZero }) => state !== 'safe' || isBelowZero);
 }
 
-const byLevel = (a: Decimal | null, b: Decimal | null) =>
+export interface Assessment {
+  account: Watched;
+  state: WatchState;
+  /** Of the positions that can be valued. */
+  valuation: Valuation;
+}
+
+const lowestFirst = (a: Decimal | null, b: Decimal | null) =>
   a && b ? a.cmp(b) : Number(!a) - Number(!b);
 
-/** By state, then lowest margin level, then number. */
-export const worstFirst = (assessments: readonly Assessment[]): Assessment[] =>
-  assessments
-    .map((assessment) => ({ ...assessment, level: marginLevelPctOf(assessment.valuation) }))
-    .sort(
-      (a, b) =>
-        WATCH_STATES.indexOf(a.state) - WATCH_STATES.indexOf(b.state) ||
-        byLevel(a.level, b.level) ||
-        a.account.number - b.account.number,
+/** A slice of the list: by state, then lowest margin level or largest debt in `currency`, then number. */
+export function worstFirst(
+  findings: readonly Finding[],
+  [start, end]: Slice,
+  currency: string,
+  market: Market,
+): Assessment[] {
+  function ranked(account: Watched, state: WatchState) {
+    const { valuation } = assess(account, market);
+    const rank =
+      state === 'negative'
+        ? convertFromSubledger(mustExist(equityOf(valuation)), account.subledger, currency, market)
+            .known
+        : marginLevelPctOf(valuation);
+    return { account, state, valuation, rank };
+  }
+  let ahead = 0;
+  return WATCH_STATES.flatMap((state) => {
+    const alike = findings.filter((finding) => finding.state === state);
+    const slice: Slice = [Math.max(start - ahead, 0), end - ahead];
+    ahead += alike.length;
+    return sliceByBounds(alike, slice, (contenders) =>
+      contenders
+        .map(({ account }) => ranked(account, state))
+        .sort((a, b) => lowestFirst(a.rank, b.rank) || a.account.number - b.account.number),
     );
+  });
+}
 
-export const countsOf = (assessments: readonly Assessment[]): WatchCounts =>
-  recordOf(WATCH_STATES, (name) => assessments.filter(({ state }) => state === name).length);
+export const countsOf = (findings: readonly Finding[]): WatchCounts =>
+  recordOf(WATCH_STATES, (name) => findings.filter(({ state }) => state === name).length);
 
 /** The least that a dealer can type to lift an account in margin call above its group's level. */
 export function depositToEndCall(valuation: Valuation): string {

@@ -1,7 +1,8 @@
 import { ONE, type Decimal } from '../decimal';
 import { memoised } from '../memoised';
 import { fromMinor } from '../money';
-import { estimatorOf, floatOf, type Bounds } from '../valuation/estimate';
+import { boundsOf, sliceByBounds, type Bounds, type Slice } from '../valuation/bounds';
+import { estimatorOf, floatOf } from '../valuation/estimate';
 import { floatingPlOf } from '../valuation/floating';
 import type { Leg } from '../records/legs';
 import type { Market } from '../valuation/Market';
@@ -39,9 +40,13 @@ function worthOf(
   return { value: partial && converted.known.eq(0) ? null : converted.known, partial };
 }
 
-/** Largest first, "n/a" last, and equals by account number. */
-function byRank(a: Ranked, b: Ranked): number {
-  const byValue = a.value && b.value ? b.value.cmp(a.value) : Number(!a.value) - Number(!b.value);
+/** 1 for largest first, and −1 for smallest first. */
+export type Direction = 1 | -1;
+
+/** Either way "n/a" is last, and equals go by account number. */
+function byRank(a: Ranked, b: Ranked, direction: Direction): number {
+  const byValue =
+    a.value && b.value ? direction * b.value.cmp(a.value) : Number(!a.value) - Number(!b.value);
   return byValue || a.number - b.number;
 }
 
@@ -50,6 +55,7 @@ export function rankAll(
   accounts: readonly FigureParts[],
   currency: string,
   market: Market,
+  direction: Direction = 1,
 ): Ranked[] {
   // Thousands of accounts can hold one sum, such as no credit at all.
   const worthOfSum = memoised((subledger: Subledger) =>
@@ -63,43 +69,39 @@ export function rankAll(
           : worthOfSum(subledger)(bookedMinor);
       return { number, value, partial };
     })
-    .sort(byRank);
+    .sort((a, b) => byRank(a, b, direction));
 }
 
-function bounderOf(subledger: Subledger, currency: string, market: Market) {
+function bounderOf(subledger: Subledger, currency: string, market: Market, direction: Direction) {
   const { worth } = estimatorOf(subledger.group, market.seenBy(subledger.accountType));
-  const rate = floatOf(convertFromSubledger(ONE, subledger, currency, market));
+  const rate = direction * floatOf(convertFromSubledger(ONE, subledger, currency, market));
   return ({ bookedMinor, legs }: FigureParts): Bounds => {
     const { atLeast, atMost } = worth(bookedMinor, legs);
-    return Number.isNaN(atMost * rate)
-      ? { atLeast: -Infinity, atMost: Infinity }
-      : { atLeast: atLeast * rate, atMost: atMost * rate };
+    return boundsOf(atLeast * rate, atMost * rate);
   };
 }
 
 /** A slice of `rankAll`, for which only the accounts that may fall in it are valued exactly. */
 export function rankSlice(
   accounts: readonly FigureParts[],
-  [start, end]: [number, number],
+  slice: Slice,
   currency: string,
   market: Market,
+  direction: Direction = 1,
 ): Ranked[] {
-  const bounder = memoised((subledger: Subledger) => bounderOf(subledger, currency, market));
+  const bounder = memoised((subledger: Subledger) =>
+    bounderOf(subledger, currency, market, direction),
+  );
   const estimates = accounts.map((account) => ({
     account,
     bounds: bounder(account.subledger)(account),
   }));
-  const nthLargest = (bound: keyof Bounds, nth: number) =>
-    new Float64Array(estimates.map(({ bounds }) => bounds[bound])).sort().at(-nth) ?? -Infinity;
-
-  const ceiling = nthLargest('atMost', start + 1);
-  const floor = nthLargest('atLeast', end);
-  const notAhead = estimates.filter(({ bounds }) => bounds.atLeast <= ceiling);
-  const ahead = accounts.length - notAhead.length;
-  const contenders = notAhead.filter(({ bounds }) => bounds.atMost >= floor);
-  return rankAll(
-    contenders.map(({ account }) => account),
-    currency,
-    market,
-  ).slice(start - ahead, end - ahead);
+  return sliceByBounds(estimates, slice, (contenders) =>
+    rankAll(
+      contenders.map(({ account }) => account),
+      currency,
+      market,
+      direction,
+    ),
+  );
 }

@@ -44,7 +44,7 @@ export function definitionsFor(key: MarketKey, sources: readonly SourceMarket[])
 /** Every source's symbols and prices at one instant, and the conversions that they allow. */
 export class Market {
   private readonly views = memoised(
-    (type: AccountType) => new Market(this.sources, this.asAt, type),
+    (type: AccountType) => new Market(this.sources, this.asAt, type, this.supposed),
   );
   private readonly specs = memoised((source: string) =>
     definitionsFor({ source, accountType: this.accountType }, this.sources),
@@ -61,7 +61,26 @@ export class Market {
     private readonly sources: readonly SourceMarket[],
     private readonly asAt: AsAt,
     private readonly accountType: AccountType = 'live',
+    private readonly supposed: Pick<ReadonlySet<string>, 'has'> = new Set(),
   ) {}
+
+  /** As if these symbols had just moved so, on every source. An old price is still flagged as old. */
+  supposing(moves: ReadonlyMap<string, (price: Decimal) => Decimal>): Market {
+    const sources = this.sources.map((source) => {
+      const prices = new Map(source.prices);
+      for (const [symbol, move] of moves) {
+        const tick = prices.get(symbol);
+        const moved = (price: string) => move(decimal(price)).toFixed();
+        if (tick) prices.set(symbol, { ...tick, bid: moved(tick.bid), ask: moved(tick.ask) });
+      }
+      return { ...source, prices };
+    });
+    return new Market(sources, this.asAt, this.accountType, moves);
+  }
+
+  quotes(symbol: string): boolean {
+    return this.sources.some(({ prices }) => prices.has(symbol));
+  }
 
   /** A market shows nothing that a demo source sent, until it is seen by demo accounts. */
   seenBy(accountType: AccountType): Market {
@@ -102,7 +121,10 @@ export class Market {
     ascending(this.laterDayOf(a), this.laterDayOf(b));
 
   private readonly bestFirst = (a: LastTick, b: LastTick) =>
-    this.soonestFirst(a, b) || ascending(b.updatedAt, a.updatedAt) || ascending(a.symbol, b.symbol);
+    this.soonestFirst(a, b) ||
+    Number(this.supposed.has(b.symbol)) - Number(this.supposed.has(a.symbol)) ||
+    ascending(b.updatedAt, a.updatedAt) ||
+    ascending(a.symbol, b.symbol);
 
   private readonly ageOf = (tick: LastTick): QuoteAge => ({
     stale: 'nowMs' in this.asAt && isStale(tick.updatedAt, this.asAt.nowMs) ? [tick.symbol] : [],

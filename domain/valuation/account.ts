@@ -30,7 +30,8 @@ export interface Valuation extends Funds {
 
 export type MarginState = 'safe' | 'near' | 'call' | 'stop-out' | 'unknown';
 
-export const isInCall = (state: MarginState): boolean => state === 'call' || state === 'stop-out';
+export const isInCall = (state: MarginState | 'negative'): boolean =>
+  state === 'call' || state === 'stop-out';
 
 /** A valuation as it is printed. */
 export interface AccountFigures {

@@ -13,14 +13,13 @@ export function assessMargin(
   terms: MarginTerms,
   market: Market,
   hasHeldEvents: boolean,
-): { valuation: Valuation; state: MarginState } {
+): { valuation: Valuation; state: MarginState; isWhole: boolean } {
   const value = (legs: readonly Leg[]) => valuationWith(account, legs, terms, market);
   const whole = value(account.legs);
   const isPriced = ({ missing }: Valuation) => missing.length === 0;
-  const valuation = isPriced(whole)
-    ? whole
-    : value(account.legs.filter((leg) => isPriced(value([leg]))));
+  const isWhole = isPriced(whole);
+  const valuation = isWhole ? whole : value(account.legs.filter((leg) => isPriced(value([leg]))));
   const state = marginStateOf(valuation);
-  const isSure = isPriced(whole) && !hasHeldEvents;
-  return { valuation, state: state === 'safe' && !isSure ? 'unknown' : state };
+  const isSure = isWhole && !hasHeldEvents;
+  return { valuation, isWhole, state: state === 'safe' && !isSure ? 'unknown' : state };
 }

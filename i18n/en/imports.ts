@@ -69,6 +69,12 @@ export const imports = {
     confirm: 'Each is checked as if you had entered it. One that carries a risk is left for you.',
     done: 'Posted {{rows}}.',
   },
+  'write-offs': {
+    title: 'Write-offs',
+    count_one: '1 account',
+    count_other: '{{number}} accounts',
+    done: 'Wrote off {{rows}}.',
+  },
   offer: 'Moving in? Import your accounts from a spreadsheet.',
   serverHint:
     'The file’s logins are on it. If it has yet to connect, type the name that it will send.',

@@ -2,7 +2,13 @@ export const risk = {
   title: 'Risk desk',
   watch: {
     title: 'Margin watch',
-    count: { 'stop-out': 'Stop-out', call: 'In call', near: 'Near call', unknown: 'Unknown' },
+    count: {
+      'stop-out': 'Stop-out',
+      call: 'In call',
+      near: 'Near call',
+      unknown: 'Unknown',
+      negative: 'Negative',
+    },
     alert_one: '{{count}} account is in margin call.',
     alert_other: '{{count}} accounts are in margin call.',
     notCounted: '–',

@@ -28,7 +28,8 @@ const bidOf = (model, symbol) => Number(model.ticks.get(symbol)?.bid ?? START[sy
 const termsOf = (dice) => ({
   leverage: dice.pick([1, 10, 30, 100, 500, 1000]),
   marginCallPct: dice.pick(['0', '30', '50', '100', '120.5', '1000']),
-  hedging: dice.pick(['both', 'larger']),
+  hedging: dice.pick(['both', 'larger', 'net']),
+  stopOutPct: dice.pick([null, '0', '20']),
 });
 
 function trade(model, dice, id) {
@@ -117,7 +118,7 @@ describe('the watch equals valuing every account', () => {
         happen();
       }
     });
-    expect([...states].sort()).toEqual(['call', 'near', 'unknown']);
+    expect([...states].sort()).toEqual(['call', 'near', 'stop-out', 'unknown']);
   });
 
   test('within a cent of the level, also for positions whose cents a float would lose', () => {

@@ -77,9 +77,10 @@ test('a slice equals that of the whole ranking, with ties and with prices and ra
     fc.property(some, fc.nat(32), fc.nat(8), (drawn, start, extra) => {
       const accounts = drawn.map((one, number) => ({ ...one, number }));
       const slice = [start, start + extra + 1];
-      expect(rankSlice(accounts, slice, 'USD', market)).toEqual(
-        rankAll(accounts, 'USD', market).slice(...slice),
-      );
+      for (const direction of [1, -1])
+        expect(rankSlice(accounts, slice, 'USD', market, direction)).toEqual(
+          rankAll(accounts, 'USD', market, direction).slice(...slice),
+        );
     }),
     SEEDED,
   );

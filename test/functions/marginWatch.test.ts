@@ -33,7 +33,7 @@ test('a price alone moves an account in, and the offered deposit ends its call',
 
   await feed.quote({ EURUSD: '1.06' });
   const watch = await admin.call('getMarginWatch');
-  expect(watch.counts).toEqual({ 'stop-out': 0, call: 1, near: 0, unknown: 0 });
+  expect(watch.counts).toEqual({ 'stop-out': 0, call: 1, near: 0, unknown: 0, negative: 0 });
   expect(watch.rows).toMatchObject([
     {
       accountId: account.id,

@@ -164,3 +164,27 @@ test('a group counts in the office that it moved to, also once that office is ed
   const { balance, offices } = await admin.call('getStatus');
   expect([balance, ...offices.map((office) => office.balance)]).toEqual(['5.00', '0.00', '5.00']);
 });
+
+test('net deposits are today’s, from dealers and servers, whatever the period', async ({
+  brokerage,
+}) => {
+  const { admin, feed } = brokerage;
+  const { office, account } = await brokerage.desk();
+  brokerage.setClock(Date.now() - 24 * 3_600_000);
+  await admin.post(account, 'deposit', '9000');
+  brokerage.setClock(null);
+  await admin.post(account, 'deposit', '500');
+  await admin.post(account, 'withdrawal', '120');
+  await admin.post(account, 'credit_in', '70');
+  await admin.call('reverseTransaction', { id: (await admin.post(account, 'deposit', '33')).id });
+  await feed.events({ kind: 'money', account: account.number, type: 'deposit', amount: '20' });
+  for (const period of [{}, { from: '2020-01-01' }, { to: '2020-01-01' }])
+    expect((await admin.call('getStatus', period)).netDeposits).toBe('400.00');
+
+  const euros = await brokerage.account(await brokerage.group(office, { currency: 'EUR' }));
+  await admin.post(euros, 'deposit', '100');
+  expect((await admin.call('getStatus')).netDeposits).toBeNull();
+  await feed.symbols('EURUSD');
+  await feed.quote({ EURUSD: '1.1' });
+  expect((await admin.call('getStatus')).netDeposits).toBe('510.00');
+});

@@ -12,6 +12,7 @@ async function record() {
     ...['getServerTime', 'getStatus', 'getMarginWatch', 'getExposure'].map((name) => [name, {}]),
     ['getBreakdown', { figure: 'equity' }],
     ['valueAccount', { id: ids.accounts }],
+    ['getMarginPrices', { id: ids.accounts }],
     ['valueClient', { id: ids.clients }],
     [
       'previewOrder',

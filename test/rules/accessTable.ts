@@ -124,6 +124,8 @@ export const CALLABLES = {
   valueClient: OFFICE,
   search: STAFF,
   getMarginWatch: OFFICE,
+  getMarginPrices: OFFICE,
+  prepareWriteOffs: ADMINS,
   previewGroupTerms: OFFICE_DEALERS,
   getExposure: OFFICE,
   getSymbolHolders: OFFICE,

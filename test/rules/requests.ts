@@ -87,6 +87,12 @@ export function requestsAbout(brokerage, { office, group, client, account, deale
     valueClient: () => ({ id: client.id }),
     search: () => ({ text: client.lastName }),
     getMarginWatch: () => scope,
+    getMarginPrices: () => ({ id: account.id }),
+    prepareWriteOffs: () => ({
+      id: randomUUID(),
+      officeId: office.id,
+      debts: [{ accountId: account.id, amount: '1' }],
+    }),
     previewGroupTerms: () => ({ ...group, groupId: group.id }),
     getExposure: () => scope,
     getSymbolHolders: () => ({ ...scope, symbol: 'EURUSD' }),

@@ -25,6 +25,7 @@ export function riskModel(symbols) {
     const stateWith = (legs) =>
       marginStateOf(valuationAt({ ...account, legs: packLegs(legs) }, at));
     const legs = unpackLegs(account.legs);
+    if (legs.length === 0 && account.balanceMinor < 0) return 'negative';
     const priced = legs.filter((leg) => stateWith([leg]) !== 'unknown');
     return stateWith(stateWith(priced) === 'safe' ? legs : priced);
   }
@@ -95,9 +96,9 @@ export function riskModel(symbols) {
         legs: unpackLegs(one.legs),
         subledger: subledgers[one.groupId],
       }));
-      return findAtRisk(listings, market()).map(
-        ({ account, state }) => `${account.number} ${state}`,
-      );
+      return findAtRisk(listings, market())
+        .filter(({ state }) => state !== 'safe')
+        .map(({ account, state }) => `${account.number} ${state}`);
     },
   };
   return model;

@@ -59,7 +59,8 @@ const SAVES = {
 export function permissionFor(request: ApprovalRequest): Permission {
   switch (request.kind) {
     case 'money':
-      return request.order.reversesId ? 'reverse' : request.order.bookOnly ? 'reconcile' : 'post';
+      if (request.order.reversesId) return 'reverse';
+      return request.order.bookOnly || request.order.writesOff ? 'reconcile' : 'post';
     case 'save':
       return SAVES[request.collection].permission;
     case 'import':

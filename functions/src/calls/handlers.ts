@@ -20,9 +20,11 @@ import { reverseTransaction } from '../postings/reverse';
 import { transferMoney } from '../postings/transfer';
 import { runReport } from '../reports/runReport';
 import { getExposure } from '../risk/getExposure';
+import { getMarginPrices } from '../risk/getMarginPrices';
 import { getMarginWatch } from '../risk/getMarginWatch';
 import { getSymbolHolders } from '../risk/getSymbolHolders';
 import { previewGroupTerms } from '../risk/previewGroupTerms';
+import { prepareWriteOffs } from '../risk/writeOffs';
 import { search } from '../search/search';
 import { getBreakdown } from '../status/getBreakdown';
 import { getServerTime } from '../status/getServerTime';
@@ -69,6 +71,8 @@ export const HANDLERS: { [Name in CallName]: Handler<Name> } = {
   retireSource,
   runReport,
   getMarginWatch,
+  getMarginPrices,
+  prepareWriteOffs,
   previewGroupTerms,
   getExposure,
   getSymbolHolders,

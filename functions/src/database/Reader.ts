@@ -9,7 +9,9 @@ import {
 } from 'firebase-admin/firestore';
 import { QUERY_COMBINATIONS } from '@/domain/limits';
 import { chunk, isPresent } from '@/domain/lists';
+import { memoised } from '@/domain/memoised';
 import type { CollectionName, Collections } from '@/domain/records/collections';
+import type { MonthOfDays } from '@/domain/records/totals';
 import { mustExist } from '@/domain/refusal';
 import { instantOf, type Day, type Instant } from '@/domain/time';
 import type { Server } from '../server';
@@ -20,6 +22,9 @@ export class Reader {
   private readonly loader = this.loaderOf();
   private readonly wholeAccountIds = new Set<string>();
   private readonly accountLoader = this.loaderOf({ fieldMask: ACCOUNT_FIELDS });
+  private readonly dayLoaders = memoised((day: Day) =>
+    this.loaderOf({ fieldMask: [new FieldPath('days', day)] }),
+  );
 
   constructor(
     readonly server: Server,
@@ -72,6 +77,11 @@ export class Reader {
     if (!this.wholeAccountIds.has(id)) this.loader.clear(`accounts/${id}`);
     this.wholeAccountIds.add(id);
     return this.get('accounts', id);
+  }
+
+  /** A month of a subledger's totals, with only one of its days. */
+  async getDay(monthId: string, day: Day): Promise<Pick<MonthOfDays, 'days'> | undefined> {
+    return this.dayLoaders(day).load(`subledgerMonths/${monthId}`);
   }
 
   /** Refuses with `not-found`. */

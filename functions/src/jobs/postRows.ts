@@ -7,7 +7,7 @@ import { newId } from '../database/ids';
 import { submitOrder } from '../postings/orders';
 import { refusalIn, type Turn, type TurnResult } from './turn';
 
-/** Posts one row, or refuses it. Each kind of job puts its own check before `submitRow`. */
+/** Posts one row, or refuses it. A kind of job may put its own check before `submitRow`. */
 export type RowPoster<Row extends PostingRow> = (
   turn: Turn,
   row: Row,

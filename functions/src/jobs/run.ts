@@ -11,7 +11,7 @@ import { Reader } from '../database/Reader';
 import { applyDue, readDue } from '../feed/arrivals';
 import { postBankRow } from '../imports/bankRows';
 import { openAccounts } from './openAccounts';
-import { oneAtATime, type RowPoster } from './postRows';
+import { oneAtATime, submitRow, type RowPoster } from './postRows';
 import { nextRows, removeRows } from './store';
 import type { Turn, TurnResult } from './turn';
 
@@ -31,6 +31,7 @@ const ofPostings = (permission: Permission, post: RowPoster<never>): Way => ({
 export const JOB_KINDS: Record<JobKind, Way> = {
   accounts: { permission: 'manage-offices', take: openAccounts },
   postings: ofPostings('post', postBankRow),
+  'write-offs': ofPostings('reconcile', submitRow),
 };
 
 /** A call takes turns for this long, and then reports. */

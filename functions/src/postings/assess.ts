@@ -1,5 +1,6 @@
 import { decideOrder, lowersFunds } from '@/domain/ledger/decide';
 import { settlesPartOf } from '@/domain/ledger/settles';
+import { checkWriteOff } from '@/domain/ledger/writeOff';
 import type { MoneyOrder } from '@/domain/records/controls';
 import type { Account } from '@/domain/records/directory';
 import { attempt, covers, Refusal, type Acknowledgement } from '@/domain/refusal';
@@ -26,6 +27,7 @@ async function namingHeldEvents(reader: Reader, account: Account): Promise<Refus
 
 /** State, funds and risks, as they stand now. It throws the first refusal, and writes nothing. */
 export async function assessOrder(reader: Reader, account: Account, order: MoneyOrder) {
+  if (order.writesOff) checkWriteOff(account, order.amountMinor);
   const [{ accountState, market }, hasRejected] = await Promise.all([
     readAccountState(reader, account),
     lowersFunds(order.change) && hasDelivery(unlockedOf(reader), account.id, ['rejected']),

@@ -1,4 +1,5 @@
 import type { WatchRow } from '@/domain/calls/risk';
+import { amountText } from '@/domain/money';
 import {
   countsOf,
   depositToEndCall,
@@ -6,18 +7,18 @@ import {
   worstFirst,
   type Assessment,
 } from '@/domain/risk/watch';
+import { shocked } from '@/domain/risk/shocks';
+import { clientsPlOf, samplesOf, shortfallOf } from '@/domain/risk/watchTotals';
 import type { Holding, Scope } from '@/domain/scope/scope';
-import { floatingPlOf } from '@/domain/valuation/floating';
-import { usedMarginOf } from '@/domain/valuation/margin';
 import type { Market } from '@/domain/valuation/Market';
 import { figuresOf, isInCall } from '@/domain/valuation/account';
-import { caveatsOf } from '@/domain/valuation/valued';
+import { addValued, caveatsOf } from '@/domain/valuation/valued';
 import type { Handler } from '../calls/context';
 import { readRosterLines } from '../rosters/read';
 import { withAccountFigures } from '../status/accountRows';
 import { readScope } from '../scope/readScope';
 import { readMarket } from '../market/read';
-import { offsetSchema, pageOf } from '../paging/pageOf';
+import { nextOf, offsetSchema, sliceOf } from '../paging/pageOf';
 import type { Reader } from '../database/Reader';
 import { readPage } from '../paging/snapshot';
 import { countHeldEvents, readAccountsWithHeldEvents } from '../scope/heldEvents';
@@ -31,6 +32,7 @@ async function readRows(
 ): Promise<WatchRow[]> {
   const risks = listed.map(({ account, valuation, state }) => ({
     accountId: account.id,
+    officeId: account.subledger.office.id,
     state,
     marginCallPct: valuation.marginCallPct,
     pricedLevelPct: figuresOf(valuation).marginLevelPct,
@@ -44,34 +46,53 @@ async function readRows(
   return Promise.all(rows);
 }
 
-/** Of the safe accounts too: on a dead feed, an empty list must not pass for good news. */
-function caveatsIn(holdings: Holding[], market: Market) {
-  const figures = holdings.flatMap(({ subledger, legs }) => [
-    floatingPlOf(legs, subledger.group.currency, market.seenBy(subledger.accountType)),
-    usedMarginOf(legs, subledger.group, market.seenBy(subledger.accountType)),
-  ]);
-  return caveatsOf(figures);
+function movedPlOf(holdings: Holding[], currency: string, live: Market, moved: Market) {
+  const before = clientsPlOf(holdings, currency, live);
+  const after = clientsPlOf(holdings, currency, moved);
+  return { after, change: addValued(after, { ...before, known: before.known.neg() }) };
 }
 
 export const getMarginWatch: Handler<'getMarginWatch'> = (context, request) =>
   readPage(context, request.cursor, offsetSchema, async (reader, paging) => {
-    const { countsOnly } = request;
+    const { countsOnly, shocks } = request;
     const scope = await readScope(reader, context.dealer, request);
-    const [market, lines, holdings, heldEvents] = await Promise.all([
+    const { currency } = scope;
+    const [live, lines, holdings, heldEvents] = await Promise.all([
       readMarket(reader, scope.accountType),
       readRosterLines(reader, scope),
       countsOnly ? [] : readHoldings(reader, scope.subledgers),
       countHeldEvents(reader, scope),
     ]);
+    const market = shocks ? shocked(live, shocks) : live;
     const withHeldEvents = new Set(heldEvents > 0 ? await readAccountsWithHeldEvents(reader) : []);
-    const atRisk = findAtRisk(lines, market, withHeldEvents);
-    const page = pageOf(countsOnly ? [] : worstFirst(atRisk), paging);
+    const findings = findAtRisk(lines, market, withHeldEvents);
+    const listed = findings.filter(
+      ({ state }) => !countsOnly && state !== 'safe' && state === (request.state ?? state),
+    );
+    const page = worstFirst(listed, sliceOf(paging), currency, market);
+
+    const belowZero = findings.filter(({ isBelowZero }) => isBelowZero);
+    const uncovered = shortfallOf(belowZero, currency, market);
+    const owed = shortfallOf(
+      findings.filter(({ state }) => state === 'negative'),
+      currency,
+      market,
+    );
+    const pl = shocks && !countsOnly ? movedPlOf(holdings, currency, live, market) : null;
     return {
-      ...page,
-      rows: await readRows(reader, scope, market, page.rows),
+      rows: await readRows(reader, scope, market, page),
+      ...nextOf(listed.length, paging),
       asOf: reader.now,
       heldEvents,
-      counts: countsOf(atRisk),
-      ...caveatsIn(holdings, market),
+      counts: countsOf(findings),
+      currency,
+      belowZero: belowZero.length,
+      uncovered: amountText(uncovered.known, currency),
+      owed: amountText(owed.known, currency),
+      ...(pl && {
+        floatingPl: amountText(pl.after.known, currency),
+        floatingPlChange: amountText(pl.change.known, currency),
+      }),
+      ...caveatsOf([...samplesOf(holdings, market), uncovered, ...(pl ? [pl.change] : [])]),
     };
   });

@@ -1,6 +1,6 @@
 import { easedTerms } from '@/domain/approvals/terms';
 import { memoised } from '@/domain/memoised';
-import { findAtRisk, type Assessment } from '@/domain/risk/watch';
+import { findAtRisk, type Finding } from '@/domain/risk/watch';
 import { scopeSchema } from '@/domain/schemas/scope';
 import type { Subledger } from '@/domain/scope/scope';
 import { isInCall } from '@/domain/valuation/account';
@@ -11,8 +11,8 @@ import { readSnapshot } from '../paging/snapshot';
 import { readRosterLines } from '../rosters/read';
 import { readScope } from '../scope/readScope';
 
-const idsInCall = (assessments: Assessment[]) =>
-  new Set(assessments.filter(({ state }) => isInCall(state)).map(({ account }) => account.id));
+const idsInCall = (findings: Finding[]) =>
+  new Set(findings.filter(({ state }) => isInCall(state)).map(({ account }) => account.id));
 
 const countOnlyIn = (ids: Set<string>, others: Set<string>) =>
   [...ids].filter((id) => !others.has(id)).length;

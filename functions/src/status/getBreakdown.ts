@@ -14,7 +14,7 @@ export const getBreakdown: Handler<'getBreakdown'> = (context, request) =>
     const { currency } = scope;
     const [{ subledgers, market }, { rows, length }, heldEvents] = await Promise.all([
       readValuedSubledgers(reader, scope),
-      rankAccounts(reader, scope, request.figure, sliceOf(paging)),
+      rankAccounts(reader, scope, request.figure, sliceOf(paging), request.smallestFirst ? -1 : 1),
       countHeldEvents(reader, scope),
     ]);
     return {

@@ -1,17 +1,23 @@
+import { amountText } from '@/domain/money';
+import { sumConverted } from '@/domain/reports/figures';
 import { totalsOf } from '@/domain/status/totals';
+import { isPartial } from '@/domain/valuation/valued';
 import type { Handler } from '../calls/context';
 import { readSnapshot } from '../paging/snapshot';
 import { readValuedSubledgers } from '../totals/read';
 import { countHeldEvents } from '../scope/heldEvents';
 import { readScope } from '../scope/readScope';
+import { readNetDeposits } from './netDeposits';
 
 export const getStatus: Handler<'getStatus'> = (context, request) =>
   readSnapshot(context, async (reader) => {
     const scope = await readScope(reader, context.dealer, request);
-    const [{ subledgers, market }, heldEvents] = await Promise.all([
+    const [{ subledgers, market }, heldEvents, deposits] = await Promise.all([
       readValuedSubledgers(reader, scope),
       countHeldEvents(reader, scope),
+      Promise.all(scope.subledgers.map((subledger) => readNetDeposits(reader, subledger))),
     ]);
+    const { netDeposits } = sumConverted(deposits, ['netDeposits'], scope.currency, market);
 
     const offices = scope.offices.map(({ id, code, name, baseCurrency }) => {
       const ofOffice = subledgers.filter(({ subledger }) => subledger.office.id === id);
@@ -22,6 +28,7 @@ export const getStatus: Handler<'getStatus'> = (context, request) =>
       ...scope.range,
       asOf: reader.now,
       offices,
+      netDeposits: isPartial(netDeposits) ? null : amountText(netDeposits.known, scope.currency),
       heldEvents,
     };
   });

@@ -3,15 +3,14 @@ import { amountText } from '@/domain/money';
 import type { RosterLine } from '@/domain/records/rosters';
 import { mustExist } from '@/domain/refusal';
 import type { Scope } from '@/domain/scope/scope';
-import { rankSlice, type FigureParts } from '@/domain/status/ranking';
+import { rankSlice, type Direction, type FigureParts } from '@/domain/status/ranking';
 import type { FigureName } from '@/domain/status/totals';
+import type { Slice } from '@/domain/valuation/bounds';
 import type { Reader } from '../database/Reader';
 import { accountIdOf } from '../database/uniqueKeys';
 import { readMarket } from '../market/read';
 import { readRosterLines } from '../rosters/read';
 import { readSettled } from '../rosters/settled';
-
-type Slice = [start: number, end: number];
 
 interface RankedSlice {
   rows: { accountId: string; value: string | number | null; partial: boolean }[];
@@ -24,8 +23,15 @@ async function rankParts(
   { currency, accountType }: Scope,
   parts: FigureParts[],
   slice: Slice,
+  direction: Direction,
 ) {
-  const ranked = rankSlice(parts, slice, currency, await readMarket(reader, accountType));
+  const ranked = rankSlice(
+    parts,
+    slice,
+    currency,
+    await readMarket(reader, accountType),
+    direction,
+  );
   const rows = ranked.map(async ({ number, value, partial }) => ({
     accountId: mustExist(await accountIdOf(reader, number)),
     value: value && amountText(value, currency),
@@ -34,19 +40,25 @@ async function rankParts(
   return { rows: await Promise.all(rows), length: parts.length };
 }
 
-async function rankBySettled(reader: Reader, scope: Scope, slice: Slice): Promise<RankedSlice> {
+async function rankBySettled(
+  reader: Reader,
+  scope: Scope,
+  slice: Slice,
+  direction: Direction,
+): Promise<RankedSlice> {
   const settled = await readSettled(reader, scope);
   const traders = [...settled]
     .filter(([, { minor }]) => minor !== 0)
     .map(([number, { subledger, minor }]) => ({ number, subledger, bookedMinor: minor, legs: [] }));
-  const ofTraders = await rankParts(reader, scope, traders, slice);
-  // Those who settled nothing come after every profit, so a page of profits needs no roster.
-  if (traders.length > slice[1] && Number(ofTraders.rows.at(-1)?.value) > 0) return ofTraders;
+  const ofTraders = await rankParts(reader, scope, traders, slice, direction);
+  // Those who settled nothing lie between the profits and the losses, so a page before them needs no roster.
+  if (traders.length > slice[1] && direction * Number(ofTraders.rows.at(-1)?.value) > 0)
+    return ofTraders;
 
   const others = (await readRosterLines(reader, scope))
     .filter(({ number }) => !settled.get(number)?.minor)
     .map(({ number, subledger }) => ({ number, subledger, bookedMinor: 0, legs: [] }));
-  return rankParts(reader, scope, [...traders, ...others], slice);
+  return rankParts(reader, scope, [...traders, ...others], slice, direction);
 }
 
 const PARTS = {
@@ -56,18 +68,19 @@ const PARTS = {
   equity: { booked: netMinor, floats: true },
 };
 
-/** A slice of the scope's accounts, largest first by one figure in the scope's currency. */
+/** A slice of the scope's accounts, ranked by one figure in the scope's currency. */
 export async function rankAccounts(
   reader: Reader,
   scope: Scope,
   figure: FigureName,
   slice: Slice,
+  direction: Direction,
 ): Promise<RankedSlice> {
-  if (figure === 'settledPl') return rankBySettled(reader, scope, slice);
+  if (figure === 'settledPl') return rankBySettled(reader, scope, slice, direction);
   const lines = await readRosterLines(reader, scope);
   if (figure === 'openPositions') {
     const rows = lines
-      .sort((a, b) => b.openPositions - a.openPositions || a.number - b.number)
+      .sort((a, b) => direction * (b.openPositions - a.openPositions) || a.number - b.number)
       .slice(...slice)
       .map(({ id, openPositions }) => ({ accountId: id, value: openPositions, partial: false }));
     return { rows, length: lines.length };
@@ -78,5 +91,5 @@ export async function rankAccounts(
     const { number, subledger, legs } = line;
     return { number, subledger, bookedMinor: booked(line), legs: floats ? legs : [] };
   });
-  return rankParts(reader, scope, parts, slice);
+  return rankParts(reader, scope, parts, slice, direction);
 }
