@@ -28,10 +28,10 @@ async function mixedBook(brokerage) {
   const events = [];
   for (const [currency, hedging] of Object.entries({ USD: 'both', EUR: 'larger', GBP: 'net' })) {
     const group = await brokerage.group(office, { currency, hedging, stopOutPct: '50' });
-    for (let count = 0; count < 12; count++) {
+    for (let count = 0; count < 14; count++) {
       const leverage = dice.pick([null, 30, 200]);
       const { number: account } = await brokerage.account(group, { clientId: client.id, leverage });
-      events.push({ kind: 'money', account, type: 'deposit', amount: `${500 + dice.below(9000)}` });
+      events.push({ kind: 'money', account, type: 'deposit', amount: `${500 + dice.below(6000)}` });
       for (const position of [`${account}a`, `${account}b`, `${account}c`]) {
         const [symbol, side] = [dice.pick(SYMBOLS), dice.pick(['buy', 'sell'])];
         events.push(openEvent({ account }, position, { symbol, side, price: PRICES[symbol][0] }));
