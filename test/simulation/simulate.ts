@@ -94,10 +94,11 @@ async function settle(branch) {
 }
 
 async function checkMarginWatch({ admin, list }) {
-  const valued = { 'stop-out': 0, call: 0, near: 0, unknown: 0 };
-  for (const { id } of await list('accounts')) {
+  const valued = { 'stop-out': 0, call: 0, near: 0, unknown: 0, negative: 0 };
+  for (const { id, hasPositions, balanceMinor, creditMinor } of await list('accounts')) {
     const state = marginStateOf((await admin.call('valueAccount', { id })).situation);
-    if (state !== 'safe') valued[state] += 1;
+    if (!hasPositions && balanceMinor + creditMinor < 0) valued.negative += 1;
+    else if (state !== 'safe') valued[state] += 1;
   }
   const { counts } = await admin.call('getMarginWatch', { accountType: 'all', countsOnly: true });
   assert.deepEqual(counts, valued);
