@@ -87,8 +87,12 @@ export const isWithinCalendar = (time: string): boolean => time > FIRST_DAY && t
 /** Databases print a space for the `T`, and `strftime` an offset with no colon. */
 export const anyInstant = z
   .string()
+  .regex(/^\d{4}-\d\d-\d\d[T ][\d:.]+(Z|[+-]\d\d:?\d\d)$/, {
+    error: 'Invalid ISO datetime',
+    abort: true,
+  })
   .overwrite((text) => text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'))
-  .check(z.iso.datetime({ offset: true, abort: true }))
+  .pipe(z.iso.datetime({ offset: true, abort: true }))
   .transform((text) => instantOf(Date.parse(text)));
 
 export const instant = anyInstant.refine(isWithinCalendar, problem('invalid'));

@@ -5,8 +5,8 @@ import { receiveBatch } from '@/functions/src/feed/receive';
 import { test } from '../support/serverTest';
 
 const guide = readFileSync('docs/connector.md', 'utf8');
-const blocksOf = (language) =>
-  [...guide.matchAll(new RegExp(`\`\`\`${language}\\n(.*?)\\n\`\`\``, 'gs'))].map(
+const blocksOf = (language, page = guide) =>
+  [...page.matchAll(new RegExp(`\`\`\`${language}\\n(.*?)\\n\`\`\``, 'gs'))].map(
     ([, text = '']) => text,
   );
 
@@ -25,6 +25,18 @@ test("the connector guide's signature follows its recipe, and the feed accepts i
   onTestFinished(() => void vi.useRealTimers());
   const request = { method: 'POST', headers, rawBody: Buffer.from(body) };
   expect(await receiveBatch(brokerage.server, request, secret)).toMatchObject({ status: 200 });
+});
+
+test("the guide's netting account ends as it says", async ({ brokerage }) => {
+  const [deals] = blocksOf('json', readFileSync('docs/connector-guide.md', 'utf8'));
+  await brokerage.desk({ account: { source: 'live-1', login: '50213' } });
+  await brokerage.feed.symbols('EURUSD');
+  const { body } = await brokerage.feed.events(...JSON.parse(deals));
+  expect(body).toMatchObject({ held: [], checkpoint: '503:2' });
+  expect(await brokerage.admin.call('getStatus')).toMatchObject({ balance: '370.50' });
+  expect(await brokerage.list('positions', { status: 'open' })).toMatchObject([
+    { side: 'sell', volume: '1' },
+  ]);
 });
 
 test("the connector guide's batch gets the guide's reply", async ({ brokerage }) => {
