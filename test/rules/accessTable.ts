@@ -59,7 +59,7 @@ export const COLLECTIONS = {
   sources: row(STAFF, STAFF, STAFF),
   heldEvents: row(ADMINS, ADMINS, ADMINS),
   deletedAccounts: OF_AN_OFFICE,
-  awaited: SERVER_ONLY,
+  awaited: row(ADMINS, ADMINS, ADMINS),
   eventDigests: SERVER_ONLY,
   runningTotals: SERVER_ONLY,
   subledgerMonths: SERVER_ONLY,
