@@ -65,6 +65,7 @@ export const FIELD_PROBLEMS = [
   'stop-out-level',
   'price-move',
   'no-price',
+  'time-of-day',
   'other-office',
   'other-currency',
   'login-needs-source',

@@ -13,6 +13,7 @@ import { AccountCommands } from '../commands/AccountCommands';
 import { DetailScreen } from '../common/DetailScreen';
 import { officeFact } from '../directory/officeFact';
 import { UnknownNotices } from '../posting/UnknownNotices';
+import { MarginPrices } from '../risk/MarginPrices';
 import { Facts } from '../ui/Facts';
 import { Notice } from '../ui/Notice';
 import { Section } from '../ui/Section';
@@ -76,6 +77,7 @@ export function AccountView({ id }: { id: string }) {
           {valued.account.source === null && <Notice tone="muted" text={t('account.noServer')} />}
           <WaitingOnAccount account={valued.account} />
           <NewestPositions valued={valued} />
+          {valued.account.hasPositions && <MarginPrices accountId={id} />}
           <Activity account={valued.account} />
           <AccountCommands account={valued.account} />
           <Details account={valued.account} />

@@ -41,10 +41,14 @@ export function GroupChip({
   );
 }
 
-export function AccountTypeSegments(props: Props<AccountTypeChoice>) {
+export function AccountTypeSegments({
+  asChip = false,
+  ...props
+}: Props<AccountTypeChoice> & { asChip?: boolean }) {
   const options = ACCOUNT_TYPE_CHOICES.map((value) => ({
     value,
     label: t(`terms.accountType.${value}`),
   }));
+  if (asChip) return <ChoiceChip title={t('status.accountType')} options={options} {...props} />;
   return <Segments label={t('status.accountType')} options={options} {...props} />;
 }

@@ -1,4 +1,8 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import type { WatchRow } from '@/domain/calls/risk';
 import { NEAR_CALL_FACTOR } from '@/domain/valuation/account';
+import { useCalls } from '@/hooks/live/calls';
 import type { Reading } from '@/hooks/queries/reading';
 import { useMarginWatch } from '@/hooks/queries/risk';
 import { useTrust } from '@/hooks/trust/useTrust';
@@ -7,10 +11,16 @@ import { ListBody } from '../common/ListBody';
 import { PushedScreen } from '../common/Screen';
 import { StatusFilters } from '../status/StatusFilters';
 import { Card } from '../ui/Card';
+import { Chip } from '../ui/Chip';
 import type { EmptyStateProps } from '../ui/EmptyState';
-import { Section } from '../ui/Section';
+import { IconButton } from '../ui/IconButton';
+import { Notice } from '../ui/Notice';
+import { CallLine } from './CallLine';
+import { NegativeTotal } from './NegativeTotal';
+import { RingButton } from './RingButton';
 import { StateCounts } from './StateCounts';
 import { WatchCard } from './WatchCard';
+import { WatchSheet } from './WatchSheet';
 
 /** An empty list is good news only where nothing is in doubt. */
 function useEmptyState(reading: Reading<unknown>): EmptyStateProps | undefined {
@@ -23,30 +33,68 @@ function useEmptyState(reading: Reading<unknown>): EmptyStateProps | undefined {
 
 export function MarginWatchView() {
   const reading = useMarginWatch();
-  const { head } = reading;
-  const empty = useEmptyState(reading);
+  const { head, data: rows } = reading;
+  const { callOn, error: callsError } = useCalls();
+  const whenNone = useEmptyState(reading);
+  const [hidesDealtWith, setHidesDealtWith] = useState(false);
+  const [openId, setOpenId] = useState<string | null>(null);
+  const opened = rows?.find(({ accountId }) => accountId === openId);
+  if (openId && !opened) setOpenId(null);
+
+  const toRing = rows?.filter((row) => callOn(row)?.state !== 'dealt-with');
   const header = (
     <>
-      <StatusFilters />
+      <StatusFilters compact>
+        <Chip
+          label={t('risk.call.hide')}
+          selected={hidesDealtWith}
+          onPress={() => setHidesDealtWith(!hidesDealtWith)}
+        />
+      </StatusFilters>
+      {callsError && <Notice text={t('risk.call.unread')} />}
       {head && (
-        <>
-          <Card shape="row">
-            <StateCounts counts={head.counts} />
-          </Card>
-          {head.rows.length > 0 && <Section title={t('risk.watch.order')} />}
-        </>
+        <Card shape="row">
+          <StateCounts counts={head.counts} />
+        </Card>
       )}
     </>
   );
+  function cardOf(row: WatchRow) {
+    const call = callOn(row);
+    return (
+      <WatchCard
+        row={row}
+        action={<RingButton row={row} />}
+        onPress={() => setOpenId(row.accountId)}
+      >
+        {call && <CallLine call={call} accountId={row.accountId} numberOfLines={2} />}
+      </WatchCard>
+    );
+  }
   return (
-    <PushedScreen title={t('risk.watch.title')}>
+    <PushedScreen
+      title={t('risk.watch.title')}
+      actions={
+        <IconButton
+          icon="sliders"
+          label={t('risk.whatIf.title')}
+          onPress={() => router.push('/what-if')}
+        />
+      }
+    >
       <ListBody
-        reading={reading}
+        reading={{ ...reading, data: hidesDealtWith ? toRing : rows }}
         header={header}
         keyOf={(row) => row.accountId}
-        renderRow={(row) => <WatchCard row={row} />}
-        empty={empty}
+        renderRow={cardOf}
+        footer={<NegativeTotal watch={head} />}
+        empty={
+          rows?.length
+            ? { icon: 'phone', title: t('risk.call.allDone'), body: t('risk.call.allDoneHint') }
+            : whenNone
+        }
       />
+      {opened && <WatchSheet row={opened} call={callOn(opened)} onClose={() => setOpenId(null)} />}
     </PushedScreen>
   );
 }

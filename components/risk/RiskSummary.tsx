@@ -8,6 +8,7 @@ import { RecordRow } from '../ui/RecordRow';
 import { Section } from '../ui/Section';
 import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
+import { NegativeTotal } from './NegativeTotal';
 import { StateCounts } from './StateCounts';
 
 /** Status's way into the risk screens, with how many accounts need a look. */
@@ -31,10 +32,16 @@ export function RiskSummary() {
           </Text>
         )}
       </Card>
+      <NegativeTotal watch={watch} />
       <RecordRow
         title={t('risk.exposure.title')}
         facts={[{ icon: 'bar-chart-2', text: t('risk.exposure.hint') }]}
         onPress={() => router.push('/exposure')}
+      />
+      <RecordRow
+        title={t('risk.whatIf.title')}
+        facts={[{ icon: 'sliders', text: t('risk.whatIf.hint') }]}
+        onPress={() => router.push('/what-if')}
       />
     </Section>
   );

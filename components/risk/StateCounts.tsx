@@ -6,10 +6,13 @@ import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { WATCH_TONES } from './watchTones';
 
+/** Negative accounts have a row of their own, with what they owe. */
+const MARGIN_STATES = WATCH_STATES.filter((state) => state !== 'negative');
+
 /** Counts that are not known yet are dashes, never 0. */
 export function StateCounts({ counts }: { counts: WatchCounts | undefined }) {
   // Many groups have no stop-out level, and a count of 0 would reassure for no reason.
-  const states = WATCH_STATES.filter((state) => state !== 'stop-out' || counts?.[state]);
+  const states = MARGIN_STATES.filter((state) => state !== 'stop-out' || counts?.[state]);
   return (
     <Row wrap align="flex-start">
       {states.map((state) => {

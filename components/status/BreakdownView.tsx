@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useState } from 'react';
 import type { BreakdownRow } from '@/domain/calls/status';
 import type { FigureName } from '@/domain/status/totals';
 import { useBreakdown } from '@/hooks/queries/status';
@@ -9,6 +10,7 @@ import { ListBody } from '../common/ListBody';
 import { RoundingRow } from '../common/RoundingRow';
 import { PushedScreen } from '../common/Screen';
 import { Badge } from '../ui/Badge';
+import { Chip } from '../ui/Chip';
 import { EntryRow } from '../ui/EntryRow';
 import { Hero } from '../ui/Hero';
 import { StatusFilters } from './StatusFilters';
@@ -51,11 +53,18 @@ function AccountShare({
 }
 
 export function BreakdownView({ figure }: Props) {
-  const reading = useBreakdown(figure);
+  const [smallestFirst, setSmallestFirst] = useState(false);
+  const reading = useBreakdown(figure, smallestFirst);
   const { head, data: rows = [] } = reading;
   const header = (
     <>
-      <StatusFilters withPeriod={figure === 'settledPl'} />
+      <StatusFilters withPeriod={figure === 'settledPl'}>
+        <Chip
+          label={t('status.breakdown.smallestFirst')}
+          selected={smallestFirst}
+          onPress={() => setSmallestFirst(!smallestFirst)}
+        />
+      </StatusFilters>
       {head && (
         <Hero
           label={t('status.breakdown.total')}

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { PERIODS } from '@/domain/time';
 import { useStatusScope } from '@/hooks/queries/status';
 import { t } from '@/i18n';
@@ -7,13 +8,29 @@ import { AccountTypeSegments, GroupChip, OfficeChip } from '../common/ScopeFilte
 import { ChipLine } from '../ui/Chip';
 import { Column } from '../ui/Stack';
 
+interface Props {
+  withPeriod?: boolean;
+  /** All on one line, to leave room for a list. */
+  compact?: boolean;
+  /** A screen's own chips, which come first. */
+  children?: ReactNode;
+}
+
 /** The filters that Status shares with its breakdowns and the risk screens. */
-export function StatusFilters({ withPeriod = false }: { withPeriod?: boolean }) {
+export function StatusFilters({ withPeriod = false, compact = false, children }: Props) {
   const scope = useStatusScope();
   const periods = PERIODS.map((value) => ({ value, label: t(`terms.period.${value}`) }));
+  const accountType = (
+    <AccountTypeSegments
+      asChip={compact}
+      value={scope.accountType}
+      onChange={(chosen) => setStatusFilters({ accountType: chosen })}
+    />
+  );
   return (
     <Column>
       <ChipLine>
+        {children}
         <OfficeChip
           value={scope.officeId}
           onChange={(officeId) => setStatusFilters({ officeId, groupId: null })}
@@ -31,11 +48,9 @@ export function StatusFilters({ withPeriod = false }: { withPeriod?: boolean }) 
             onChange={(period) => setStatusFilters({ period })}
           />
         )}
+        {compact && accountType}
       </ChipLine>
-      <AccountTypeSegments
-        value={scope.accountType}
-        onChange={(accountType) => setStatusFilters({ accountType })}
-      />
+      {!compact && accountType}
     </Column>
   );
 }

@@ -45,17 +45,24 @@ export function StatusTotals({ status, reading }: { status: Status; reading: Rea
         />
       </Hero>
       <Tiles
-        tiles={keysOf(TILE_TONES).map((name) => ({
-          label: t(`terms.figure.${name}`),
-          tone: TILE_TONES[name],
-          figure: totalFigure(status, name),
-          note: dotted(
-            isGainOrLoss(name) && t('status.clients'),
-            name === 'settledPl' && t(`terms.period.${period}`),
-            isPartialTotal(status, name) && t('common.partial'),
-          ),
-          onPress: () => openBreakdown(name),
-        }))}
+        tiles={[
+          ...keysOf(TILE_TONES).map((name) => ({
+            label: t(`terms.figure.${name}`),
+            tone: TILE_TONES[name],
+            figure: totalFigure(status, name),
+            note: dotted(
+              isGainOrLoss(name) && t('status.clients'),
+              name === 'settledPl' && t(`terms.period.${period}`),
+              isPartialTotal(status, name) && t('common.partial'),
+            ),
+            onPress: () => openBreakdown(name),
+          })),
+          {
+            label: t('status.netDeposits'),
+            figure: { value: status.netDeposits ?? null, unit: status.currency, signed: true },
+            note: t('terms.period.today'),
+          },
+        ]}
       />
     </>
   );

@@ -9,8 +9,8 @@ import { ScrollBody } from '../common/ScrollBody';
 import { PostManyButton } from '../imports/waysIn';
 import { UnfinishedJobs } from '../jobs/JobProgress';
 import { UnknownNotices } from '../posting/UnknownNotices';
-import { MarginCallNotice } from '../risk/MarginCallNotice';
 import { RiskSummary } from '../risk/RiskSummary';
+import { NeedsYou } from './NeedsYou';
 import { OfficeRows } from './OfficeRows';
 import { StatusFilters } from './StatusFilters';
 import { StatusTotals } from './StatusTotals';
@@ -34,7 +34,7 @@ export function StatusView() {
               <NoOffices />
             ) : (
               <>
-                <MarginCallNotice />
+                <NeedsYou />
                 <StatusTotals status={status} reading={reading} />
                 <RiskSummary />
                 <OfficeRows status={status} />

@@ -1,8 +1,7 @@
 import type { Instant } from '../time';
 
 /** The outcomes of a call that the app offers and words. Any other text is shown as it stands. */
-export const CALL_OUTCOMES = ['no-answer', 'will-fund', 'will-reduce'] as const;
-export type CallOutcome = (typeof CALL_OUTCOMES)[number];
+export const CALL_OUTCOMES = ['no-answer', 'will-fund', 'will-reduce', 'answered'] as const;
 
 /** What staff wrote down about a client. Notes are only added to. */
 export interface Note {

@@ -1,3 +1,4 @@
+import type { Shock } from '@/domain/risk/shocks';
 import { useRefreshMs } from '../session/useDealer';
 import { useStatusScope } from './status';
 import { useCall, usePagedCall } from './useCall';
@@ -14,6 +15,26 @@ export const useMarginWatch = () => usePagedCall('getMarginWatch', useRiskScope(
 
 export const useMarginCounts = () =>
   useCall('getMarginWatch', { ...useRiskScope(), countsOnly: true }, { everyMs: useRefreshMs() });
+
+export const useNegativeAccounts = () =>
+  usePagedCall(
+    'getMarginWatch',
+    { ...useRiskScope(), state: 'negative' },
+    { everyMs: useRefreshMs() },
+  );
+
+export const useWhatIf = (shocks: Shock[]) =>
+  usePagedCall(
+    'getMarginWatch',
+    { ...useRiskScope(), shocks },
+    { enabled: shocks.length > 0, everyMs: useRefreshMs() },
+  );
+
+export const useMarginPrices = (id: string) =>
+  useCall('getMarginPrices', { id }, { everyMs: useRefreshMs() });
+
+export const useMostHeld = (): string[] =>
+  useCall('getExposure', useRiskScope()).data?.rows.map(({ symbol }) => symbol) ?? [];
 
 export const useExposure = () => usePagedCall('getExposure', useRiskScope(), LIVE);
 

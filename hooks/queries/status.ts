@@ -17,5 +17,5 @@ export function useStatus() {
   return useCall('getStatus', useStatusScope(), { everyMs });
 }
 
-export const useBreakdown = (figure: FigureName) =>
-  usePagedCall('getBreakdown', { ...useStatusScope(), figure });
+export const useBreakdown = (figure: FigureName, smallestFirst: boolean) =>
+  usePagedCall('getBreakdown', { ...useStatusScope(), figure, smallestFirst });

@@ -5,6 +5,11 @@ export const notes = {
   text: 'Note',
   hint: 'For staff only. A note cannot be changed or deleted.',
   added: 'Note added',
-  outcome: { 'no-answer': 'No answer', 'will-fund': 'Will fund', 'will-reduce': 'Will reduce' },
+  outcome: {
+    'no-answer': 'No answer',
+    'will-fund': 'Will fund',
+    'will-reduce': 'Will reduce',
+    answered: 'Answered',
+  },
   promised: '{{outcome}} by {{time}}',
 } as const;

@@ -33,18 +33,24 @@ export function timeLabelsOf(clock: BrokerageClock | undefined) {
     (epochMs) => minutesAt(epochMs) !== -new Date(epochMs).getTimezoneOffset(),
   );
 
+  /** With the date only when it is not today's, and the year only when it is not this one. */
+  const labelToThe =
+    (unit: 'second' | 'minute') =>
+    (time: Instant): string => {
+      const face = faceAt(Date.parse(time));
+      const today = faceAt(nowMs()).day;
+      if (face.day === today) return face[unit];
+      return `${dayLabel(face.day).replace(` ${today.slice(0, 4)}`, '')}, ${face.minute}`;
+    };
+
   return {
+    nowMs,
     instantLabel(time: Instant): string {
       const { day, second } = faceAt(Date.parse(time));
       return `${dayLabel(day)}, ${second}`;
     },
-    /** With the date only when it is not today's, and the year only when it is not this one. */
-    timeLabel(time: Instant): string {
-      const { day, minute, second } = faceAt(Date.parse(time));
-      const today = faceAt(nowMs()).day;
-      if (day === today) return second;
-      return `${dayLabel(day).replace(` ${today.slice(0, 4)}`, '')}, ${minute}`;
-    },
+    timeLabel: labelToThe('second'),
+    minuteOrDayLabel: labelToThe('minute'),
     /** When the brokerage's clock showed this, which is ISO 8601 with no zone. */
     instantAt(face: string): Instant {
       const faceMs = Date.parse(`${face}Z`);

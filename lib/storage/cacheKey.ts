@@ -26,7 +26,10 @@ export function subjectOfKey(key: string): { from?: unknown; id?: string } {
   return isList ? { from: (subject as Selection<CollectionName>).from } : {};
 }
 
-/** Kept out of the offline copy: a search or a note can hold anything, such as an ID number. */
+/**
+ * Kept out of the offline copy: a search or a note can hold anything, such as an ID number, and a
+ * what-if is no fact.
+ */
 export const isPrivateKey = (key: string): boolean =>
   [`["${SEARCH}"`, `["call","${SEARCH}"`].some((start) => key.startsWith(start)) ||
-  key.includes('"notes"');
+  ['"notes"', '"shocks"'].some((name) => key.includes(name));

@@ -50,10 +50,11 @@ const doubt = (kind: Doubt['kind'], brief: string, ...facts: string[]): Doubt =>
   meaning: [...facts, t(`trust.${kind}Means`)].join(' '),
 });
 
+export const isSilent = ({ retiredAt, heartbeatAt }: Source, atMs: number): boolean =>
+  !retiredAt && isStale(heartbeatAt, atMs);
+
 function silenceOf(basis: Basis, { sources, atMs }: Heartbeats): Doubt | false {
-  const silent = sources.filter(
-    (source) => !source.retiredAt && feeds(source, basis) && isStale(source.heartbeatAt, atMs),
-  );
+  const silent = sources.filter((source) => feeds(source, basis) && isSilent(source, atMs));
   if (silent.length === 0) return false;
   const heardMs = ({ heartbeatAt }: Source) => Date.parse(heartbeatAt);
   return doubt(

@@ -6,7 +6,7 @@ test('a falling price lists an account, and the offered deposit ends its margin 
   phone,
 }) => {
   const { admin, feed } = brokerage;
-  const { office, account, client } = await brokerage.desk();
+  const { office, account, client } = await brokerage.desk({ group: { stopOutPct: '50' } });
   await admin.post(account, 'deposit', '5000');
   await feed.symbols('EURUSD');
   await feed.quote({ EURUSD: '1.10000' });
@@ -19,7 +19,9 @@ test('a falling price lists an account, and the offered deposit ends its margin 
 
   await feed.quote({ EURUSD: '1.06000' });
   const row = phone.button(/^Ada Byron/);
-  await expect(row).toContainText(/90\.91%.*In call.*1,000\.00 USD.*1,100\.00 USD.*100\.01 USD/);
+  await expect(row).toContainText(/1,000\.00\sUSD.*90\.91%In call/);
+  await row.click();
+  await expect(phone.sheet()).toContainText(/1,100\.00\sUSD.*100\.01\sUSD.*Margin call at1\.06100/);
   await phone.expectAccessible();
 
   const devTools = await phone.page.context().newCDPSession(phone.page);
@@ -27,7 +29,7 @@ test('a falling price lists an account, and the offered deposit ends its margin 
   await devTools.send('Page.enable');
   devTools.on('Page.frameRequestedNavigation', ({ url }) => dialled.push(url));
 
-  await phone.tap(/^Deposit 100\.01/);
+  await phone.tap('Deposit');
   await expect(phone.field('Amount')).toHaveValue('100.01');
   await phone.tap('Review');
   await phone.tap('Confirm');
@@ -37,7 +39,9 @@ test('a falling price lists an account, and the offered deposit ends its margin 
   await expect(phone.figure('In call')).toContainText('0');
 
   await row.click();
+  await phone.tap('Open account');
   await expect(phone.figure('Balance')).toContainText('5,100.01 USD');
+  await expect(phone.fact('Stop-out at').first()).toContainText('1.05449');
   await phone.tap('Back');
   await phone.tap('Ring Ada Byron');
   await expect.poll(() => dialled).toEqual([`tel:${client.phone}`]);

@@ -1,0 +1,1 @@
+export { NegativeAccountsView as default } from '@/components/risk/NegativeAccountsView';

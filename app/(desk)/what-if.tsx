@@ -1,0 +1,1 @@
+export { WhatIfView as default } from '@/components/risk/WhatIfView';
