@@ -178,3 +178,13 @@ test.for([
 ])('%s is %s: %s', ([payer, client, expected]) => {
   expect(isSameName(payer, client)).toBe(expected);
 });
+
+test('formatting in a sheet’s last row does not make it too large', async () => {
+  const styled = '<row r="1048576" ht="12.8"><c r="XFD1048576"/></row>';
+  const workbook = await workbookWith((xml) =>
+    xml
+      .replace('</row></sheetData>', `</row>${styled}</sheetData>`)
+      .replace(/r="B(\d)"/g, 'r="Z$1"'),
+  );
+  expect(await read('accounts', workbook)).toMatchObject([{ funds: { balanceMinor: 700 } }]);
+});

@@ -7,18 +7,17 @@ import { fileTooLarge, textCell, TOP_ROWS, type Cell, type Sheet } from './cells
 const UNCOMPRESSED = 0;
 const MOST_CELLS = 2 * LIMITS.fileRows * LIMITS.fileColumns;
 
-/** The reader fills in every cell up to a sheet's last row and column, however far apart. */
+/** The reader makes every row up to the last, and every cell up to the last value, however far apart. */
 function cellsSpannedBy(xml: string): number {
-  let rows = 0;
-  let columns = 1;
-  for (const [, letters = '', row, isEmpty] of xml.matchAll(
-    /\sr=["']([A-Z]*)(\d+)["'][^<>/]{0,80}(\/)?/g,
-  )) {
+  let [rows, filledRows, filledColumns] = [0, 0, 0];
+  const places = xml.matchAll(/\sr=["']([A-Z]*)(\d+)["'][^<>/]{0,80}(\/>)?/g);
+  for (const [, letters = '', row, isEmpty] of places) {
     rows = Math.max(rows, Number(row));
+    if (letters === '' || isEmpty) continue;
     const column = [...letters].reduce((sum, letter) => sum * 26 + parseInt(letter, 36) - 9, 0);
-    if (!isEmpty) columns = Math.max(columns, column);
+    [filledRows, filledColumns] = [rows, Math.max(filledColumns, column)];
   }
-  return rows * columns;
+  return rows + filledRows * filledColumns;
 }
 
 /** The reader gives `#N/A`, and a formula never worked out, as empty: a balance would become 0. */
