@@ -26,7 +26,11 @@ function announce(isEmpty: boolean, lanHost: string | null): void {
     `  ${role.padEnd(15)}${email.padEnd(31)}${password}`;
   const lines = [`\nOffdesk is ready at ${APP_URL}\n`, login('Administrator', logins.admin)];
   if (!isEmpty)
-    lines.push(login('Administrator', logins.secondAdmin), login('Dealer', logins.dealer));
+    lines.push(
+      login('Administrator', logins.secondAdmin),
+      login('Dealer', logins.dealer),
+      login('Viewer', logins.viewer),
+    );
   if (lanHost)
     lines.push(
       `\nOn a phone, open http://${lanHost}:${APP_PORT} in a development build, or exp://${lanHost}:${APP_PORT} in Expo Go.`,

@@ -2,7 +2,7 @@ import { unique } from '@/domain/lists';
 import type { Source } from '@/domain/records/market';
 import type { Batch, Hold } from '@/domain/schemas/feed';
 import { PlainError } from '../stack/command';
-import type { Send } from '../trading/Connector';
+import type { Send } from '../trading/connector/Connector';
 import { bookTo } from './batches';
 import type { Line } from './recording';
 import { withoutRepeats } from './sequence';

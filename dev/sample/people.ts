@@ -1,4 +1,4 @@
-import { mustExist } from '@/domain/refusal';
+import { inTurn } from '../trading/Dice';
 
 /** Names are `as written/in an address`, or one word where dropping accents gives the address. */
 const ORIGINS = {
@@ -46,8 +46,7 @@ const ORIGINS = {
 export type Origin = keyof typeof ORIGINS;
 
 function nameAt(names: string, index: number) {
-  const all = names.split(' ');
-  const [written = '', latin = written] = mustExist(all[index % all.length]).split('/');
+  const [written = '', latin = written] = inTurn(names.split(' '), index).split('/');
   return {
     written,
     plain: latin
@@ -60,7 +59,10 @@ function nameAt(names: string, index: number) {
 /** The nth invented person of a country. */
 export function personOf(country: Origin, nth: number) {
   const origin = ORIGINS[country];
-  const [first, last] = [nameAt(origin.first, nth), nameAt(origin.last, nth)];
+  // Each time the first names come round, the last names move on by one, so no pair recurs.
+  const firstNames = origin.first.split(' ').length;
+  const first = nameAt(origin.first, nth);
+  const last = nameAt(origin.last, (nth % firstNames) + Math.floor(nth / firstNames));
   return {
     firstName: first.written,
     lastName: last.written,

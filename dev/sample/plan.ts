@@ -1,111 +1,83 @@
 import type { AccountType } from '@/domain/records/directory';
-import { mustExist } from '@/domain/refusal';
-import type { MarginTerms } from '@/domain/valuation/margin';
-import { derivedId } from '@/functions/src/database/ids';
-import type { Dice } from '../trading/Dice';
+import { inTurn, type Dice } from '../trading/Dice';
+import { OFFICES, SOURCES } from './offices';
 import { personOf, type Origin } from './people';
 
 // Who and what the sample brokerage holds. Nothing here writes.
 
+/** So many are on the trading servers before Offdesk is. Dealers enter the other clients. */
+const BROUGHT_IN = 150;
 const CLIENTS = 160;
 const ACCOUNTS = 200;
 
-const group = (
-  name: string,
-  currency: string,
-  leverage: number,
-  marginCallPct = '100',
-  hedging: MarginTerms['hedging'] = 'both',
-) => ({ name, currency, leverage, marginCallPct, hedging });
+/** The accounts that something particular happens to: each one's place in the plan, and its group. */
+export const CAST = {
+  promisesFunds: [12, 'UK Retail'],
+  unreachable: [22, 'Gulf Standard'],
+  promisesToReduce: [38, 'Japan Retail'],
+  nearCall: [57, 'UK Retail'],
+  fairlyNearCall: [73, 'Gulf Standard'],
+  atStopOut: [93, 'UK Retail'],
+  stoppedOut: [64, 'Gulf Premier'],
+  chargedBack: [30, 'UK Retail'],
+  unidentified: [31, 'Gulf Standard'],
+  disabled: [45, 'UK Retail'],
+  wealthy: [3, 'UK Retail'],
+  wealthyInDollars: [163, 'Professional'],
+  ambitious: [6, 'Professional'],
+} as const;
 
-function office(
-  record: { code: string; name: string; baseCurrency: string },
-  origins: Origin[],
-  groups: ReturnType<typeof group>[],
-) {
-  const officeId = derivedId('sample', record.code);
-  return {
-    record: { id: officeId, ...record },
-    origins,
-    groups: groups.map((terms) => ({ id: derivedId(officeId, terms.name), officeId, ...terms })),
-  };
-}
-
-export const OFFICES = [
-  office(
-    { code: 'LDN', name: 'London', baseCurrency: 'GBP' },
-    ['GB', 'GB', 'DE', 'GB', 'FR'],
-    [
-      group('UK Retail', 'GBP', 30),
-      group('Europe Retail', 'EUR', 30),
-      group('Professional', 'USD', 200, '80', 'larger'),
-    ],
-  ),
-  office(
-    { code: 'DXB', name: 'Dubai', baseCurrency: 'USD' },
-    ['IN', 'AE', 'KZ', 'GB', 'AE', 'IN'],
-    [group('Gulf Standard', 'USD', 50), group('Gulf Premier', 'USD', 400, '50', 'larger')],
-  ),
-  office(
-    { code: 'TYO', name: 'Tokyo', baseCurrency: 'JPY' },
-    ['JP', 'JP', 'CN', 'JP', 'GB'],
-    [group('Japan Retail', 'JPY', 25), group('Asia Dollar', 'USD', 100)],
-  ),
-];
-
-/** By the order of opening: where each ends, as a multiple of its group's margin-call level. */
-const OVERREACHES = new Map([
-  [12, { symbol: 'GBPJPY', factor: 0.78 }],
-  [22, { symbol: 'EURUSD', factor: 0.86 }],
-  [38, { symbol: 'USDJPY', factor: 1.14 }],
-  [57, { symbol: 'GBPUSD', factor: 1.22 }],
-  [73, { symbol: 'AUDUSD', factor: 1.3 }],
+const ON_NO_SERVER = new Map([
+  [150, 'Europe Retail'],
+  [151, 'Gulf Standard'],
+  [152, 'Japan Retail'],
+  [154, 'Gulf Premier'],
 ]);
-const DISABLED = 45;
-const ON_NO_SERVER = [150, 151, 152, 154];
 
 const OPENING_DOLLARS = [1500, 2500, 4000, 5000, 7500, 10_000, 15_000, 25_000, 50_000, 90_000];
+const CENT_ACCOUNT_DOLLARS = [800, 1200, 2000];
+const ROUND_UNITS_PER_DOLLAR: Record<string, number> = { JPY: 200, USC: 100 };
 
 /** A round sum of about this many dollars. */
 export const roundSum = (dollars: number, currency: string): string =>
-  String(Math.ceil(dollars / 5) * 5 * (currency === 'JPY' ? 200 : 1));
-
-export const inTurn = <Item>(items: Item[], turn: number) => mustExist(items[turn % items.length]);
+  String(Math.ceil(dollars / 5) * 5 * (ROUND_UNITS_PER_DOLLAR[currency] ?? 1));
 
 function planClients() {
   const counts = new Map<Origin, number>();
   return Array.from({ length: CLIENTS }, (_, index) => {
-    const { record, origins, groups } = inTurn(OFFICES, index);
+    const { origins, groups } = inTurn(OFFICES, index);
     const origin = inTurn(origins, Math.floor(index / OFFICES.length));
     const nth = counts.get(origin) ?? 0;
     counts.set(origin, nth + 1);
-    const id = derivedId('sample-client', index);
-    return { groups, record: { id, officeId: record.id, ...personOf(origin, nth) } };
+    return { groups, person: personOf(origin, nth) };
   });
 }
 
-/** Each client has a live account. The first ones also have a second, mostly a demo. */
-export function planBook(dice: Dice) {
+const arrivalOf = (index: number) =>
+  index < BROUGHT_IN ? 'brought-in' : index < CLIENTS ? 'entered' : 'signed-up';
+
+/** Each client has a live account. The first ones also sign up for a second, mostly a demo. */
+export function planAccounts(dice: Dice) {
   const clients = planClients();
-  const accounts = Array.from({ length: ACCOUNTS }, (_, index) => {
-    const { groups, record: client } = inTurn(clients, index);
-    const overreach = OVERREACHES.get(index);
-    const group = overreach || dice.chance(0.3) ? inTurn(groups, 0) : dice.pick(groups);
+  const cast = new Map<number, string>(Object.values(CAST));
+  return Array.from({ length: ACCOUNTS }, (_, index) => {
+    const { groups, person } = inTurn(clients, index);
+    const groupName = cast.get(index) ?? ON_NO_SERVER.get(index);
+    const group =
+      groups.find(({ name }) => name === groupName) ??
+      (dice.chance(0.3) ? inTurn(groups, 0) : dice.pick(groups));
     const type: AccountType = index >= CLIENTS && index % 5 < 3 ? 'demo' : 'live';
-    const firstLogin = type === 'demo' ? 9_004_100 : 5_021_300;
+    const source = type === 'demo' ? SOURCES.demo : group.liveSource;
     return {
-      id: derivedId('sample-account', index),
-      clientId: client.id,
+      person,
       group,
       type,
-      login: ON_NO_SERVER.includes(index) ? null : String(firstLogin + index * 3),
-      openingDollars: dice.pick(OPENING_DOLLARS),
-      overreach,
-      isDisabled: index === DISABLED,
-    };
+      source: ON_NO_SERVER.has(index) ? null : source,
+      arrival: arrivalOf(index),
+      openingDollars: dice.pick(group.currency === 'USC' ? CENT_ACCOUNT_DOLLARS : OPENING_DOLLARS),
+      isOrdinary: !cast.has(index),
+    } as const;
   });
-  return { clients: clients.map(({ record }) => record), accounts };
 }
 
-export type BookPlan = ReturnType<typeof planBook>;
-export type PlannedAccount = BookPlan['accounts'][number];
+export type PlannedAccount = ReturnType<typeof planAccounts>[number];

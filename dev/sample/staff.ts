@@ -3,9 +3,10 @@ import { runCall } from '@/functions/src/calls/runCall';
 import { makeFirstAdmin } from '@/functions/src/directory/dealers';
 import type { Server } from '@/functions/src/server';
 import { derivedId } from '@/functions/src/database/ids';
+import { Reader } from '@/functions/src/database/Reader';
 import logins from '../logins.json';
 import { serverAt } from '../stack/server';
-import { OFFICES } from './plan';
+import { OFFICES } from './offices';
 
 /** Calls as one member of staff, at a moment of the sample's history. */
 const actingAs =
@@ -22,10 +23,13 @@ export async function seedAdmin(server: Server): Promise<string> {
 
 /** The offices and their groups, and the people of logins.json. */
 export async function foundBrokerage(server: Server, atMs: number) {
-  const admin = actingAs(server, await seedAdmin(serverAt(server, atMs)));
+  const read: Reader['require'] = (name, id) => new Reader(server).require(name, id);
+  const founder = await read('dealers', await seedAdmin(serverAt(server, atMs)));
+  const admin = actingAs(server, founder.id);
+  await admin(atMs, 'saveDealer', { ...founder, name: 'Helen Carver' });
   for (const { record, groups } of OFFICES) {
     await admin(atMs, 'saveOffice', record);
-    await Promise.all(groups.map((group) => admin(atMs, 'saveGroup', group)));
+    for (const group of groups) await admin(atMs, 'saveGroup', group);
   }
 
   async function hire(
@@ -44,9 +48,15 @@ export async function foundBrokerage(server: Server, atMs: number) {
     role: 'admin',
     officeIds: [],
   });
+  await hire(logins.viewer, {
+    name: 'Daniel Osei',
+    role: 'viewer',
+    officeIds: OFFICES.map(({ record }) => record.id),
+  });
 
   return {
     admin,
+    read,
     deskOf: (officeId: string) => (officeIds.includes(officeId) ? dealer : secondAdmin),
   };
 }

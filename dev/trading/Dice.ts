@@ -29,3 +29,6 @@ export class Dice {
     return mustExist(items[Math.floor(this.between(0, items.length))]);
   }
 }
+
+export const inTurn = <Item>(items: readonly Item[], turn: number): Item =>
+  mustExist(items[turn % items.length]);
