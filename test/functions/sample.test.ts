@@ -8,6 +8,7 @@ import { unique } from '@/domain/lists';
 import { fullName } from '@/domain/records/directory';
 import { LOG_TYPES } from '@/domain/records/journal';
 import { CALL_OUTCOMES } from '@/domain/records/notes';
+import { missingDetailsOf } from '@/domain/schemas/client';
 import { marginStateOf, valuationOf } from '@/domain/valuation/account';
 import { readClosingMarket } from '@/functions/src/market/pastDays';
 import { readMarket } from '@/functions/src/market/read';
@@ -51,7 +52,7 @@ test('the sample has three offices, its staff, 30 symbols and 200 varied account
   expect(accounts.filter(({ type }) => type === 'demo')).toHaveLength(24);
   expect(accounts.filter(({ status }) => status === 'disabled')).toHaveLength(1);
   expect(accounts.filter(({ source }) => source === null)).toHaveLength(4);
-  expect(accounts.filter(({ opening }) => opening)).toHaveLength(150);
+  expect(accounts.filter(({ type, opening }) => type === 'live' && opening)).toHaveLength(150);
 });
 
 test('account 100152 is in USD and on no server, as the manual says', () => {
@@ -63,7 +64,7 @@ test("the sample's 160 clients have distinct names, and all their details", asyn
   const clients = await all('clients');
   expect(clients).toHaveLength(160);
   expect(unique(clients.map(fullName))).toHaveLength(160);
-  expect(clients.filter((client) => Object.values(client).includes(''))).toEqual([]);
+  expect(clients.flatMap(missingDetailsOf)).toEqual([]);
 });
 
 test('the sample has accounts at every stage of risk, and one that a stop-out left below zero', async () => {
@@ -100,7 +101,11 @@ test('the sample has notes and calls, blocks, commands, and requests that wait',
   const commands = (await all('deliveries')).filter(({ kind }) => kind === 'command');
   expect(valuesOf(commands, 'type')).toEqual(['create-account', 'update-account']);
   const requests = (await all('approvals')).map(({ state, cause }) => `${state} ${cause}`);
-  expect(requests.sort()).toEqual(['approved over-limit', 'pending easier-terms', 'pending over-limit']);
+  expect(requests.sort()).toEqual([
+    'approved over-limit',
+    'pending easier-terms',
+    'pending over-limit',
+  ]);
 });
 
 test.for(['2026-02-03', '2026-02-04', '2026-02-28', '2026-03-09'])(

@@ -1,10 +1,12 @@
-import { millisecondsInDay as DAY } from 'date-fns/constants';
 import { sendDirectly } from '@/dev/stack/server';
 import { Connector } from '@/dev/trading/connector/Connector';
 import { SYMBOLS } from '@/dev/trading/instruments';
 import { Prices } from '@/dev/trading/Prices';
 import { TradingServer } from '@/dev/trading/server/TradingServer';
 import { expectEqualBooks } from '../support/equalBooks';
+
+/** The server's clocks go forward three days later. */
+const START_MS = Date.parse('2025-03-27T00:00:00Z');
 
 const TERMS = { leverage: 100, marginCallPct: '100', hedging: 'both', commissionPerLot: '0' };
 export const GROUPS = [
@@ -13,15 +15,21 @@ export const GROUPS = [
   { ...TERMS, name: 'real\\yen', currency: 'JPY', leverage: 25 },
 ];
 
-/** A stand-in trading server that has not connected yet. Its clock starts 30 days ago. */
+/** A stand-in trading server that has not connected yet. */
 export function standIn(brokerage, mode = 'hedging') {
   const name = `stand-in-${mode}`;
-  const settings = { name, mode, type: 'live', timeZone: 'Europe/Athens', firstLogin: 501, groups: GROUPS };
-  const todayMs = Date.now() - (Date.now() % DAY);
-  const server = new TradingServer(settings, new Prices(todayMs));
+  const settings = {
+    name,
+    mode,
+    type: 'live',
+    timeZone: 'Europe/Athens',
+    firstLogin: 501,
+    groups: GROUPS,
+  };
+  const server = new TradingServer(settings, new Prices(START_MS));
   const desk = {
     server,
-    atMs: todayMs - 30 * DAY,
+    atMs: START_MS,
     send: sendDirectly(brokerage.server),
     signUp(group = GROUPS[0]) {
       const profile = { group: group.name, name: `Trader ${server.accounts.size + 1}` };

@@ -13,7 +13,8 @@ const lineOf = (id, { side, volume, symbol, openPrice }, swap) =>
  * `atMs`, and System health lists nothing.
  */
 export async function expectEqualBooks(offdesk, servers, atMs) {
-  const all = async (name) => (await offdesk.db.collection(name).get()).docs.map((row) => row.data());
+  const all = async (name) =>
+    (await offdesk.db.collection(name).get()).docs.map((row) => row.data());
   const [accounts, groups, positions, deliveries, held] = await Promise.all(
     ['accounts', 'groups', 'positions', 'deliveries', 'heldEvents'].map(all),
   );
@@ -24,11 +25,19 @@ export async function expectEqualBooks(offdesk, servers, atMs) {
     .map((account) => {
       const { id, source, login, currency, groupId, serverLink } = account;
       const group = groups.find((one) => one.id === groupId);
-      const { balance, credit, equity, usedMargin } = figuresOf(valuationOf(account, group, market));
+      const { balance, credit, equity, usedMargin } = figuresOf(
+        valuationOf(account, group, market),
+      );
       const open = positions
         .filter(({ accountId, status }) => accountId === id && status === 'open')
-        .map((one) => lineOf(parseInt(one.ticket), one, minorText(one.accruedMinor ?? 0, currency)));
-      const terms = [serverLink.group, account.leverage ?? group.leverage, serverLink.tradingStopped];
+        .map((one) =>
+          lineOf(parseInt(one.ticket), one, minorText(one.accruedMinor ?? 0, currency)),
+        );
+      const terms = [
+        serverLink.group,
+        account.leverage ?? group.leverage,
+        serverLink.tradingStopped,
+      ];
       const figures = { balance, credit, equity, margin: usedMargin };
       return [`${source} ${login}`, { terms, ...figures, open: open.sort() }];
     });

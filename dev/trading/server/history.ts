@@ -53,6 +53,7 @@ export type Content =
   | MoneyDeal
   /** An exit gets another price and profit. `change` is what that does to the balance. */
   | { kind: 'edit'; deal: number; price: string; profit: string; change: string }
+  /** A payment into the balance is taken back. */
   | { kind: 'cancellation'; deal: number; change: string }
   /** `swap` is all that the position has gathered. */
   | { kind: 'rollover'; position: number; swap: string }
