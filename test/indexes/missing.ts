@@ -4,6 +4,7 @@
  */
 const EQUALITY_ONLY = [
   'accounts: clientId, officeId',
+  'accounts: groupId, source',
   'approvals: accountId, officeId, state',
   'approvals: accountId, request.order.referenceKey, state',
   'approvals: officeId, request.order.referenceKey, state',
