@@ -1,8 +1,8 @@
 export const serverLink = {
   command: {
     title: 'Command',
-    'create-account': 'Open the account',
-    'update-account': 'Change the account',
+    'create-account': 'New account',
+    'update-account': 'Account change',
     blocked: 'Waiting until {{source}} has opened the account',
     cancelled: 'No longer needed',
     resendBody: 'The trading system will be offered this again, with the account as it is now.',
@@ -20,7 +20,7 @@ export const serverLink = {
     hint: 'Only an administrator can lift a block.',
     name: { trading: 'Trading', withdrawals: 'Withdrawals' },
     detail: {
-      trading: 'It is the trading server that stops it.',
+      trading: 'It stops once the trading server confirms.',
       withdrawals: 'Transfers out too. Deposits still come in.',
     },
     because: 'Reason: {{reason}}',

@@ -27,8 +27,8 @@ test("a dealer blocks all a client's accounts, and trading stops when the server
   await expect(phone.button(/Rejected by live-1: Login is locked/)).toBeVisible();
 
   await phone.page.goto('/inbox');
-  await expect(phone.button(/Change the account.*100001/)).toBeVisible();
-  await phone.tap(/Change the account.*100001/);
+  await expect(phone.button(/Account change.*100001/)).toBeVisible();
+  await phone.tap(/Account change.*100001/);
   await brokerage.admin.call('resendPosting', { id: block.id });
   await answer(block);
   await expect(phone.text('Accepted by live-1')).toBeVisible();
@@ -38,6 +38,18 @@ test("a dealer blocks all a client's accounts, and trading stops when the server
 
   await phone.tap('Edit account');
   await expect(phone.checkbox(/^Trading/)).toBeDisabled();
+});
+
+test('a new account that the server has not answered comes to the Inbox', async ({
+  brokerage,
+  phone,
+}) => {
+  const { group } = await linkedDesk(brokerage);
+  brokerage.setClock(Date.now() - 90_000);
+  await brokerage.account(group, { source: 'live-1' });
+  brokerage.setClock(null);
+  await phone.signIn(brokerage.admin, '/inbox');
+  await expect(phone.button(/New account.*100002.*Waiting for live-1/)).toBeVisible();
 });
 
 test('the account form says that a server with no commands will go on trading', async ({

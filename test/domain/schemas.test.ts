@@ -108,7 +108,7 @@ test.for([
   ['symbols.0.baseCurrency', { symbols: [forex('EURUSD', { baseCurrency: 5 })] }],
   ['events.0.account', { events: [MONEY] }],
   ['events.0.account', { events: [{ ...MONEY, login: '7', account: 100001 }] }],
-  ['events.0.amount', { events: [{ ...MONEY, login: '7', amount: '-1' }] }],
+  ['events.0.amount', { events: [{ ...MONEY, login: '7', amount: '1,5' }] }],
 ] as const)('a batch’s fault is %s (%#)', ([field, batch]) => {
   const { error } = batchSchema.safeParse({ source: 'live-1', ...batch });
   expect(error?.issues[0]?.path.join('.') ?? 'none').toBe(field);

@@ -200,7 +200,8 @@ describe.concurrent('an account event for a known login', () => {
       createdAt,
       searchTokens,
     });
-    expect(await brokerage.list('positions')).toMatchObject([{ groupId: vip.id }]);
+    await apply(brokerage, openEvent({ login: '7001' }, 'late', { time: account.createdAt }));
+    expect(await brokerage.list('positions', { groupId: vip.id })).toHaveLength(2);
 
     await apply(brokerage, accountEvent('7001', { group: VIP.name }));
     expect(await stored()).toMatchObject({ leverage: 20, blocks: ['trading'] });

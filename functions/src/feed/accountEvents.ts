@@ -30,7 +30,8 @@ async function isOutdated(commit: Commit, source: string, report: Report, accoun
   return (
     report.seq <= linkOf(account).heardSeq ||
     leverageChanges.some(
-      ({ groupId, afterId }) => groupId === account.groupId && afterId < account.id,
+      ({ groupId, afterId }) =>
+        !account.leverage && groupId === account.groupId && afterId < account.id,
     ) ||
     (await readUnsentCommands(commit, account)).some(({ state }) => state !== 'rejected')
   );
