@@ -13,6 +13,7 @@ const OF_ADMINS = [
   'lift-blocks',
   'manage-offices',
   'manage-team',
+  'sign-off',
   /** System health: held events, unsent postings, differences and Verify books. */
   'reconcile',
 ] as const;
@@ -35,6 +36,11 @@ export const changesData = (permission: Permission): boolean =>
 
 export const seesOffice = (dealer: Rights, officeId: string): boolean =>
   may(dealer, 'see-all-offices') || dealer.officeIds.includes(officeId);
+
+/** Whether they may know of each other. */
+export const areColleagues = (one: Rights, other: Rights): boolean =>
+  [one, other].some((dealer) => may(dealer, 'see-all-offices')) ||
+  one.officeIds.some((id) => other.officeIds.includes(id));
 
 export function requirePermission(dealer: Rights, permission: Permission): void {
   if (!may(dealer, permission)) throw new Refusal('not-allowed');

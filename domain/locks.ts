@@ -5,9 +5,10 @@ import { Refusal } from './refusal';
 
 // Which fields of a record can no longer change. The server enforces these, and forms show them.
 
-/** Another currency would change what the approval limit is worth, with nobody approving. */
-export const lockedOfficeFields = (office: Pick<Office, 'approvalAbove'>): 'baseCurrency'[] =>
-  office.approvalAbove === null ? [] : ['baseCurrency'];
+/** Another currency would change what the approval limit is worth, or the figures that were signed off. */
+export const lockedOfficeFields = (
+  office: Pick<Office, 'approvalAbove' | 'signOff'>,
+): 'baseCurrency'[] => (office.approvalAbove === null && !office.signOff ? [] : ['baseCurrency']);
 
 export const lockedGroupFields = (
   group: Pick<Group, 'hasHadAccounts'>,

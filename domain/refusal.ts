@@ -74,6 +74,7 @@ export const FIELD_PROBLEMS = [
   'too-many-accounts',
   'backwards-range',
   'in-the-future',
+  'day-not-ended',
   'not-a-spreadsheet',
   'not-unicode',
   'broken-quotes',

@@ -45,7 +45,21 @@ const toDay = (date: Date): Day => lightFormat(date, 'yyyy-MM-dd');
 
 export const shiftDay = (day: Day, days: number): Day => toDay(addDays(parseISO(day), days));
 
-export const PERIODS = ['today', 'yesterday', 'this-week', 'this-month', 'last-month'] as const;
+/** Every day of the month that holds this one. */
+export const daysOfMonth = (day: Day): Day[] =>
+  Array.from({ length: 31 }, (_, index) => shiftDay(`${monthOf(day)}-01`, index)).filter(
+    (one) => monthOf(one) === monthOf(day),
+  );
+
+export const PERIODS = [
+  'today',
+  'yesterday',
+  'this-week',
+  'last-week',
+  'this-month',
+  'last-month',
+  'this-year',
+] as const;
 export type Period = (typeof PERIODS)[number];
 
 const monthUpTo = (to: Day): DayRange => ({ from: `${monthOf(to)}-01`, to });
@@ -58,9 +72,13 @@ export function rangeOfPeriod(period: Period, today: Day): DayRange {
       return rangeOfPeriod('today', shiftDay(today, -1));
     case 'this-week':
       return { from: toDay(startOfISOWeek(parseISO(today))), to: today };
+    case 'last-week':
+      return rangeOfPeriod('this-week', shiftDay(rangeOfPeriod('this-week', today).from, -1));
     case 'this-month':
       return monthUpTo(today);
     case 'last-month':
       return monthUpTo(shiftDay(monthUpTo(today).from, -1));
+    case 'this-year':
+      return { from: `${today.slice(0, 4)}-01-01`, to: today };
   }
 }

@@ -1,10 +1,12 @@
 import { router } from 'expo-router';
 import { useDirectoryList } from '@/hooks/directory/useDirectoryList';
 import { useLiveRecord } from '@/hooks/live/useLive';
+import { useMay } from '@/hooks/session/useDealer';
 import { t } from '@/i18n';
 import { WaitingSaves } from '../approvals/WaitingSaves';
 import { HistoryLink } from '../audit/HistoryLink';
 import { DetailScreen } from '../common/DetailScreen';
+import { signOffFact } from '../signOff/signOffFact';
 import { Facts } from '../ui/Facts';
 import { Figure } from '../ui/Figure';
 import { RecordHead } from '../ui/RecordHead';
@@ -42,6 +44,7 @@ function Members({ officeId }: { officeId: string }) {
 }
 
 export function OfficeView({ id }: { id: string }) {
+  const maySignOff = useMay('sign-off');
   return (
     <DetailScreen
       title={t('terms.office')}
@@ -52,22 +55,27 @@ export function OfficeView({ id }: { id: string }) {
         needs: 'manage-offices',
       }}
     >
-      {({ name, code, baseCurrency, approvalAbove }) => (
+      {(office) => (
         <>
-          <RecordHead icon={LIST_ICONS.offices} title={name} badges={[{ label: code }]} />
+          <RecordHead
+            icon={LIST_ICONS.offices}
+            title={office.name}
+            badges={[{ label: office.code }]}
+          />
           <Facts
             facts={[
-              { label: t('directory.offices.baseCurrency'), value: baseCurrency },
+              { label: t('directory.offices.baseCurrency'), value: office.baseCurrency },
               {
                 label: t('directory.offices.approvalAbove'),
                 value: (
                   <Figure
-                    value={approvalAbove}
-                    unit={baseCurrency}
+                    value={office.approvalAbove}
+                    unit={office.baseCurrency}
                     blank={t('directory.offices.noLimit')}
                   />
                 ),
               },
+              signOffFact(office, maySignOff),
             ]}
           />
           <HistoryLink subjectId={id} />

@@ -21,11 +21,21 @@ import { Touchable } from '../ui/Touchable';
 export type RangeChoice = { period: Period } | DayRange;
 
 export const DEFAULT_RANGE: RangeChoice = { period: 'this-month' };
+export const DEFAULT_DAY: RangeChoice = { period: 'today' };
+
+const ENDED_PERIODS = ['yesterday', 'last-week', 'last-month'] as const;
+
+/** Where one day is chosen, a period stands for its last. */
+const KINDS = {
+  range: { title: 'title', periods: PERIODS },
+  day: { title: 'day', periods: ['today', ...ENDED_PERIODS] },
+  endedDay: { title: 'endedDay', periods: ENDED_PERIODS },
+} as const;
 
 export const choiceLabel = (choice: RangeChoice): string =>
   'period' in choice ? t(`terms.period.${choice.period}`) : rangeLabel(choice);
 
-const daysOf = (choice: RangeChoice, today: Day) =>
+export const daysOf = (choice: RangeChoice, today: Day) =>
   'period' in choice ? rangeOfPeriod(choice.period, today) : choice;
 
 const ENDS = ['from', 'to'] as const;
@@ -33,6 +43,7 @@ const ENDS = ['from', 'to'] as const;
 interface Props {
   value: RangeChoice;
   onChange: (choice: RangeChoice) => void;
+  kind?: keyof typeof KINDS;
 }
 
 function Days({ value, onChange, today }: Props & { today: Day }) {
@@ -68,16 +79,33 @@ function Days({ value, onChange, today }: Props & { today: Day }) {
   );
 }
 
-export function RangeSheet({ value, onChange, onClose }: Props & { onClose: () => void }) {
+function OneDay({ value, onChange, today }: Props & { today: Day }) {
+  const { to } = daysOf(value, today);
+  return (
+    <DayCalendar
+      range={{ from: to, to }}
+      today={today}
+      onPick={(day) => onChange({ from: day, to: day })}
+    />
+  );
+}
+
+export function RangeSheet({
+  value,
+  onChange,
+  onClose,
+  kind = 'range',
+}: Props & { onClose: () => void }) {
   const today = useServerClock()?.today;
+  const Calendar = kind === 'range' ? Days : OneDay;
   const choose = (choice: RangeChoice) => {
     onClose();
     onChange(choice);
   };
   return (
-    <Sheet title={t('reports.range.title')} onClose={onClose}>
+    <Sheet title={t(`reports.range.${KINDS[kind].title}`)} onClose={onClose}>
       <Row role="radiogroup" aria-label={t('reports.range.period')} wrap>
-        {PERIODS.map((period) => (
+        {KINDS[kind].periods.map((period) => (
           <Chip
             key={period}
             role="radio"
@@ -87,16 +115,16 @@ export function RangeSheet({ value, onChange, onClose }: Props & { onClose: () =
           />
         ))}
       </Row>
-      {today !== undefined && <Days value={value} onChange={choose} today={today} />}
+      {today !== undefined && <Calendar value={value} onChange={choose} today={today} />}
     </Sheet>
   );
 }
 
-export function RangeField({ value, onChange }: Props) {
+export function RangeField({ value, onChange, kind = 'range' }: Props) {
   const [isOpen, setOpen] = useState(false);
   const today = useServerClock()?.today;
   const frame = useFieldFrame({}, isOpen);
-  const label = t('reports.range.title');
+  const label = t(`reports.range.${KINDS[kind].title}`);
   return (
     <Field label={label}>
       <Touchable
@@ -108,13 +136,17 @@ export function RangeField({ value, onChange }: Props) {
           <Text variant="input">{choiceLabel(value)}</Text>
           {'period' in value && today !== undefined && (
             <Text variant="small" tone="muted">
-              {rangeLabel(daysOf(value, today))}
+              {kind === 'range'
+                ? rangeLabel(daysOf(value, today))
+                : dayLabel(daysOf(value, today).to)}
             </Text>
           )}
         </Column>
         <Icon name="calendar" size={16} tone="muted" />
       </Touchable>
-      {isOpen && <RangeSheet value={value} onChange={onChange} onClose={() => setOpen(false)} />}
+      {isOpen && (
+        <RangeSheet kind={kind} value={value} onChange={onChange} onClose={() => setOpen(false)} />
+      )}
     </Field>
   );
 }

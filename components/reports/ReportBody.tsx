@@ -1,4 +1,5 @@
 import type { Report } from '@/domain/calls/reports';
+import type { RateChoice } from '@/domain/reports/rates';
 import type { ReportName } from '@/domain/reports/terms';
 import type { ReportReading } from '@/hooks/queries/reports';
 import { t } from '@/i18n';
@@ -16,13 +17,15 @@ import { ReportHeading } from './ReportHeading';
 import { ReportTable } from './ReportTable';
 import { TotalsBar } from './TotalsBar';
 
-export type Part = 'rows' | 'totals' | 'chart' | 'symbols';
+export type Part = 'rows' | 'totals' | 'chart' | 'symbols' | 'positions';
 
 export const PARTS: Record<ReportName, Part[]> = {
-  'account-statement': ['rows', 'totals'],
+  'account-statement': ['rows', 'totals', 'positions'],
   transactions: ['rows', 'totals'],
   'office-summary': ['rows', 'totals', 'chart'],
   'open-positions': ['rows', 'symbols'],
+  balances: ['rows', 'totals'],
+  'closed-trades': ['rows', 'symbols'],
 };
 
 interface Props {
@@ -30,6 +33,7 @@ interface Props {
   reading: ReportReading;
   part: Part;
   changeRange: ButtonProps | undefined;
+  onRatesChange: (rates: RateChoice) => void;
 }
 
 function ChosenPart({ report, reading, part, changeRange, layout }: Props & { layout: Layout }) {
@@ -45,6 +49,15 @@ function ChosenPart({ report, reading, part, changeRange, layout }: Props & { la
             />
           </Section>
         ))}
+      </ScrollBody>
+    );
+  }
+  if (part === 'positions') {
+    return layout.positions?.lines.length ? (
+      <ReportTable key={key} table={layout.positions} reading={{ ...reading, hasMore: false }} />
+    ) : (
+      <ScrollBody onRefresh={reading.refresh}>
+        <EmptyState icon="layers" title={t('reports.empty.open-positions')} action={changeRange} />
       </ScrollBody>
     );
   }
@@ -78,11 +91,11 @@ function ChosenPart({ report, reading, part, changeRange, layout }: Props & { la
 
 /** What the report is of, the chosen part of it, and its totals. Only the middle scrolls away. */
 export function ReportBody(props: Props) {
-  const { report, reading } = props;
+  const { report, reading, onRatesChange } = props;
   const layout = layoutOf(report);
   return (
     <Column grow>
-      <ReportHeading report={report} reading={reading} />
+      <ReportHeading report={report} reading={reading} onRatesChange={onRatesChange} />
       <Column grow>
         <ChosenPart {...props} layout={layout} />
       </Column>

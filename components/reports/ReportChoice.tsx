@@ -14,6 +14,8 @@ const ICONS: Record<ReportName, IconName> = {
   transactions: 'repeat',
   'office-summary': 'bar-chart-2',
   'open-positions': 'layers',
+  balances: 'book-open',
+  'closed-trades': 'check-square',
 };
 
 interface Props {

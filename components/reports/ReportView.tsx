@@ -18,12 +18,19 @@ import { Segments } from '../ui/Segments';
 import { Column, Row } from '../ui/Stack';
 import { FontScaleLimit } from '../ui/Text';
 import { ExportSheet } from './ExportSheet';
-import { choiceLabel, DEFAULT_RANGE, RangeSheet, type RangeChoice } from './RangePicker';
+import {
+  choiceLabel,
+  DEFAULT_DAY,
+  DEFAULT_RANGE,
+  RangeSheet,
+  type RangeChoice,
+} from './RangePicker';
 import { PARTS, ReportBody, type Part } from './ReportBody';
 
-function rangeAsked({ period, from, to }: ReportQuery): RangeChoice {
-  if (from && to) return { from, to };
-  return period ? { period } : DEFAULT_RANGE;
+function rangeAsked({ report, period, from, to }: ReportQuery): RangeChoice {
+  if (to) return { from: from ?? to, to };
+  if (period) return { period };
+  return report === 'balances' ? DEFAULT_DAY : DEFAULT_RANGE;
 }
 
 const isBackwards = (error: Error | null) =>
@@ -33,7 +40,8 @@ export function ReportView({ asked }: { asked: ReportQuery }) {
   const [range, setRange] = useState(rangeAsked(asked));
   const [isPicking, setPicking] = useState(false);
   const [part, setPart] = useState<Part>('rows');
-  const query = { ...asked, period: null, from: null, to: null, ...range };
+  const [rates, setRates] = useState(asked.rates ?? 'closing');
+  const query = { ...asked, rates, period: null, from: null, to: null, ...range };
   const reading = useReport(query);
   const exporter = useReportExport(query, reading.refresh);
   const { data: report, firstPage } = reading;
@@ -91,7 +99,13 @@ export function ReportView({ asked }: { asked: ReportQuery }) {
     >
       {report ? (
         <FontScaleLimit value={DENSE_FONT_SCALE}>
-          <ReportBody report={report} reading={reading} part={part} changeRange={changeRange} />
+          <ReportBody
+            report={report}
+            reading={reading}
+            part={part}
+            changeRange={changeRange}
+            onRatesChange={setRates}
+          />
         </FontScaleLimit>
       ) : (
         <ScrollBody>
@@ -107,7 +121,12 @@ export function ReportView({ asked }: { asked: ReportQuery }) {
         </ScrollBody>
       )}
       {isPicking && (
-        <RangeSheet value={range} onChange={setRange} onClose={() => setPicking(false)} />
+        <RangeSheet
+          kind={asked.report === 'balances' ? 'day' : 'range'}
+          value={range}
+          onChange={setRange}
+          onClose={() => setPicking(false)}
+        />
       )}
       {exporter.stage && <ExportSheet stage={exporter.stage} onClose={exporter.cancel} />}
     </PushedScreen>

@@ -12,12 +12,16 @@ import { NoOffices } from '../common/NoOffices';
 import { AccountTypeSegments, GroupChip, OfficeChip } from '../common/ScopeFilters';
 import { TabScreen } from '../common/Screen';
 import { ScrollBody } from '../common/ScrollBody';
+import { SignOffs } from '../signOff/SignOffs';
 import { Button } from '../ui/Button';
 import { ChipLine } from '../ui/Chip';
 import { Field } from '../ui/Field';
 import { AccountField } from './AccountField';
-import { DEFAULT_RANGE, RangeField, type RangeChoice } from './RangePicker';
+import { DEFAULT_DAY, DEFAULT_RANGE, RangeField, type RangeChoice } from './RangePicker';
 import { ReportChoice } from './ReportChoice';
+import { NO_FILTERS, TransactionFilters } from './TransactionFilters';
+
+const NARROWED_BY_ACCOUNT: ReportName[] = ['transactions', 'open-positions', 'closed-trades'];
 
 interface Place {
   officeId: string | null;
@@ -35,36 +39,44 @@ function useOwnChoice<Choice extends Pick<Place, 'officeId'>>(untilChosen?: Choi
 
 function ReportForm() {
   const [report, setReport] = useState<ReportName>('account-statement');
-  const [account, setAccount] = useOwnChoice<Account>();
+  const [holder, setHolder] = useOwnChoice<Account>();
+  const [onlyAccount, setOnlyAccount] = useOwnChoice<Account>();
   const { defaultOfficeId } = usePreferences();
   const [place, setPlace] = useOwnChoice<Place>({ officeId: defaultOfficeId, groupId: null });
   const { officeId, groupId } = place ?? { officeId: null, groupId: null };
   const [accountType, setAccountType] = useState<AccountTypeChoice>('live');
   const [range, setRange] = useState<RangeChoice>(DEFAULT_RANGE);
+  const [day, setDay] = useState<RangeChoice>(DEFAULT_DAY);
+  const [filters, setFilters] = useState(NO_FILTERS);
   const [wasTried, setTried] = useState(false);
   const isStatement = report === 'account-statement';
+  const mayNarrow = NARROWED_BY_ACCOUNT.includes(report);
+  const account = isStatement ? holder : mayNarrow ? onlyAccount : null;
 
   function run() {
     if (isStatement && !account) return setTried(true);
-    const subject = isStatement
-      ? { accountId: account?.id }
-      : { accountType, ...(officeId && { officeId }), ...(groupId && { groupId }) };
+    const chosen = Object.entries({
+      ...(account ? { accountId: account.id } : { accountType, officeId, groupId }),
+      ...(takesRange(report) && (report === 'balances' ? day : range)),
+      ...(report === 'transactions' && filters),
+    }).filter(([, value]) => value);
     router.push({
       pathname: '/report/[report]',
-      params: { report, ...subject, ...(takesRange(report) && range) },
+      params: { report, ...Object.fromEntries(chosen) },
     });
   }
 
   return (
     <>
       <ReportChoice value={report} onChange={setReport} />
-      {isStatement ? (
+      {isStatement && (
         <AccountField
-          value={account}
-          onChange={setAccount}
+          value={holder}
+          onChange={setHolder}
           error={wasTried && !account ? t('reports.chooseAccount') : undefined}
         />
-      ) : (
+      )}
+      {!isStatement && !account && (
         <Field label={t('reports.column.accounts')}>
           <ChipLine>
             <OfficeChip
@@ -80,8 +92,21 @@ function ReportForm() {
           <AccountTypeSegments value={accountType} onChange={setAccountType} />
         </Field>
       )}
-      {takesRange(report) && <RangeField value={range} onChange={setRange} />}
+      {mayNarrow && (
+        <AccountField
+          value={onlyAccount}
+          onChange={setOnlyAccount}
+          onClear={() => setOnlyAccount(undefined)}
+        />
+      )}
+      {report === 'transactions' && <TransactionFilters value={filters} onChange={setFilters} />}
+      {report === 'balances' ? (
+        <RangeField kind="day" value={day} onChange={setDay} />
+      ) : (
+        takesRange(report) && <RangeField value={range} onChange={setRange} />
+      )}
       <Button label={t('reports.run')} onPress={run} />
+      <SignOffs />
     </>
   );
 }

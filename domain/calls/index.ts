@@ -6,6 +6,7 @@ import { lookupCalls } from './lookups';
 import { postingCalls } from './postings';
 import { reportCalls } from './reports';
 import { riskCalls } from './risk';
+import { signOffCalls } from './signOff';
 import { statusCalls } from './status';
 import { teamCalls } from './team';
 import { verifyCalls } from './verify';
@@ -20,6 +21,7 @@ export const CALLS = {
   ...statusCalls,
   ...healthCalls,
   ...reportCalls,
+  ...signOffCalls,
   ...riskCalls,
   ...verifyCalls,
 };

@@ -1,11 +1,13 @@
 import { addMinor, negateMinor } from '../money';
+import { unique } from '../lists';
 import type { AccountLedger, Funds, Stay } from '../records/directory';
 import type { Entry } from '../records/journal';
 import { unpackLegs, type Leg } from '../records/legs';
-import type { Flows } from '../records/totals';
+import { subledgerIdOf, type Flows } from '../records/totals';
 import { mustExist } from '../refusal';
 import type { Day } from '../time';
 import { addToPacked, countPositions, negateLeg } from '../valuation/legs';
+import { closedSumOf, type ClosedSum } from './closedSums';
 import { addFunds, negateFunds, netMinor, NO_FUNDS } from './funds';
 
 /** What an entry adds to one group's totals on one day. */
@@ -14,6 +16,7 @@ export interface Effect {
   day: Day;
   flows: Flows;
   legs: Leg[];
+  closed?: ClosedSum;
 }
 
 export const BEFORE_ANY_ENTRY: AccountLedger = {
@@ -27,6 +30,7 @@ export const BEFORE_ANY_ENTRY: AccountLedger = {
   hasHistory: false,
   leverage: null,
   stays: [],
+  subledgerIds: [],
 };
 
 /** A new kind of entry is one more case here. */
@@ -82,7 +86,8 @@ function move(entry: Entry, before: AccountLedger): Outcome {
 
   const stays = before.stays.filter((stay) => stay.accountType === accountType);
   if (stays.at(-1)?.groupId !== groupId) stays.push({ groupId, accountType, since, day });
-  return { account: { stays, leverage }, totals: [arriving(groupId, day, load)] };
+  const subledgerIds = unique([...before.subledgerIds, subledgerIdOf(entry)]);
+  return { account: { stays, subledgerIds, leverage }, totals: [arriving(groupId, day, load)] };
 }
 
 /** The moves that were made before a late entry arrived should have taken it along. */
@@ -130,7 +135,7 @@ function booking(entry: Entry, before: AccountLedger): Outcome {
       ...earlier.account,
     },
     totals: [
-      { groupId, day, flows: flowsOf(entry), legs },
+      { groupId, day, flows: flowsOf(entry), legs, closed: closedSumOf(entry) },
       ...correctedMoves(entry, before.stays, { funds: change, legs, accounts: 0 }),
       ...earlier.totals,
     ],

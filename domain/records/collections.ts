@@ -20,7 +20,15 @@ import type { Note } from './notes';
 import type { Delivery } from './outbox';
 import type { Dealer, Preferences } from './people';
 import type { Roster, RosterVersions, SettledRoster } from './rosters';
-import type { AccountMonth, MonthOfDays, RunningTotals, Share, ShareLegs } from './totals';
+import type { SignedDays } from './signOffs';
+import type {
+  AccountMonth,
+  MonthOfDays,
+  RunningTotals,
+  Share,
+  ShareCloses,
+  ShareLegs,
+} from './totals';
 
 /** The version of the stored shapes, kept in `meta/format`. */
 export const FORMAT_VERSION = 3;
@@ -69,6 +77,9 @@ export interface Collections {
   /** All of a source's last ticks at the end of a day. */
   closingPrices: PackedTable;
   firstCloses: FirstCloses;
+  signedDays: SignedDays;
+  /** The symbols and closing prices of signed-off days, by their digest. */
+  frozenTables: PackedTable;
   sources: Source;
   heldEvents: HeldEvent;
   awaited: Awaited;
@@ -83,8 +94,10 @@ export interface Collections {
   runningTotals: RunningTotals;
   subledgerMonths: MonthOfDays & Share;
   accountMonths: AccountMonth;
-  /** How a day changed a share's legs. */
-  dayLegs: ShareLegs;
+  /** How a day changed a share's legs, and the trades that it closed. */
+  dayLegs: ShareLegs & ShareCloses;
+  /** The trades that a share closed in a month. */
+  closedMonths: ShareCloses;
   /** A share's legs at the end of a month in which they changed. */
   monthEndLegs: ShareLegs;
   rosters: Roster;

@@ -36,6 +36,7 @@ export type AuditAction =
   | 'round'
   | 'dismiss'
   | 'retire'
+  | 'sign-off'
   | 'rebuild';
 
 export type AuditValue = string | number | boolean | string[] | null;

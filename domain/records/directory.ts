@@ -1,5 +1,6 @@
 import type { Day, Instant } from '../time';
 import type { PackedLegs } from './legs';
+import type { SignOff } from './signOffs';
 
 export const ACCOUNT_TYPES = ['live', 'demo'] as const;
 export type AccountType = (typeof ACCOUNT_TYPES)[number];
@@ -31,6 +32,8 @@ export interface Office extends Editable, Searchable {
   groupIds: string[];
   /** The sources that have booked to its accounts, and so have a share in its totals. */
   sources: Record<AccountType, string[]>;
+  /** Its latest. */
+  signOff?: SignOff;
 }
 
 /** A group as one trading server names it. */
@@ -106,6 +109,8 @@ export interface AccountLedger extends Funds {
   leverage: number | null;
   /** Oldest first. */
   stays: Stay[];
+  /** Every subledger that has held it, so that a query finds those of a past day. */
+  subledgerIds: string[];
 }
 
 /** Where an account and its trading server may be apart. */

@@ -58,11 +58,19 @@ export interface AccountMonth extends MonthOfDays {
   accountNumber: number;
   /** How each day changed the account's legs in this subledger. */
   legs?: Record<Day, PackedLegs>;
+  /** Each day's closed trades, as `addToClosedSums` packs them. */
+  closed?: Record<Day, string>;
 }
 
 export interface ShareLegs extends Share {
   period: Day | Month;
-  legs: PackedLegs;
+  legs?: PackedLegs;
+}
+
+export interface ShareCloses extends Share {
+  period: Day | Month;
+  /** As `addToClosedSums` packs them. */
+  closed?: string;
 }
 
 export const subledgerIdOf = ({ groupId, accountType }: Omit<SubledgerKey, 'officeId'>): string =>

@@ -79,6 +79,20 @@ export function printTotals<Name extends string>(
 export const printKnown = (figure: Valued, currency: string): string | null =>
   isPartial(figure) && figure.known.eq(0) ? null : amountText(figure.known, currency);
 
+/** One line of a table of totals. */
+export type PrintedLine<Name extends string> = Record<Name, string | null> & { partial: Name[] };
+
+export function printLine<Name extends string>(
+  sums: Record<Name, Valued>,
+  currency: string,
+): PrintedLine<Name> {
+  const names: Name[] = keysOf(sums);
+  return {
+    ...recordOf(names, (name) => printKnown(sums[name], currency)),
+    partial: names.filter((name) => isPartial(sums[name])),
+  };
+}
+
 type Printed = string | number | null | undefined;
 
 /** What printed figures lack to reach their printed total. Undefined where they add up. */

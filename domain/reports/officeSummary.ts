@@ -1,30 +1,45 @@
+import { ZERO } from '../decimal';
 import { groupBy, recordOf } from '../lists';
 import { fromMinor } from '../money';
-import type { Funds } from '../records/directory';
 import { BALANCE_FLOWS, CREDIT_FLOWS, type MonthOfDays } from '../records/totals';
 import type { Scope } from '../scope/scope';
-import { countAccounts, valueSubledger, type SubledgerTotals } from '../status/totals';
-import type { DayRange } from '../time';
+import { countAccounts, valueHeld, type SubledgerTotals } from '../status/totals';
 import type { Market } from '../valuation/Market';
-import { exactly, isPartial, sumValued, type Valued } from '../valuation/valued';
+import { addValued, exactly, sumValued, type Valued } from '../valuation/valued';
 import { figuresByDay, type DayFigures } from './days';
 import {
-  printKnown,
+  printLine,
   printTotals,
-  rollForward,
   roundingOf,
   sumConverted,
+  type PrintedLine,
   type PrintedTotals,
+  type RolledForward,
+  type SubledgerFigures,
 } from './figures';
+import type { RangeMarkets } from './rates';
 
 /** These add up to the closing balance. */
-export const BALANCE_STEPS = ['openingBalance', ...BALANCE_FLOWS] as const;
+export const BALANCE_STEPS = ['openingBalance', ...BALANCE_FLOWS, 'currencyEffect'] as const;
 /** These add up to the closing credit. */
-export const CREDIT_STEPS = ['openingCredit', ...CREDIT_FLOWS] as const;
+export const CREDIT_STEPS = ['openingCredit', ...CREDIT_FLOWS, 'creditCurrencyEffect'] as const;
 
-const BOOKED = [...BALANCE_STEPS, 'closingBalance', ...CREDIT_STEPS, 'closingCredit'] as const;
-/** Floating P/L and equity are as of now, whatever the range. */
-export const SUMMARY_FIGURES = [...BOOKED, 'floatingPl', 'equity'] as const;
+const OPENINGS = ['openingBalance', 'openingCredit'] as const;
+const BOOKED = [
+  ...OPENINGS,
+  ...BALANCE_FLOWS,
+  ...CREDIT_FLOWS,
+  'closingBalance',
+  'closingCredit',
+] as const;
+export const SUMMARY_FIGURES = [
+  ...BALANCE_STEPS,
+  'closingBalance',
+  ...CREDIT_STEPS,
+  'closingCredit',
+  'floatingPl',
+  'equity',
+] as const;
 type Figure = (typeof SUMMARY_FIGURES)[number];
 
 /** Present where converted steps, as printed, miss their printed closing figure. */
@@ -33,10 +48,9 @@ interface Roundings {
   creditRounding?: string;
 }
 
-export interface SummaryFigures extends Record<Figure, string | null>, Roundings {
+export interface SummaryFigures extends PrintedLine<Figure>, Roundings {
   currency: string;
   accounts: number;
-  partial: Figure[];
 }
 
 interface OfficeFigures extends SummaryFigures {
@@ -71,20 +85,43 @@ export const SUMMARY_COLUMNS = [
   'equity',
 ] as const;
 
-interface SubledgerHistory extends SubledgerTotals {
+/** A subledger at the end of a range, and how it got there. */
+export interface SubledgerHistory extends SubledgerTotals {
   /** Those that the range touches. */
   months: MonthOfDays[];
-  fundsAfter: Record<keyof Funds, bigint>;
+  rolled: RolledForward;
 }
 
-function summariseSubledger(history: SubledgerHistory, range: DayRange, market: Market) {
-  const { subledger, accounts, months } = history;
-  const rolled = rollForward(history.fundsAfter, months, range);
-  const { floatingPl, equity } = valueSubledger(history, rolled.settledPl, market).figures;
+interface SummaryMarkets extends RangeMarkets {
+  openingRates: Market;
+}
+
+function summariseSubledger(history: SubledgerHistory, market: Market) {
+  const { subledger, accounts, rolled } = history;
+  const { floatingPl, equity } = valueHeld(history, market);
   const booked = recordOf(BOOKED, (name) =>
     exactly(fromMinor(rolled[name], subledger.group.currency)),
   );
-  return { subledger, accounts, figures: { ...booked, floatingPl, equity } };
+  const effects = { currencyEffect: exactly(ZERO), creditCurrencyEffect: exactly(ZERO) };
+  return { subledger, accounts, figures: { ...booked, ...effects, floatingPl, equity } };
+}
+
+/** A range opens as the day before it closed. The currency effect is what the rates then did to that. */
+function convert(
+  subledgers: readonly SubledgerFigures<Figure>[],
+  currency: string,
+  { rates, openingRates }: SummaryMarkets,
+): Record<Figure, Valued> {
+  const sums = sumConverted(subledgers, SUMMARY_FIGURES, currency, rates);
+  const openings = sumConverted(subledgers, OPENINGS, currency, openingRates);
+  const effectOn = (name: (typeof OPENINGS)[number]) =>
+    addValued(sums[name], { ...openings[name], known: openings[name].known.neg() });
+  return {
+    ...sums,
+    ...openings,
+    currencyEffect: effectOn('openingBalance'),
+    creditCurrencyEffect: effectOn('openingCredit'),
+  };
 }
 
 function withRoundings<Line extends SummaryFigures>(line: Line): Line {
@@ -103,20 +140,15 @@ function withRoundings<Line extends SummaryFigures>(line: Line): Line {
   };
 }
 
-const printLine = (sums: Record<Figure, Valued>, currency: string, accounts: number) =>
-  withRoundings<SummaryFigures>({
-    currency,
-    accounts,
-    ...recordOf(SUMMARY_FIGURES, (name) => printKnown(sums[name], currency)),
-    partial: SUMMARY_FIGURES.filter((name) => isPartial(sums[name])),
-  });
+const lineOf = (sums: Record<Figure, Valued>, currency: string, accounts: number) =>
+  withRoundings<SummaryFigures>({ currency, accounts, ...printLine(sums, currency) });
 
 export function officeSummary(
   scope: Scope,
   histories: readonly SubledgerHistory[],
-  market: Market,
+  markets: SummaryMarkets,
 ) {
-  const subledgers = histories.map((history) => summariseSubledger(history, scope.range, market));
+  const subledgers = histories.map((history) => summariseSubledger(history, markets.prices));
 
   const rows = [...groupBy(subledgers, ({ subledger }) => subledger.group.id).values()].map(
     (own): SummaryRow => {
@@ -129,25 +161,22 @@ export function officeSummary(
         office: office.code,
         groupId: group.id,
         group: group.name,
-        ...printLine(sums, group.currency, countAccounts(own)),
+        ...lineOf(sums, group.currency, countAccounts(own)),
       };
     },
   );
 
   const byOffice = scope.offices.map(({ id, code, baseCurrency }) => {
     const own = subledgers.filter(({ subledger }) => subledger.office.id === id);
-    const sums = sumConverted(own, SUMMARY_FIGURES, baseCurrency, market);
-    return { officeId: id, office: code, ...printLine(sums, baseCurrency, countAccounts(own)) };
+    const sums = convert(own, baseCurrency, markets);
+    return { officeId: id, office: code, ...lineOf(sums, baseCurrency, countAccounts(own)) };
   });
 
   const totals = withRoundings<SummaryTotals>({
-    ...printTotals(
-      sumConverted(subledgers, SUMMARY_FIGURES, scope.currency, market),
-      scope.currency,
-    ),
+    ...printTotals(convert(subledgers, scope.currency, markets), scope.currency),
     accounts: countAccounts(subledgers),
     byOffice,
-    byDay: figuresByDay(scope, histories, market),
+    byDay: figuresByDay(scope, histories, markets.rates),
   });
   return { rows, totals };
 }

@@ -4,22 +4,18 @@ import { fromMinor, minorText } from '../money';
 import type { Funds } from '../records/directory';
 import { POSTING_TYPES, type CloseReason, type Position } from '../records/history';
 import type { ChargeCategory, Entry } from '../records/journal';
+import { valueHeld, type Held } from '../status/totals';
+import type { Market } from '../valuation/Market';
 import { exactly } from '../valuation/valued';
 import { printTotals, type PrintedTotals, type RolledForward } from './figures';
 import { RECEIPT_COLUMNS, receiptCells, type ReceiptCells } from './receiptCells';
-import type { InZone, ZonedTime } from './terms';
+import { timeCells, type InZone, type TimeCells } from './terms';
 
 type Trade = Pick<Position, 'ticket' | 'symbol' | 'side' | 'volume' | 'openPrice' | 'closePrice'>;
 
-export interface StatementRow extends Partial<Trade>, ReceiptCells {
+export interface EntryCells extends Partial<Trade>, ReceiptCells, TimeCells {
   id: string;
-  time: ZonedTime;
   type: Entry['type'];
-  /** Signed like its effect on the balance or the credit. */
-  amount: string;
-  /** This and `credit` are as they stood after the row. */
-  balance: string;
-  credit: string;
   currency: string;
   comment: string;
   reversesId?: string;
@@ -31,6 +27,14 @@ export interface StatementRow extends Partial<Trade>, ReceiptCells {
   reason?: CloseReason;
   /** Of a correction, whose amounts are differences. */
   corrects?: Entry['corrects'];
+}
+
+export interface StatementRow extends EntryCells {
+  /** Signed like its effect on the balance or the credit. */
+  amount: string;
+  /** This and `credit` are as they stood after the row. */
+  balance: string;
+  credit: string;
 }
 
 export const CLOSE_COLUMNS = ['swap', 'commission', 'reason'] as const;
@@ -53,6 +57,7 @@ export const STATEMENT_COLUMNS = [
   'reversesId',
   ...RECEIPT_COLUMNS,
   ...CLOSE_COLUMNS,
+  'countedOn',
 ] as const;
 
 const FIGURES = [
@@ -68,13 +73,30 @@ const FIGURES = [
   'closingCredit',
 ] as const;
 
-export type StatementTotals = PrintedTotals<(typeof FIGURES)[number]>;
+/** As at the range's end. Null is "n/a". */
+const VALUED = ['floatingPl', 'equity'] as const;
+type ValuedFigure = (typeof VALUED)[number];
 
-export const statementTotals = (rolled: RolledForward, currency: string): StatementTotals =>
-  printTotals(
-    recordOf(FIGURES, (name) => exactly(fromMinor(rolled[name], currency))),
-    currency,
-  );
+export type StatementTotals = Omit<
+  PrintedTotals<(typeof FIGURES)[number] | ValuedFigure>,
+  ValuedFigure
+> &
+  Record<ValuedFigure, string | null>;
+
+export function statementTotals(
+  rolled: RolledForward,
+  held: Held,
+  market: Market,
+): StatementTotals {
+  const { currency } = held.subledger.group;
+  const { floatingPl, equity } = valueHeld(held, market);
+  const booked = recordOf(FIGURES, (name) => exactly(fromMinor(rolled[name], currency)));
+  const totals = printTotals({ ...booked, floatingPl, equity }, currency);
+  return {
+    ...totals,
+    ...recordOf(VALUED, (name) => (totals.partial.includes(name) ? null : totals[name])),
+  };
+}
 
 const hasOwnRecord = ({ kind, type }: Entry) => kind === 'money' || type === 'position_close';
 
@@ -91,23 +113,30 @@ function particularsOf({ trade, charge, currency }: Entry): Partial<StatementRow
   };
 }
 
+export function entryCells(entry: Entry, inZone: InZone): EntryCells {
+  const { refId: id, type, comment, reversesId, corrects, currency } = entry;
+  return {
+    id: hasOwnRecord(entry) ? id : entry.id,
+    ...timeCells(entry.occurredAt, entry.day, inZone),
+    type,
+    comment,
+    currency,
+    ...(reversesId && { reversesId }),
+    ...receiptCells(entry),
+    ...(corrects && { corrects }),
+    ...particularsOf(entry),
+  };
+}
+
 /** Runs the balance down some entries, and gives what is carried to the next page. */
 export function statementRows(entries: readonly Entry[], broughtForward: Funds, inZone: InZone) {
   let funds = broughtForward;
   const rows = entries.map((entry): StatementRow => {
-    const { refId: id, type, comment, reversesId, corrects, change, currency } = entry;
+    const { change, currency } = entry;
     funds = addFunds(funds, change);
     return {
-      id: hasOwnRecord(entry) ? id : entry.id,
-      time: inZone(entry.occurredAt),
-      type,
-      comment,
-      ...(reversesId && { reversesId }),
-      ...receiptCells(entry),
-      ...(corrects && { corrects }),
-      ...particularsOf(entry),
+      ...entryCells(entry, inZone),
       amount: minorText(netMinor(change), currency),
-      currency,
       ...fundsText(funds, currency),
     };
   });

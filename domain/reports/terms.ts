@@ -1,10 +1,12 @@
-import type { Instant } from '../time';
+import type { Day, Instant } from '../time';
 
 export const REPORTS = [
   'account-statement',
   'transactions',
   'office-summary',
   'open-positions',
+  'balances',
+  'closed-trades',
 ] as const;
 export type ReportName = (typeof REPORTS)[number];
 
@@ -23,3 +25,14 @@ export const REPORT_LIMITS = {
 export type ZonedTime = string;
 
 export type InZone = (time: Instant) => ZonedTime;
+
+export interface TimeCells {
+  time: ZonedTime;
+  /** The day that it counts on, where its own was signed off before it arrived. */
+  countedOn?: Day;
+}
+
+export function timeCells(occurredAt: Instant, day: Day, inZone: InZone): TimeCells {
+  const time = inZone(occurredAt);
+  return { time, ...(!time.startsWith(day) && { countedOn: day }) };
+}

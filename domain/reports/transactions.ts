@@ -1,16 +1,28 @@
 import { z } from 'zod';
-import { sumFlows } from '../ledger/flows';
 import { netMinor } from '../ledger/funds';
 import { ascending, groupBy, recordOf } from '../lists';
-import { fromMinor, minorText } from '../money';
-import { MONEY_FLOWS, type MoneyTransaction } from '../records/history';
-import type { MonthOfDays } from '../records/totals';
-import type { Subledger, Scope } from '../scope/scope';
+import { fromMinor, minorText, sumMinor } from '../money';
+import {
+  MONEY_FLOWS,
+  POSTING_TYPES,
+  type MoneyFlow,
+  type MoneyTransaction,
+  type TransactionType,
+} from '../records/history';
+import type { Subledger } from '../scope/scope';
 import type { Market } from '../valuation/Market';
 import { exactly } from '../valuation/valued';
 import { printTotals, sumConverted } from './figures';
+import { OWNER_COLUMNS, type OwnerCells } from './ownerCells';
 import { RECEIPT_COLUMNS, receiptCells, type ReceiptCells } from './receiptCells';
-import type { InZone, ZonedTime } from './terms';
+import { timeCells, type InZone, type TimeCells } from './terms';
+
+export const TRANSACTION_TYPES = [
+  ...POSTING_TYPES,
+  'transfer',
+  'reversal',
+  'correction',
+] as const satisfies TransactionType[];
 
 export interface TransactionRow
   extends
@@ -18,15 +30,16 @@ export interface TransactionRow
       MoneyTransaction,
       'id' | 'accountId' | 'accountNumber' | 'type' | 'countsAs' | 'currency' | 'comment'
     >,
-    ReceiptCells {
-  time: ZonedTime;
+    ReceiptCells,
+    OwnerCells,
+    TimeCells {
   /** Signed like its effect on the balance or the credit. */
   amount: string;
   /** Absent where the trading system booked it. */
   dealer?: string;
   approver?: string;
   reversesId?: string;
-  /** Also where the reversal came after the range. */
+  /** Also where the reversal came after the range, unless it came after the range's sign-off. */
   reversedById?: string;
 }
 
@@ -44,10 +57,13 @@ export const TRANSACTION_COLUMNS = [
   'reversesId',
   'reversedById',
   ...RECEIPT_COLUMNS,
+  ...OWNER_COLUMNS,
+  'countedOn',
 ] as const;
 
 export function transactionRow(
   transaction: MoneyTransaction,
+  owner: OwnerCells,
   reversedById: string | undefined,
   inZone: InZone,
 ): TransactionRow {
@@ -55,7 +71,8 @@ export function transactionRow(
   const { dealerEmail: dealer, approverEmail: approver, reversesId } = transaction;
   return {
     id,
-    time: inZone(transaction.createdAt),
+    ...timeCells(transaction.createdAt, transaction.day, inZone),
+    ...owner,
     accountId,
     accountNumber,
     type,
@@ -86,22 +103,27 @@ export const transactionTotalsSchema = moneyByType.extend({
 });
 export type TransactionTotals = z.infer<typeof transactionTotalsSchema>;
 
+export interface MoneySums {
+  subledger: Subledger;
+  flows: Record<MoneyFlow | 'moneyCount', bigint>;
+}
+
 export function transactionTotals(
-  { subledgers, range, currency }: Scope,
-  monthsOf: (subledger: Subledger) => MonthOfDays[],
+  subledgers: readonly MoneySums[],
+  currency: string,
   market: Market,
 ): TransactionTotals {
-  const byCurrency = [...groupBy(subledgers, ({ group }) => group.currency)]
+  const byCurrency = [...groupBy(subledgers, ({ subledger }) => subledger.group.currency)]
     .map(([own, alike]) => {
-      const flows = sumFlows(alike.flatMap(monthsOf), range);
-      const money = recordOf(MONEY_FLOWS, (type) => minorText(flows[type], own));
-      return { currency: own, count: Number(flows.moneyCount), ...money };
+      const sum = (name: keyof MoneySums['flows']) =>
+        sumMinor(alike.map(({ flows }) => flows[name]));
+      const money = recordOf(MONEY_FLOWS, (type) => minorText(sum(type), own));
+      return { currency: own, count: Number(sum('moneyCount')), ...money };
     })
     .filter(({ count }) => count > 0)
     .sort((a, b) => ascending(a.currency, b.currency));
 
-  const bySubledger = subledgers.map((subledger) => {
-    const flows = sumFlows(monthsOf(subledger), range);
+  const bySubledger = subledgers.map(({ subledger, flows }) => {
     const figures = recordOf(MONEY_FLOWS, (type) =>
       exactly(fromMinor(flows[type], subledger.group.currency)),
     );

@@ -62,9 +62,12 @@ export const sharesOf = ({ office, group, accountType }: Subledger): Share[] =>
     source,
   }));
 
-/** The same for subledgers that convert alike. */
+/** The same for subledgers that convert alike. An office that signs off keeps rates of its own. */
 export const conversionOf = ({ group, office, accountType }: Subledger): string =>
-  `${accountType} ${group.currency}/${office.baseCurrency}`;
+  `${accountType} ${group.currency}/${office.signOff ? office.id : office.baseCurrency}`;
+
+export const marketOf = ({ office, accountType }: Subledger, market: Market): Market =>
+  market.ofOffice(office.id).seenBy(accountType);
 
 /** From a subledger's currency to its office's, and on to `currency`. Nothing is nothing at any rate. */
 export function convertFromSubledger(
@@ -75,7 +78,7 @@ export function convertFromSubledger(
 ): Valued {
   const figure = 'known' in amount ? amount : exactly(amount);
   if (figure.known.eq(0)) return figure;
-  const seen = market.seenBy(subledger.accountType);
+  const seen = marketOf(subledger, market);
   const inOffice = seen.convert(figure, subledger.group.currency, subledger.office.baseCurrency);
   return seen.convert(inOffice, subledger.office.baseCurrency, currency);
 }

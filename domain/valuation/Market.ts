@@ -25,8 +25,20 @@ interface BidAsk {
   age: QuoteAge;
 }
 
-/** Now, or the end of a past day, whose prices are never stale. */
-type AsAt = { nowMs: number } | { endOf: Day };
+/** Its prices are never stale. */
+interface PastDay {
+  endOf: Day;
+  /** By office: the sources as they stood when it signed the day off. */
+  frozen?: ReadonlyMap<string, readonly SourceMarket[]>;
+}
+
+type AsAt = { nowMs: number } | PastDay;
+
+/** What a market and its views have been asked for. */
+interface MarketUse {
+  rates: { from: string; to: string; rate: Rate; day: Day | null }[];
+  laterCloses: string[];
+}
 
 /** Where a source looks, in turn: in its own, in the live ones and, if it is a demo, in the rest. */
 function lendersTo({ source, accountType }: MarketKey, sources: readonly SourceMarket[]) {
@@ -44,8 +56,14 @@ export function definitionsFor(key: MarketKey, sources: readonly SourceMarket[])
 /** Every source's symbols and prices at one instant, and the conversions that they allow. */
 export class Market {
   private readonly views = memoised(
-    (type: AccountType) => new Market(this.sources, this.asAt, type, this.supposed),
+    (type: AccountType) => new Market(this.sources, this.asAt, type, this.supposed, this.used),
   );
+  private readonly offices = memoised((officeId: string): Market => {
+    const frozen = 'endOf' in this.asAt && this.asAt.frozen?.get(officeId);
+    return frozen
+      ? new Market(frozen, this.asAt, this.accountType, this.supposed, this.used)
+      : this;
+  });
   private readonly specs = memoised((source: string) =>
     definitionsFor({ source, accountType: this.accountType }, this.sources),
   );
@@ -62,7 +80,13 @@ export class Market {
     private readonly asAt: AsAt,
     private readonly accountType: AccountType = 'live',
     private readonly supposed: Pick<ReadonlySet<string>, 'has'> = new Set(),
+    readonly used: MarketUse = { rates: [], laterCloses: [] },
   ) {}
+
+  /** An office that has signed the day off keeps the prices of that moment. */
+  ofOffice(officeId: string): Market {
+    return this.offices(officeId);
+  }
 
   /** As if these symbols had just moved so, on every source. An old price is still flagged as old. */
   supposing(moves: ReadonlyMap<string, (price: Decimal) => Decimal>): Market {
@@ -148,6 +172,7 @@ export class Market {
     const [tick] = lendersTo({ source, accountType: this.accountType }, this.sources)
       .flatMap(ticksOf)
       .sort(this.soonestFirst);
+    if (tick && this.laterDayOf(tick)) this.used.laterCloses.push(symbol);
     return tick && { bid: decimal(tick.bid), ask: decimal(tick.ask), age: this.ageOf(tick) };
   }
 
@@ -178,7 +203,10 @@ export class Market {
   private findRate(from: string, to: string): Rate | null {
     for (const rates of (this.routes ??= this.listRoutes())) {
       const rate = rates().between(from, to);
-      if (rate) return rate;
+      if (!rate) continue;
+      this.used.rates.push({ from, to, rate, day: 'endOf' in this.asAt ? this.asAt.endOf : null });
+      this.used.laterCloses.push(...(rate.age.later ?? []));
+      return rate;
     }
     return null;
   }

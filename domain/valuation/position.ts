@@ -10,19 +10,23 @@ export interface ValuedPosition extends Pick<
   Position,
   'id' | 'ticket' | 'symbol' | 'side' | 'volume' | 'openPrice' | 'openedAt' | 'currency'
 > {
-  /** What it would close at: the bid for a buy, the ask for a sell. */
   currentPrice: string | null;
   floatingPl: string | null;
   /** The swap and commission in `floatingPl`. */
   accrued: string;
 }
 
+/** What it would close at: the bid for a buy, the ask for a sell. */
+export function exitPriceOf(held: Pick<Position, 'source' | 'symbol' | 'side'>, market: Market) {
+  const spec = market.spec(held);
+  const price = market.bidAsk(held)?.[held.side === 'buy' ? 'bid' : 'ask'];
+  return spec && price ? roundTo(price, spec.digits) : null;
+}
+
 export function valuePosition(position: Position, whole: Market): ValuedPosition {
   const { id, ticket, symbol, side, volume, openPrice, openedAt, currency } = position;
   const market = whole.seenBy(position.accountType);
   const legs = [legOf(position)];
-  const spec = market.spec(position);
-  const price = market.bidAsk(position)?.[side === 'buy' ? 'bid' : 'ask'];
   const floatingPl = floatingPlOf(legs, currency, market);
   return {
     id,
@@ -33,7 +37,7 @@ export function valuePosition(position: Position, whole: Market): ValuedPosition
     openPrice,
     openedAt,
     currency,
-    currentPrice: spec && price ? roundTo(price, spec.digits) : null,
+    currentPrice: exitPriceOf(position, market),
     floatingPl: isPartial(floatingPl) ? null : amountText(floatingPl.known, currency),
     accrued: amountText(accruedOf(legs, currency), currency),
   };

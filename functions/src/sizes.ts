@@ -26,6 +26,8 @@ const SIZES: Partial<Record<CallName | 'ingestTrading', CallableOptions>> = {
   previewGroupTerms: { ...RARE, memory: '1GiB', maxInstances: 2 },
   checkImport: { ...SCANNING, concurrency: 2, maxInstances: 1, timeoutSeconds: 180 },
   runImport: { ...BUSY, concurrency: 4, maxInstances: 1 },
+  signOff: { ...OCCASIONAL, maxInstances: 1, timeoutSeconds: 180 },
+  getUnfinished: RARE,
   saveOffice: RARE,
   saveDealer: RARE,
   deleteClient: RARE,

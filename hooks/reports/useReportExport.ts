@@ -35,15 +35,15 @@ export function useReportExport(query: ReportQuery, reload: () => unknown) {
 
   async function readWhole(first: Report, signal: AbortSignal): Promise<Report> {
     const rows: Report['rows'][number][] = [...first.rows];
-    let cursor = first.next;
+    let { next: cursor, totals } = first;
     while (cursor && !signal.aborted) {
       setStage({ step: 'reading', done: rows.length, total: first.rowCount });
       const pageSize = REPORT_LIMITS.largestPage;
       const page = await call('runReport', { ...query, cursor, pageSize });
       rows.push(...page.rows);
-      cursor = page.next;
+      ({ next: cursor, totals } = page);
     }
-    return { ...first, rows } as Report;
+    return { ...first, rows, totals } as Report;
   }
 
   function handOver(sharing: Promise<void>) {

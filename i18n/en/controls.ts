@@ -45,6 +45,7 @@ export const controls = {
       round: 'Rounded',
       dismiss: 'Dismissed',
       retire: 'Retired',
+      'sign-off': 'Signed off',
       rebuild: 'Rebuilt',
     } satisfies Record<AuditAction, string>,
     field: {
@@ -52,6 +53,10 @@ export const controls = {
       name: 'Name',
       baseCurrency: 'Base currency',
       approvalAbove: 'Approval limit',
+      signedThrough: 'Signed off through',
+      heldEvents: 'Held events',
+      rejectedPostings: 'Rejected postings',
+      differences: 'Differences',
       office: 'Office',
       offices: 'Offices',
       currency: 'Currency',

@@ -16,6 +16,7 @@ export const directory = {
     baseCurrency: 'Base currency',
     baseCurrencyHint: 'The office’s totals are converted to it.',
     baseCurrencyLocked: 'Locked while the office has an approval limit, which is in this currency.',
+    baseCurrencySigned: 'Locked, since days have been signed off in this currency.',
     approvalAbove: 'Approval limit',
     approvalHint:
       'Optional. The most that may enter, or leave, one client’s live accounts in 24 hours with no second person. Raising or clearing it waits for another administrator.',

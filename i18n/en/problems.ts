@@ -76,6 +76,7 @@ const field = {
   'too-many-offices': 'Choose at most 24 offices.',
   'too-many-accounts': 'A client can have at most 200 accounts.',
   'backwards-range': 'The range ends before it starts.',
+  'day-not-ended': 'Choose a day that has ended.',
   'in-the-future': 'This cannot be in the future.',
   'not-a-spreadsheet':
     'This file cannot be read. Open it in a spreadsheet, and save it as XLSX with no password, or as “CSV UTF-8”.',

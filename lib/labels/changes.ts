@@ -1,12 +1,13 @@
 import type { AuditValue, FieldChange } from '@/domain/records/controls';
 import { t } from '@/i18n';
-import { dotted, numberLabel } from './format';
+import { dayLabel, dotted, numberLabel } from './format';
 
 /** The fields whose stored text is not how the other screens put it. */
 const WORDINGS: Record<string, (stored: string) => string> = {
   amount: numberLabel,
   approvalAbove: numberLabel,
   lots: numberLabel,
+  signedThrough: dayLabel,
   transactionType: (type) => t(`terms.entry.${type}`, type),
   role: (role) => t(`terms.role.${role}`, role),
   hedging: (rule) => t(`directory.groups.hedgingRule.${rule}`, rule),

@@ -1,4 +1,5 @@
 import { recordOf } from '@/domain/lists';
+import type { AccountType } from '@/domain/records/directory';
 import type { CloseReason, MoneyFlow } from '@/domain/records/history';
 import type { ChargeCategory, Entry, EntryType } from '@/domain/records/journal';
 import { SIDES, type Side } from '@/domain/records/legs';
@@ -19,6 +20,11 @@ const KINDS = {
   reference: 'text',
   otherAccount: 'text',
   accountNumber: 'text',
+  number: 'text',
+  client: 'text',
+  login: 'text',
+  accountType: 'text',
+  countedOn: 'text',
   dealer: 'text',
   approver: 'text',
   ticket: 'text',
@@ -35,10 +41,15 @@ const KINDS = {
   closePrice: 'number',
   currentPrice: 'number',
   openPositions: 'number',
+  marketPrice: 'number',
+  trades: 'number',
   accounts: 'number',
   balance: 'money',
   credit: 'money',
   equity: 'money',
+  negativeEquity: 'money',
+  currencyEffect: 'money',
+  creditCurrencyEffect: 'money',
   openingBalance: 'money',
   broughtIn: 'money',
   deposit: 'money',
@@ -72,6 +83,7 @@ export type Cells = Partial<Record<ColumnKey, string | number | null>> & {
   type?: EntryType;
   countsAs?: MoneyFlow;
   side?: Side;
+  accountType?: AccountType;
   reason?: CloseReason;
   category?: ChargeCategory;
   corrects?: Entry['corrects'];
@@ -93,6 +105,7 @@ export const columnLabel = (key: ColumnKey, currency = ''): string =>
 const ENTRY_WORDS = t('terms.entry', { returnObjects: true });
 const SIDE_WORDS = recordOf(SIDES, (side) => t(`terms.side.${side}`));
 const REASON_WORDS = t('terms.closeReason', { returnObjects: true });
+const ACCOUNT_TYPE_WORDS = t('terms.accountType', { returnObjects: true });
 const NO_DEALER = t('terms.tradingSystem');
 
 /** A cell in full, with codes put into words and figures left plain. */
@@ -104,6 +117,7 @@ export function cellText(cells: Cells, key: ColumnKey): string {
   if (key === 'type' && type) return entryLabel({ type, corrects }, cells.category);
   if (key === 'countsAs' && cells.countsAs) return ENTRY_WORDS[cells.countsAs];
   if (key === 'reason' && cells.reason) return REASON_WORDS[cells.reason];
+  if (key === 'accountType' && cells.accountType) return ACCOUNT_TYPE_WORDS[cells.accountType];
   if (key === 'side' && cells.side) return SIDE_WORDS[cells.side];
   return KINDS[key] === 'time' ? String(value).slice(0, 19).replace('T', ' ') : String(value);
 }

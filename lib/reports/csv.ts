@@ -3,7 +3,7 @@ import type { Report } from '@/domain/calls/reports';
 import { unique } from '@/domain/lists';
 import { t } from '@/i18n';
 import { cellText, columnLabel, isFigure, type ColumnKey } from './columns';
-import { headingFacts } from './labels';
+import { headingFacts, rateFacts } from './labels';
 import type { Layout, Line } from './layout';
 import { layoutOf } from './layouts';
 
@@ -42,6 +42,7 @@ function notesOf(report: Report): string[][] {
     [t('reports.report'), t(`reports.name.${report.report}`)],
     [t('reports.view.rows'), String(report.rowCount)],
     ...headingFacts(report),
+    ...rateFacts(report),
     ...warnings.flatMap((warning) => (warning ? [[t('reports.heading.warning'), warning]] : [])),
   ];
 }

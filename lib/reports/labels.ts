@@ -1,11 +1,16 @@
 import type { Report } from '@/domain/calls/reports';
+import { groupBy } from '@/domain/lists';
 import type { ReportName, ZonedTime } from '@/domain/reports/terms';
 import { monthOf, type DayRange } from '@/domain/time';
 import { t } from '@/i18n';
-import { dayLabel, dotted, numberLabel } from '../labels/format';
+import { dayLabel, dotted, namesLabel, numberLabel } from '../labels/format';
 import { cellText, kindOf, type Cells, type ColumnKey } from './columns';
 
 export const takesRange = (report: ReportName): boolean => report !== 'open-positions';
+
+/** A statement is in its account's own currency, and Open Positions is always of now. */
+export const takesRates = (report: ReportName): boolean =>
+  takesRange(report) && report !== 'account-statement';
 
 /** Reads the brokerage's clock off the text. A Date would move it into the phone's zone. */
 const clockLabel = (time: ZonedTime, { seconds = true } = {}) =>
@@ -30,6 +35,13 @@ export function cellLabel(cells: Cells, key: ColumnKey): string {
   return kindOf(key) === 'id' ? text.slice(0, 8) : text;
 }
 
+const filterFacts = ({ filters: { type, dealer, currency } }: Report) =>
+  [
+    [t('terms.type'), type && t(`terms.entry.${type}`)],
+    [t('terms.dealer'), dealer],
+    [t('reports.filters.currency'), currency],
+  ] as const;
+
 /** A report's scope, currency, time zone and instant, in two lines. */
 export function headingLines(report: Report): [string, string] {
   const { account, accountType, offices, group, totals, timeZone, asOf } = report;
@@ -46,8 +58,28 @@ export function headingLines(report: Report): [string, string] {
         t(`reports.heading.accounts.${accountType}`),
       );
   const instant = t('reports.heading.asOfTime', { time: clockLabel(asOf) });
-  return [scope, dotted(totals.currency, timeZone, instant)];
+  const rates = takesRates(report.report) && report.rates === 'latest' && t('reports.rates.latest');
+  return [
+    dotted(scope, ...filterFacts(report).map(([, value]) => value)),
+    dotted(totals.currency, rates, timeZone, instant),
+  ];
 }
+
+export const signOffLabel = ({ by: name, at }: Report['signOffs'][number]): string =>
+  t('reports.heading.signedOffBy', { name, time: clockLabel(at, { seconds: false }) });
+
+/** Offices that signed a day off at different times can have two rates for one pair. */
+export function rateFacts({ ratesUsed }: Report): [string, string][] {
+  const byLabel = groupBy(ratesUsed, ({ from, to, day }) =>
+    day
+      ? t('reports.rates.atClose', { pair: `${from}/${to}`, day: dayLabel(day) })
+      : t('reports.rates.atLatest', { pair: `${from}/${to}` }),
+  );
+  return [...byLabel].map(([label, rates]) => [label, rates.map(({ rate }) => rate).join(', ')]);
+}
+
+export const laterClosesLabel = ({ laterCloses }: Report): string =>
+  laterCloses.length > 0 ? t('reports.rates.laterCloses', { names: namesLabel(laterCloses) }) : '';
 
 /** The same as labels and values, for what leaves the phone. */
 export function headingFacts(report: Report): [string, string][] {
@@ -59,10 +91,16 @@ export function headingFacts(report: Report): [string, string][] {
     [t('terms.office'), !account && offices.map(({ code }) => code).join(', ')],
     [t('terms.group'), !account && (group ?? t('terms.allGroups'))],
     [t('status.accountType'), t(`terms.accountType.${accountType}`)],
+    ...filterFacts(report),
     [t('terms.currency'), totals.currency],
-    [t('reports.range.title'), takesRange(report.report) && rangeLabel(report)],
+    [
+      t(`reports.range.${report.report === 'balances' ? 'day' : 'title'}`),
+      takesRange(report.report) && rangeLabel(report),
+    ],
     [t('reports.heading.timeZone'), timeZone],
     [t('reports.heading.asOf'), clockLabel(asOf)],
+    ...report.signOffs.map((signOff) => [signOff.office, signOffLabel(signOff)] as const),
+    [t('reports.heading.warning'), laterClosesLabel(report)],
   ] as const;
   return facts.filter(([, value]) => value).map(([label, value]) => [label, String(value)]);
 }

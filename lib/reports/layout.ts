@@ -35,6 +35,8 @@ export interface Layout {
   headline: Total[];
   sections: { title: string; totals: Total[] }[];
   bySymbol?: Table;
+  /** Those that were open at a statement's end. */
+  positions?: Table;
 }
 
 export type Sums = Cells & { partial?: readonly string[] };

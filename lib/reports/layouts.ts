@@ -1,9 +1,12 @@
 import type { Report } from '@/domain/calls/reports';
 import { recordOf } from '@/domain/lists';
 import { MONEY_FLOWS, POSTING_TYPES } from '@/domain/records/history';
+import { CLOSED_FIGURES } from '@/domain/reports/closedTrades';
+import { OWNER_COLUMNS } from '@/domain/reports/ownerCells';
 import { RECEIPT_COLUMNS } from '@/domain/reports/receiptCells';
 import { BALANCE_STEPS, CREDIT_STEPS, SUMMARY_FIGURES } from '@/domain/reports/officeSummary';
 import { CLOSE_COLUMNS } from '@/domain/reports/statement';
+import { HELD_FIGURES } from '@/domain/status/totals';
 import { t } from '@/i18n';
 import type { Cells } from './columns';
 import {
@@ -18,7 +21,7 @@ import {
 
 const BALANCE = [...BALANCE_STEPS, 'balanceRounding', 'closingBalance'] as const;
 const CREDIT = [...CREDIT_STEPS, 'creditRounding', 'closingCredit'] as const;
-const NOW = ['floatingPl', 'equity'] as const;
+const VALUED = ['floatingPl', 'equity'] as const;
 const MOVEMENT = ['openingBalance', 'deposit', 'withdrawal', 'settledPl', 'charges'] as const;
 
 const fundsSections = (totals: Cells) => [
@@ -26,7 +29,7 @@ const fundsSections = (totals: Cells) => [
   { title: t('terms.figure.credit'), totals: totalsOf(totals, CREDIT) },
 ];
 
-function statement({ rows, rowCount, totals }: Report<'account-statement'>): Layout {
+function statement({ rows, rowCount, totals, positions }: Report<'account-statement'>): Layout {
   const { currency } = totals;
   const fundsAt = (end: 'opening' | 'closing'): Line => ({
     label: t(`reports.column.${end}Balance`),
@@ -36,7 +39,7 @@ function statement({ rows, rowCount, totals }: Report<'account-statement'>): Lay
   if (rows.length >= rowCount) lines.push(fundsAt('closing'));
   const trade = ['symbol', 'side', 'volume', 'openPrice', 'closePrice', 'ticket'] as const;
   const details = filledColumns(
-    [...RECEIPT_COLUMNS, ...trade, ...CLOSE_COLUMNS, 'comment', 'id', 'reversesId'],
+    ['countedOn', ...RECEIPT_COLUMNS, ...trade, ...CLOSE_COLUMNS, 'comment', 'id', 'reversesId'],
     lines,
   );
   return {
@@ -48,7 +51,17 @@ function statement({ rows, rowCount, totals }: Report<'account-statement'>): Lay
       mixesCurrencies: false,
     },
     headline: totalsOf(totals, [...MOVEMENT, 'adjustment', 'closingBalance']),
-    sections: fundsSections(totals),
+    sections: [
+      ...fundsSections(totals),
+      { title: t('reports.atEnd'), totals: totalsOf(totals, VALUED) },
+    ],
+    positions: {
+      pinned: ['symbol', 'side'],
+      columns: ['floatingPl', 'volume', 'openPrice', 'marketPrice', 'openPositions'],
+      lines: positions.map((cells) => ({ cells })),
+      currency,
+      mixesCurrencies: false,
+    },
   };
 }
 
@@ -56,7 +69,16 @@ function transactions({ rows, totals }: Report<'transactions'>): Layout {
   const { currency, byCurrency } = totals;
   const lines = rows.map((cells) => ({ cells }));
   const details = filledColumns(
-    [...RECEIPT_COLUMNS, 'comment', 'approver', 'id', 'reversesId', 'reversedById'],
+    [
+      'countedOn',
+      ...RECEIPT_COLUMNS,
+      'comment',
+      'approver',
+      ...OWNER_COLUMNS,
+      'id',
+      'reversesId',
+      'reversedById',
+    ],
     lines,
   );
   const headline = totalsOf(totals, POSTING_TYPES);
@@ -82,7 +104,7 @@ function transactions({ rows, totals }: Report<'transactions'>): Layout {
 
 function officeSummary({ rows, totals }: Report<'office-summary'>): Layout {
   const { currency, byOffice } = totals;
-  const figures = [...BALANCE, ...CREDIT, ...NOW];
+  const figures = [...BALANCE, ...CREDIT, ...VALUED];
   // Lines in different currencies are not meant to add up.
   const close = (label: string, sums: Sums & { currency: string }, parts: Cells[]) => {
     const isAlike = parts.every((part) => part.currency === sums.currency);
@@ -109,10 +131,10 @@ function officeSummary({ rows, totals }: Report<'office-summary'>): Layout {
       currency,
       mixesCurrencies: true,
     },
-    headline: totalsOf(totals, [...MOVEMENT, 'closingBalance', 'equity']),
+    headline: totalsOf(totals, [...MOVEMENT, 'currencyEffect', 'closingBalance', 'equity']),
     sections: [
       ...fundsSections(totals),
-      { title: t('reports.asOfNow'), totals: totalsOf(totals, ['accounts', ...NOW]) },
+      { title: t('reports.atEnd'), totals: totalsOf(totals, ['accounts', ...VALUED]) },
     ],
   };
 }
@@ -152,6 +174,57 @@ function openPositions({ rows, rowCount, totals }: Report<'open-positions'>): La
   };
 }
 
+function balances({ rows, totals }: Report<'balances'>): Layout {
+  const { currency } = totals;
+  const lines = rows.map((cells) => ({ cells }));
+  const headline = totalsOf(totals, [...HELD_FIGURES, 'negativeEquity']);
+  const details = filledColumns(OWNER_COLUMNS, lines).filter((key) => key !== 'client');
+  return {
+    table: {
+      pinned: ['number', 'client'],
+      columns: ['equity', 'balance', 'credit', 'floatingPl', ...details],
+      lines,
+      currency,
+      mixesCurrencies: true,
+    },
+    headline,
+    sections: [{ title: t('reports.totalsIn', { currency }), totals: headline }],
+  };
+}
+
+function closedTrades({ rows, totals }: Report<'closed-trades'>): Layout {
+  const { currency, trades, bySymbol, partial } = totals;
+  const lines = rows.map((cells) => ({ cells }));
+  const known = recordOf(CLOSED_FIGURES, (key) => knownOf(totals, key));
+  const total = { label: t('reports.total'), cells: { ...known, trades, currency }, partial };
+  const type = rows.some(({ corrects }) => corrects) ? (['type'] as const) : [];
+  const deal = ['accountNumber', 'side', 'volume', 'openPrice', 'closePrice'] as const;
+  return {
+    table: {
+      pinned: ['symbol', 'time'],
+      columns: filledColumns(
+        ['settledPl', ...type, ...deal, ...CLOSE_COLUMNS, 'ticket', 'countedOn', ...OWNER_COLUMNS],
+        lines,
+      ),
+      lines,
+      currency,
+      mixesCurrencies: true,
+    },
+    headline: totalsOf(totals, [...CLOSED_FIGURES, 'trades']),
+    sections: [],
+    bySymbol: {
+      pinned: ['symbol'],
+      columns: ['settledPl', 'trades', 'volume', 'swap', 'commission'],
+      lines: [
+        ...bySymbol.map((sums) => ({ cells: { ...sums, currency }, partial: sums.partial })),
+        ...closeWith(total, bySymbol, CLOSED_FIGURES, currency),
+      ],
+      currency,
+      mixesCurrencies: false,
+    },
+  };
+}
+
 /** `report.rows` are the rows read so far. */
 export function layoutOf(report: Report): Layout {
   switch (report.report) {
@@ -163,5 +236,9 @@ export function layoutOf(report: Report): Layout {
       return officeSummary(report);
     case 'open-positions':
       return openPositions(report);
+    case 'balances':
+      return balances(report);
+    case 'closed-trades':
+      return closedTrades(report);
   }
 }

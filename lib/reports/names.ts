@@ -7,5 +7,11 @@ export function withStaffNames(report: Report, nameOf: (email: string) => string
     ...('dealer' in row && row.dealer && { dealer: nameOf(row.dealer) }),
     ...('approver' in row && row.approver && { approver: nameOf(row.approver) }),
   }));
-  return { ...report, rows } as Report;
+  const { dealer } = report.filters;
+  return {
+    ...report,
+    rows,
+    filters: { ...report.filters, dealer: dealer && nameOf(dealer) },
+    signOffs: report.signOffs.map((signOff) => ({ ...signOff, by: nameOf(signOff.by) })),
+  } as Report;
 }

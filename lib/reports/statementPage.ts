@@ -87,7 +87,7 @@ export function statementPage(report: Report): string {
   </head>
   <body>
     <header><h1>${title}</h1><bdi class="issuer">${report.offices.map(({ name }) => name)}</bdi></header>
-    <dl>${headingFacts(report).map(([label, value]) => markup`<div><dt>${label}</dt><dd><bdi>${value}</bdi></dd></div>`)}</dl>
+    <dl>${headingFacts({ ...report, signOffs: [] }).map(([label, value]) => markup`<div><dt>${label}</dt><dd><bdi>${value}</bdi></dd></div>`)}</dl>
     <div class="totals">${sections.map(totalsTable)}</div>
     <h2>${t('reports.pdf.activity')}</h2>
     <table>

@@ -1,6 +1,8 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
 import { expect, test } from 'vitest';
+import { sumFlows } from '@/domain/ledger/flows';
+import { rollForward } from '@/domain/reports/figures';
 import { officeSummary, SUMMARY_COLUMNS } from '@/domain/reports/officeSummary';
 import { POSITION_COLUMNS, positionRow, positionTotals } from '@/domain/reports/openPositions';
 import { TRANSACTION_COLUMNS, transactionTotals } from '@/domain/reports/transactions';
@@ -19,6 +21,7 @@ const tick = { symbol: 'EURUSD', bid: '1.105', ask: '1.105', updatedAt: TIME };
 const market = new Market([sentBy('live-1', [forex('EURUSD')], [tick])], {
   nowMs: Date.parse(TIME),
 });
+const markets = { prices: market, rates: market, openingRates: market };
 
 const subledgerOf = (name, currency) => ({ id: name, office, group: { id: name, name, currency } });
 const scopeOf = (subledgers) => ({ offices: [office], subledgers, currency: 'USD', range });
@@ -32,15 +35,24 @@ const position = {
 function exported(report, columns, { rows, totals }) {
   const heading = { ...range, asOf: TIME, timeZone: 'Asia/Tokyo', accountType: 'live' };
   const table = { report, columns, rows, totals, rowCount: rows.length };
-  const csv = csvOf({ ...heading, offices: [office], ...table });
+  const csv = csvOf({
+    ...heading,
+    offices: [office],
+    filters: {},
+    signOffs: [],
+    ratesUsed: [],
+    laterCloses: [],
+    ...table,
+  });
   const { data, errors } = Papa.parse(csv, { header: true, newline: '\r\n' });
   expect(errors).toEqual([]);
   return data;
 }
 
 function exportedTransactions(currencies, rows = []) {
-  const scope = scopeOf(currencies.map((currency) => subledgerOf(currency, currency)));
-  const totals = transactionTotals(scope, () => deposited, market);
+  const flows = sumFlows(deposited, range);
+  const sums = currencies.map((code) => ({ subledger: subledgerOf(code, code), flows }));
+  const totals = transactionTotals(sums, 'USD', market);
   return exported('transactions', TRANSACTION_COLUMNS, { rows, totals });
 }
 
@@ -82,7 +94,12 @@ test('a total that lacks a rate is partial or n/a, and the CSV says why', () => 
 });
 
 test('a statement’s table closes only after its last row', () => {
-  const report = { report: 'account-statement', rows: [{ type: 'deposit' }], totals: {} };
+  const report = {
+    report: 'account-statement',
+    rows: [{ type: 'deposit' }],
+    totals: {},
+    positions: [],
+  };
   const lastLabel = (rowCount) => layoutOf({ ...report, rowCount }).table.lines.at(-1).label;
   expect([2, 1].map(lastLabel)).toEqual([undefined, 'Closing balance']);
 });
@@ -127,13 +144,13 @@ test('a group whose equity leaves out a part is marked in the CSV', () => {
   const histories = ['EURUSD', 'USDJPY'].map((symbol, index) => ({
     ...{ subledger: subledgers[index], balanceMinor: 100, creditMinor: 0, accounts: 1 },
     ...{ legs: [legOf({ ...position, symbol })], months: deposited },
-    fundsAfter: { balanceMinor: 100, creditMinor: 0 },
+    rolled: rollForward({ balanceMinor: 100, creditMinor: 0 }, deposited, range),
   }));
-  const table = officeSummary(scopeOf(subledgers), histories, market);
+  const table = officeSummary(scopeOf(subledgers), histories, markets);
 
   expect(exported('office-summary', SUMMARY_COLUMNS, table).slice(0, 2)).toMatchObject([
-    { Group: 'Priced', 'Equity now': '1.01' },
-    { Group: 'Unpriced (partial)', 'Equity now': '1.00' },
+    { Group: 'Priced', Equity: '1.01' },
+    { Group: 'Unpriced (partial)', Equity: '1.00' },
   ]);
 });
 
@@ -144,13 +161,13 @@ test('groups get a Rounding row only where they share their office’s currency'
     const histories = subledgers.map((subledger) => ({
       subledger,
       ...held,
-      fundsAfter: held,
+      rolled: rollForward(held, deposited, range),
       months: deposited,
     }));
-    const table = officeSummary(scopeOf(subledgers), histories, market);
+    const table = officeSummary(scopeOf(subledgers), histories, markets);
     return exported('office-summary', SUMMARY_COLUMNS, table)
       .filter((line) => line.Currency)
-      .map((line) => [line.Office, line.Group, line['Equity now'], line.Currency].join(' '));
+      .map((line) => [line.Office, line.Group, line.Equity, line.Currency].join(' '));
   }
   expect(summarise('USD')).toEqual([
     "NYC '=A 1.01 USD",

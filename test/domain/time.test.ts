@@ -10,6 +10,8 @@ test.for([
   [{}, SUNDAY, SUNDAY],
   [{ period: 'yesterday' }, '2024-03-02', '2024-03-02'],
   [{ period: 'this-week' }, '2024-02-26', SUNDAY],
+  [{ period: 'last-week' }, '2024-02-19', '2024-02-25'],
+  [{ period: 'this-year' }, '2024-01-01', SUNDAY],
   [{ period: 'this-month' }, '2024-03-01', SUNDAY],
   [{ period: 'last-month' }, '2024-02-01', '2024-02-29'],
   [{ period: 'last-month' }, '2023-12-01', '2023-12-31', '2024-01-31'],

@@ -1,13 +1,15 @@
 import { describe, expect } from 'vitest';
 import { ONE } from '@/domain/decimal';
+import { Market } from '@/domain/valuation/Market';
 import { Reader } from '@/functions/src/database/Reader';
-import { readClosingMarket } from '@/functions/src/market/pastDays';
+import { readClosingSources } from '@/functions/src/market/pastDays';
 import { seededRandom } from '../bench/book/random';
 import { test } from '../support/serverTest';
 import { cfd } from '../support/symbols';
 
 const dayOf = (date) => `2024-03-${String(date).padStart(2, '0')}`;
-const marketOn = ({ server }, date) => readClosingMarket(new Reader(server), dayOf(date));
+const marketOn = async ({ server }, date) =>
+  new Market(await readClosingSources(new Reader(server), dayOf(date)), { endOf: dayOf(date) });
 const noon = (date) => `${dayOf(date)}T12:00:00Z`;
 
 describe.concurrent('a past day', () => {

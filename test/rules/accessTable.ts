@@ -56,6 +56,8 @@ export const COLLECTIONS = {
   pastSymbols: SERVER_ONLY,
   closingPrices: SERVER_ONLY,
   firstCloses: SERVER_ONLY,
+  signedDays: SERVER_ONLY,
+  frozenTables: SERVER_ONLY,
   sources: row(STAFF, STAFF, STAFF),
   heldEvents: row(ADMINS, ADMINS, ADMINS),
   deletedAccounts: OF_AN_OFFICE,
@@ -65,6 +67,7 @@ export const COLLECTIONS = {
   subledgerMonths: SERVER_ONLY,
   dayLegs: SERVER_ONLY,
   monthEndLegs: SERVER_ONLY,
+  closedMonths: SERVER_ONLY,
   staleCopies: SERVER_ONLY,
   recomputed: SERVER_ONLY,
   verification: SERVER_ONLY,
@@ -133,6 +136,10 @@ export const CALLABLES = {
   'runReport: transactions': OFFICE,
   'runReport: office-summary': OFFICE,
   'runReport: open-positions': OFFICE,
+  'runReport: balances': OFFICE,
+  'runReport: closed-trades': OFFICE,
+  getUnfinished: ADMINS,
+  signOff: ADMINS,
 };
 
 export const callableOf = (use) => use.split(':')[0];

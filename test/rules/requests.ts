@@ -100,5 +100,9 @@ export function requestsAbout(brokerage, { office, group, client, account, deale
     'runReport: transactions': () => ({ ...scope, report: 'transactions' }),
     'runReport: office-summary': () => ({ ...scope, report: 'office-summary' }),
     'runReport: open-positions': () => ({ ...scope, report: 'open-positions' }),
+    'runReport: balances': () => ({ ...scope, report: 'balances' }),
+    'runReport: closed-trades': () => ({ ...scope, report: 'closed-trades' }),
+    getUnfinished: () => ({ officeId: office.id }),
+    signOff: () => ({ officeId: office.id, through: '2020-02-29' }),
   };
 }

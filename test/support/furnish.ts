@@ -27,6 +27,7 @@ export async function furnishOffice(brokerage, code, lastName) {
 
   const group = await brokerage.group(office, { name: `${code} premium` });
   await admin.edit('accounts', account, { groupId: group.id });
+  await admin.call('signOff', { officeId: office.id, through: '2020-01-31' });
   const job = await checkFile(dealer, 'postings', office, `Login,Amount\n${code}-1,250`);
   const note = await dealer.call('addNote', {
     id: randomUUID(),

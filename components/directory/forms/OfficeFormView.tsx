@@ -49,7 +49,7 @@ function OfficeForm({ title, record }: Opened<'offices'>) {
         lockedBecause={form.lockedBecause(
           record && lockedOfficeFields(record),
           'baseCurrency',
-          t('directory.offices.baseCurrencyLocked'),
+          t(`directory.offices.baseCurrency${record?.signOff ? 'Signed' : 'Locked'}`),
         )}
       />
       <FormText

@@ -26,6 +26,8 @@ import { getSymbolHolders } from '../risk/getSymbolHolders';
 import { previewGroupTerms } from '../risk/previewGroupTerms';
 import { prepareWriteOffs } from '../risk/writeOffs';
 import { search } from '../search/search';
+import { signOff } from '../signOff/signOff';
+import { getUnfinished } from '../signOff/unfinished';
 import { getBreakdown } from '../status/getBreakdown';
 import { getServerTime } from '../status/getServerTime';
 import { getStatus } from '../status/getStatus';
@@ -70,6 +72,8 @@ export const HANDLERS: { [Name in CallName]: Handler<Name> } = {
   dismissHeldEvent,
   retireSource,
   runReport,
+  getUnfinished,
+  signOff,
   getMarginWatch,
   getMarginPrices,
   prepareWriteOffs,

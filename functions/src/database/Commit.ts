@@ -35,7 +35,6 @@ export class Commit extends Reader {
   bytes = 0;
   private readonly writes = new Map<string, Write>();
   private readonly replaced: [path: string, earlier: Write | undefined][] = [];
-  private readonly remembered = new Map<string, Promise<unknown>>();
 
   static run<Result>(server: Server, body: (commit: Commit) => Promise<Result>): Promise<Result> {
     const attempt = async (transaction: Transaction) => {
@@ -64,12 +63,6 @@ export class Commit extends Reader {
     const data = isPart ? { ...(await super.get(name, id)), ...write.data } : write.data;
     const sum = write.kind === 'add' ? withIncrements(data, write.increments) : data;
     return sum as Collections[Name] | undefined;
-  }
-
-  /** A read that many steps of one commit need, and that may be made ahead of them. */
-  once<Result>(key: string, read: () => Promise<Result>): Promise<Result> {
-    if (!this.remembered.has(key)) this.remembered.set(key, read());
-    return this.remembered.get(key) as Promise<Result>;
   }
 
   /**

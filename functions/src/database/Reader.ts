@@ -1,6 +1,8 @@
 import DataLoader from 'dataloader';
 import {
+  AggregateField,
   FieldPath,
+  type AggregateSpec,
   type CollectionReference,
   type DocumentData,
   type Query,
@@ -22,6 +24,7 @@ export class Reader {
   private readonly loader = this.loaderOf();
   private readonly wholeAccountIds = new Set<string>();
   private readonly accountLoader = this.loaderOf({ fieldMask: ACCOUNT_FIELDS });
+  private readonly remembered = new Map<string, Promise<unknown>>();
   private readonly dayLoaders = memoised((day: Day) =>
     this.loaderOf({ fieldMask: [new FieldPath('days', day)] }),
   );
@@ -97,6 +100,12 @@ export class Reader {
     return (await Promise.all(ids.map((id) => this.get(name, id)))).filter(isPresent);
   }
 
+  /** A read that many steps of one request need, and that may be made ahead of them. */
+  once<Result>(key: string, read: () => Promise<Result>): Promise<Result> {
+    if (!this.remembered.has(key)) this.remembered.set(key, read());
+    return this.remembered.get(key) as Promise<Result>;
+  }
+
   private async snapshots<Row>(query: Query<Row>) {
     return (await (this.transaction?.get(query) ?? query.get())).docs;
   }
@@ -105,16 +114,23 @@ export class Reader {
     return (await this.snapshots(query)).map((document) => document.data());
   }
 
+  async aggregate<Spec extends AggregateSpec>(query: Query<unknown>, spec: Spec) {
+    const aggregated = query.aggregate(spec);
+    return (await (this.transaction?.get(aggregated) ?? aggregated.get())).data();
+  }
+
   async count(query: Query<unknown>): Promise<number> {
-    const counted = query.count();
-    return (await (this.transaction?.get(counted) ?? counted.get())).data().count;
+    return (await this.aggregate(query, { count: AggregateField.count() })).count;
+  }
+
+  async ids(query: Query<unknown>): Promise<string[]> {
+    return (await this.snapshots(query.select())).map(({ id }) => id);
   }
 
   /** The ids of a query's first documents after one, or from the start. */
-  async idsAfter(query: Query<unknown>, afterId: string, most: number): Promise<string[]> {
-    const inOrder = query.orderBy(FieldPath.documentId()).select().limit(most);
-    const found = await this.snapshots(afterId ? inOrder.startAfter(afterId) : inOrder);
-    return found.map(({ id }) => id);
+  idsAfter(query: Query<unknown>, afterId: string, most: number): Promise<string[]> {
+    const inOrder = query.orderBy(FieldPath.documentId()).limit(most);
+    return this.ids(afterId ? inOrder.startAfter(afterId) : inOrder);
   }
 
   /** `field in values` for any number of values. Order and limit hold within each part. */

@@ -1,15 +1,12 @@
-import { may } from '@/domain/access';
+import { areColleagues } from '@/domain/access';
 import { instantOf } from '@/domain/time';
 import type { Handler } from '../calls/context';
 import { Reader } from '../database/Reader';
 
 export const getStaff: Handler<'getStaff'> = async (context) => {
   const reader = new Reader(context);
-  const me = context.dealer;
-  const colleagues = (await reader.list(reader.collection('dealers'))).filter(
-    (other) =>
-      [me, other].some((one) => may(one, 'see-all-offices')) ||
-      other.officeIds.some((id) => me.officeIds.includes(id)),
+  const colleagues = (await reader.list(reader.collection('dealers'))).filter((other) =>
+    areColleagues(context.dealer, other),
   );
   return {
     staff: colleagues.map(({ id, name, email, formerEmails }) => ({

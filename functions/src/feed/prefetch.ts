@@ -2,6 +2,7 @@ import { isWithinCalendar } from '@/domain/schemas/fields';
 import type { FeedEvent } from '@/domain/schemas/events';
 import type { Commit } from '../database/Commit';
 import { readAffected } from '../outbox/answers';
+import { readCloseTotals } from '../totals/closedSums';
 import { readLegTotals } from '../totals/legs';
 import { prefetchAccounts } from './accountEvents';
 import { readOurSide } from './compare';
@@ -34,9 +35,10 @@ export async function prefetch(commit: Commit, sender: Sender, events: FeedEvent
     const { id: accountId, officeId, groupId } = account;
     const owner = { source, accountType, accountId, officeId, groupId };
     const movesLegs = !['money', 'charge'].includes(event.kind) && isWithinCalendar(event.time);
+    const readTotals = event.kind === 'close' ? readCloseTotals : readLegTotals;
     return Promise.all([
       commit.get('offices', officeId),
-      movesLegs && readLegTotals(commit, { ...owner, day: commit.server.dayOf(event.time) }),
+      movesLegs && readTotals(commit, { ...owner, day: commit.server.dayOf(event.time) }),
       'of' in event && readBooked(commit, source, event.of),
     ]);
   });

@@ -1,10 +1,11 @@
 import { addFunds, netMinor, NO_FUNDS } from '@/domain/ledger/funds';
 import { minorText } from '@/domain/money';
-import type { Account } from '@/domain/records/directory';
+import type { Account, Office } from '@/domain/records/directory';
 import type { AccountStamp } from '@/domain/records/history';
 import { LOG_TYPES, type Entry } from '@/domain/records/journal';
 import { packLegs, type Leg } from '@/domain/records/legs';
 import { mustExist } from '@/domain/refusal';
+import { shiftDay, type Day } from '@/domain/time';
 import type { Commit } from '../database/Commit';
 import { entryIdOf, eventIdOf } from '../database/ids';
 import { applyEntry } from '../totals/applyEntry';
@@ -42,7 +43,11 @@ function summaryOf({ type, trade, change }: Booking, currency: string): string {
   return `${type}${deal}${amount}`;
 }
 
-function entryOf(commit: Commit, account: Account, booking: Booking): Entry {
+/** Nothing is added to a day that is signed off. It counts on the first open one. */
+const openDayFrom = (day: Day, { signOff }: Office): Day =>
+  signOff && day <= signOff.through ? shiftDay(signOff.through, 1) : day;
+
+function entryOf(commit: Commit, office: Office, account: Account, booking: Booking): Entry {
   const { change, legs = [], occurredAt = commit.now, createdAt = commit.now, ...facts } = booking;
   const { officeId, currency, clientName, rosterPage } = account;
   const accountSeq = account.lastSeq + 1;
@@ -53,7 +58,6 @@ function entryOf(commit: Commit, account: Account, booking: Booking): Entry {
     comment: '',
     dealerEmail: null,
     ordinal: 0,
-    day: commit.server.dayOf(occurredAt),
     ...(facts.source && facts.ordinal && { eventId: eventIdOf(facts.source, facts.ordinal) }),
     ...facts,
     ...subledgerOf(account, booking),
@@ -70,6 +74,7 @@ function entryOf(commit: Commit, account: Account, booking: Booking): Entry {
     amountMinor: change ? netMinor(change) : null,
     movesMoney: change !== undefined,
     occurredAt,
+    day: openDayFrom(facts.day ?? commit.server.dayOf(occurredAt), office),
     ...(LOG_TYPES.some((type) => type === booking.type) && { createdAt }),
     ...(booking.kind === 'money' && { receipt: `${account.number}-${accountSeq}` }),
     summary: summaryOf(booking, currency),
@@ -78,10 +83,8 @@ function entryOf(commit: Commit, account: Account, booking: Booking): Entry {
 }
 
 /** An office lists the sources that have a share in its totals, so that those are read by id. */
-async function listSource(commit: Commit, { officeId, accountType, source }: Entry) {
-  if (source === null) return;
-  const { sources } = await commit.require('offices', officeId);
-  if (sources[accountType].includes(source)) return;
+function listSource(commit: Commit, { sources }: Office, { officeId, accountType, source }: Entry) {
+  if (source === null || sources[accountType].includes(source)) return;
   commit.patch('offices', officeId, {
     sources: { ...sources, [accountType]: [...sources[accountType], source] },
   });
@@ -89,10 +92,11 @@ async function listSource(commit: Commit, { officeId, accountType, source }: Ent
 
 async function append(commit: Commit, booking: Booking): Promise<Entry> {
   const account = await commit.require('accounts', booking.accountId);
-  const entry = entryOf(commit, account, booking);
+  const office = await commit.require('offices', account.officeId);
+  const entry = entryOf(commit, office, account, booking);
   commit.create('logEvents', entry.id, entry);
   commit.patch('accounts', account.id, await applyEntry(commit, entry, account));
-  await listSource(commit, entry);
+  listSource(commit, office, entry);
   return entry;
 }
 

@@ -11,8 +11,8 @@ import {
   type PackedTable,
 } from '@/domain/records/prices';
 import type { AccountTypeChoice } from '@/domain/schemas/scope';
-import type { Day } from '@/domain/time';
-import { Market, type SourceMarket } from '@/domain/valuation/Market';
+import { shiftDay, type Day } from '@/domain/time';
+import type { SourceMarket } from '@/domain/valuation/Market';
 import { Commit } from '../database/Commit';
 import type { Reader } from '../database/Reader';
 import { readHeads, readSource } from './read';
@@ -86,15 +86,12 @@ async function readPastPrices(reader: Reader, head: MarketHead, day: Day) {
   return [...CLOSE_TABLE.unpack(firsts), ...closes];
 }
 
-/**
- * The market as at the end of a day, in three documents a source beyond those of `readMarket`.
- * A figure that had to use a later close names the symbol in its `later`.
- */
-export async function readClosingMarket(
+/** Each source's market at the end of a day, in three documents beyond those of `readMarket`. */
+export async function readClosingSources(
   reader: Reader,
   day: Day,
   choice: AccountTypeChoice = 'all',
-): Promise<Market> {
+): Promise<SourceMarket[]> {
   const sources = (await readHeads(reader, choice)).map(async (head): Promise<SourceMarket> => {
     const [latest, symbols, prices] = await Promise.all([
       readSource(reader, head),
@@ -107,5 +104,25 @@ export async function readClosingMarket(
       prices: new Map([...latest.prices, ...prices]),
     };
   });
-  return new Market(await Promise.all(sources), { endOf: day });
+  return Promise.all(sources);
+}
+
+/** In order, the days after which any source's closing prices or symbols are no longer the same. */
+export async function readDaysBeforeChanges(reader: Reader): Promise<Day[]> {
+  const heads = await readHeads(reader, 'all');
+  const [firstCloses, replacedSymbols] = await Promise.all([
+    reader.getAll(
+      'firstCloses',
+      heads.map((head) => marketIdOf(head)),
+    ),
+    reader.ids(reader.collection('pastSymbols')),
+  ]);
+  const daysWithTicks = [
+    ...firstCloses.flatMap(({ days }) => days),
+    ...heads.flatMap(({ prices }) => prices?.day || []),
+  ];
+  return unique([
+    ...daysWithTicks.map((day) => shiftDay(day, -1)),
+    ...replacedSymbols.map((id) => id.slice(id.indexOf('@') + 1)),
+  ]).sort();
 }

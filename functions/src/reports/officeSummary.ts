@@ -1,23 +1,30 @@
 import { z } from 'zod';
 import { officeSummary, SUMMARY_COLUMNS } from '@/domain/reports/officeSummary';
-import { readMarket } from '../market/read';
-import { readSubledgerMonths, readSubledgerTotals } from '../totals/read';
+import { ratesUsedIn } from '@/domain/reports/rates';
+import { shiftDay } from '@/domain/time';
+import { readSubledgerHistory } from '../totals/read';
 import { defineReport } from './define';
+import { readRangeMarkets, readRates } from './markets';
+import { isAfterSignOff } from './subject';
 
 /** One page, from running totals alone: it reads no account, position or transaction. */
 export const runOfficeSummary = defineReport(
   'office-summary',
   z.never(),
-  async (reader, { scope }) => {
-    const reads = scope.subledgers.map(async (subledger) => ({
-      ...(await readSubledgerTotals(reader, subledger)),
-      ...(await readSubledgerMonths(reader, subledger, scope.range)),
-    }));
-    const [market, histories] = await Promise.all([
-      readMarket(reader, scope.accountType),
+  async (reader, subject) => {
+    const { scope } = subject;
+    const reads = scope.subledgers
+      .filter(({ group }) => !isAfterSignOff(subject, group))
+      .map((subledger) => readSubledgerHistory(reader, subledger, scope.range));
+    const [{ prices, rates }, openingRates, histories] = await Promise.all([
+      readRangeMarkets(reader, subject),
+      readRates(reader, subject, shiftDay(scope.range.from, -1)),
       Promise.all(reads),
     ]);
-    const { rows, totals } = officeSummary(scope, histories, market);
-    return { table: { columns: SUMMARY_COLUMNS, rows, rowCount: rows.length, totals } };
+    const { rows, totals } = officeSummary(scope, histories, { prices, rates, openingRates });
+    return {
+      table: { columns: SUMMARY_COLUMNS, rows, rowCount: rows.length, totals },
+      used: ratesUsedIn(openingRates, prices, rates),
+    };
   },
 );

@@ -3,6 +3,7 @@ import type { Position } from '@/domain/records/history';
 import { subledgerIdOf } from '@/domain/records/totals';
 import { mustExist } from '@/domain/refusal';
 import { POSITION_COLUMNS, positionRow, positionTotals } from '@/domain/reports/openPositions';
+import { ratesUsedIn } from '@/domain/reports/rates';
 import { unpackLegs } from '@/domain/records/legs';
 import { readSubledgerTotals } from '../totals/read';
 import { readMarket } from '../market/read';
@@ -39,6 +40,7 @@ export const runOpenPositions = defineReport(
     const totals = positionTotals(holdings, scope.currency, market);
     return {
       table: { columns: POSITION_COLUMNS, rows, rowCount: totals.openPositions, totals },
+      used: ratesUsedIn(market),
       next: after,
     };
   },

@@ -16,18 +16,18 @@ export interface Stream<Row> {
 
 /** Whole offices are asked for by office and not by group, which nearly always makes it one query. */
 export function within<Row extends AccountStamp>(subject: Subject, rows: Query<Row>): Query<Row>[] {
-  const { scope, account, isOneGroup } = subject;
+  const { scope, account, group, filters } = subject;
+  if (scope.subledgers.length === 0) return [];
   if (account) return [rows.where('accountId', '==', account.id)];
-  const [first] = scope.subledgers;
-  if (!first) return [];
 
   const types = unique(scope.subledgers.map(({ accountType }) => accountType));
   const ofTypes = rows.where('accountType', 'in', types);
-  if (isOneGroup) return [ofTypes.where('groupId', '==', first.group.id)];
-  if (scope.isWhole) return [ofTypes];
-  const officeIds = unique(scope.subledgers.map(({ office }) => office.id));
-  return chunk(officeIds, QUERY_COMBINATIONS / types.length).map((some) =>
-    ofTypes.where('officeId', 'in', some),
+  // A currency is some groups. The other filters go by group too, and so need fewer indexes.
+  const place = group || Object.values(filters).some(Boolean) ? 'group' : 'office';
+  if (place === 'office' && scope.isWhole) return [ofTypes];
+  const ids = unique(scope.subledgers.map((subledger) => subledger[place].id));
+  return chunk(ids, QUERY_COMBINATIONS / types.length).map((some) =>
+    ofTypes.where(`${place}Id`, 'in', some),
   );
 }
 

@@ -1,5 +1,7 @@
 import type { ReportName } from '@/domain/reports/terms';
 import type { Handler } from '../calls/context';
+import { runBalances } from './balances';
+import { runClosedTrades } from './closedTrades';
 import { runOfficeSummary } from './officeSummary';
 import { runOpenPositions } from './openPositions';
 import { runStatement } from './statement';
@@ -10,6 +12,8 @@ const RUNNERS: Record<ReportName, Handler<'runReport'>> = {
   transactions: runTransactions,
   'office-summary': runOfficeSummary,
   'open-positions': runOpenPositions,
+  balances: runBalances,
+  'closed-trades': runClosedTrades,
 };
 
 export const runReport: Handler<'runReport'> = (context, request) =>

@@ -1,11 +1,15 @@
 import { z } from 'zod';
 import { guardMinor } from '@/domain/money';
 import type { Entry } from '@/domain/records/journal';
-import { fieldRefusal } from '@/domain/refusal';
+import { fieldRefusal, mustExist } from '@/domain/refusal';
+import { heldAt } from '@/domain/reports/balances';
 import { rollForward } from '@/domain/reports/figures';
+import { ratesUsedIn } from '@/domain/reports/rates';
 import { STATEMENT_COLUMNS, statementRows, statementTotals } from '@/domain/reports/statement';
+import { statementPositions } from '@/domain/reports/statementPositions';
 import { day, instant } from '@/domain/schemas/fields';
-import { duringRange } from '../totals/read';
+import { readMarketOn } from '../market/marketOn';
+import { readAccountMonths } from '../totals/read';
 import { defineReport } from './define';
 import { onDays, readRows, within, type Stream } from './rows';
 import { inZoneOf } from './subject';
@@ -21,18 +25,20 @@ export const runStatement = defineReport(
   async (reader, subject, { place, size }) => {
     const { account, scope } = subject;
     if (!account) throw fieldRefusal('accountId', 'required');
-    const ownMonths = reader.collection('accountMonths').where('accountId', '==', account.id);
     const journal = reader.collection('logEvents').where('movesMoney', '==', true);
     const stream: Stream<Entry> = {
       queries: within(subject, onDays(journal, scope.range)),
       order: ['day', 'occurredAt', 'accountSeq'],
     };
-    const [months, { found, after }] = await Promise.all([
-      reader.list(duringRange(ownMonths, { from: scope.range.from })),
+    const [months, market, { found, after }] = await Promise.all([
+      readAccountMonths(reader, [account.id], { from: scope.range.from }),
+      readMarketOn(reader, scope, scope.range.to),
       readRows(reader, stream, place?.after, size),
     ]);
 
     const rolled = rollForward(account, months, scope.range);
+    const subledger = mustExist(scope.subledgers[0]);
+    const held = { subledger, ...heldAt(account, months, scope.range.to) };
     const broughtForward = place?.funds ?? {
       balanceMinor: guardMinor(Number(rolled.openingBalance)),
       creditMinor: guardMinor(Number(rolled.openingCredit)),
@@ -43,8 +49,10 @@ export const runStatement = defineReport(
         columns: STATEMENT_COLUMNS,
         rows,
         rowCount: Number(rolled.moneyCount + rolled.tradeCount + rolled.otherCount),
-        totals: statementTotals(rolled, account.currency),
+        totals: statementTotals(rolled, held, market),
+        positions: statementPositions(held, market),
       },
+      used: ratesUsedIn(market),
       next: after && { after, funds: carriedForward },
     };
   },

@@ -1,8 +1,7 @@
 import { z } from 'zod';
 import { isReversible } from '@/domain/ledger/orders';
-import { groupBy } from '@/domain/lists';
 import type { MoneyTransaction } from '@/domain/records/history';
-import { subledgerIdOf, type MonthOfDays } from '@/domain/records/totals';
+import { ratesUsedIn, ratesUsedSchema } from '@/domain/reports/rates';
 import {
   TRANSACTION_COLUMNS,
   transactionRow,
@@ -10,45 +9,40 @@ import {
   transactionTotalsSchema,
 } from '@/domain/reports/transactions';
 import { day, instant } from '@/domain/schemas/fields';
-import { duringRange, readSubledgerMonths } from '../totals/read';
 import { reversalIdOf } from '../database/ids';
-import { readMarket } from '../market/read';
 import type { Reader } from '../database/Reader';
 import { defineReport } from './define';
-import { onDays, readRows, within, type Stream } from './rows';
-import { inZoneOf, type Subject } from './subject';
+import { readRates } from './markets';
+import { readMoneySums, transactionsOf } from './moneyTotals';
+import { withOwners } from './owners';
+import { readRows, within, type Stream } from './rows';
+import { inZoneOf, isAfterSignOff, type Subject } from './subject';
 
 /** The totals cost a read per subledger and month, so the first page hands them on to the others. */
 const placeSchema = z.object({
   after: z.tuple([day, instant, z.int(), z.int()]),
   totals: transactionTotalsSchema,
+  used: ratesUsedSchema,
 });
 
-async function readMonths(reader: Reader, { scope, account }: Subject) {
-  if (account) {
-    const own = reader.collection('accountMonths').where('accountId', '==', account.id);
-    // An account only moves within its office and currency, so its earlier groups convert alike.
-    const months = await reader.list(duringRange(own, scope.range));
-    return months.map((month) => ({ ...month, groupId: account.groupId }));
-  }
-  const reads = scope.subledgers.map((one) => readSubledgerMonths(reader, one, scope.range));
-  return (await Promise.all(reads)).flatMap(({ months }) => months);
-}
-
 async function readTotals(reader: Reader, subject: Subject) {
-  const [market, months] = await Promise.all([
-    readMarket(reader, subject.scope.accountType),
-    readMonths(reader, subject),
+  const { subledgers, currency } = subject.scope;
+  const [market, sums] = await Promise.all([
+    readRates(reader, subject),
+    Promise.all(subledgers.map((subledger) => readMoneySums(reader, subject, subledger))),
   ]);
-  const bySubledger = groupBy<MonthOfDays, string>(months, subledgerIdOf);
-  return transactionTotals(subject.scope, ({ id }) => bySubledger.get(id) ?? [], market);
+  return { totals: transactionTotals(sums, currency, market), used: ratesUsedIn(market) };
 }
 
 /** History is never edited, so a transaction does not itself know that it was reversed. */
-async function readReversalIds(reader: Reader, transactions: MoneyTransaction[]) {
+async function readReversalIds(reader: Reader, subject: Subject, transactions: MoneyTransaction[]) {
   const ids = transactions.filter(isReversible).map(({ id }) => reversalIdOf(id));
   const reversals = await reader.getAll('moneyTransactions', ids);
-  return new Map(reversals.map(({ reversesId, id }) => [reversesId, id]));
+  return new Map(
+    reversals
+      .filter((reversal) => !isAfterSignOff(subject, reversal))
+      .map(({ reversesId, id }) => [reversesId, id]),
+  );
 }
 
 export const runTransactions = defineReport(
@@ -56,20 +50,21 @@ export const runTransactions = defineReport(
   placeSchema,
   async (reader, subject, { place, size }) => {
     const stream: Stream<MoneyTransaction> = {
-      queries: within(subject, onDays(reader.collection('moneyTransactions'), subject.scope.range)),
+      queries: within(subject, transactionsOf(reader, subject)),
       order: ['day', 'createdAt', 'accountNumber', 'accountSeq'],
     };
-    const [totals, { found, after }] = await Promise.all([
-      place?.totals ?? readTotals(reader, subject),
+    const [{ totals, used }, { found, after }] = await Promise.all([
+      place ?? readTotals(reader, subject),
       readRows(reader, stream, place?.after, size),
     ]);
-    const reversalIds = await readReversalIds(reader, found);
-    const rows = found.map((transaction) =>
-      transactionRow(transaction, reversalIds.get(transaction.id), inZoneOf(reader)),
+    const reversalIds = await readReversalIds(reader, subject, found);
+    const rows = await withOwners(reader, found, (transaction, owner) =>
+      transactionRow(transaction, owner, reversalIds.get(transaction.id), inZoneOf(reader)),
     );
     return {
       table: { columns: TRANSACTION_COLUMNS, rows, rowCount: totals.count, totals },
-      next: after && { after, totals },
+      used,
+      next: after && { after, totals, used },
     };
   },
 );

@@ -5,7 +5,7 @@ import type { Reader } from '../database/Reader';
 /** Trading events that are not booked, and may belong in a scope's figures. */
 export async function countHeldEvents(
   reader: Reader,
-  { offices, accountType }: Scope,
+  { offices, accountType }: Pick<Scope, 'offices' | 'accountType'>,
 ): Promise<number> {
   const counts = (await reader.get('counters', 'heldEvents')) ?? {};
   const officeIds = offices.length > 0 ? [UNKNOWN_OFFICE, ...offices.map(({ id }) => id)] : [];

@@ -9,7 +9,7 @@ import { monthOf, type DayRange } from '@/domain/time';
 import type { Market } from '@/domain/valuation/Market';
 import { figuresOf, valuationOf } from '@/domain/valuation/account';
 import type { Reader } from '../database/Reader';
-import { duringRange } from '../totals/read';
+import { readAccountMonths } from '../totals/read';
 import { subledgerIdsOf } from '../scope/readScope';
 
 /** One month's are asked for by id, in each group that an account has been in. */
@@ -17,8 +17,7 @@ function readMonths(reader: Reader, accounts: Account[], range: DayRange) {
   const month = monthOf(range.from);
   if (month !== monthOf(range.to)) {
     const ids = accounts.map(({ id }) => id);
-    const months = duringRange(reader.collection('accountMonths'), range);
-    return reader.listIn(months, 'accountId', ids);
+    return readAccountMonths(reader, ids, range);
   }
   const ids = accounts.flatMap(({ id: accountId, officeId, stays }) =>
     stays.map((stay) => accountMonthIdOf({ ...stay, accountId, officeId }, month)),

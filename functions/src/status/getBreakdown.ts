@@ -12,7 +12,7 @@ export const getBreakdown: Handler<'getBreakdown'> = (context, request) =>
   readPage(context, request.cursor, offsetSchema, async (reader, paging) => {
     const scope = await readScope(reader, context.dealer, request);
     const { currency } = scope;
-    const [{ subledgers, market }, { rows, length }, heldEvents] = await Promise.all([
+    const [{ subledgers, market, periodMarket }, { rows, length }, heldEvents] = await Promise.all([
       readValuedSubledgers(reader, scope),
       rankAccounts(reader, scope, request.figure, sliceOf(paging), request.smallestFirst ? -1 : 1),
       countHeldEvents(reader, scope),
@@ -21,7 +21,7 @@ export const getBreakdown: Handler<'getBreakdown'> = (context, request) =>
       currency,
       asOf: reader.now,
       heldEvents,
-      totals: totalsOf(subledgers, currency, market),
+      totals: totalsOf(subledgers, currency, market, periodMarket),
       rows: await withAccountFigures(reader, scope, market, rows),
       ...nextOf(length, paging),
     };

@@ -12,7 +12,7 @@ import { readNetDeposits } from './netDeposits';
 export const getStatus: Handler<'getStatus'> = (context, request) =>
   readSnapshot(context, async (reader) => {
     const scope = await readScope(reader, context.dealer, request);
-    const [{ subledgers, market }, heldEvents, deposits] = await Promise.all([
+    const [{ subledgers, market, periodMarket }, heldEvents, deposits] = await Promise.all([
       readValuedSubledgers(reader, scope),
       countHeldEvents(reader, scope),
       Promise.all(scope.subledgers.map((subledger) => readNetDeposits(reader, subledger))),
@@ -21,10 +21,15 @@ export const getStatus: Handler<'getStatus'> = (context, request) =>
 
     const offices = scope.offices.map(({ id, code, name, baseCurrency }) => {
       const ofOffice = subledgers.filter(({ subledger }) => subledger.office.id === id);
-      return { officeId: id, code, name, ...totalsOf(ofOffice, baseCurrency, market) };
+      return {
+        officeId: id,
+        code,
+        name,
+        ...totalsOf(ofOffice, baseCurrency, market, periodMarket),
+      };
     });
     return {
-      ...totalsOf(subledgers, scope.currency, market),
+      ...totalsOf(subledgers, scope.currency, market, periodMarket),
       ...scope.range,
       asOf: reader.now,
       offices,

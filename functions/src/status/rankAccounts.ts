@@ -8,7 +8,7 @@ import type { FigureName } from '@/domain/status/totals';
 import type { Slice } from '@/domain/valuation/bounds';
 import type { Reader } from '../database/Reader';
 import { accountIdOf } from '../database/uniqueKeys';
-import { readMarket } from '../market/read';
+import { readMarketOn } from '../market/marketOn';
 import { readRosterLines } from '../rosters/read';
 import { readSettled } from '../rosters/settled';
 
@@ -20,16 +20,18 @@ interface RankedSlice {
 
 async function rankParts(
   reader: Reader,
-  { currency, accountType }: Scope,
+  scope: Scope,
   parts: FigureParts[],
   slice: Slice,
   direction: Direction,
+  day = reader.today,
 ) {
+  const { currency } = scope;
   const ranked = rankSlice(
     parts,
     slice,
     currency,
-    await readMarket(reader, accountType),
+    await readMarketOn(reader, scope, day),
     direction,
   );
   const rows = ranked.map(async ({ number, value, partial }) => ({
@@ -50,7 +52,7 @@ async function rankBySettled(
   const traders = [...settled]
     .filter(([, { minor }]) => minor !== 0)
     .map(([number, { subledger, minor }]) => ({ number, subledger, bookedMinor: minor, legs: [] }));
-  const ofTraders = await rankParts(reader, scope, traders, slice, direction);
+  const ofTraders = await rankParts(reader, scope, traders, slice, direction, scope.range.to);
   // Those who settled nothing lie between the profits and the losses, so a page before them needs no roster.
   if (traders.length > slice[1] && direction * Number(ofTraders.rows.at(-1)?.value) > 0)
     return ofTraders;
@@ -58,7 +60,7 @@ async function rankBySettled(
   const others = (await readRosterLines(reader, scope))
     .filter(({ number }) => !settled.get(number)?.minor)
     .map(({ number, subledger }) => ({ number, subledger, bookedMinor: 0, legs: [] }));
-  return rankParts(reader, scope, [...traders, ...others], slice, direction);
+  return rankParts(reader, scope, [...traders, ...others], slice, direction, scope.range.to);
 }
 
 const PARTS = {

@@ -10,6 +10,7 @@ import { monthOf } from '@/domain/time';
 import type { Commit } from '../database/Commit';
 import type { Increments } from '../database/increments';
 import { putOnRoster } from '../rosters/write';
+import { closedSumsAfter } from './closedSums';
 import { legsAfter } from './legs';
 
 /** The stored totals, or the copy that Verify books recomputes. */
@@ -24,7 +25,9 @@ async function addEffect(store: TotalsStore, entry: Entry, effect: Effect): Prom
   const month = monthOf(day);
   const share = { officeId, groupId, accountType, source };
   const owner = { officeId, groupId, accountType, accountId, accountNumber };
-  const legs = await legsAfter(store, { ...share, accountId, day }, effect.legs);
+  const key = { ...share, accountId, day };
+  const closed = effect.closed && (await closedSumsAfter(store, key, effect.closed));
+  const legs = await legsAfter(store, key, effect.legs);
 
   const isLarge = Object.values(flows).some((minor) => Math.abs(minor) > SMALL_AMOUNT_MINOR);
   const written: [CollectionName, string][] = [];
@@ -49,13 +52,22 @@ async function addEffect(store: TotalsStore, entry: Entry, effect: Effect): Prom
   });
   for (const [name, period, packed] of legs?.periods ?? [])
     add(name, shareIdOf(share, period), { ...share, period }, { legs: packed });
+  if (closed) {
+    add('dayLegs', shareIdOf(share, day), { ...share, period: day }, { closed: closed.ofDay });
+    add(
+      'closedMonths',
+      shareIdOf(share, month),
+      { ...share, period: month },
+      { closed: closed.ofMonth },
+    );
+  }
 
   const days = { [day]: flows };
   add(
     'accountMonths',
     accountMonthIdOf(owner, month),
     { ...owner, month },
-    { days, legs: { [day]: legs?.ofAccount } },
+    { days, legs: { [day]: legs?.ofAccount }, closed: { [day]: closed?.ofAccount } },
   );
   if (Object.values(flows).some(Boolean))
     add('subledgerMonths', shareIdOf(share, month), { ...share, month }, { days });

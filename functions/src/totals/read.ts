@@ -1,23 +1,27 @@
-import type { Query } from 'firebase-admin/firestore';
-import { daysWithin, sumOfFlow } from '@/domain/ledger/flows';
+import { daysWithin, sumFlows, sumOfFlow } from '@/domain/ledger/flows';
 import { unique } from '@/domain/lists';
 import { sumMinor } from '@/domain/money';
 import { unpackLegs } from '@/domain/records/legs';
-import { shareIdOf, type MonthOfDays } from '@/domain/records/totals';
+import { shareIdOf } from '@/domain/records/totals';
+import { rollForward } from '@/domain/reports/figures';
+import type { SubledgerHistory } from '@/domain/reports/officeSummary';
 import { sharesOf, type Scope, type Subledger } from '@/domain/scope/scope';
 import { valueSubledger, type SubledgerTotals } from '@/domain/status/totals';
-import { monthOf, type Day, type DayRange } from '@/domain/time';
+import { monthOf, shiftDay, type Day, type DayRange } from '@/domain/time';
 import { sumLegs } from '@/domain/valuation/legs';
 import type { Reader } from '../database/Reader';
-import { readMarket } from '../market/read';
+import { readMarketOn } from '../market/marketOn';
+import { readLegsOn } from './legs';
 
-/** Narrows day totals to the months that a range touches. */
-export function duringRange<Row extends MonthOfDays>(
-  months: Query<Row>,
+/** Some accounts' day totals, for the months that a range touches. */
+export function readAccountMonths(
+  reader: Reader,
+  accountIds: readonly string[],
   range: { from: Day; to?: Day },
-): Query<Row> {
-  const since = months.where('month', '>=', monthOf(range.from));
-  return range.to ? since.where('month', '<=', monthOf(range.to)) : since;
+) {
+  const since = reader.collection('accountMonths').where('month', '>=', monthOf(range.from));
+  const months = range.to ? since.where('month', '<=', monthOf(range.to)) : since;
+  return reader.listIn(months, 'accountId', accountIds);
 }
 
 export const readShares = (reader: Reader, subledger: Subledger) =>
@@ -47,7 +51,7 @@ export async function readSubledgerTotals(
   };
 }
 
-/** The day totals of the months that a range touches, and the funds at the end of the last. */
+/** The day totals of the months that a range touches, and what stood at the end of the last. */
 export async function readSubledgerMonths(reader: Reader, subledger: Subledger, range: DayRange) {
   const changes = await readMonthChanges(reader, subledger);
   const untilEnd = changes.filter(({ month }) => month <= monthOf(range.to));
@@ -60,6 +64,35 @@ export async function readSubledgerMonths(reader: Reader, subledger: Subledger, 
       balanceMinor: sumMinor(untilEnd.map(({ balanceMinor }) => balanceMinor)),
       creditMinor: sumMinor(untilEnd.map(({ creditMinor }) => creditMinor)),
     },
+    accountsAfter: sumMinor(untilEnd.map(({ accounts }) => accounts)),
+  };
+}
+
+async function readLegsAtEnd(reader: Reader, subledger: Subledger, day: Day) {
+  if (day >= reader.today) return (await readSubledgerTotals(reader, subledger)).legs;
+  const shares = await readShares(reader, subledger);
+  return sumLegs((await Promise.all(shares.map((one) => readLegsOn(reader, one, day)))).flat());
+}
+
+export async function readSubledgerHistory(
+  reader: Reader,
+  subledger: Subledger,
+  range: DayRange,
+): Promise<SubledgerHistory> {
+  const [{ months, fundsAfter, accountsAfter }, legs] = await Promise.all([
+    readSubledgerMonths(reader, subledger, range),
+    readLegsAtEnd(reader, subledger, range.to),
+  ]);
+  const rolled = rollForward(fundsAfter, months, range);
+  const later = sumFlows(months, { from: shiftDay(range.to, 1) });
+  return {
+    subledger,
+    months,
+    rolled,
+    legs,
+    balanceMinor: rolled.closingBalance,
+    creditMinor: rolled.closingCredit,
+    accounts: Number(accountsAfter - later.accounts),
   };
 }
 
@@ -82,7 +115,7 @@ async function readSettledPl(reader: Reader, subledger: Subledger, range: DayRan
 
 /** Values a scope from its running totals: a few documents a group, and no account or position. */
 export async function readValuedSubledgers(reader: Reader, scope: Scope) {
-  const reading = readMarket(reader, scope.accountType);
+  const reading = readMarketOn(reader, scope, reader.today);
   const valued = scope.subledgers.map(async (subledger) =>
     valueSubledger(
       ...(await Promise.all([
@@ -92,6 +125,10 @@ export async function readValuedSubledgers(reader: Reader, scope: Scope) {
       ])),
     ),
   );
-  const [subledgers, market] = await Promise.all([Promise.all(valued), reading]);
-  return { subledgers, market };
+  const [subledgers, market, periodMarket] = await Promise.all([
+    Promise.all(valued),
+    reading,
+    readMarketOn(reader, scope, scope.range.to),
+  ]);
+  return { subledgers, market, periodMarket };
 }

@@ -20,6 +20,7 @@ const SEARCHED = [
   'accountMonths',
   'dayLegs',
   'monthEndLegs',
+  'closedMonths',
   'rosters',
   'settledRosters',
 ] as const;
