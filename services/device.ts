@@ -5,7 +5,7 @@ import { randomUUID } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import * as Haptics from 'expo-haptics';
-import { AppState, Linking } from 'react-native';
+import { AppState } from 'react-native';
 import type { TextStore } from './firebase/sessionVault';
 
 const FEELS = {
@@ -41,7 +41,6 @@ export function createDevice() {
     newId: (): string => randomUUID(),
     /** False where the clipboard did not take it. */
     copyText: (text: string) => setStringAsync(text),
-    dial: async (phone: string): Promise<void> => Linking.openURL(`tel:${phone}`),
     pickSpreadsheet,
     feel: (kind: keyof typeof FEELS) => void FEELS[kind]().catch(() => {}),
 

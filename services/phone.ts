@@ -4,7 +4,7 @@ import { printToFileAsync } from 'expo-print';
 import * as ScreenCapture from 'expo-screen-capture';
 import * as SecureStore from 'expo-secure-store';
 import { shareAsync } from 'expo-sharing';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import type { TextStore } from './firebase/sessionVault';
 
 /** What only a phone has. */
@@ -13,6 +13,7 @@ export interface Phone {
   canLock: () => Promise<boolean>;
   unlock: (prompt: string) => Promise<boolean>;
   hideFromSwitcher: () => Promise<void>;
+  dial: (number: string) => Promise<void>;
   shareCsv: (fileName: string, csv: string) => Promise<void>;
   sharePdf: (fileName: string, html: string) => Promise<void>;
   /** Deletes the files that were made for sharing. */
@@ -50,6 +51,8 @@ export const phone: Phone = {
 
   unlock: async (promptMessage) =>
     (await LocalAuthentication.authenticateAsync({ promptMessage })).success,
+
+  dial: async (number) => Linking.openURL(`tel:${number}`),
 
   // Android blanks an app in the switcher only by the flag that also stops screenshots. A rebuilt
   // activity has lost the flag, and the library sets it again only after it was lifted.

@@ -64,7 +64,8 @@ const styles = StyleSheet.create({
     flexBasis: '30%',
     minHeight: TOUCH_TARGET,
     justifyContent: 'center',
-    padding: SPACE.xs,
+    paddingHorizontal: SPACE.sm,
+    paddingVertical: SPACE.xs,
     borderRadius: RADIUS.tile,
   },
 });

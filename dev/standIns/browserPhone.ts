@@ -15,6 +15,8 @@ export const browserPhone: Phone = {
   canLock: async () => localStorage.getItem(PASSCODE_FLAG) !== null,
   unlock: async (prompt) => window.confirm(prompt),
   hideFromSwitcher: async () => {},
+  // Like a tablet. Chromium answers a `tel:` link with a prompt that takes every tap from the page.
+  dial: () => Promise.reject(new Error('A browser has no telephone.')),
   shareCsv: async (fileName, csv) => download(fileName, csv, 'text/csv'),
   // The page that a phone would print: a browser cannot make the PDF without its print dialog.
   sharePdf: async (fileName, html) => download(`${fileName}.html`, html, 'text/html'),

@@ -4,8 +4,8 @@ import { useServices } from '../session/useServices';
 
 /** Rings a number. A device with no telephone shows the number instead. */
 export function useDialler() {
-  const { device } = useServices();
+  const { phone } = useServices();
   const announce = useAnnounce();
-  return (phone: string) =>
-    device.dial(phone).catch(() => announce('error', t('risk.watch.ringFailed'), phone));
+  return (number: string) =>
+    phone.dial(number).catch(() => announce('error', t('risk.watch.ringFailed'), number));
 }

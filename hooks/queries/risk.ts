@@ -23,12 +23,15 @@ export const useNegativeAccounts = () =>
     { everyMs: useRefreshMs() },
   );
 
-export const useWhatIf = (shocks: Shock[]) =>
-  usePagedCall(
+/** It keeps its warnings, but is never called current. */
+export function useWhatIf(shocks: Shock[]) {
+  const reading = usePagedCall(
     'getMarginWatch',
     { ...useRiskScope(), shocks },
     { enabled: shocks.length > 0, everyMs: useRefreshMs() },
   );
+  return { ...reading, basis: { ...reading.basis, asOf: undefined } };
+}
 
 export const useMarginPrices = (id: string) =>
   useCall('getMarginPrices', { id }, { everyMs: useRefreshMs() });

@@ -1,5 +1,6 @@
 import type { WatchRow } from '@/domain/calls/risk';
 import { amountText } from '@/domain/money';
+import { mustExist } from '@/domain/refusal';
 import {
   countsOf,
   depositToEndCall,
@@ -38,12 +39,16 @@ async function readRows(
     pricedLevelPct: figuresOf(valuation).marginLevelPct,
     depositToEndCall: isInCall(state) ? depositToEndCall(valuation) : null,
   }));
-  const rows = (await withAccountFigures(reader, scope, market, risks)).map(async (row) => {
-    const { phone } = await reader.require('clients', row.clientId);
-    const { heldEvents } = await reader.require('accounts', row.accountId);
-    return { ...row, phone, heldEvents };
+  const contacts = listed.map(async ({ account: { id } }) => {
+    await reader.preloadAccount(id);
+    const { clientId, heldEvents } = await reader.require('accounts', id);
+    return { heldEvents, phone: (await reader.require('clients', clientId)).phone };
   });
-  return Promise.all(rows);
+  const [rows, read] = await Promise.all([
+    withAccountFigures(reader, scope, market, risks),
+    Promise.all(contacts),
+  ]);
+  return rows.map((row, index) => ({ ...row, ...mustExist(read[index]) }));
 }
 
 function movedPlOf(holdings: Holding[], currency: string, live: Market, moved: Market) {
