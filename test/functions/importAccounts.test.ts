@@ -201,3 +201,25 @@ test('the longest names keep a commit well under 10 MiB of index entries', async
   expect(bytesByCommit.size).toBeGreaterThan(1);
   expect(Math.max(...bytesByCommit.values())).toBeLessThan(6 * 2 ** 20);
 });
+
+test('money from before the file counts once, also where it arrives after the import', async ({
+  brokerage,
+}) => {
+  const { admin, feed } = brokerage;
+  const office = await brokerage.office();
+  await brokerage.group(office);
+  const [before, asAt] = [2, 1].map((hours) =>
+    new Date(Date.now() - hours * 3_600_000).toISOString(),
+  );
+  await importFile(
+    admin,
+    'accounts',
+    office,
+    'Login,Name,Group,Balance\n7,Ada Byron,Standard,100',
+    { ...ON_SERVER, asAt },
+  );
+
+  const deposit = { kind: 'money', login: '7', type: 'deposit' };
+  await feed.events({ ...deposit, amount: '100', time: before }, { ...deposit, amount: '5' });
+  expect(await admin.call('getStatus')).toMatchObject({ balance: '105.00', heldEvents: 0 });
+});

@@ -47,6 +47,9 @@ async function openWorld() {
     abroad: await furnishOffice(brokerage, 'NYC', 'Hopper'),
   };
   const tokens = await issueTokens(brokerage, offices);
+  // As a move that broke off leaves it.
+  const stale = { collection: 'positions', ownerId: offices.home.account.id };
+  await brokerage.server.db.doc(`staleCopies/positions_${stale.ownerId}`).set(stale);
   return {
     brokerage,
     ...offices,

@@ -58,8 +58,5 @@ export async function furnish(brokerage) {
   const spare = await brokerage.account(office.group, { clientId: office.client.id });
   await admin.call('deleteAccount', spare);
   await verifyWhole(admin);
-  // As a move that broke off leaves it.
-  const stale = { collection: 'positions', ownerId: office.account.id };
-  await server.db.doc(`staleCopies/positions_${stale.ownerId}`).set(stale);
   return office;
 }

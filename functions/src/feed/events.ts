@@ -1,3 +1,4 @@
+import { afterOpening } from '@/domain/feed/opening';
 import { rangeProblemOf } from '@/domain/feed/range';
 import type { Account } from '@/domain/records/directory';
 import type { HoldReason } from '@/domain/records/market';
@@ -69,8 +70,9 @@ export async function applyEvent(
   event: FeedEvent,
 ): Promise<Obstacle | null> {
   const account = await findAccount(commit, context, event);
+  const rest = account && mayTouch(context, event, account) ? afterOpening(event, account) : event;
   try {
-    await commit.wholly(() => dispatch(commit, context, event, account));
+    if (rest) await commit.wholly(() => dispatch(commit, context, rest, account));
     return null;
   } catch (error) {
     if (error instanceof CannotApply) return { reason: error.reason, account };

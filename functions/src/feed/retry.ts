@@ -1,5 +1,3 @@
-import { withoutMoney } from '@/domain/feed/figures';
-import { precedesOpening } from '@/domain/feed/opening';
 import { subtractFunds } from '@/domain/ledger/funds';
 import { narrowMismatch } from '@/domain/ledger/mismatch';
 import { groupBy } from '@/domain/lists';
@@ -31,13 +29,10 @@ async function explainMismatch(
   commit.patch('accounts', before.id, { mismatch: narrowMismatch(before.mismatch, change) });
 }
 
-/** An old comparison says nothing of today's figures, and old money may be in them already. */
+/** An old comparison says nothing of today's figures. */
 function whatIsLeftOf(event: FeedEvent, account: Account): FeedEvent | null {
   if (event.kind === 'balance') return null;
-  if (event.kind === 'account' && account.hasHistory) return { ...event, opening: null };
-  if (!precedesOpening(event, account)) return event;
-  if (event.kind === 'close') return withoutMoney(event);
-  return event.kind === 'money' || event.kind === 'charge' ? null : event;
+  return event.kind === 'account' && account.hasHistory ? { ...event, opening: null } : event;
 }
 
 /** Says whether it is applied now. Otherwise it stays held, for whatever is now in its way. */
