@@ -57,7 +57,7 @@ export function EntryRow({
         )}
         <Row grow wrap>
           <Column gap="none" style={styles.words}>
-            <Row gap="none" align="baseline" wrap={isLargeText} style={styles.head}>
+            <Row gap="xs" align="baseline" wrap={isLargeText}>
               <Text variant={variant} numberOfLines={2} style={styles.title}>
                 {title}
               </Text>
@@ -110,11 +110,10 @@ const styles = StyleSheet.create({
   },
   denseMain: { minHeight: 36 },
   denseTile: { width: 30, height: 30, borderRadius: 10 },
-  head: { columnGap: 6 },
   title: { flexShrink: 1 },
-  owner: { flex: 1, minWidth: 48 },
+  owner: { flex: 1, minWidth: 48, marginLeft: 2 },
   // Past this width a long amount drops below the words, and neither is cut.
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
-  line: { marginTop: 2 },
+  line: { marginTop: 2, maxWidth: '100%' },
   amount: { marginLeft: 'auto', maxWidth: '100%' },
 });

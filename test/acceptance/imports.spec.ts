@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { expect, test } from '../support/browserTest';
 import { fill, pick } from '../support/formSteps';
+import { countTaps } from '../support/taps';
 
 const ACCOUNTS = 120;
 
@@ -78,7 +79,7 @@ test('thirty matched deposits from a file take at most 8 taps from Status', asyn
 }) => {
   const { office } = await brokerage.desk();
   await phone.signIn(await brokerage.dealer([office, await brokerage.office()]));
-  await phone.page.evaluate('taps = 0; addEventListener("pointerdown", () => taps++, true)');
+  const taps = await countTaps(phone.page);
 
   await phone.tap('Post many at once');
   await pick(phone, 'Office', office.code);
@@ -91,7 +92,7 @@ test('thirty matched deposits from a file take at most 8 taps from Status', asyn
   await phone.tap('Confirm');
   await expect(phone.text('Posted 30 transactions.')).toBeVisible();
   const onTheFileItself = 1;
-  expect((await phone.page.evaluate('taps')) + onTheFileItself).toBeLessThanOrEqual(8);
+  expect((await taps()) + onTheFileItself).toBeLessThanOrEqual(8);
 
   await phone.tap('Done');
   await expect(phone.figure('Balance')).toContainText('3,015.00');

@@ -1,4 +1,5 @@
 import { expect, test, withMotion } from '../support/browserTest';
+import { countTaps } from '../support/taps';
 
 const LINKED = { source: 'live-1', login: '77' };
 const afterCommit = (route) => route.fetch().then(() => route.abort());
@@ -96,7 +97,7 @@ test('a transfer takes at most 9 taps from Status, and its reversal outlasts a l
   await feed.symbols('EURUSD');
   await feed.quote({ EURUSD: '1.25000' });
   await phone.signIn(admin);
-  await phone.page.evaluate('window.taps = 0; addEventListener("pointerdown", () => taps++, true)');
+  const taps = await countTaps(phone.page);
 
   await phone.figure('Balance').click();
   await phone.tap(/100001/);
@@ -110,7 +111,7 @@ test('a transfer takes at most 9 taps from Status, and its reversal outlasts a l
   await expect(phone.figure('receiving')).toContainText(/0\.00 EUR.*200\.00 EUR.*1 USD = 0\.8.EUR/);
   await phone.tap('Confirm');
   await expect(phone.figure('Balance')).toContainText('750.00 USD');
-  expect(await phone.page.evaluate('taps')).toBe(8);
+  expect(await taps()).toBe(8);
 
   await phone.tap(/Transfer.*To account 100002/);
   await expect(phone.heading('Receipt 100001-3')).toBeVisible();
