@@ -31,6 +31,7 @@ export function StatusFilters({ withPeriod = false, compact = false, children }:
     <Column>
       <ChipLine>
         {children}
+        {compact && accountType}
         <OfficeChip
           value={scope.officeId}
           onChange={(officeId) => setStatusFilters({ officeId, groupId: null })}
@@ -48,7 +49,6 @@ export function StatusFilters({ withPeriod = false, compact = false, children }:
             onChange={(period) => setStatusFilters({ period })}
           />
         )}
-        {compact && accountType}
       </ChipLine>
       {!compact && accountType}
     </Column>

@@ -34,6 +34,8 @@ export interface Finding {
   isBelowZero: boolean;
   /** On minus its margin level, so that the worst is the largest. */
   bounds: Bounds;
+  /** Where it had to be valued exactly. */
+  valuation?: Valuation;
 }
 
 const assess = (account: Watched, market: Market, hasHeldEvents = false) =>
@@ -47,7 +49,7 @@ const assess = (account: Watched, market: Market, hasHeldEvents = false) =>
 function exactFinding(account: Watched, market: Market, hasHeldEvents: boolean): Finding {
   const { state, valuation, isWhole } = assess(account, market, hasHeldEvents);
   const isBelowZero = isWhole && withoutResidue(mustExist(equityOf(valuation))).lt(0);
-  return { account, state, isBelowZero, bounds: UNBOUNDED };
+  return { account, state, isBelowZero, bounds: UNBOUNDED, valuation };
 }
 
 /** Values an account exactly only where its bounds leave its state or its sign in doubt. */
@@ -114,8 +116,8 @@ export function worstFirst(
   currency: string,
   market: Market,
 ): Assessment[] {
-  function ranked(account: Watched, state: WatchState) {
-    const { valuation } = assess(account, market);
+  function ranked(finding: Finding, state: WatchState) {
+    const { account, valuation = assess(account, market).valuation } = finding;
     const rank =
       state === 'negative'
         ? convertFromSubledger(mustExist(equityOf(valuation)), account.subledger, currency, market)
@@ -130,7 +132,7 @@ export function worstFirst(
     ahead += alike.length;
     return sliceByBounds(alike, slice, (contenders) =>
       contenders
-        .map(({ account }) => ranked(account, state))
+        .map((finding) => ranked(finding, state))
         .sort((a, b) => lowestFirst(a.rank, b.rank) || a.account.number - b.account.number),
     );
   });
