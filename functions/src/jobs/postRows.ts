@@ -3,7 +3,7 @@ import type { PostingResult } from '@/domain/calls/postings';
 import { postingTerms } from '@/domain/ledger/orders';
 import type { PostingRow } from '@/domain/records/jobs';
 import { mustExist, Refusal, type Acknowledgement } from '@/domain/refusal';
-import { newId } from '../database/ids';
+import { derivedId } from '../database/ids';
 import { submitOrder } from '../postings/orders';
 import { refusalIn, type Turn, type TurnResult } from './turn';
 
@@ -21,7 +21,10 @@ export const submitRow: RowPoster<PostingRow> = async (turn, row, acknowledged) 
   requireOffice(dealer, account.officeId);
   // An account with no history can change hands.
   if (account.clientName !== row.clientName) throw new Refusal('changed-by-someone-else');
-  const order = { ...postingTerms(row, account.currency), transactionId: newId() };
+  const order = {
+    ...postingTerms(row, account.currency),
+    transactionId: derivedId('job-row', job.id, row.row),
+  };
   const result = await submitOrder(commit, dealer, account, order, acknowledged);
   if (result.outcome === 'awaiting-approval')
     commit.patch('approvals', result.id, { jobId: job.id });
