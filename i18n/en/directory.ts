@@ -82,9 +82,9 @@ export const directory = {
     deleteBody: 'This cannot be undone. Their history stays in the audit trail.',
     refused: 'This client cannot be deleted',
     refusedBody_one:
-      '{{name}} has an account: {{numbers}}. A client can be deleted only when they have no accounts. A disabled account keeps its history and takes no transactions.',
+      '{{name}} has an account: {{numbers}}. A client can be deleted only when they have no accounts. A disabled account keeps its history, takes no transactions and is blocked from trading.',
     refusedBody_other:
-      '{{name}} has {{count}} accounts: {{numbers}}. A client can be deleted only when they have no accounts. A disabled account keeps its history and takes no transactions.',
+      '{{name}} has {{count}} accounts: {{numbers}}. A client can be deleted only when they have no accounts. A disabled account keeps its history, takes no transactions and is blocked from trading.',
   },
   accounts: {
     title: 'Accounts',
@@ -107,7 +107,8 @@ export const directory = {
     noServer: 'No server',
     noServerDetail: 'Its postings stay in Offdesk.',
     serverHint: 'A server is listed once it has connected to Offdesk.',
-    loginHint: 'Leave it empty if the server knows the account by its Offdesk number.',
+    loginHint:
+      'Leave it empty if the server is to open the account, or knows it by its Offdesk number.',
     unsent: 'Will be sent to {{source}}',
     noneUnsent: 'No earlier postings are waiting.',
     attach: 'Attach and send',
@@ -116,7 +117,8 @@ export const directory = {
     attachEffect:
       'Its earlier postings will be sent, and will change the account there by: {{change}}',
     status: 'Status',
-    statusHint: 'A disabled account keeps its history and takes no transactions.',
+    statusHint:
+      'A disabled account keeps its history, takes no transactions and is blocked from trading.',
     disable: 'Disable account {{number}}',
     disabled: 'Account {{number}} disabled',
     disabledDetail: 'Edit the account to enable it again.',

@@ -208,7 +208,7 @@ describe.concurrent('an account event for a known login', () => {
     await apply(brokerage, accountEvent('7001', { leverage: 100, tradingBlocked: false }));
     expect(await stored()).toMatchObject({ leverage: null, blocks: [] });
     expect(await commands()).toEqual([]);
-    await expectBooks(brokerage, { openPositions: 1 });
+    await expectBooks(brokerage, { openPositions: 2 });
   });
 
   test('books its opening if it has no entry, and otherwise only compares it', async ({

@@ -42,10 +42,11 @@ test("the guide's netting account ends as it says", async ({ brokerage }) => {
 test("the connector guide's batch gets the guide's reply", async ({ brokerage }) => {
   const [batch, reply] = blocksOf('json').map((text) => JSON.parse(text));
   const { account } = await brokerage.desk({ account: { source: 'live-1', login: '50213' } });
-  const { id } = await brokerage.admin.post(account, 'deposit', '500', {
+  const { id, receipt } = await brokerage.admin.post(account, 'deposit', '500', {
     comment: 'Bank transfer',
+    reference: 'FT2401AB',
   });
 
   const { body } = await brokerage.feed.send(batch);
-  expect(body).toEqual({ ...reply, postings: [{ ...reply.postings[0], id }] });
+  expect(body).toEqual({ ...reply, postings: [{ ...reply.postings[0], id, receipt }] });
 });

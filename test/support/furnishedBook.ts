@@ -83,6 +83,7 @@ export async function furnish(brokerage) {
       name: 'Li',
     },
   );
+  await admin.edit('accounts', account, { leverage: 99 });
   const request = await dealer.post(account, 'deposit', '9999999.99');
 
   const [position] = await brokerage.list('positions', { status: 'open' });

@@ -8,8 +8,10 @@ import { offerCommands, offerPostings } from '../outbox/offer';
 import type { Server } from '../server';
 import { Commit } from '../database/Commit';
 import { Reader } from '../database/Reader';
+import { finishCopies } from '../directory/copies';
 import { readSymbols } from '../market/read';
 import { applyDue, readDue } from './arrivals';
+import { savesAccount } from './lookup';
 import { applyEvents } from './sequence';
 import { applySymbols } from './symbols';
 import { applyTicks } from './ticks';
@@ -63,6 +65,9 @@ async function answerEvents(
   await applyDue(server, due, symbols);
   const context = { ...sender, symbols };
   const { cursor, held, halt } = await applyEvents(server, context, batch.events, source, endMs);
+  // An account that has moved may have more positions than its commit had room for.
+  const mayHaveMoved = batch.events.some(savesAccount) || due.some(({ group }) => group);
+  if (mayHaveMoved) await finishCopies(server);
   // Out of time, the rest is as good as missing: a connector answers 409 by sending it again.
   const status = halt === 'reused' ? 422 : 409;
   if (halt) return { status, body: { ...cursor, ...(halt === 'time' && { held }) } };
