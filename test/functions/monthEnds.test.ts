@@ -160,21 +160,21 @@ test.concurrent.for([20, 21])(
     }
     expect(await Promise.all(MONTHS.map(booksOf))).toEqual(signed);
 
-    let closed;
+    const closed = new Map();
     for (const month of MONTHS) {
       const [{ rows, totals }, balances, trades] = await Promise.all(
         ['office-summary', 'balances', 'closed-trades'].map((report) => run(report, month)),
       );
-      const lines = [totals, ...totals.byOffice, ...rows];
-      expect(lines.map((line) => [line.openingBalance, line.openingCredit])).toEqual(
-        closed ?? lines.map(() => ['0.00', '0.00']),
-      );
-      if (closed) expect(cents(totals.currencyEffect)).not.toBe(0);
-      closed = lines.map((line) => [line.closingBalance, line.closingCredit]);
-      for (const line of lines)
-        expect(STEPS.reduce((sum, name) => sum + cents(line[name]), 0)).toBe(
-          cents(line.closingBalance),
+      if (closed.size > 0) expect(cents(totals.currencyEffect)).not.toBe(0);
+      for (const line of [totals, ...totals.byOffice, ...rows]) {
+        const id = line.groupId ?? line.officeId;
+        expect([line.openingBalance, line.openingCredit]).toEqual(
+          closed.get(id) ?? ['0.00', '0.00'],
         );
+        closed.set(id, [line.closingBalance, line.closingCredit]);
+        const steps = STEPS.reduce((sum, name) => sum + cents(line[name]), 0);
+        expect(steps).toBe(cents(line.closingBalance));
+      }
 
       const {
         closingBalance: balance,

@@ -11,6 +11,7 @@ const EQUALITY_ONLY = [
   'dealers: active, role',
   'deliveries: accountId, officeId, state',
   'deliveries: accountId, state',
+  'deliveries: officeId, state',
   'heldEvents: accountId, state',
   'heldEvents: accountType, officeId, state',
   'moneyTransactions: accountId, referenceKey',

@@ -26,6 +26,7 @@ beforeAll(async () => {
     events.push(
       { ...trade, position: `${number}`, account: number, symbol: 'EURUSD' },
       { ...trade, position: symbol, account: home.account.number, symbol },
+      { ...trade, kind: 'close', position: symbol, volume: '0.5', settledPl: '0' },
       { kind: 'money', account: home.account.number, type: 'deposit', amount: '1' },
     );
   }
