@@ -5,6 +5,7 @@ import {
 } from 'date-fns/constants';
 import { keysOf } from '@/domain/lists';
 import { mustExist } from '@/domain/refusal';
+import { instantOf } from '@/domain/time';
 import { closePosition } from '../trading/server/dealing';
 import { overreach, type Fate } from '../trading/traders';
 import type { SampleAccount } from './accounts';
@@ -92,9 +93,10 @@ async function askForApproval({ cast: { wealthy, ambitious }, desk, atMs }: Scen
 }
 
 async function makeMarginCalls({ cast, desk, atMs, nowMs }: Scene) {
-  const promisedBy = new Date(nowMs + 3 * HOUR).toISOString();
+  const promisedBy = instantOf(nowMs + 3 * HOUR);
   const text = 'Will wire it from the office.';
   await desk.note(cast.promisesFunds, { outcome: 'will-fund', promisedBy, text }, atMs);
+  await desk.note(cast.nearCall, { outcome: 'answered', text: 'Expects it to turn.' }, atMs);
   await desk.note(cast.unreachable, { outcome: 'no-answer' }, atMs);
   await desk.note(cast.promisesToReduce, { outcome: 'will-reduce' }, atMs);
 }

@@ -75,8 +75,9 @@ export const OFFICES = [
   ),
 ];
 
-const server = (settings: Omit<ServerSettings, 'groups'>): ServerSettings => ({
+const server = (settings: Omit<ServerSettings, 'groups' | 'firstTicket'>): ServerSettings => ({
   ...settings,
+  firstTicket: settings.firstLogin * 9,
   groups: OFFICES.flatMap(({ groups }) => groups).flatMap((terms) =>
     terms.serverGroups
       .filter(({ source }) => source === settings.name)

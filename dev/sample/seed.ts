@@ -6,6 +6,7 @@ import {
 import { CLOSE_INTERVAL_MS } from '@/domain/feed/ticks';
 import { keysOf, recordOf } from '@/domain/lists';
 import { mustExist } from '@/domain/refusal';
+import { instantOf, rangeOfPeriod } from '@/domain/time';
 import type { Server } from '@/functions/src/server';
 import { sendDirectly, serverAt } from '../stack/server';
 import { Connector } from '../trading/connector/Connector';
@@ -19,7 +20,7 @@ import { openAccounts, type SampleAccount } from './accounts';
 import { Desk } from './Desk';
 import { Errands } from './Errands';
 import { INCIDENTS } from './incidents';
-import { SERVERS } from './offices';
+import { LONDON, SERVERS } from './offices';
 import { CAST, planAccounts, roundSum } from './plan';
 import { foundBrokerage } from './staff';
 
@@ -110,6 +111,9 @@ export async function seedSample(server: Server): Promise<TradingSystem> {
     await INCIDENTS.get(endAgeMs)?.({ cast, staff, desk, atMs: toMs, nowMs });
     fromMs = toMs;
   }
+
+  const { to: through } = rangeOfPeriod('last-month', server.dayOf(instantOf(nowMs)));
+  await staff.admin(nowMs, 'signOff', { officeId: LONDON.record.id, through });
 
   // Once, and not every night, which would be ten thousand events.
   for (const { trader } of accounts) if (trader) rollOver(trader, nowMs);

@@ -10,7 +10,7 @@ import { LOG_TYPES } from '@/domain/records/journal';
 import { CALL_OUTCOMES } from '@/domain/records/notes';
 import { missingDetailsOf } from '@/domain/schemas/client';
 import { marginStateOf, valuationOf } from '@/domain/valuation/account';
-import { readClosingMarket } from '@/functions/src/market/pastDays';
+import { readMarketOn } from '@/functions/src/market/marketOn';
 import { readMarket } from '@/functions/src/market/read';
 import { Reader } from '@/functions/src/database/Reader';
 import { expectEqualBooks } from '../support/equalBooks';
@@ -111,10 +111,20 @@ test('the sample has notes and calls, blocks, commands, and requests that wait',
 test.for(['2026-02-03', '2026-02-04', '2026-02-28', '2026-03-09'])(
   'the sample has closing prices for %s',
   async (day) => {
-    const { age } = (await readClosingMarket(reader, day)).rate('GBP', 'JPY');
+    const market = await readMarketOn(
+      reader,
+      { accountType: 'live', offices: await all('offices') },
+      day,
+    );
+    const { age } = market.rate('GBP', 'JPY');
     expect(age.oldestPriceAt).toBe(`${day}T23:59:59.999Z`);
   },
 );
+
+test('London has signed off last month', async () => {
+  const signed = (await all('offices')).filter(({ signOff }) => signOff);
+  expect(signed).toMatchObject([{ code: 'LDN', signOff: { through: '2026-02-28' } }]);
+});
 
 test("the sample's books equal its trading servers', with nothing held or on its way", async () => {
   expect(await all('heldEvents')).toEqual([]);

@@ -24,6 +24,7 @@ export function standIn(brokerage, mode = 'hedging') {
     type: 'live',
     timeZone: 'Europe/Athens',
     firstLogin: 501,
+    firstTicket: 7001,
     groups: GROUPS,
   };
   const server = new TradingServer(settings, new Prices(START_MS));

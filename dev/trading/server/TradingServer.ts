@@ -17,10 +17,9 @@ export interface ServerSettings {
   mode: 'hedging' | 'netting';
   timeZone: string;
   firstLogin: number;
+  firstTicket: number;
   groups: (MarginTerms & { name: string; commissionPerLot: string })[];
 }
-
-const FIRST_TICKET = 48_210_001;
 
 /** Stands in for one trading server. It knows nothing of Offdesk, and has no idempotency key. */
 export class TradingServer {
@@ -33,16 +32,17 @@ export class TradingServer {
   ) {}
 
   get nextTicket(): number {
-    return FIRST_TICKET + this.history.length;
+    return this.settings.firstTicket + this.history.length;
   }
 
   /** From one ticket up to, but without, another. */
   rows(from: number, until = this.nextTicket): Row[] {
-    return this.history.slice(Math.max(from - FIRST_TICKET, 0), until - FIRST_TICKET);
+    const { firstTicket } = this.settings;
+    return this.history.slice(Math.max(from - firstTicket, 0), until - firstTicket);
   }
 
   bookAfter(ticket: number): Book {
-    return this.rows(FIRST_TICKET, ticket + 1).reduce(enter, new Map());
+    return this.rows(0, ticket + 1).reduce(enter, new Map());
   }
 
   wallTime(atMs: number): string {
