@@ -4,8 +4,8 @@ import type { Searchable } from '@/domain/records/directory';
 
 /** A write counts with its whole document and the index entries that it changes. */
 const USUAL_BYTES: Partial<Record<CollectionName, number>> = {
-  logEvents: 5000,
-  moneyTransactions: 7000,
+  logEvents: 6200,
+  moneyTransactions: 10_500,
   positions: 5000,
   accounts: 5000,
   rosters: 20_000,
@@ -18,10 +18,13 @@ export function estimatedBytes(
   write: { data?: DocumentData; increments?: DocumentData },
 ): number {
   const { searchTokens = [], sortKey = '' }: Partial<Searchable> = write.data ?? {};
-  const legs: unknown = (write.increments ?? write.data)?.legs;
+  const { legs, closed }: Record<string, unknown> = write.increments ?? write.data ?? {};
   return (
     (USUAL_BYTES[path.slice(0, path.indexOf('/')) as CollectionName] ?? 3000) +
-    (typeof legs === 'string' ? legs.length : 0) +
+    [legs, closed].reduce<number>(
+      (sum, text) => sum + (typeof text === 'string' ? text.length : 0),
+      0,
+    ) +
     2 * searchTokens.length * (160 + Buffer.byteLength(sortKey))
   );
 }
