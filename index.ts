@@ -7,4 +7,7 @@ import { phone, secureStorage } from '@/services/phone';
 const config = readConfig();
 
 if ('missing' in config) startUnconfigured(config.missing);
-else startApp(createServices(openFirebase(config, securePersistence(secureStorage)), phone));
+else {
+  const firebase = openFirebase(config, securePersistence(secureStorage));
+  startApp(createServices(firebase, phone, secureStorage));
+}

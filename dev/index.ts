@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { browserLocalPersistence, connectAuthEmulator } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
 import { connectFunctionsEmulator } from 'firebase/functions';
@@ -28,4 +29,9 @@ connectAuthEmulator(firebase.auth, `http://${host}:${PORTS.auth}`, { disableWarn
 connectFirestoreEmulator(firebase.firestore, host, PORTS.firestore);
 connectFunctionsEmulator(firebase.functions, host, functionsPort);
 
-startApp(createServices(firebase, inBrowser ? browserPhone : phone));
+// A browser has no keychain, so there the key lies beside what it seals.
+startApp(
+  inBrowser
+    ? createServices(firebase, browserPhone, AsyncStorage)
+    : createServices(firebase, phone, secureStorage),
+);

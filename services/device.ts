@@ -6,6 +6,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import * as Haptics from 'expo-haptics';
 import { AppState } from 'react-native';
+import { createCipher } from './cipher';
 import type { TextStore } from './firebase/sessionVault';
 
 const FEELS = {
@@ -31,13 +32,14 @@ async function pickSpreadsheet(mostBytes: number) {
 }
 
 /** What phones and browsers both have. */
-export function createDevice() {
+export function createDevice(secure: TextStore) {
   // NetInfo would poll a Google address, which must not decide whether a dealer can post.
   NetInfo.configure({ reachabilityShouldRun: () => false });
-  const storage: TextStore = AsyncStorage;
+  const storage: TextStore & Pick<typeof AsyncStorage, 'getAllKeys'> = AsyncStorage;
 
   return {
     storage,
+    cipher: createCipher(secure),
     newId: (): string => randomUUID(),
     /** False where the clipboard did not take it. */
     copyText: (text: string) => setStringAsync(text),

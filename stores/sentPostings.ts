@@ -4,22 +4,26 @@ import type { Resolution } from '@/domain/calls/postings';
 import type { RefusalDetails } from '@/domain/refusal';
 import { ENTERED_TYPES } from '@/lib/forms/posting';
 
-/** Written to the phone before a posting is sent, and kept until its dealer has been told the outcome. */
-export const sentPostingSchema = z.object({
-  idempotencyKey: z.string(),
-  accountId: z.string(),
+export const sentTermsSchema = z.object({
   accountNumber: z.number(),
   type: z.enum(ENTERED_TYPES),
   amount: z.string(),
   currency: z.string(),
 });
 
+export type SentTerms = z.infer<typeof sentTermsSchema>;
+
 export type Settlement = Resolution | { outcome: 'refused'; refusal: RefusalDetails };
 
 export const hasGoneThrough = (posting: SentPosting | undefined): boolean =>
   ['posted', 'awaiting-approval'].includes(posting?.settlement?.outcome ?? '');
 
-export interface SentPosting extends z.infer<typeof sentPostingSchema> {
+/** Written to the phone before a posting is sent, and kept until its dealer has been told the outcome. */
+export interface SentPosting {
+  idempotencyKey: string;
+  accountId: string;
+  /** Null where the phone has lost the key that sealed them. */
+  terms: SentTerms | null;
   /** Its own request is still waiting for an answer. */
   isInFlight?: boolean;
   settlement?: Settlement;

@@ -2,22 +2,19 @@ import type { TransactionType } from '@/domain/records/history';
 import { useSentPostings } from '@/hooks/postings/useUnknownOutcomes';
 import { t } from '@/i18n';
 import { moneyLabel } from '@/lib/labels/format';
-import type { SentPosting } from '@/stores/sentPostings';
+import type { SentTerms } from '@/stores/sentPostings';
 import { Notice } from '../ui/Notice';
 
-export const sentLabel = ({
-  type,
-  amount,
-  currency,
-  accountNumber,
-}: Pick<SentPosting, 'amount' | 'currency' | 'accountNumber'> & {
-  type: TransactionType;
-}): string =>
-  t('posting.unknown.what', {
-    type: t(`terms.entry.${type}`),
-    amount: moneyLabel(amount, currency),
-    number: String(accountNumber),
-  });
+export const sentLabel = (
+  terms: (Omit<SentTerms, 'type'> & { type: TransactionType }) | null,
+): string =>
+  terms
+    ? t('posting.unknown.what', {
+        type: t(`terms.entry.${terms.type}`),
+        amount: moneyLabel(terms.amount, terms.currency),
+        number: String(terms.accountNumber),
+      })
+    : t('posting.unknown.unreadable');
 
 /** The postings that got no answer: all of them, or one account's. */
 export function UnknownNotices({ accountId }: { accountId?: string }) {
@@ -32,7 +29,7 @@ export function UnknownNotices({ accountId }: { accountId?: string }) {
       <Notice
         key={posting.idempotencyKey}
         icon="help-circle"
-        text={t('posting.unknown.notice', { what: sentLabel(posting) })}
+        text={t('posting.unknown.notice', { what: sentLabel(posting.terms) })}
       />
     ));
 }

@@ -16,7 +16,7 @@ export function UnknownOutcomes() {
     <OutcomeSheet
       key={idempotencyKey}
       outcome={settlement.outcome}
-      what={sentLabel(settled)}
+      what={sentLabel(settled.terms)}
       onClose={() => acknowledge(idempotencyKey)}
     >
       {refusal && (

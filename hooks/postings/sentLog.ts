@@ -2,9 +2,52 @@ import { z } from 'zod';
 import { oneAtATime } from '@/lib/async/oneAtATime';
 import { readStored, STORAGE_KEYS, writeStored } from '@/lib/storage/stored';
 import type { Services } from '@/services';
-import { sentPostingSchema, useSentPostingsStore, type SentPosting } from '@/stores/sentPostings';
+import { sentTermsSchema, useSentPostingsStore, type SentPosting } from '@/stores/sentPostings';
 
-const logSchema = z.object({ postings: z.array(sentPostingSchema) });
+// The ids say nothing of a client, and are all that settling needs, so they do not depend on a key.
+const ids = z.object({ idempotencyKey: z.string(), accountId: z.string() });
+const logSchema = z.object({
+  postings: z.array(ids.extend({ sealedTerms: z.string().nullable() })),
+});
+const format1Schema = z.object({ postings: z.array(ids.extend(sentTermsSchema.shape)) });
+
+const fromFormat1 = (stored: string | null): SentPosting[] | undefined =>
+  readStored(stored, format1Schema)?.postings.map(({ idempotencyKey, accountId, ...terms }) => ({
+    idempotencyKey,
+    accountId,
+    terms,
+  }));
+
+async function readLog(
+  { device: { storage, cipher } }: Services,
+  key: string,
+): Promise<SentPosting[]> {
+  const stored = await storage.getItem(key);
+  const log = readStored(stored, logSchema);
+  if (!log) return fromFormat1(stored) ?? [];
+  return Promise.all(
+    log.postings.map(async ({ sealedTerms, ...posting }) => ({
+      ...posting,
+      terms: readStored(sealedTerms && (await cipher.open(sealedTerms)), sentTermsSchema),
+    })),
+  );
+}
+
+async function writeLog(
+  { device: { storage, cipher } }: Services,
+  key: string,
+  sent: SentPosting[],
+): Promise<void> {
+  if (sent.length === 0) return storage.removeItem(key);
+  const postings = await Promise.all(
+    sent.map(async ({ idempotencyKey, accountId, terms }) => ({
+      idempotencyKey,
+      accountId,
+      sealedTerms: terms && (await cipher.seal(writeStored(terms))),
+    })),
+  );
+  await storage.setItem(key, writeStored({ postings }));
+}
 
 const inTurn = oneAtATime();
 
@@ -13,16 +56,13 @@ const inTurn = oneAtATime();
  * The list outlives sign-out, since an unknown outcome must be settled whenever they come back.
  */
 function changeLog(
-  { device: { storage } }: Services,
+  services: Services,
   dealerId: string,
   change: (postings: SentPosting[]) => SentPosting[],
 ): Promise<void> {
   const key = STORAGE_KEYS.sentPostings(dealerId);
   const apply = async () => {
-    const postings = change(readStored(await storage.getItem(key), logSchema)?.postings ?? []);
-    await (postings.length > 0
-      ? storage.setItem(key, writeStored(logSchema.parse({ postings })))
-      : storage.removeItem(key));
+    await writeLog(services, key, change(await readLog(services, key)));
     useSentPostingsStore.setState((state) =>
       state.ownerId === dealerId ? { postings: change(state.postings) } : state,
     );
@@ -30,13 +70,21 @@ function changeLog(
   return inTurn(apply);
 }
 
-export async function openSentLog({ device }: Services, ownerId: string): Promise<void> {
-  const stored = readStored(
-    await device.storage.getItem(STORAGE_KEYS.sentPostings(ownerId)),
-    logSchema,
-  );
-  useSentPostingsStore.setState({ ownerId, postings: stored?.postings ?? [] });
+export async function openSentLog(services: Services, ownerId: string): Promise<void> {
+  const postings = await readLog(services, STORAGE_KEYS.sentPostings(ownerId));
+  useSentPostingsStore.setState({ ownerId, postings });
 }
+
+/** Seals the lists of format 1, also those of dealers who may never sign in here again. */
+export const upgradeSentLogs = (services: Services): Promise<void> =>
+  inTurn(async () => {
+    const { storage } = services.device;
+    for (const key of await storage.getAllKeys()) {
+      const isLog = key.startsWith(STORAGE_KEYS.sentPostings(''));
+      const plain = isLog && fromFormat1(await storage.getItem(key));
+      if (plain) await writeLog(services, key, plain);
+    }
+  });
 
 export const recordSent = (services: Services, dealerId: string, posting: SentPosting) =>
   changeLog(services, dealerId, (postings) => [...postings, posting]);

@@ -27,15 +27,9 @@ export function useSendPosting({ id: accountId, number: accountNumber, currency 
   ): Promise<PostingResult | 'unknown'> => {
     const idempotencyKey = services.device.newId();
     const amount = amountText(decimal(entry.amount), currency);
-    const sent = {
-      idempotencyKey,
-      accountId,
-      accountNumber,
-      type: 'type' in entry ? entry.type : ('transfer' as const),
-      amount,
-      currency,
-      isInFlight: true,
-    };
+    const type = 'type' in entry ? entry.type : ('transfer' as const);
+    const terms = { accountNumber, type, amount, currency };
+    const sent = { idempotencyKey, accountId, terms, isInFlight: true };
     await recordSent(services, dealerId, sent).catch(() =>
       Promise.reject(new NotSent(t('posting.unknown.unrecorded'))),
     );

@@ -4,6 +4,7 @@ import { isCacheAbandoned, useCacheStore } from '@/stores/cache';
 import { isOnline, useConnectionStore } from '@/stores/connection';
 import { NO_SESSION, useSessionStore } from '@/stores/session';
 import { listenIntoCache } from '../live/listenIntoCache';
+import { upgradeSentLogs } from '../postings/sentLog';
 import { refreshAllInView } from '../queries/queryClient';
 import { restoreLock, watchAbsence } from './appLock';
 import { persistCopy, restoreCopy } from './persistCopy';
@@ -73,7 +74,9 @@ function watchDealer(services: Services): Stop[] {
 export function runSession(services: Services): Stop {
   const stops = [...watchConnection(services), persistCopy(services), watchAbsence(services)];
   void services.phone.hideFromSwitcher();
-  void Promise.allSettled([restoreCopy(services), restoreLock(services)]).then(() => {
+  services.phone.forgetShared();
+  const opening = [restoreCopy, restoreLock, upgradeSentLogs].map((step) => step(services));
+  void Promise.allSettled(opening).then(() => {
     if (stops.length === 0) return;
     openFromCopy();
     stops.push(

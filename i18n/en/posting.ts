@@ -70,6 +70,7 @@ export const posting = {
     notice:
       'Outcome unknown: {{what}}. Offdesk is checking whether it went through. Until it knows, you cannot post to that account.',
     what: '{{type}} of {{amount}} on account {{number}}',
+    unreadable: 'A transaction that you sent from this phone',
     title: {
       posted: 'It went through',
       'awaiting-approval': 'It awaits approval',

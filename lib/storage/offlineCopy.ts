@@ -2,8 +2,8 @@ import { z } from 'zod';
 import { isPrivateKey } from './cacheKey';
 import { PHONE_FORMAT_VERSION, readStored } from './stored';
 
-/** Android holds 2 MB an entry, and a character can take three bytes. */
-export const COPY_CHARACTERS = 600_000;
+/** Android holds 2 MB an entry, and a character can take four bytes once it is sealed. */
+export const COPY_CHARACTERS = 500_000;
 const COPY_LIFE_MS = 7 * 24 * 3600_000;
 
 export interface CacheEntry<Data = unknown> {
@@ -28,7 +28,7 @@ export const hasExpired = (entry: CacheEntry, nowMs: number): boolean =>
 export const newestFirst = (entries: OfflineCopy['entries']) =>
   Object.entries(entries).sort(([, a], [, b]) => b.savedAtMs - a.savedAtMs);
 
-// The phone's storage is not encrypted. Search tokens and audit changes also spell out ID numbers.
+// ID numbers are never stored on the phone. Search tokens and audit changes also spell them out.
 function withoutIdNumbers(this: Record<string, unknown>, key: string, value: unknown): unknown {
   if (key === 'searchTokens') return [];
   return key === 'idNumber' || (this.field === 'idNumber' && key !== 'field') ? '' : value;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 /** The version of what the app keeps on the phone. */
-export const PHONE_FORMAT_VERSION = 1;
+export const PHONE_FORMAT_VERSION = 2;
 
 export const STORAGE_KEYS = {
   installed: (secureKey: string) => `offdesk.installed.${secureKey}`,
@@ -11,12 +11,12 @@ export const STORAGE_KEYS = {
   sentPostings: (dealerId: string) => `offdesk.sent.${dealerId}`,
 };
 
-const versioned = z.looseObject({ version: z.literal(PHONE_FORMAT_VERSION) });
+const versioned = z.looseObject({ version: z.number().max(PHONE_FORMAT_VERSION) });
 
 export const writeStored = (content: object): string =>
   JSON.stringify({ version: PHONE_FORMAT_VERSION, ...content });
 
-/** Null where the text is missing, damaged or of another version. */
+/** Null where the text is missing, damaged or of a later version. */
 export function readStored<Content>(
   text: string | null,
   schema: z.ZodType<Content>,

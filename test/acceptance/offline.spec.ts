@@ -1,7 +1,7 @@
 import { APP_PORT } from '@/dev/settings';
+import { storedCopy } from '../support/browser/storedCopy';
 import { expect, test } from '../support/browserTest';
 
-const storedCopy = ({ page }) => page.evaluate(() => localStorage.getItem('offdesk.copy'));
 const isBackend = (url) => url.port !== String(APP_PORT);
 
 /** A phone carries its own code, so only the servers are out of reach. */
@@ -99,6 +99,6 @@ for (const [state, spoil] of Object.entries(spoilers)) {
     await spoil(phone.page);
     await restartWithNoServer(phone, '/');
     await expect(phone.text('No copy on this phone')).toBeVisible();
-    expect((await storedCopy(phone)) ?? '').not.toContain('Byron');
+    expect(await storedCopy(phone)).not.toContain('Byron');
   });
 }

@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { storedCopy } from '../support/browser/storedCopy';
 import { expect, test } from '../support/browserTest';
 import { cfd } from '../support/symbols';
 import { countTaps } from '../support/taps';
-
-const storedCopy = ({ page }) => page.evaluate(() => localStorage.getItem('offdesk.copy') ?? '');
 
 test('from Status, an account or last week’s ticket takes at most three taps', async ({
   brokerage,

@@ -1,5 +1,6 @@
 import { APP_PORT, PORTS } from '@/dev/settings';
 import { PAGE_SIZE } from '@/domain/limits';
+import { storedCopy } from '../support/browser/storedCopy';
 import { expect, test } from '../support/browserTest';
 
 test('on a slow connection, stars light at once and none is lost', async ({ brokerage, phone }) => {
@@ -41,9 +42,7 @@ test('after a restart with no server, a search finds a client from beyond the fi
   await expect(phone.button(/^Ada Byron/).first()).toBeVisible();
   await page.getByRole('searchbox').fill('mueller');
   await phone.tap(/^Ada Müller/);
-  await expect
-    .poll(() => page.evaluate(() => localStorage.getItem('offdesk.copy')))
-    .toContain('Müller');
+  await expect.poll(() => storedCopy({ page })).toContain('Müller');
 
   await page.route(
     (url) => url.port !== String(APP_PORT),

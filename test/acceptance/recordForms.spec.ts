@@ -1,3 +1,4 @@
+import { storedCopy } from '../support/browser/storedCopy';
 import { expect, test } from '../support/browserTest';
 import { fill, loseNextAnswer, pick } from '../support/formSteps';
 
@@ -102,9 +103,10 @@ test('an edit never opens on the offline copy, which has no ID numbers', async (
   const { client } = await brokerage.desk();
   await phone.signIn(brokerage.admin, `/clients/${client.id}`);
   await expect(phone.fact('ID number')).toContainText(client.idNumber);
-  const stored = () => phone.page.evaluate(() => JSON.stringify(localStorage));
-  await expect.poll(stored).toContain(client.email);
-  expect(await stored()).not.toContain(client.idNumber);
+  await expect.poll(() => storedCopy(phone)).toContain(client.email);
+  expect(await storedCopy(phone)).not.toContain(client.idNumber);
+  const inTheClear = await phone.page.evaluate(() => JSON.stringify(localStorage));
+  for (const text of [client.email, client.idNumber]) expect(inTheClear).not.toContain(text);
 
   await phone.page.goto(`/clients/${client.id}/edit`);
   await expect(phone.field('ID number')).toHaveValue(client.idNumber);

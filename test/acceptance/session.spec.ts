@@ -1,7 +1,6 @@
 import { PASSCODE_FLAG } from '@/dev/standIns/browserPhone';
+import { storedCopy } from '../support/browser/storedCopy';
 import { expect, test } from '../support/browserTest';
-
-const storedCopy = ({ page }) => page.evaluate(() => localStorage.getItem('offdesk.copy'));
 
 test('check 1: Sign-in failure', async ({ brokerage, phone }) => {
   await phone.page.goto('/');
@@ -29,7 +28,7 @@ test('a kept session skips Sign-in, and signing out wipes the copy', async ({
   await phone.tap('Settings');
   await phone.tap('Sign out');
   await expect(phone.button('Sign in')).toBeVisible();
-  expect(await storedCopy(phone)).toBeNull();
+  expect(await storedCopy(phone)).toBe('');
 });
 
 test('a user who was never made a dealer is turned away', async ({ brokerage, phone }) => {

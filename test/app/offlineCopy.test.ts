@@ -43,7 +43,7 @@ test.each([
   '{"version":1,"ownerId":"a","entr',
   '[]',
   '{"version":1,"ownerId":"a","entries":{"k":5}}',
-  `{"version":2,"ownerId":"a","entries":{"k":{"data":1,"savedAtMs":${NOW}}}}`,
+  `{"version":3,"ownerId":"a","entries":{"k":{"data":1,"savedAtMs":${NOW}}}}`,
 ])('the damaged copy %s is dropped', (text) => expect(unpackCopy(text, NOW)).toBeNull());
 
 test('an answer asked for before a wipe does not land after it', () => {

@@ -25,7 +25,8 @@ jest.useFakeTimers();
 
 const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 function inDesk(useSubject, call) {
-  const services = { call, device: { storage: textStore(), newId: () => 'key' } };
+  const cipher = { seal: async () => null };
+  const services = { call, device: { storage: textStore(), cipher, newId: () => 'key' } };
   const wrapper = ({ children }) => (
     <ServicesContext value={services}>
       <DealerContext value={{ id: 'anna' }}>
@@ -84,9 +85,9 @@ test('a time that waited while the app slept does not set the clock', async () =
 
 test('an app that Android rebuilt in the background knows that it is back', () => {
   const services = {
-    device: createDevice(),
+    device: createDevice(textStore()),
     database: { reconnect: jest.fn() },
-    phone: { canLock: async () => false, hideFromSwitcher() {} },
+    phone: { canLock: async () => false, hideFromSwitcher() {}, forgetShared() {} },
   };
   AppState.currentState = 'active';
   const stop = runSession(services);

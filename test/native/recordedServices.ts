@@ -44,6 +44,7 @@ export function recordedServices(uid) {
     },
     device: {
       storage: textStore(),
+      cipher: { seal: async () => null },
       newId: () => book.ids.approvals,
       feel: () => {},
       watchNetwork: () => () => {},
