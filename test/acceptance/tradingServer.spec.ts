@@ -28,7 +28,7 @@ test('a trade shows its swap, commission, reason and correction, and charges hav
   await phone.text('Charge').click();
   await expect(phone.text('Dividend: cancelled')).toBeHidden();
   await phone.text('Commission').click();
-  await phone.fact('Ticket').click();
+  await phone.tap(/^Ticket /);
   await expect(phone.fact('Of which swap')).toContainText('−14.00');
   await expect(phone.fact('Of which commission')).toContainText('−7.00');
   await expect(phone.fact('Reason')).toContainText('Take profit');
