@@ -6,6 +6,7 @@ import { approvals } from './en/approvals';
 import { common } from './en/common';
 import { controls } from './en/controls';
 import { directory } from './en/directory';
+import { files } from './en/files';
 import { find } from './en/find';
 import { imports } from './en/imports';
 import { log } from './en/log';
@@ -28,6 +29,7 @@ const translation = {
   common,
   controls,
   directory,
+  files,
   find,
   imports,
   log,

@@ -3,7 +3,7 @@ import * as LocalAuthentication from 'expo-local-authentication';
 import { printToFileAsync } from 'expo-print';
 import * as ScreenCapture from 'expo-screen-capture';
 import * as SecureStore from 'expo-secure-store';
-import { shareAsync } from 'expo-sharing';
+import { shareAsync, type SharingOptions } from 'expo-sharing';
 import { Linking, Platform } from 'react-native';
 import type { TextStore } from './firebase/sessionVault';
 
@@ -15,6 +15,7 @@ export interface Phone {
   hideFromSwitcher: () => Promise<void>;
   dial: (number: string) => Promise<void>;
   shareCsv: (fileName: string, csv: string) => Promise<void>;
+  shareXlsx: (fileName: string, workbook: Uint8Array<ArrayBuffer>) => Promise<void>;
   sharePdf: (fileName: string, html: string) => Promise<void>;
   /** Deletes the files that were made for sharing. */
   forgetShared: () => void;
@@ -45,6 +46,12 @@ function freshFile(name: string): File {
   return new File(sharedFolder(), name);
 }
 
+const sharing = (kind: SharingOptions) => async (name: string, content: string | Uint8Array) => {
+  const file = freshFile(name);
+  file.write(content);
+  await shareAsync(file.uri, kind);
+};
+
 export const phone: Phone = {
   canLock: async () =>
     (await LocalAuthentication.getEnrolledLevelAsync()) !== LocalAuthentication.SecurityLevel.NONE,
@@ -63,11 +70,12 @@ export const phone: Phone = {
           ScreenCapture.preventScreenCaptureAsync(),
         ),
 
-  async shareCsv(fileName, csv) {
-    const file = freshFile(fileName);
-    file.write(csv);
-    await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
-  },
+  shareCsv: sharing({ mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' }),
+
+  shareXlsx: sharing({
+    mimeType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+    UTI: 'org.openxmlformats.spreadsheetml.sheet',
+  }),
 
   async sharePdf(fileName, html) {
     const file = freshFile(fileName);

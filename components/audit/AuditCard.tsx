@@ -5,7 +5,7 @@ import { useMay } from '@/hooks/session/useDealer';
 import { useStaffName } from '@/hooks/session/useStaff';
 import { useTimeLabels } from '@/hooks/time/useTimeLabels';
 import { t } from '@/i18n';
-import { changeLabel, fieldLabel, valueLabel } from '@/lib/labels/changes';
+import { actorLabel, changeLabel, fieldLabel, valueLabel } from '@/lib/labels/changes';
 import { dotted } from '@/lib/labels/format';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
@@ -71,10 +71,7 @@ export function AuditCard({ entry, officeCode }: { entry: AuditEntry; officeCode
         <Badge label={t(`controls.audit.action.${entry.action}`)} tone={TONES[entry.action]} />
       </Row>
       <Text variant="small" tone="accent">
-        {dotted(
-          staffName(entry.dealerEmail) ?? entry.source ?? t('controls.audit.operator'),
-          instantLabel(entry.createdAt),
-        )}
+        {dotted(actorLabel(entry, staffName), instantLabel(entry.createdAt))}
       </Text>
       <Column gap="xs">
         {entry.changes.map((change) => (

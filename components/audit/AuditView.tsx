@@ -1,39 +1,60 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { dealerName } from '@/domain/records/people';
 import type { Day } from '@/domain/time';
+import { useAuditExport } from '@/hooks/files/useAuditExport';
+import { TABLE_FORMATS } from '@/hooks/files/useExport';
 import { useOffices } from '@/hooks/live/places';
 import { usePagedList } from '@/hooks/queries/usePagedList';
 import { useStaff } from '@/hooks/session/useStaff';
 import { useServerClock } from '@/hooks/time/useServerClock';
 import { t } from '@/i18n';
+import type { Summary } from '@/lib/files/table';
 import { dayLabel } from '@/lib/labels/format';
 import type { Selection } from '@/lib/lists/selection';
 import { ChoiceChip } from '../common/ChoiceChip';
 import { DayCalendar } from '../common/DayCalendar';
 import { ListBody } from '../common/ListBody';
 import { PushedScreen } from '../common/Screen';
+import { SaveButton } from '../files/SaveButton';
 import { Button } from '../ui/Button';
 import { Chip, ChipLine } from '../ui/Chip';
 import { Sheet } from '../ui/Sheet';
 import { AuditCard } from './AuditCard';
 
-function AuditList({ where }: Pick<Selection<'auditEntries'>, 'where'>) {
+interface Props extends Pick<Selection<'auditEntries'>, 'where'> {
+  title: string;
+  toolbar?: ReactNode;
+  /** `where` in words, for a file. */
+  filters?: Summary['notes'];
+}
+
+function AuditScreen({ title, toolbar, where, filters = [] }: Props) {
   const codes = new Map(useOffices().data?.map(({ id, code }) => [id, code]));
+  const selection = { from: 'auditEntries', where, orderBy: [['createdAt', 'desc']] } as const;
+  const reading = usePagedList(selection);
+  const exporter = useAuditExport(selection, filters, codes);
+  const save = (
+    <SaveButton formats={TABLE_FORMATS} exporter={exporter} disabled={!reading.data?.length} />
+  );
   return (
-    <ListBody
-      reading={usePagedList({ from: 'auditEntries', where, orderBy: [['createdAt', 'desc']] })}
-      keyOf={({ id }) => id}
-      renderRow={(entry) => (
-        <AuditCard entry={entry} officeCode={codes.get(entry.officeId ?? '')} />
-      )}
-      empty={{
-        icon: 'book-open',
-        title: t('controls.audit.empty'),
-        body: t('controls.audit.emptyHint'),
-      }}
-    />
+    <PushedScreen title={title} toolbar={toolbar} actions={save}>
+      <ListBody
+        reading={reading}
+        keyOf={({ id }) => id}
+        renderRow={(entry) => (
+          <AuditCard entry={entry} officeCode={codes.get(entry.officeId ?? '')} />
+        )}
+        empty={{
+          icon: 'book-open',
+          title: t('controls.audit.empty'),
+          body: t('controls.audit.emptyHint'),
+        }}
+      />
+    </PushedScreen>
   );
 }
+
+const dayChoiceLabel = (day?: Day) => (day ? dayLabel(day) : t('controls.audit.anyDay'));
 
 function DayChip({ day, onChange }: { day: Day | undefined; onChange: (day?: Day) => void }) {
   const today = useServerClock()?.today;
@@ -47,7 +68,7 @@ function DayChip({ day, onChange }: { day: Day | undefined; onChange: (day?: Day
       <Chip
         role="button"
         icon="calendar"
-        label={day ? dayLabel(day) : t('controls.audit.anyDay')}
+        label={dayChoiceLabel(day)}
         selected={day !== undefined}
         onPress={() => setOpen(true)}
       />
@@ -81,16 +102,18 @@ export function AuditView({ firstDealerId }: { firstDealerId?: string }) {
     </ChipLine>
   );
   return (
-    <PushedScreen title={t('controls.audit.title')} toolbar={filters}>
-      <AuditList where={{ dealerId, day }} />
-    </PushedScreen>
+    <AuditScreen
+      title={t('controls.audit.title')}
+      toolbar={filters}
+      where={{ dealerId, day }}
+      filters={[
+        [t('terms.dealer'), options.find(({ value }) => value === dealerId)?.label ?? ''],
+        [t('controls.audit.day'), dayChoiceLabel(day)],
+      ]}
+    />
   );
 }
 
 export function HistoryView({ subjectId }: { subjectId: string }) {
-  return (
-    <PushedScreen title={t('controls.audit.history')}>
-      <AuditList where={{ subjectId }} />
-    </PushedScreen>
-  );
+  return <AuditScreen title={t('controls.audit.history')} where={{ subjectId }} />;
 }

@@ -1,5 +1,6 @@
 import type { Account } from '@/domain/records/directory';
 import { useDirectoryList } from '@/hooks/directory/useDirectoryList';
+import { usePagedList } from '@/hooks/queries/usePagedList';
 import { useDebounced } from '@/hooks/time/useDebounced';
 import { t } from '@/i18n';
 import { dotted } from '@/lib/labels/format';
@@ -16,10 +17,25 @@ interface Props {
 
 const labelOf = (account: Account) => dotted(account.number, account.clientName);
 
-function Accounts({ search, value, onChange }: Props & { search: string }) {
+/** A deleted account keeps its history, so a search finds those too, after the others. */
+function Accounts({ search: typed, value, onChange }: Props & { search: string }) {
+  const search = useDebounced(typed);
+  const existing = useDirectoryList('accounts', undefined, search);
+  const enabled = search.trim() !== '' && existing.data !== undefined && !existing.hasMore;
+  const deleted = usePagedList(
+    { from: 'deletedAccounts', orderBy: [['sortKey', 'asc']] },
+    { search, enabled },
+  );
+  const isDeleted = (id: string) => deleted.data?.some((account) => account.id === id);
+  const reading = deleted.data?.length
+    ? {
+        ...deleted,
+        data: [...(existing.data ?? []).filter(({ id }) => !isDeleted(id)), ...deleted.data],
+      }
+    : existing;
   return (
     <PickerList
-      reading={useDirectoryList('accounts', undefined, useDebounced(search))}
+      reading={reading}
       value={value?.id ?? null}
       onPick={onChange}
       optionOf={(account) => ({
@@ -28,7 +44,9 @@ function Accounts({ search, value, onChange }: Props & { search: string }) {
         detail: dotted(
           account.currency,
           t(`terms.accountType.${account.type}`),
-          account.status === 'disabled' && t('terms.accountStatus.disabled'),
+          isDeleted(account.id)
+            ? t('account.deleted')
+            : account.status === 'disabled' && t('terms.accountStatus.disabled'),
         ),
       })}
     />

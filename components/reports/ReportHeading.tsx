@@ -41,7 +41,7 @@ export function ReportHeading({ report, reading, onRatesChange }: Props) {
         </Column>
         <RatesChip report={report} onChange={onRatesChange} />
       </Row>
-      <TrustLine reading={reading} />
+      <TrustLine reading={reading} untimed />
       {report.laterCloses.length > 0 && <Notice text={laterClosesLabel(report)} />}
       <NegativeEquityButton reading={reading} />
     </ScrollView>

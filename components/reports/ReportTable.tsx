@@ -15,7 +15,7 @@ import { useIsOnline } from '@/hooks/device/useConnection';
 import { paletteStyles } from '@/hooks/appearance/usePalette';
 import { t } from '@/i18n';
 import { readFailureMessage } from '@/lib/labels/failures';
-import type { Table } from '@/lib/reports/layout';
+import { forPhone, type Table } from '@/lib/reports/layout';
 import { contentWidth } from '@/lib/reports/widths';
 import { useBodyScroll } from '../common/ScrollBody';
 import { Icon } from '../ui/Icon';
@@ -61,7 +61,8 @@ function useWholeColumns({ widths, scrollX }: Pick<Grid, 'widths' | 'scrollX'>, 
 }
 
 /** Scrolls both ways. The head stands outside the list, and the first column rides with the view. */
-export function ReportTable({ table, reading }: Props) {
+export function ReportTable({ table: full, reading }: Props) {
+  const table = forPhone(full);
   const styles = useStyles();
   const { refreshControl } = useBodyScroll(reading.refresh);
   const screen = useWindowDimensions();

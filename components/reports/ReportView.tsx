@@ -4,20 +4,21 @@ import { DENSE_FONT_SCALE } from '@/constants/typeScale';
 import type { ReportQuery } from '@/domain/calls/reports';
 import { Refusal } from '@/domain/refusal';
 import { useReport } from '@/hooks/queries/reports';
-import { useReportExport } from '@/hooks/reports/useReportExport';
+import { useReportExport } from '@/hooks/files/useReportExport';
+import { TABLE_FORMATS, type FileFormat } from '@/hooks/files/useExport';
 import { t } from '@/i18n';
 import { fieldMessage } from '@/lib/labels/failures';
 import { rangeLabel, takesRange } from '@/lib/reports/labels';
 import { Unloaded } from '../common/Loaded';
 import { PushedScreen } from '../common/Screen';
 import { ScrollBody } from '../common/ScrollBody';
+import { SaveButton } from '../files/SaveButton';
 import { Chip } from '../ui/Chip';
 import { EmptyState } from '../ui/EmptyState';
 import { IconButton } from '../ui/IconButton';
 import { Segments } from '../ui/Segments';
 import { Column, Row } from '../ui/Stack';
 import { FontScaleLimit } from '../ui/Text';
-import { ExportSheet } from './ExportSheet';
 import {
   choiceLabel,
   DEFAULT_DAY,
@@ -43,8 +44,10 @@ export function ReportView({ asked }: { asked: ReportQuery }) {
   const [rates, setRates] = useState(asked.rates ?? 'closing');
   const query = { ...asked, rates, period: null, from: null, to: null, ...range };
   const reading = useReport(query);
-  const exporter = useReportExport(query, reading.refresh);
-  const { data: report, firstPage } = reading;
+  const exporter = useReportExport(query, reading);
+  const report = reading.data;
+  const formats: readonly FileFormat[] =
+    asked.report === 'account-statement' ? ['pdf', ...TABLE_FORMATS] : TABLE_FORMATS;
 
   const shownRange = report ? rangeLabel(report) : choiceLabel(range);
   const changeRange = takesRange(asked.report)
@@ -54,22 +57,19 @@ export function ReportView({ asked }: { asked: ReportQuery }) {
         onPress: () => setPicking(true),
       }
     : undefined;
-  const shareButton = (format: 'csv' | 'pdf') => (
-    <IconButton
-      icon={format === 'csv' ? 'share' : 'file-text'}
-      label={t(`reports.share.${format}`)}
-      disabled={!firstPage}
-      onPress={() => firstPage && exporter.start(format, firstPage)}
-    />
-  );
 
   return (
     <PushedScreen
       title={t(`reports.name.${asked.report}`)}
       actions={
         <>
-          {asked.report === 'account-statement' && shareButton('pdf')}
-          {shareButton('csv')}
+          <SaveButton formats={formats} exporter={exporter} disabled={!report} />
+          <IconButton
+            icon="share"
+            label={t('reports.share.action')}
+            disabled={!report}
+            onPress={exporter.copy}
+          />
         </>
       }
       toolbar={
@@ -128,7 +128,6 @@ export function ReportView({ asked }: { asked: ReportQuery }) {
           onClose={() => setPicking(false)}
         />
       )}
-      {exporter.stage && <ExportSheet stage={exporter.stage} onClose={exporter.cancel} />}
     </PushedScreen>
   );
 }

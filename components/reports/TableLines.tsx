@@ -57,6 +57,7 @@ const unitOf = (table: Table, { cells }: Line, key: ColumnKey) =>
   showsUnit(table, key) ? cells.currency : undefined;
 
 function remarkOn({ cells, partial }: Line, key: ColumnKey): string | undefined {
+  if (key === 'amount' && cells.rejection) return t('reports.rejected.mark');
   if (key === 'amount' && cells.reversedById) return t('reports.reversed');
   return cells[key] !== null && partial?.includes(key) ? t('common.partial') : undefined;
 }
@@ -111,7 +112,9 @@ function spokenLine(table: Table, line: Line): string {
   const cells = [...table.pinned, ...table.columns].filter(isPresent).map((key) => {
     const text = cellLabel(line.cells, key);
     const name = columnLabel(key, table.currency);
-    return text && [name, text, unitOf(table, line, key), remarkOn(line, key)].join(' ').trim();
+    return (
+      text && [name, text, unitOf(table, line, key), remarkOn(line, key)].filter(Boolean).join(' ')
+    );
   });
   return [line.label, ...cells].filter(Boolean).join(', ');
 }

@@ -17,10 +17,12 @@ interface Props {
   reading: Reading<unknown>;
   /** Keeps its own distance from what follows, where its parent sets no gap. */
   spaced?: boolean;
+  /** Leaves out the figures' time, where a heading gives it. */
+  untimed?: boolean;
 }
 
 /** Says how far a reading can be relied on. Live data that nothing is wrong with needs no line. */
-export function TrustLine({ reading, spaced = false }: Props) {
+export function TrustLine({ reading, spaced = false, untimed = false }: Props) {
   const palette = usePalette();
   const { timeLabel } = useTimeLabels();
   const { doubts, isCurrent } = useTrust(reading);
@@ -61,7 +63,12 @@ export function TrustLine({ reading, spaced = false }: Props) {
             ))}
             {!isDoubted &&
               asOf !== undefined &&
-              dotted(isCurrent && t('trust.current'), t('trust.asOf', { time: timeLabel(asOf) }))}
+              dotted(
+                isCurrent && t('trust.current'),
+                untimed
+                  ? !isCurrent && t('trust.pull')
+                  : t('trust.asOf', { time: timeLabel(asOf) }),
+              )}
           </Text>
           <Icon name="chevron-right" size={16} tone={tone} />
         </Touchable>

@@ -47,11 +47,17 @@ interface Table<Row, Columns extends readonly (keyof Row)[], Totals> extends Pag
   totals: Totals;
 }
 
+interface Rejections {
+  /** This page's rows that a trading server rejects for now. A sign-off does not freeze that. */
+  rejectedIds: string[];
+}
+
 export interface ReportTables {
-  'account-statement': Table<StatementRow, typeof STATEMENT_COLUMNS, StatementTotals> & {
-    positions: StatementPosition[];
-  };
-  transactions: Table<TransactionRow, typeof TRANSACTION_COLUMNS, TransactionTotals>;
+  'account-statement': Table<StatementRow, typeof STATEMENT_COLUMNS, StatementTotals> &
+    Rejections & {
+      positions: StatementPosition[];
+    };
+  transactions: Table<TransactionRow, typeof TRANSACTION_COLUMNS, TransactionTotals> & Rejections;
   'office-summary': Table<SummaryRow, typeof SUMMARY_COLUMNS, SummaryTotals>;
   'open-positions': Table<PositionRow, typeof POSITION_COLUMNS, PositionTotals>;
   balances: Table<BalanceRow, typeof BALANCES_COLUMNS, BalanceTotals>;

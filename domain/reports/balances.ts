@@ -29,7 +29,7 @@ export interface BalanceRow extends OwnerCells, Record<Figure, string | null> {
   currency: string;
 }
 
-export const BALANCES_COLUMNS = ['number', 'currency', ...HELD_FIGURES, ...OWNER_COLUMNS] as const;
+export const BALANCES_COLUMNS = ['number', ...OWNER_COLUMNS, 'currency', ...HELD_FIGURES] as const;
 
 export interface BalanceTotals extends Omit<
   PrintedTotals<Figure | 'negativeEquity'>,

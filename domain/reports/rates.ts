@@ -33,19 +33,24 @@ export type RatesUsed = z.infer<typeof ratesUsedSchema>;
 
 const RATE_DIGITS = 12;
 
+export function joinRatesUsed(...parts: RatesUsed[]): RatesUsed {
+  const rates = parts.flatMap(({ ratesUsed }) => ratesUsed);
+  const keyOf = ({ day, from, to, rate }: UsedRate) => [day ?? 'latest', from, to, rate].join(' ');
+  return {
+    ratesUsed: [...new Map(rates.map((rate) => [keyOf(rate), rate]))]
+      .sort(([a], [b]) => ascending(a, b))
+      .map(([, rate]) => rate),
+    laterCloses: unique(parts.flatMap(({ laterCloses }) => laterCloses)).sort(),
+  };
+}
+
 /** What these markets have been asked for so far. */
 export function ratesUsedIn(...markets: Market[]): RatesUsed {
-  const printed = markets
+  const ratesUsed = markets
     .flatMap(({ used }) => used.rates)
     .map(({ rate: { times, per }, ...pair }) => ({
       ...pair,
       rate: quotient(times, per).prec(RATE_DIGITS).toFixed(),
     }));
-  const keyOf = ({ day, from, to, rate }: UsedRate) => [day ?? 'latest', from, to, rate].join(' ');
-  return {
-    ratesUsed: [...new Map(printed.map((rate) => [keyOf(rate), rate]))]
-      .sort(([a], [b]) => ascending(a, b))
-      .map(([, rate]) => rate),
-    laterCloses: unique(markets.flatMap(({ used }) => used.laterCloses)).sort(),
-  };
+  return joinRatesUsed({ ratesUsed, laterCloses: markets.flatMap(({ used }) => used.laterCloses) });
 }

@@ -6,6 +6,8 @@ export interface ReceiptCells {
   reference?: string;
   /** The other side of a transfer. */
   otherAccount?: number;
+  /** A reversal's original. */
+  reversesReceipt?: string;
 }
 
 export const RECEIPT_COLUMNS = ['receipt', 'reference', 'otherAccount'] as const;

@@ -58,6 +58,7 @@ export const STATEMENT_COLUMNS = [
   ...RECEIPT_COLUMNS,
   ...CLOSE_COLUMNS,
   'countedOn',
+  'reversesReceipt',
 ] as const;
 
 const FIGURES = [

@@ -41,6 +41,7 @@ export interface TransactionRow
   reversesId?: string;
   /** Also where the reversal came after the range, unless it came after the range's sign-off. */
   reversedById?: string;
+  reversedByReceipt?: string;
 }
 
 export const TRANSACTION_COLUMNS = [
@@ -59,12 +60,14 @@ export const TRANSACTION_COLUMNS = [
   ...RECEIPT_COLUMNS,
   ...OWNER_COLUMNS,
   'countedOn',
+  'reversesReceipt',
+  'reversedByReceipt',
 ] as const;
 
 export function transactionRow(
   transaction: MoneyTransaction,
   owner: OwnerCells,
-  reversedById: string | undefined,
+  reversal: MoneyTransaction | undefined,
   inZone: InZone,
 ): TransactionRow {
   const { id, accountId, accountNumber, type, countsAs, currency, comment } = transaction;
@@ -84,7 +87,7 @@ export function transactionRow(
     ...(dealer && { dealer }),
     ...(approver && { approver }),
     ...(reversesId && { reversesId }),
-    ...(reversedById && { reversedById }),
+    ...(reversal && { reversedById: reversal.id, reversedByReceipt: reversal.receipt }),
   };
 }
 

@@ -1,6 +1,6 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 import { unique } from '../lists';
-import type { AccountRef, Client, Office, Searchable } from '../records/directory';
+import type { Account, AccountRef, Client, Office, Searchable } from '../records/directory';
 import { clip, compact, PAIR_LETTERS, pairToken, respelledWordsOf, wordsOf } from './normalise';
 
 const PAIRED_WORDS = 12;
@@ -82,3 +82,10 @@ export function searchableAccount(person: Person, account: AccountRef): Searchab
     sortKey: String(account.number).padStart(12, '0'),
   };
 }
+
+/** By what the account itself shows, and nothing that spells out an e-mail, phone or ID number. */
+export const searchableAlone = (account: AccountRef & Pick<Account, 'clientName'>): Searchable =>
+  searchableAccount(
+    { firstName: '', lastName: account.clientName, email: '', phone: '', idNumber: '' },
+    account,
+  );

@@ -76,7 +76,7 @@ export function useDryRun(first: CheckedFile) {
     saveProblems: () =>
       run(() =>
         phone.shareCsv(t('imports.file.name'), problemFileOf(checked.check)).catch(() => {
-          throw new NotSent(t('reports.share.fileFailed'));
+          throw new NotSent(t('files.failed'));
         }),
       ),
   };

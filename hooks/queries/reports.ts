@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { Report, ReportQuery } from '@/domain/calls/reports';
 import { REPORT_LIMITS } from '@/domain/reports/terms';
-import { withStaffNames } from '@/lib/reports/names';
+import { worded } from '@/lib/reports/worded';
 import { useServices } from '../session/useServices';
 import { useStaffName } from '../session/useStaff';
 import { usePagedCall } from './useCall';
@@ -10,13 +10,15 @@ import { usePagedCall } from './useCall';
 export function useReport(query: ReportQuery) {
   const { call } = useServices();
   const staffName = useStaffName();
-  const { head, tail, data: rows, ...reading } = usePagedCall('runReport', query);
+  const reading = usePagedCall('runReport', query);
+  const pages = reading.pages?.map((page) => worded(page, staffName)) ?? [];
+  const [head, tail] = [pages[0], pages.at(-1)];
+  const rows = pages.flatMap((page): Report['rows'][number][] => page.rows);
   const [lastPage, setLastPage] = useState<Report>();
   const totals = (lastPage && lastPage.asOf === head?.asOf ? lastPage : tail)?.totals;
   return {
     ...reading,
-    firstPage: head,
-    data: head && withStaffNames({ ...head, rows, totals } as Report, staffName),
+    data: head && ({ ...head, rows, totals } as Report),
     /** Gets the totals that only the last page has, and keeps none of the rows on the way. */
     async readLastTotals() {
       let page = tail;

@@ -1,7 +1,7 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { backoffMs } from '@/lib/async/backoff';
 import { isRefused } from '@/lib/labels/failures';
-import { Refusal } from '@/domain/refusal';
+import { mustExist, Refusal } from '@/domain/refusal';
 import { forget, remember, useCacheStore } from '@/stores/cache';
 import { useConnectionStore } from '@/stores/connection';
 import { MISSED_REFRESHES, UNMARKED_COPY_MS, useCacheEntry, type ListReading } from './reading';
@@ -22,6 +22,13 @@ interface Source<Page, Cursor> {
   nextOf?: (page: Page) => Cursor | undefined;
 }
 
+interface CachedReading<Page> extends Required<Omit<ListReading<Page>, 'basis'>> {
+  /** The server has given these pages since the screen came into view, and no newer are awaited. */
+  isConfirmed: boolean;
+  /** The first page, once that is so. It fails as the read does. */
+  confirm: () => Promise<Page>;
+}
+
 const STILL_UNANSWERED = new Error('The server has not answered yet.');
 
 const isWithdrawn = (error: unknown) => isRefused(error, 'not-allowed', 'not-found');
@@ -30,7 +37,7 @@ const isWithdrawn = (error: unknown) => isRefused(error, 'not-allowed', 'not-fou
 export function useCachedRead<Page, Cursor = never>(
   { key, fetchPage, nextOf }: Source<Page, Cursor>,
   { enabled = true, everyMs, isFinal = false }: ReadOptions = {},
-): Required<Omit<ListReading<Page>, 'basis'>> {
+): CachedReading<Page> {
   const generation = useCacheStore((cache) => cache.generation);
   const hasNetwork = useConnectionStore((connection) => connection.hasNetwork);
   const isActive = useIsInView() && enabled && hasNetwork;
@@ -48,10 +55,11 @@ export function useCachedRead<Page, Cursor = never>(
       (state.error && !(state.error instanceof Refusal)
         ? backoffMs(state.errorUpdateCount)
         : false),
-    queryFn: ({ pageParam }) =>
+    // Taking the signal drops a read whose screen has closed, or the next visit would get its answer.
+    queryFn: ({ pageParam, signal }) =>
       fetchPage(pageParam as Cursor | null).then(
         (page) => {
-          if (pageParam === null) remember(key, page, generation);
+          if (pageParam === null && !signal.aborted) remember(key, page, generation);
           return page;
         },
         (error: Error) => {
@@ -71,12 +79,20 @@ export function useCachedRead<Page, Cursor = never>(
   const isAwaited = pages !== undefined && query.isFetching && !query.isFetchingNextPage;
   const isCatchingUp = useHasPassed((nowMs) => isAwaited && nowMs > oldAtMs);
   const isCopy = !isOnline || isCatchingUp || (hasFailed && !query.isFetchNextPageError);
+  const isConfirmed = query.data !== undefined && !isAwaited && !isCopy;
   const last = pages?.at(-1);
   return {
     data: pages,
     error,
     copyFromMs: pages && isCopy ? confirmedAtMs : null,
     refresh: async () => isActive && query.refetch(),
+    isConfirmed,
+    async confirm() {
+      const { data } = isConfirmed
+        ? query
+        : await query.refetch({ cancelRefetch: false, throwOnError: true });
+      return mustExist(data?.pages[0]);
+    },
     hasMore: last !== undefined && nextOf?.(last) !== undefined,
     loadMore() {
       if (isActive && query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();

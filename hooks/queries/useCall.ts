@@ -33,7 +33,7 @@ export function useCall<Name extends CallName>(
   return { data: data?.[0], error, copyFromMs, refresh, basis: basisOf(input, data?.[0]) };
 }
 
-/** Reads a callable that pages by cursor. `data` is the rows so far, from the page `head` to the page `tail`. */
+/** Reads a callable that pages by cursor. `data` is the rows so far, of `pages`, whose first is `head`. */
 export function usePagedCall<Name extends PagedCall>(
   name: Name,
   input: CallInput<Name>,
@@ -54,7 +54,7 @@ export function usePagedCall<Name extends PagedCall>(
     ...reading,
     data: pages?.flatMap((result) => pageOf(result).rows),
     head: pages?.[0],
-    tail: pages?.at(-1),
+    pages,
     basis: basisOf(input, pages?.[0]),
   };
 }

@@ -2,6 +2,7 @@ export const trust = {
   title: 'About these figures',
   current: 'Current',
   asOf: 'Figures as of {{time}}',
+  pull: 'Pull down for newer figures',
   allWell: 'The trading servers are connected, no event is held, and every price is fresh.',
   badge: {
     copy: 'Saved copy',

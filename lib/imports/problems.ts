@@ -1,11 +1,10 @@
-import Papa from 'papaparse';
 import type { ImportCheck } from '@/domain/calls/imports';
 import { groupBy } from '@/domain/lists';
 import { FILE_PROBLEMS, type ImportProblem, type RowProblem } from '@/domain/records/imports';
 import { Refusal, REFUSAL_REASONS } from '@/domain/refusal';
 import { t } from '@/i18n';
+import { BYTE_ORDER_MARK, csvOf } from '../files/csv';
 import { fieldMessage, NotSent, readFailureMessage } from '../labels/failures';
-import { asText, BYTE_ORDER_MARK } from '../reports/csv';
 
 export type ProblemRow = ImportCheck['problemRows'][number] & { problems: RowProblem[] };
 
@@ -50,5 +49,5 @@ export function problemFileOf(check: ImportCheck): string {
     ...cells,
   ]);
   const table = [[t('imports.file.row'), t('imports.file.problem'), ...headers], ...lines];
-  return BYTE_ORDER_MARK + Papa.unparse(table.map((cells) => cells.map(asText)));
+  return BYTE_ORDER_MARK + csvOf(table);
 }

@@ -1,4 +1,4 @@
-import type { AuditValue, FieldChange } from '@/domain/records/controls';
+import type { AuditEntry, AuditValue, FieldChange } from '@/domain/records/controls';
 import { t } from '@/i18n';
 import { dayLabel, dotted, numberLabel } from './format';
 
@@ -13,6 +13,11 @@ const WORDINGS: Record<string, (stored: string) => string> = {
   hedging: (rule) => t(`directory.groups.hedgingRule.${rule}`, rule),
   state: (state) => t(`approvals.state.${state}`, state),
 };
+
+export const actorLabel = (
+  { dealerEmail, source }: AuditEntry,
+  nameOf: (email: string) => string,
+) => (dealerEmail ? nameOf(dealerEmail) : (source ?? t('controls.audit.operator')));
 
 export const fieldLabel = ({ field }: Pick<FieldChange, 'field'>): string =>
   t(`controls.audit.field.${field}`, field);

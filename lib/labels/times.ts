@@ -19,6 +19,7 @@ const placeOf = (timeZone: string) => timeZone.replace(/^(?!Etc).*\//, '').repla
 /** Words instants on the brokerage's clock face. Until that is known, in UTC, and saying so. */
 export function timeLabelsOf(clock: BrokerageClock | undefined) {
   const latestFirst = [...(clock?.utcOffsets ?? [])].reverse();
+  const timeZone = clock?.utcOffsets ? clock.timeZone : 'UTC';
   const nowMs = () => Date.now() + (clock?.offsetMs ?? 0);
 
   function minutesAt(epochMs: number) {
@@ -49,6 +50,12 @@ export function timeLabelsOf(clock: BrokerageClock | undefined) {
       const { day, second } = faceAt(Date.parse(time));
       return `${dayLabel(day)}, ${second}`;
     },
+    /** For a spreadsheet. */
+    plainTime(time: Instant): string {
+      const { day, second } = faceAt(Date.parse(time));
+      return `${day} ${second}`;
+    },
+    timeZone,
     timeLabel: labelToThe('second'),
     minuteOrDayLabel: labelToThe('minute'),
     /** When the brokerage's clock showed this, which is ISO 8601 with no zone. */
@@ -59,9 +66,7 @@ export function timeLabelsOf(clock: BrokerageClock | undefined) {
     },
     minuteLabel: (epochMs: number): string => faceAt(epochMs).minute,
     /** Names the zone, where the phone keeps another. */
-    zoneLabel: differsFromPhone
-      ? t('common.zone', { place: clock?.utcOffsets ? placeOf(clock.timeZone) : 'UTC' })
-      : null,
+    zoneLabel: differsFromPhone ? t('common.zone', { place: placeOf(timeZone) }) : null,
   };
 }
 

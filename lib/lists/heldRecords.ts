@@ -2,7 +2,7 @@ import { ascending, isPresent } from '@/domain/lists';
 import type { Collections } from '@/domain/records/collections';
 import type { Searchable } from '@/domain/records/directory';
 import { searchQueryOf } from '@/domain/search/query';
-import { searchable, searchableClient } from '@/domain/search/tokens';
+import { searchable, searchableAlone, searchableClient } from '@/domain/search/tokens';
 import { subjectOfKey } from '../storage/cacheKey';
 import type { CacheEntry } from '../storage/offlineCopy';
 import type { PagedList } from './directory';
@@ -12,8 +12,7 @@ function tokensOf(record: Collections[PagedList]): Searchable {
   if (record.searchTokens.length > 0) return record;
   if ('firstName' in record) return searchableClient(record, record.accounts);
   if ('name' in record) return searchable(record.name);
-  const person = { firstName: '', lastName: record.clientName, email: '', phone: '', idNumber: '' };
-  return searchableClient(person, [record]);
+  return searchableAlone(record);
 }
 
 /** Searches whatever was read of one kind of record, alone or in any list. Its newest copy counts. */

@@ -32,6 +32,7 @@ const OFFICE_FIELDS: Partial<Record<CollectionName, string>> = {
   clients: 'officeId',
   notes: 'officeId',
   accounts: 'officeId',
+  deletedAccounts: 'officeId',
   moneyTransactions: 'officeId',
   positions: 'officeId',
   logEvents: 'officeId',

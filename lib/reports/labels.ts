@@ -28,11 +28,11 @@ export function rangeLabel({ from, to }: DayRange): string {
 export const rowsLabel = (count: number): string =>
   t('reports.rows', { count, number: numberLabel(count) });
 
-/** A cell for reading: a time loses its seconds, and an id keeps its first eight characters. */
+/** A cell for reading: a time loses its seconds. */
 export function cellLabel(cells: Cells, key: ColumnKey): string {
   const text = cellText(cells, key);
   if (text && kindOf(key) === 'time') return clockLabel(text, { seconds: false });
-  return kindOf(key) === 'id' ? text.slice(0, 8) : text;
+  return text && kindOf(key) === 'day' ? dayLabel(text) : text;
 }
 
 const filterFacts = ({ filters: { type, dealer, currency } }: Report) =>
@@ -81,7 +81,13 @@ export function rateFacts({ ratesUsed }: Report): [string, string][] {
 export const laterClosesLabel = ({ laterCloses }: Report): string =>
   laterCloses.length > 0 ? t('reports.rates.laterCloses', { names: namesLabel(laterCloses) }) : '';
 
-/** The same as labels and values, for what leaves the phone. */
+/** What a file says of its prices, as the trust line does on screen. */
+export const warningsOf = ({ totals: { missing, stale } }: Report) => [
+  missing.length > 0 && t('terms.missing', { names: missing.join(', ') }),
+  stale.length > 0 && t('terms.stale', { names: stale.join(', ') }),
+];
+
+/** The heading as labels and values, for what leaves the phone. */
 export function headingFacts(report: Report): [string, string][] {
   const { account, accountType, offices, group, totals, timeZone, asOf } = report;
   const facts = [
@@ -106,9 +112,9 @@ export function headingFacts(report: Report): [string, string][] {
 }
 
 /** Holds no free text, so that it is a safe name on any system. */
-export function fileNameOf(report: Report, extension: string): string {
+export function fileNameOf(report: Report): string {
   const { account, offices, from, to, asOf } = report;
   const subject = account?.number ?? (offices.length === 1 && offices[0]?.code);
   const days = takesRange(report.report) ? [from, to] : [asOf.slice(0, 10)];
-  return `${[report.report, subject, ...days].filter(Boolean).join('_')}.${extension}`;
+  return [report.report, subject, ...days].filter(Boolean).join('_');
 }

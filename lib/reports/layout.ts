@@ -2,7 +2,7 @@ import { decimal } from '@/domain/decimal';
 import { recordOf } from '@/domain/lists';
 import { roundingOf } from '@/domain/reports/figures';
 import { t } from '@/i18n';
-import { columnLabel, isMoney, kindOf, type Cells, type ColumnKey } from './columns';
+import { columnLabel, isFigure, isMoney, kindOf, type Cells, type ColumnKey } from './columns';
 
 export interface Line {
   cells: Cells;
@@ -15,6 +15,7 @@ export interface Line {
 export interface Table {
   /** These share the first column, one above the other. */
   pinned: readonly [ColumnKey, ColumnKey?];
+  /** Those that matter most come first. */
   columns: readonly ColumnKey[];
   lines: Line[];
   /** The currency of the totals. */
@@ -28,7 +29,7 @@ export interface Total {
   figure: { value: string | number | null; unit?: string; signed: boolean };
 }
 
-/** One report, laid out once for the screen, the CSV and the PDF, so that they cannot differ. */
+/** One report, laid out once for the screen and the files, so that they cannot differ. */
 export interface Layout {
   table: Table;
   /** The totals that stay in view. */
@@ -79,6 +80,19 @@ export function closeWith(
   return [{ label: t('reports.rounding'), cells: { ...gaps, currency } }, total];
 }
 
-/** Leaves out the columns that no line fills. */
-export const filledColumns = (keys: readonly ColumnKey[], lines: readonly Line[]): ColumnKey[] =>
-  keys.filter((key) => lines.some(({ cells }) => cells[key] !== undefined && cells[key] !== ''));
+/** Blank cells and zeros tell nothing. "n/a" and a partial figure do. */
+export function tells({ cells, partial }: Line, key: ColumnKey): boolean {
+  const value = cells[key];
+  if (value === undefined || value === '') return false;
+  return (
+    value === null || !isFigure(key) || /[1-9]/.test(String(value)) || !!partial?.includes(key)
+  );
+}
+
+/** A phone has room for two or three columns. After the first, those that tell nothing give way. */
+export const forPhone = (table: Table): Table => ({
+  ...table,
+  columns: table.columns.filter(
+    (key, index) => index === 0 || table.lines.some((line) => tells(line, key)),
+  ),
+});

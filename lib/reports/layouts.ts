@@ -1,5 +1,5 @@
 import type { Report } from '@/domain/calls/reports';
-import { recordOf } from '@/domain/lists';
+import { recordOf, unique } from '@/domain/lists';
 import { MONEY_FLOWS, POSTING_TYPES } from '@/domain/records/history';
 import { CLOSED_FIGURES } from '@/domain/reports/closedTrades';
 import { OWNER_COLUMNS } from '@/domain/reports/ownerCells';
@@ -8,21 +8,26 @@ import { BALANCE_STEPS, CREDIT_STEPS, SUMMARY_FIGURES } from '@/domain/reports/o
 import { CLOSE_COLUMNS } from '@/domain/reports/statement';
 import { HELD_FIGURES } from '@/domain/status/totals';
 import { t } from '@/i18n';
-import type { Cells } from './columns';
-import {
-  closeWith,
-  filledColumns,
-  knownOf,
-  totalsOf,
-  type Layout,
-  type Line,
-  type Sums,
-} from './layout';
+import type { Cells, ColumnKey } from './columns';
+import { closeWith, knownOf, tells, totalsOf, type Layout, type Line, type Sums } from './layout';
 
 const BALANCE = [...BALANCE_STEPS, 'balanceRounding', 'closingBalance'] as const;
 const CREDIT = [...CREDIT_STEPS, 'creditRounding', 'closingCredit'] as const;
 const VALUED = ['floatingPl', 'equity'] as const;
-const MOVEMENT = ['openingBalance', 'deposit', 'withdrawal', 'settledPl', 'charges'] as const;
+const MAIN_STEPS = ['deposit', 'withdrawal', 'settledPl'] as const;
+
+/** Those of `keys` that are `always` shown, and the others unless they are 0. */
+const totalsInView = (sums: Sums, keys: readonly ColumnKey[], always: readonly ColumnKey[]) =>
+  totalsOf(
+    sums,
+    keys.filter(
+      (key) => always.includes(key) || tells({ cells: sums, partial: sums.partial }, key),
+    ),
+  );
+
+/** It adds up, from the opening balance to the closing one. */
+const balanceInView = (sums: Sums) =>
+  totalsInView(sums, BALANCE, ['openingBalance', ...MAIN_STEPS, 'closingBalance']);
 
 const fundsSections = (totals: Cells) => [
   { title: t('terms.figure.balance'), totals: totalsOf(totals, BALANCE) },
@@ -38,10 +43,15 @@ function statement({ rows, rowCount, totals, positions }: Report<'account-statem
   const lines = [fundsAt('opening'), ...rows.map((cells) => ({ cells }))];
   if (rows.length >= rowCount) lines.push(fundsAt('closing'));
   const trade = ['symbol', 'side', 'volume', 'openPrice', 'closePrice', 'ticket'] as const;
-  const details = filledColumns(
-    ['countedOn', ...RECEIPT_COLUMNS, ...trade, ...CLOSE_COLUMNS, 'comment', 'id', 'reversesId'],
-    lines,
-  );
+  const details = [
+    'rejection',
+    ...RECEIPT_COLUMNS,
+    'reversesReceipt',
+    ...trade,
+    ...CLOSE_COLUMNS,
+    'countedOn',
+    'comment',
+  ] as const;
   return {
     table: {
       pinned: ['type', 'time'],
@@ -50,7 +60,7 @@ function statement({ rows, rowCount, totals, positions }: Report<'account-statem
       currency,
       mixesCurrencies: false,
     },
-    headline: totalsOf(totals, [...MOVEMENT, 'adjustment', 'closingBalance']),
+    headline: balanceInView(totals),
     sections: [
       ...fundsSections(totals),
       { title: t('reports.atEnd'), totals: totalsOf(totals, VALUED) },
@@ -68,25 +78,22 @@ function statement({ rows, rowCount, totals, positions }: Report<'account-statem
 function transactions({ rows, totals }: Report<'transactions'>): Layout {
   const { currency, byCurrency } = totals;
   const lines = rows.map((cells) => ({ cells }));
-  const details = filledColumns(
-    [
-      'countedOn',
-      ...RECEIPT_COLUMNS,
-      'comment',
-      'approver',
-      ...OWNER_COLUMNS,
-      'id',
-      'reversesId',
-      'reversedById',
-    ],
-    lines,
-  );
-  const headline = totalsOf(totals, POSTING_TYPES);
+  const details = [
+    'rejection',
+    ...RECEIPT_COLUMNS,
+    'reversesReceipt',
+    'reversedByReceipt',
+    'comment',
+    'approver',
+    'countedOn',
+    ...OWNER_COLUMNS,
+  ] as const;
+  const headline = totalsInView(totals, MONEY_FLOWS, POSTING_TYPES);
   const isConverted = byCurrency.some((own) => own.currency !== currency);
   return {
     table: {
       pinned: ['accountNumber', 'time'],
-      columns: ['amount', 'type', 'dealer', ...details],
+      columns: unique(['amount', 'type', 'client', 'receipt', 'dealer', ...details]),
       lines,
       currency,
       mixesCurrencies: true,
@@ -126,12 +133,12 @@ function officeSummary({ rows, totals }: Report<'office-summary'>): Layout {
   return {
     table: {
       pinned: ['group', 'office'],
-      columns: filledColumns(['accounts', ...figures], lines),
+      columns: unique(['closingBalance', 'equity', ...MAIN_STEPS, ...figures, 'accounts']),
       lines,
       currency,
       mixesCurrencies: true,
     },
-    headline: totalsOf(totals, [...MOVEMENT, 'currencyEffect', 'closingBalance', 'equity']),
+    headline: [...balanceInView(totals), ...totalsOf(totals, ['equity'])],
     sections: [
       ...fundsSections(totals),
       { title: t('reports.atEnd'), totals: totalsOf(totals, ['accounts', ...VALUED]) },
@@ -178,7 +185,7 @@ function balances({ rows, totals }: Report<'balances'>): Layout {
   const { currency } = totals;
   const lines = rows.map((cells) => ({ cells }));
   const headline = totalsOf(totals, [...HELD_FIGURES, 'negativeEquity']);
-  const details = filledColumns(OWNER_COLUMNS, lines).filter((key) => key !== 'client');
+  const details = OWNER_COLUMNS.filter((key) => key !== 'client');
   return {
     table: {
       pinned: ['number', 'client'],
@@ -202,10 +209,15 @@ function closedTrades({ rows, totals }: Report<'closed-trades'>): Layout {
   return {
     table: {
       pinned: ['symbol', 'time'],
-      columns: filledColumns(
-        ['settledPl', ...type, ...deal, ...CLOSE_COLUMNS, 'ticket', 'countedOn', ...OWNER_COLUMNS],
-        lines,
-      ),
+      columns: [
+        'settledPl',
+        ...type,
+        ...deal,
+        ...CLOSE_COLUMNS,
+        'ticket',
+        'countedOn',
+        ...OWNER_COLUMNS,
+      ],
       lines,
       currency,
       mixesCurrencies: true,

@@ -1,4 +1,5 @@
 import type { Account } from '@/domain/records/directory';
+import { searchableAlone } from '@/domain/search/tokens';
 import type { Commit } from '../database/Commit';
 import { book } from './book';
 
@@ -17,5 +18,5 @@ export async function bookMembership(commit: Commit, before: Account | undefined
 export async function bookDeletion(commit: Commit, accountId: string, occurredAt = commit.now) {
   await book(commit, { accountId, kind: 'move', type: 'left', occurredAt, movesSince: 0 });
   const account = await commit.require('accounts', accountId);
-  commit.put('deletedAccounts', accountId, { ...account, searchTokens: [] });
+  commit.put('deletedAccounts', accountId, { ...account, ...searchableAlone(account) });
 }

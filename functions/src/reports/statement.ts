@@ -11,6 +11,7 @@ import { day, instant } from '@/domain/schemas/fields';
 import { readMarketOn } from '../market/marketOn';
 import { readAccountMonths } from '../totals/read';
 import { defineReport } from './define';
+import { readRejectedIds, withOriginals } from './receipts';
 import { onDays, readRows, within, type Stream } from './rows';
 import { inZoneOf } from './subject';
 
@@ -44,10 +45,19 @@ export const runStatement = defineReport(
       creditMinor: guardMinor(Number(rolled.openingCredit)),
     };
     const { rows, carriedForward } = statementRows(found, broughtForward, inZoneOf(reader));
+    const money = found.filter(({ kind }) => kind === 'money');
+    const [named, rejectedIds] = await Promise.all([
+      withOriginals(reader, rows),
+      readRejectedIds(
+        reader,
+        money.map((entry) => ({ ...entry, id: entry.refId })),
+      ),
+    ]);
     return {
       table: {
         columns: STATEMENT_COLUMNS,
-        rows,
+        rows: named,
+        rejectedIds,
         rowCount: Number(rolled.moneyCount + rolled.tradeCount + rolled.otherCount),
         totals: statementTotals(rolled, held, market),
         positions: statementPositions(held, market),

@@ -15,6 +15,7 @@ import { defineReport } from './define';
 import { readRates } from './markets';
 import { readMoneySums, transactionsOf } from './moneyTotals';
 import { withOwners } from './owners';
+import { readRejectedIds, withOriginals } from './receipts';
 import { readRows, within, type Stream } from './rows';
 import { inZoneOf, isAfterSignOff, type Subject } from './subject';
 
@@ -35,13 +36,13 @@ async function readTotals(reader: Reader, subject: Subject) {
 }
 
 /** History is never edited, so a transaction does not itself know that it was reversed. */
-async function readReversalIds(reader: Reader, subject: Subject, transactions: MoneyTransaction[]) {
+async function readReversals(reader: Reader, subject: Subject, transactions: MoneyTransaction[]) {
   const ids = transactions.filter(isReversible).map(({ id }) => reversalIdOf(id));
   const reversals = await reader.getAll('moneyTransactions', ids);
   return new Map(
     reversals
       .filter((reversal) => !isAfterSignOff(subject, reversal))
-      .map(({ reversesId, id }) => [reversesId, id]),
+      .map((reversal) => [reversal.reversesId, reversal]),
   );
 }
 
@@ -57,12 +58,21 @@ export const runTransactions = defineReport(
       place ?? readTotals(reader, subject),
       readRows(reader, stream, place?.after, size),
     ]);
-    const reversalIds = await readReversalIds(reader, subject, found);
+    const [reversals, rejectedIds] = await Promise.all([
+      readReversals(reader, subject, found),
+      readRejectedIds(reader, found),
+    ]);
     const rows = await withOwners(reader, found, (transaction, owner) =>
-      transactionRow(transaction, owner, reversalIds.get(transaction.id), inZoneOf(reader)),
+      transactionRow(transaction, owner, reversals.get(transaction.id), inZoneOf(reader)),
     );
     return {
-      table: { columns: TRANSACTION_COLUMNS, rows, rowCount: totals.count, totals },
+      table: {
+        columns: TRANSACTION_COLUMNS,
+        rows: await withOriginals(reader, rows),
+        rejectedIds,
+        rowCount: totals.count,
+        totals,
+      },
       used,
       next: after && { after, totals, used },
     };

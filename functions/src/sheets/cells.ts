@@ -40,7 +40,7 @@ export const textCell = (text: string): string =>
   text
     .trim()
     .replace(/^="(.*)"$/, '$1')
-    .replace(/^'(?=[-+=@\d])/, '');
+    .replace(/^'(?=[-+=@]|.*\d)/, '');
 
 export const fileTooLarge = (): Refusal =>
   new Refusal('too-large', { fields: { file: 'file-too-large' } });

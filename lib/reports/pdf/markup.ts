@@ -1,4 +1,4 @@
-class Markup {
+export class Markup {
   constructor(readonly text: string) {}
 }
 
