@@ -1,11 +1,10 @@
 import { sumDecimals } from '../decimal';
 import { ascending, groupBy } from '../lists';
 import type { Position } from '../records/history';
-import type { Side } from '../records/legs';
+import type { Leg, Side } from '../records/legs';
 import { convertFromSubledger, type Subledger, type Holding } from '../scope/scope';
 import { floatingPlOf } from '../valuation/floating';
 import { countPositions, legOf } from '../valuation/legs';
-import type { Leg } from '../records/legs';
 import type { Market } from '../valuation/Market';
 import { valuePosition, type ValuedPosition } from '../valuation/position';
 import { isPartial, sumValued } from '../valuation/valued';

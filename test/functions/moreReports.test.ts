@@ -186,6 +186,6 @@ test.concurrent(
       ...{ client: 'Ada Byron', login: '77', office: 'NYC', group: 'Standard' },
       ...{ accountType: 'live', reference: 'W-1', receipt: '100001-2' },
     });
-    expect(await reasonOf(run({ dealerId }, await brokerage.dealer([])))).toBe('not-found');
+    expect(await reasonOf(run({ dealerId }, await brokerage.dealer([])))).toBe('not-allowed');
   },
 );

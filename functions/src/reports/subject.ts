@@ -4,7 +4,7 @@ import type { ReportHeading, ReportQuery } from '@/domain/calls/reports';
 import type { Account } from '@/domain/records/directory';
 import type { Dealer } from '@/domain/records/people';
 import type { SignOff } from '@/domain/records/signOffs';
-import { mustExist } from '@/domain/refusal';
+import { mustExist, Refusal } from '@/domain/refusal';
 import type { RateChoice } from '@/domain/reports/rates';
 import type { InZone } from '@/domain/reports/terms';
 import type { Scope } from '@/domain/scope/scope';
@@ -45,15 +45,14 @@ async function readAccounts(reader: Reader, dealer: Dealer, request: ReportQuery
   return { scope, group: groupNameOf(scope), account };
 }
 
+const NO_FILTERS = { type: null, currency: null, dealerId: null, dealer: null };
+
 async function readFilters(reader: Reader, caller: Dealer, request: ReportQuery) {
-  const {
-    type = null,
-    currency = null,
-    dealerId = null,
-  } = request.report === 'transactions' ? request : {};
+  const { report, type, currency, dealerId } = request;
   const asked = dealerId ? await reader.require('dealers', dealerId) : null;
-  const dealer = asked && mustExist(areColleagues(caller, asked) ? asked.email : null);
-  return { type, currency, dealerId, dealer };
+  if (asked && !areColleagues(caller, asked)) throw new Refusal('not-allowed');
+  if (report !== 'transactions') return NO_FILTERS;
+  return { type, currency, dealerId, dealer: asked && asked.email };
 }
 
 export async function readSubject(
