@@ -49,6 +49,17 @@ const WHOLE_LIBRARIES = ['date-fns', '@expo/vector-icons', 'libphonenumber-js'].
   message: 'Import the part that you need: the bundler keeps all that is imported.',
 }));
 
+const NOT_IN_HERMES = [
+  'MemberExpression[property.name=/^(toSorted|groupBy|fromAsync|formatToParts|PluralRules)$/]',
+  'CallExpression[callee.object.name!="z"][callee.property.name=/^(union|intersection|difference|symmetricDifference|isSubsetOf|isSupersetOf|isDisjointFrom)$/]',
+  'MemberExpression[object.name="crypto"]',
+  'Property[key.name="signDisplay"]',
+].map((selector) => ({ selector, message: 'Hermes, the phones’ engine, lacks this.' }));
+const RAW_COLOUR = {
+  selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]',
+  message: 'Colours come from the palette.',
+};
+
 const forbid = (...patterns) => ({
   'no-restricted-imports': ['error', { patterns, paths: WHOLE_LIBRARIES }],
 });
@@ -88,16 +99,12 @@ module.exports = defineConfig([
   },
   { files: ['components/navigation/**'], rules: forbid(OUTSIDE_WORLD) },
   {
+    files: ['{app,hooks,services,stores,lib,constants,i18n,domain}/**'],
+    rules: { 'no-restricted-syntax': ['error', ...NOT_IN_HERMES] },
+  },
+  {
     files: ['components/**'],
-    rules: {
-      'no-restricted-syntax': [
-        'error',
-        {
-          selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]',
-          message: 'Colours come from the palette.',
-        },
-      ],
-    },
+    rules: { 'no-restricted-syntax': ['error', ...NOT_IN_HERMES, RAW_COLOUR] },
   },
   {
     files: ['domain/**'],

@@ -19,12 +19,14 @@ async function run(stage: string, script: string, ...args: string[]): Promise<bo
   const hasPassed = (await exitCode) === 0;
   if (!hasPassed) failed.push(stage);
   const seconds = Math.round((Date.now() - startedAt) / 1000);
-  console.log(`${hasPassed ? 'passed' : 'FAILED'}  ${stage} (${seconds} s)`);
+  const whySkipped = hasPassed && /^Skipped: (.*)/.exec(readFileSync(logOf(stage), 'utf8'))?.[1];
+  if (whySkipped) console.log(`skipped ${stage}: ${whySkipped}`);
+  else console.log(`${hasPassed ? 'passed' : 'FAILED'}  ${stage} (${seconds} s)`);
   return hasPassed;
 }
 
 async function runStages(emulators: Promise<unknown>): Promise<void> {
-  const unit = run('unit', 'test:unit');
+  const unit = run('unit', 'test:unit').then(() => run('hermes', 'test:hermes'));
   const built = run('web-build', 'build:web');
   await emulators;
   const native = run('native', 'test:native');

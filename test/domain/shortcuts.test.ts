@@ -107,7 +107,7 @@ test('the years, months and days chosen for a range count each of its days once,
   const day = fc.nat(900).map((days) => shiftDay('2023-11-20', days));
   const range = fc
     .tuple(day, day)
-    .map((ends) => ({ from: ends.toSorted()[0], to: ends.toSorted()[1] }));
+    .map((ends) => ({ from: [...ends].sort()[0], to: [...ends].sort()[1] }));
   fc.assert(
     fc.property(range, range, (asked, booked) => {
       const signs = new Map(termsOf(asked, booked).map(({ period, sign }) => [period, sign]));

@@ -3,6 +3,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { beforeAll, describe, expect, test } from 'vitest';
 import logins from '@/dev/logins.json';
 import { PROJECT_ID } from '@/dev/settings';
+import { devDependencies } from '@/package.json';
 
 const OUTPUT = '.cache/release';
 
@@ -34,6 +35,13 @@ describe.each(['ios', 'android'])('the %s bundle', (platform) => {
     const own = JSON.parse(read('.map')).sources.map((source) => source.replace(process.cwd(), ''));
     expect(own).toContain('/components/status/StatusView.tsx');
     expect(own.filter((source) => /^\/(dev|test|functions|scripts)\//.test(source))).toEqual([]);
+  });
+
+  test('holds no library that only the server or the tests need', () => {
+    const { sources } = JSON.parse(read('.map'));
+    const isBundled = (name) => sources.some((source) => source.includes(`/node_modules/${name}/`));
+    expect(isBundled('zod')).toBe(true);
+    expect(Object.keys(devDependencies).filter(isBundled)).toEqual([]);
   });
 
   test('holds its configuration, and no test login', () => {
