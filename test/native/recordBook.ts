@@ -12,6 +12,7 @@ async function record() {
     ...['getServerTime', 'getStatus', 'getMarginWatch', 'getExposure'].map((name) => [name, {}]),
     ['getBreakdown', { figure: 'equity' }],
     ['valueAccount', { id: ids.accounts }],
+    ['getMarginWatch', { state: 'negative' }],
     ['getMarginPrices', { id: ids.accounts }],
     ['valueClient', { id: ids.clients }],
     [
@@ -27,7 +28,7 @@ async function record() {
 
   const book = { ids, adminId: brokerage.admin.id, answers: {}, collections: {} };
   for (const [name, input] of asked)
-    book.answers[input.report ?? name] = await brokerage.admin.call(name, input);
+    book.answers[input.report ?? input.state ?? name] = await brokerage.admin.call(name, input);
   for (const collection of await brokerage.server.db.listCollections()) {
     const { docs } = await collection.get();
     book.collections[collection.id] = Object.fromEntries(

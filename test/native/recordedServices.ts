@@ -29,7 +29,7 @@ export function recordedServices(uid) {
     auth: { watchUser: (onUser) => sendOnce(() => onUser(uid)), signOut: async () => {} },
     call: jest.fn(
       async (name, input) =>
-        book.answers[input?.report ?? name] ?? { outcome: 'posted', id: 'new' },
+        book.answers[input?.report ?? input?.state ?? name] ?? { outcome: 'posted', id: 'new' },
     ),
     database: {
       fetch: async (selection) => select(selection),
