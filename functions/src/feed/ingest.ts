@@ -11,7 +11,6 @@ import { Reader } from '../database/Reader';
 import { finishCopies } from '../directory/copies';
 import { readSymbols } from '../market/read';
 import { applyDue, readDue } from './arrivals';
-import { savesAccount } from './lookup';
 import { applyEvents } from './sequence';
 import { applySymbols } from './symbols';
 import { applyTicks } from './ticks';
@@ -63,11 +62,10 @@ async function answerEvents(
     queueLeverageChanges(server, source),
   ]);
   await applyDue(server, due, symbols);
+  // A held event may have moved an account with more positions than its commit had room for.
+  if (due.some(({ group }) => group)) await finishCopies(server);
   const context = { ...sender, symbols };
   const { cursor, held, halt } = await applyEvents(server, context, batch.events, source, endMs);
-  // An account that has moved may have more positions than its commit had room for.
-  const mayHaveMoved = batch.events.some(savesAccount) || due.some(({ group }) => group);
-  if (mayHaveMoved) await finishCopies(server);
   // Out of time, the rest is as good as missing: a connector answers 409 by sending it again.
   const status = halt === 'reused' ? 422 : 409;
   if (halt) return { status, body: { ...cursor, ...(halt === 'time' && { held }) } };
