@@ -54,6 +54,7 @@ test.for(dealersUses)("%s refuses another office's id in any field", async (use)
     accountId: account.id,
     fromAccountId: account.id,
     toAccountId: account.id,
+    dealerId: world.abroad.dealer.id,
     positionId: (await world.brokerage.list('positions', { accountId: account.id }))[0].id,
   };
   const fields = fieldsOf(use).filter((field) => /^id$|Ids?$/.test(field));
