@@ -44,8 +44,8 @@ function statement({ rows, rowCount, totals, positions }: Report<'account-statem
   if (rows.length >= rowCount) lines.push(fundsAt('closing'));
   const trade = ['symbol', 'side', 'volume', 'openPrice', 'closePrice', 'ticket'] as const;
   const details = [
-    'rejection',
     ...RECEIPT_COLUMNS,
+    'rejection',
     'reversesReceipt',
     ...trade,
     ...CLOSE_COLUMNS,
@@ -79,8 +79,8 @@ function transactions({ rows, totals }: Report<'transactions'>): Layout {
   const { currency, byCurrency } = totals;
   const lines = rows.map((cells) => ({ cells }));
   const details = [
-    'rejection',
     ...RECEIPT_COLUMNS,
+    'rejection',
     'reversesReceipt',
     'reversedByReceipt',
     'comment',

@@ -29,6 +29,7 @@ export function contentWidth(table: Table, key: ColumnKey): number {
   const content = isFigure(key)
     ? widthOf(numberLabel(longest[key] ?? null, { signed: true }))
     : Math.min(WIDEST_TEXT, widthOf(cellLabel(longest, key)));
-  const head = columnLabel(key, table.currency).length * HEAD_CHARACTER;
+  // An m is as wide as two other letters.
+  const head = columnLabel(key, table.currency).replace(/m/g, 'nn').length * HEAD_CHARACTER;
   return Math.ceil(Math.max(head, content + (showsUnit(table, key) ? UNIT : 0)));
 }
