@@ -1,6 +1,7 @@
 import { PAGE_SIZE } from '@/domain/limits';
 import type { Account } from '@/domain/records/directory';
 import { UNSENT_STATES } from '@/domain/records/outbox';
+import { useWaitingMoneyOf } from '@/hooks/approvals/waitingMoney';
 import { useLiveList } from '@/hooks/live/useLive';
 import { useWaitingRequests } from '@/hooks/live/waitingRequests';
 import { t } from '@/i18n';
@@ -13,8 +14,10 @@ interface Props {
 }
 
 /** Requests for approval, and postings that its trading server has not accepted. */
-export function WaitingOnAccount({ account: { id: accountId, officeId, source } }: Props) {
-  const approvals = useWaitingRequests(officeId, accountId);
+export function WaitingOnAccount({ account }: Props) {
+  const { id: accountId, officeId, source } = account;
+  const incoming = useWaitingMoneyOf(account).filter((asked) => asked.accountId !== accountId);
+  const approvals = [...useWaitingRequests(officeId, accountId), ...incoming];
   const deliveries =
     useLiveList(
       {
@@ -29,7 +32,7 @@ export function WaitingOnAccount({ account: { id: accountId, officeId, source } 
   return (
     <Section title={t('account.waiting')}>
       {approvals.map((approval) => (
-        <ApprovalRow key={approval.id} approval={approval} />
+        <ApprovalRow key={approval.id} approval={approval} accountId={accountId} />
       ))}
       {deliveries.map((delivery) => (
         <DeliveryRow key={delivery.id} delivery={delivery} />

@@ -13,12 +13,16 @@ import { RECORD_WORDS, requestTitle, stateBadge } from './requestLooks';
 
 function MoneySubject({ approval, request }: { approval: Approval; request: MoneyRequest }) {
   const { order } = request;
+  const isVoid = approval.state !== 'pending' && approval.state !== 'approved';
   const clientName = useClientName(approval.accountId) ?? request.clientName;
   return (
     <>
       <AmountCard
         badge={stateBadge(approval)}
-        figure={changeFigure(order.change, request.currency)}
+        figure={{
+          ...changeFigure(order.change, request.currency),
+          ...(isVoid && { tone: 'muted' }),
+        }}
         caption={requestTitle(request)}
         isDemo={request.accountType === 'demo'}
       />

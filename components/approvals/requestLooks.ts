@@ -1,5 +1,11 @@
 import type { Tone } from '@/constants/palette';
-import type { Approval, ApprovalRequest, SaveRequest } from '@/domain/records/approvals';
+import { NO_FUNDS, subtractFunds } from '@/domain/ledger/funds';
+import type {
+  Approval,
+  ApprovalRequest,
+  MoneyRequest,
+  SaveRequest,
+} from '@/domain/records/approvals';
 import type { Announcement } from '@/hooks/device/useAnnounce';
 import { t } from '@/i18n';
 import { rowsLabel } from '@/lib/imports/labels';
@@ -36,6 +42,13 @@ export function requestTitle(request: ApprovalRequest): string {
     case 'import':
       return t('imports.accounts.run', { rows: rowsLabel('accounts', request.total) });
   }
+}
+
+/** A transfer as its receiving account sees it. It keeps the paying currency, having no rate yet. */
+export function askedOf({ order, accountNumber }: MoneyRequest, accountId: string | undefined) {
+  const { change, counterpart } = order;
+  if (!counterpart || counterpart.accountId !== accountId) return order;
+  return { change: subtractFunds(NO_FUNDS, change), counterpart: { accountNumber } };
 }
 
 export const nothingDoneLabel = ({ request }: Approval): string =>

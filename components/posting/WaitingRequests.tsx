@@ -1,25 +1,31 @@
 import { netMinor } from '@/domain/ledger/funds';
 import { minorText } from '@/domain/money';
 import type { Account } from '@/domain/records/directory';
-import { useWaitingRequests } from '@/hooks/live/waitingRequests';
+import { useWaitingMoneyOf } from '@/hooks/approvals/waitingMoney';
 import { useTimeLabels } from '@/hooks/time/useTimeLabels';
 import { t } from '@/i18n';
 import { dotted, moneyLabel } from '@/lib/labels/format';
+import { counterpartLabel } from '@/lib/labels/transfer';
+import { askedOf } from '../approvals/requestLooks';
 import { Notice } from '../ui/Notice';
 
 /** Money that is asked for and not booked, and so is in none of the account's figures. */
 export function WaitingRequests({ account, exceptId }: { account: Account; exceptId?: string }) {
   const { timeLabel } = useTimeLabels();
-  const lines = useWaitingRequests(account.officeId, account.id).flatMap(
-    ({ id, request, createdAt }) => {
-      if (request.kind !== 'money' || id === exceptId) return [];
-      const { order, currency } = request;
-      const amount = moneyLabel(minorText(netMinor(order.change), currency), currency, {
-        signed: true,
-      });
-      return dotted(t(`terms.entry.${order.type}`), amount, timeLabel(createdAt));
-    },
-  );
+  const lines = useWaitingMoneyOf(account).flatMap(({ id, request, createdAt }) => {
+    if (request.kind !== 'money' || id === exceptId) return [];
+    const { order, currency } = request;
+    const asked = askedOf(request, account.id);
+    const amount = moneyLabel(minorText(netMinor(asked.change), currency), currency, {
+      signed: true,
+    });
+    return dotted(
+      t(`terms.entry.${order.type}`),
+      amount,
+      counterpartLabel(asked),
+      timeLabel(createdAt),
+    );
+  });
   if (lines.length === 0) return null;
   return (
     <Notice tone="muted" icon="clock" text={[t('posting.alsoWaiting'), ...lines].join('\n')} />

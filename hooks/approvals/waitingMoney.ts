@@ -14,7 +14,11 @@ export const useWaitingMoney = (clientId: string | undefined) =>
     { enabled: clientId !== undefined },
   ).data ?? [];
 
-export const useAwaitsMoney = (account: Account | undefined): boolean =>
-  useWaitingMoney(account?.clientId).some(
+/** Money that awaits approval to enter or leave an account, transfers to it included. */
+export const useWaitingMoneyOf = (account: Pick<Account, 'id' | 'clientId'> | undefined) =>
+  useWaitingMoney(account?.clientId).filter(
     (approval) => account && movesMoneyOf(approval, account.id),
   );
+
+export const useAwaitsMoney = (account: Account | undefined): boolean =>
+  useWaitingMoneyOf(account).length > 0;

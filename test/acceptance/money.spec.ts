@@ -1,3 +1,4 @@
+import { limitedDesk } from '../functions/scenes';
 import { expect, test, withMotion } from '../support/browserTest';
 import { countTaps } from '../support/taps';
 
@@ -130,6 +131,25 @@ test('a transfer takes at most 9 taps from Status, and its reversal outlasts a l
   await phone.checkbox('Transfer').click();
   await expect(phone.button(/Reversal/)).toHaveCount(0);
   await expect(phone.button(/Transfer.*Reversed/)).toHaveCount(2);
+});
+
+test('a waiting transfer is listed on the account that would receive it', async ({
+  brokerage,
+  phone,
+}) => {
+  const { group, client, account, dealer } = await limitedDesk(brokerage);
+  const receiving = await brokerage.account(group, { clientId: client.id });
+  await brokerage.approve(await dealer.post(account, 'deposit', '5000'));
+  await dealer.call('transferMoney', {
+    fromAccountId: account.id,
+    toAccountId: receiving.id,
+    amount: '2000',
+    idempotencyKey: crypto.randomUUID(),
+  });
+  await phone.signIn(dealer, `/accounts/${receiving.id}`);
+  await expect(phone.button(/From account 100001.*\+2,000\.00.*Awaiting approval/)).toBeVisible();
+  await phone.review('Deposit', '2000');
+  await expect(phone.sheet()).toContainText(/Transfer · \+2,000\.00.USD · From account 100001/);
 });
 
 test('differences are live, and one in a third decimal or in credit is settled', async ({
