@@ -9,7 +9,7 @@ import { t } from '@/i18n';
 import type { PagedList } from '@/lib/lists/directory';
 import { matching } from '@/lib/lists/matching';
 import { ListBody } from '../common/ListBody';
-import { NO_MATCHES } from '../ui/EmptyState';
+import { NO_MATCHES, NO_MATCHES_ON_PHONE } from '../ui/EmptyState';
 import { Notice } from '../ui/Notice';
 import { promptToCreate } from './emptyStates';
 import { AccountRow, ClientRow, GroupRow, OfficeRow, type RowProps } from './rows';
@@ -55,6 +55,7 @@ export function RecordList<Name extends PagedList>({
   const reading = useDirectorySearch(list, search);
   const nextStep = useNextStep(list, search === '' && reading.data?.length === 0);
   const ListRow: ComponentType<RowProps<Collections[Name]>> = ROWS[list];
+  const noMatches = reading.isPartial ? NO_MATCHES_ON_PHONE : NO_MATCHES;
   const codes = new Map(offices.data?.map(({ id, code }) => [id, code]));
   return (
     <ListBody
@@ -70,7 +71,7 @@ export function RecordList<Name extends PagedList>({
       }
       keyOf={({ id }) => id}
       renderRow={(record) => <ListRow record={record} officeCode={codes.get(record.officeId)} />}
-      empty={search === '' ? promptToCreate(nextStep, dealer) : NO_MATCHES}
+      empty={search === '' ? promptToCreate(nextStep, dealer) : noMatches}
     />
   );
 }

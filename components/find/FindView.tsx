@@ -4,7 +4,7 @@ import { useDebounced } from '@/hooks/time/useDebounced';
 import { t } from '@/i18n';
 import { ListBody } from '../common/ListBody';
 import { PushedScreen } from '../common/Screen';
-import { NO_MATCHES } from '../ui/EmptyState';
+import { NO_MATCHES, NO_MATCHES_ON_PHONE } from '../ui/EmptyState';
 import { Notice } from '../ui/Notice';
 import { SearchField } from '../ui/SearchField';
 import { Section } from '../ui/Section';
@@ -21,6 +21,8 @@ export function FindView() {
   const text = useDebounced(typed.trim());
   const { extent, ...reading } = useFind(text);
   const isFirstUse = extent === 'recent' && reading.data?.length === 0;
+  const noMatches =
+    extent === 'on-phone' ? NO_MATCHES_ON_PHONE : { ...NO_MATCHES, body: t('find.noMatchesHint') };
   return (
     <PushedScreen
       title={t('find.title')}
@@ -37,7 +39,7 @@ export function FindView() {
         empty={
           isFirstUse
             ? { icon: 'search', title: t('find.empty'), body: t('find.emptyHint') }
-            : { ...NO_MATCHES, body: t('find.noMatchesHint') }
+            : noMatches
         }
       />
     </PushedScreen>

@@ -19,6 +19,13 @@ export const NO_MATCHES: EmptyStateProps = {
   body: t('common.noMatchesHint'),
 };
 
+/** To find nothing in a part of the book is no answer. */
+export const NO_MATCHES_ON_PHONE: EmptyStateProps = {
+  icon: 'wifi-off',
+  title: t('directory.noMatchesOnPhone'),
+  body: t('directory.noMatchesOnPhoneHint'),
+};
+
 export function EmptyState({ icon, title, body, action }: EmptyStateProps) {
   return (
     <Column gap="lg" style={styles.empty}>

@@ -31,16 +31,18 @@ export function useDirectorySearch<Name extends PagedList>(list: Name, search: s
   const reading = useDirectoryList(list, undefined, search);
   const isAnswered = isOnline || (reading.data !== undefined && !reading.hasMore);
   const reads = useHeldReads(!isAnswered);
-  const found = reads ? searchHeldRecords(list, reads, search) : [];
+  if (!reads) return { ...reading, isPartial: false };
 
-  // To find nothing in a part of the book is no answer.
-  if (found.length === 0) return { ...reading, isPartial: false };
+  const found = searchHeldRecords(list, reads, search);
+  if (found.length === 0 && search === '') return { ...reading, isPartial: false };
   const data = found.map((entry) => entry.data);
   return {
     ...reading,
     data,
     basis: reading.basis && { accounts: data as Account[] },
-    copyFromMs: Math.min(...found.map(({ savedAtMs }) => savedAtMs)),
+    error: null,
+    hasMore: false,
+    copyFromMs: found.length > 0 ? Math.min(...found.map(({ savedAtMs }) => savedAtMs)) : null,
     isPartial: true,
   };
 }

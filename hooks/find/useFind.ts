@@ -30,6 +30,5 @@ export function useFind(text: string): Finding {
     ...searchHeldRecords('accounts', reads, text).map((held) => foundAccount(held.data)),
     ...searchHeldRecords('clients', reads, text).map((held) => foundClient(held.data)),
   ];
-  // To find nothing in a part of the book is no answer.
-  return { ...reading, data: rows.length > 0 ? rows : undefined, extent: 'on-phone' };
+  return { ...readingOf(rows), extent: 'on-phone' };
 }

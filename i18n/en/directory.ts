@@ -3,6 +3,8 @@ export const directory = {
   lists: 'List',
   showMore: 'Show more',
   partialList: 'Only the rows on this phone are listed. The book may have more.',
+  noMatchesOnPhone: 'No match on this phone',
+  noMatchesOnPhoneHint: 'The whole book is searched once the connection is back.',
   partialSearch: 'Only the rows on this phone were searched. The book may have more.',
   offices: {
     title: 'Offices',

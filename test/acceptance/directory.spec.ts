@@ -153,7 +153,7 @@ test('offline, a search covers the rows on the phone and says so', async ({ brok
   await expect(phone.text(/^Only the rows on this phone were searched/)).toBeVisible();
   await expect(phone.button(/^Ada/)).toHaveText([/Åberg/]);
   await phone.page.getByRole('searchbox').fill('zeller');
-  await expect(phone.text('No copy on this phone')).toBeVisible();
+  await expect(phone.text('No match on this phone')).toBeVisible();
   await phone.page.context().setOffline(false);
   await expect(phone.button(/Zeller/)).toBeVisible();
 });

@@ -61,4 +61,10 @@ test('after a restart with no server, a search finds a client from beyond the fi
     beneathBarWithRows.equals(await page.screenshot({ clip })),
     'no row shows beneath the tab bar',
   ).toBe(true);
+
+  await page.getByRole('searchbox').fill('zeller');
+  await expect(phone.text('No match on this phone')).toBeVisible();
+  await phone.tap('Find');
+  await page.getByRole('searchbox').fill('zeller');
+  await expect(phone.text('No match on this phone')).toBeVisible();
 });
