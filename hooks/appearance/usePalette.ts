@@ -1,10 +1,17 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { Appearance, StyleSheet } from 'react-native';
+import { create } from 'zustand';
 import { PALETTES, type Palette } from '@/constants/palette';
 import { useSessionStore } from '@/stores/session';
 
+/** One answer for every part, or those that mount during a change would differ from the rest. */
+const useSystemStore = create<{ isLight: boolean }>((set) => {
+  Appearance.addChangeListener(({ colorScheme }) => set({ isLight: colorScheme === 'light' }));
+  return { isLight: Appearance.getColorScheme() === 'light' };
+});
+
 export function usePalette(): Palette {
   const choice = useSessionStore((session) => session.preferences.theme);
-  const system = useColorScheme() === 'light' ? 'light' : 'dark';
+  const system = useSystemStore(({ isLight }) => (isLight ? 'light' : 'dark'));
   return PALETTES[choice === 'system' ? system : choice];
 }
 

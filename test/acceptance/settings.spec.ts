@@ -39,16 +39,18 @@ test('the refresh interval decides when Status reloads', async ({ brokerage, pho
   }
 
   await choose('60 s', '100.00');
+  // A write waits for starting listeners. A leap over one would be a stall, after which all reloads.
+  await brokerage.admin.post(account, 'deposit', '100');
   await phone.page.clock.fastForward(20_000);
   await brokerage.admin.post(account, 'deposit', '100');
   expect(reloads).toBe(0);
   await phone.page.clock.fastForward(40_000);
-  await expect(phone.figure('Balance')).toContainText('200.00');
+  await expect(phone.figure('Balance')).toContainText('300.00');
 
-  await choose('5 s', '300.00');
+  await choose('5 s', '400.00');
   await brokerage.admin.post(account, 'deposit', '100');
   await phone.page.clock.fastForward(5000);
-  await expect(phone.figure('Balance')).toContainText('400.00');
+  await expect(phone.figure('Balance')).toContainText('500.00');
 });
 
 test('the theme changes at once, and follows the dealer through a sign-out', async ({
@@ -69,6 +71,7 @@ test('the theme changes at once, and follows the dealer through a sign-out', asy
   await expect(phone.heading('Settings')).toHaveCSS('color', DARK_INK);
   await phone.page.emulateMedia({ colorScheme: 'dark' });
   await expect(phone.heading('Settings')).toHaveCSS('color', WHITE);
+  await phone.expectAccessible();
   await phone.radio('Light').click();
   await expect.poll(() => brokerage.read('preferences', dealer.id)).toEqual({ theme: 'light' });
   await phone.expectAccessible();
