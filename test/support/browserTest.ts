@@ -101,11 +101,17 @@ export const test = base.extend({
   },
   brokerage: ({ backend }, provide) => provide(backend.brokerage),
   /** Turns the first page of a browser context into a phone of this test's brokerage. */
-  connectPhone: async ({ backend: { address, brokerage } }, provide) => {
+  connectPhone: async ({ backend: { address, brokerage } }, provide, { attachments }) => {
     const watchListeners = separateListenersFromWrites(brokerage.server.db);
     const crashes = [];
     await provide(async (page) => {
       page.on('pageerror', (error) => crashes.push(error.stack));
+      // React only logs what the crash screen catches. A test that fails prints this.
+      page.context().on('console', (message) => {
+        const body = Buffer.from(message.text());
+        if (message.type() === 'error' && /^\w*Error\b/.test(message.text()))
+          attachments.push({ name: 'logged', contentType: 'text/plain', body });
+      });
       await page.context().addInitScript((to) => (globalThis.offdeskBackend = to), address);
       await watchListeners(page.context());
       return phoneOf(page, address);
