@@ -10,6 +10,7 @@ import { Button } from '../ui/Button';
 import { EntryRow } from '../ui/EntryRow';
 import { Facts } from '../ui/Facts';
 import { Notice } from '../ui/Notice';
+import { Text } from '../ui/Text';
 
 const PARTS = ['balance', 'credit'] as const;
 
@@ -77,11 +78,11 @@ export function DifferenceRow({ account }: { account: Account }) {
       icon="git-pull-request"
       tone="warning"
       title={dotted(number, clientName)}
-      lines={[
-        t('controls.health.theirsLessOurs', { difference: mismatchLabel(mismatch, currency) }),
-        dotted(mismatch.source, timeLabel(mismatch.comparedAt)),
-      ]}
+      lines={[dotted(mismatch.source, timeLabel(mismatch.comparedAt))]}
     >
+      <Text variant="small" tone="muted">
+        {t('controls.health.theirsLessOurs', { difference: mismatchLabel(mismatch, currency) })}
+      </Text>
       {PARTS.filter((part) => mismatch[`${part}Minor`] !== 0).map((part) => (
         <FundsDifference key={part} account={account} difference={mismatch} part={part} />
       ))}

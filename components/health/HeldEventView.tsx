@@ -87,14 +87,16 @@ function HeldForm({ held }: { held: HeldEvent }) {
       <Notice text={isHeld ? holdLabel(held) : t('controls.held.closed')} />
       {isHeld && <Rounding held={held} onApplied={() => form.leave(goBack)} />}
       <Facts facts={[{ label: 'source', value: held.source }, ...fields]} />
-      <FormText
-        control={form.control}
-        name="comment"
-        multiline
-        label={t('terms.comment')}
-        hint={t(`controls.held.${isClose && !keepOpen ? 'dismissCloseHint' : 'dismissHint'}`)}
-      />
-      {isClose && (
+      {isHeld && (
+        <FormText
+          control={form.control}
+          name="comment"
+          multiline
+          label={t('terms.comment')}
+          hint={t(`controls.held.${isClose && !keepOpen ? 'dismissCloseHint' : 'dismissHint'}`)}
+        />
+      )}
+      {isHeld && isClose && (
         <CheckRow
           label={t('controls.held.keepOpen')}
           detail={t('controls.held.keepOpenHint')}

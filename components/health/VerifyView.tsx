@@ -65,20 +65,22 @@ export function VerifyView() {
   const header = (
     <Column gap="md">
       <Text tone="muted">{t('controls.verify.about')}</Text>
-      {isBusy ? (
-        <Button kind="outline" label={t('controls.verify.stop')} onPress={stop} />
-      ) : (
-        <>
-          <Button writes label={t('controls.verify.start')} onPress={() => start(false)} />
-          <Button
-            writes
-            kind="outline"
-            label={t('controls.verify.fromStart')}
-            onPress={() => start(true)}
-          />
-        </>
-      )}
+      <Button
+        writes
+        disabled={isBusy}
+        label={t('controls.verify.start')}
+        onPress={() => start(false)}
+      />
+      <Button
+        writes
+        kind="outline"
+        disabled={isBusy}
+        label={t('controls.verify.fromStart')}
+        onPress={() => start(true)}
+      />
       {(isBusy || progress) && <ProgressBar label={label} done={done} total={total} />}
+      {/* In a place of its own, where the second of two taps cannot land on it. */}
+      {isBusy && <Button kind="outline" label={t('controls.verify.stop')} onPress={stop} />}
       {error && <Notice tone="down" text={readFailureMessage(error)} />}
       {progress && !isBusy && <Verdict {...progress} />}
     </Column>

@@ -73,6 +73,7 @@ test('a posting is told as waiting, rejected and, sent again, accepted', async (
   await expect(phone.text('Waiting for live-1')).toBeVisible();
   await brokerage.feed.events({ kind: 'ack', posting, accepted: true });
   await expect(phone.text('Accepted by live-1')).toBeVisible();
+  await expect(phone.text(/^Sent again by /)).toBeVisible();
 });
 
 test('a posting left waiting reaches the inbox, and can be marked as entered by hand', async ({
@@ -142,7 +143,7 @@ test('System health settles a balance difference, and finds a balance altered by
   });
 
   await phone.page.goto('/health/verify');
-  await phone.tap('Start the check');
+  await phone.button('Start the check').dblclick({ delay: 20 });
   await expect(phone.text(/^The books agree/)).toBeVisible();
   await brokerage.server.db.doc(`accounts/${account.id}`).update({ balanceMinor: 100 });
   await phone.tap('Start the check');
