@@ -1,3 +1,4 @@
+import type { Source } from '@/domain/records/market';
 import { marketIdOf } from '@/domain/records/prices';
 import { useLiveList } from '@/hooks/live/useLive';
 import { t } from '@/i18n';
@@ -5,8 +6,11 @@ import { RecordRow } from '../ui/RecordRow';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
 
-export function DroppedSymbols() {
-  const heads = useLiveList({ from: 'marketHeads' }).data ?? [];
+/** A retired server will never put its own right, so they are left out. */
+export function DroppedSymbols({ sources }: { sources: Source[] }) {
+  const retired = sources.filter(({ retiredAt }) => retiredAt).map(({ name }) => name);
+  const { data = [] } = useLiveList({ from: 'marketHeads' });
+  const heads = data.filter(({ source }) => !retired.includes(source));
   if (heads.every(({ dropped }) => dropped.length === 0)) return null;
   return (
     <Section title={t('quotes.dropped.title')}>

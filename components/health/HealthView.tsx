@@ -85,7 +85,7 @@ export function HealthView() {
               <ListLink key={name} name={name} />
             ))}
           </Section>
-          <DroppedSymbols />
+          <DroppedSymbols sources={sources} />
           <Button
             kind="outline"
             label={t('controls.verify.title')}

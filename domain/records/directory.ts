@@ -30,7 +30,7 @@ export interface Office extends Editable, Searchable {
   approvalAbove: string | null;
   /** So that a scope finds its groups with no query. */
   groupIds: string[];
-  /** The sources that have booked to its accounts, and so have a share in its totals. */
+  /** The sources that its accounts are on, or that have booked to them. */
   sources: Record<AccountType, string[]>;
   /** Its latest. */
   signOff?: SignOff;

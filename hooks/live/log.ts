@@ -104,7 +104,7 @@ function useReversedIds(selection: LogSelection, rows: Entry[] = []) {
 export function useLog({ isPaused, isScrolled }: { isPaused: boolean; isScrolled: boolean }) {
   const selection = useLogSelection();
   const key = cacheKey.live(selection);
-  const { accountType } = useLogFilters();
+  const { accountType, officeIds } = useLogFilters();
   const isOnline = useIsOnline();
   const isHeld = isPaused || isScrolled;
 
@@ -127,5 +127,5 @@ export function useLog({ isPaused, isScrolled }: { isPaused: boolean; isScrolled
       }
     : newest;
   const reversedIds = useReversedIds(selection, reading.data);
-  return { reading: { ...reading, basis: { accountType } }, arrivals, reversedIds };
+  return { reading: { ...reading, basis: { accountType, officeIds } }, arrivals, reversedIds };
 }

@@ -17,5 +17,5 @@ function symbolsIn(tables: MarketTable[]): SymbolSpec[] {
 
 export function useSymbols(): Reading<SymbolSpec[]> {
   const { data: tables, ...reading } = useLiveList({ from: 'market' });
-  return { ...reading, data: tables && symbolsIn(tables), basis: { accountType: 'all' } };
+  return { ...reading, data: tables && symbolsIn(tables), basis: { isMarket: true } };
 }

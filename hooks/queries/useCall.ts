@@ -1,5 +1,6 @@
 import type { CallInput, CallName, CallResult } from '@/domain/calls';
 import type { Page } from '@/domain/calls/define';
+import type { ScopeRequest } from '@/domain/schemas/scope';
 import { cacheKey } from '@/lib/storage/cacheKey';
 import type { Basis } from '@/lib/trust/doubts';
 import { useServices } from '../session/useServices';
@@ -15,8 +16,12 @@ function basisOf(input: unknown, result: unknown): Basis | undefined {
   const { totals, ...own } = (result ?? {}) as Basis & { totals?: Basis };
   const { asOf, missing, stale, heldEvents, accountType } = { ...totals, ...own };
   if (!asOf) return undefined;
-  const scope = accountType ?? (input as Basis).accountType ?? 'live';
-  return { asOf, missing, stale, heldEvents, accountType: scope };
+  const asked = input as ScopeRequest;
+  const scope = {
+    accountType: accountType ?? asked.accountType ?? 'live',
+    officeIds: asked.officeId ? [asked.officeId] : [],
+  };
+  return { asOf, missing, stale, heldEvents, ...scope };
 }
 
 /** Reads a callable. Of one that pages, it reads the first page. */

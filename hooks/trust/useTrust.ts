@@ -1,7 +1,8 @@
-import { doubtsAbout } from '@/lib/trust/doubts';
+import { doubtsAbout, isSilent } from '@/lib/trust/doubts';
 import { useConnectionStore } from '@/stores/connection';
 import { useSessionStore } from '@/stores/session';
 import { useIsOnline } from '../device/useConnection';
+import { useLiveList } from '../live/useLive';
 import { MISSED_REFRESHES, type Reading } from '../queries/reading';
 import { useNow } from '../time/useNow';
 import { useKnownClock } from '../time/useTimeLabels';
@@ -14,11 +15,14 @@ export function useTrust({ data, basis = {}, copyFromMs }: Reading<unknown>) {
   const refreshSeconds = useSessionStore((session) => session.preferences.refreshSeconds);
   const clock = useKnownClock();
   const nowMs = useNow(5000);
-  if (data === undefined) return { doubts: [], isCurrent: false };
-
   const heartbeats =
     isOnline && sources && clock ? { sources, atMs: heardAtMs + clock.offsetMs } : null;
-  const doubts = doubtsAbout(basis, { isOnline, heartbeats, copyFromMs, nowMs });
+  const isAnySilent = heartbeats?.sources.some((source) => isSilent(source, heartbeats.atMs));
+  const enabled = Boolean(isAnySilent && basis.accountType);
+  const offices = useLiveList({ from: 'offices' }, { enabled }).data;
+  if (data === undefined) return { doubts: [], isCurrent: false };
+
+  const doubts = doubtsAbout(basis, { isOnline, heartbeats, offices, copyFromMs, nowMs });
   // A report or a breakdown stands still, so in time it is right only as of then.
   const isRecent =
     heartbeats !== null &&

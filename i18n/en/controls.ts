@@ -102,7 +102,7 @@ export const controls = {
     retire: 'Retire',
     retireNamed: 'Retire {{source}}',
     retireBody:
-      'Screens will stop saying that it is silent. Its accounts, positions and event numbers stay, and it comes back if its connector sends again.',
+      'Screens will stop saying that it is silent. Its accounts, positions and event numbers stay, and a withdrawal still warns of those positions. It comes back if its connector sends again.',
     heartbeat: 'Last heard {{time}}',
     sequence: 'Next event {{seq}}',
     dropped_one: '{{count}} tick dropped',

@@ -3,7 +3,7 @@ export const trust = {
   current: 'Current',
   asOf: 'Figures as of {{time}}',
   pull: 'Pull down for newer figures',
-  allWell: 'The trading servers are connected, no event is held, and every price is fresh.',
+  allWell: 'Their trading servers are connected, no event is held, and every price is fresh.',
   badge: {
     copy: 'Saved copy',
     old: 'Old',

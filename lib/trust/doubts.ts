@@ -1,4 +1,4 @@
-import type { Account } from '@/domain/records/directory';
+import type { Account, Office } from '@/domain/records/directory';
 import type { Source } from '@/domain/records/market';
 import type { AccountTypeChoice } from '@/domain/schemas/scope';
 import { isStale, type Instant } from '@/domain/time';
@@ -12,8 +12,12 @@ export interface Basis {
   missing?: readonly string[];
   stale?: readonly string[];
   heldEvents?: number;
-  /** The figures are fed by every trading server of this type, */
+  /** The figures are of every account of this type, */
   accountType?: AccountTypeChoice;
+  /** in these offices or, with none named, in all that the dealer sees, */
+  officeIds?: readonly string[];
+  /** or are the prices of any trading server, */
+  isMarket?: true;
   /** or else are those of these accounts. */
   accounts?: readonly Pick<Account, 'type' | 'source' | 'hasPositions' | 'heldEvents'>[];
 }
@@ -27,6 +31,8 @@ export interface Heartbeats {
 interface Circumstances {
   isOnline: boolean;
   heartbeats: Heartbeats | null;
+  /** Until they are known, any server may be theirs. */
+  offices: readonly Pick<Office, 'id' | 'sources'>[] | undefined;
   /** When the server last confirmed the figures, if they may have changed since. */
   copyFromMs: number | null;
   nowMs: number;
@@ -38,11 +44,18 @@ export interface Doubt {
   meaning: string;
 }
 
-const feeds = ({ name, accountType }: Source, basis: Basis) =>
-  basis.accounts?.some(({ source, type, hasPositions }) =>
-    source === null ? hasPositions && type === accountType : source === name,
-  ) ??
-  (basis.accountType === 'all' || basis.accountType === accountType);
+/** A server that only lends its prices is not named: they show as stale. */
+function feeds({ name, accountType }: Source, basis: Basis, offices: Circumstances['offices']) {
+  const { accounts, isMarket, officeIds = [] } = basis;
+  if (isMarket) return true;
+  if (accounts)
+    return accounts.some(({ source, type, hasPositions }) =>
+      source === null ? hasPositions && type === accountType : source === name,
+    );
+  if (basis.accountType !== 'all' && basis.accountType !== accountType) return false;
+  const shown = offices?.filter(({ id }) => officeIds.length === 0 || officeIds.includes(id));
+  return shown?.some(({ sources }) => sources[accountType].includes(name)) ?? true;
+}
 
 const doubt = (kind: Doubt['kind'], brief: string, ...facts: string[]): Doubt => ({
   kind,
@@ -53,8 +66,14 @@ const doubt = (kind: Doubt['kind'], brief: string, ...facts: string[]): Doubt =>
 export const isSilent = ({ retiredAt, heartbeatAt }: Source, atMs: number): boolean =>
   !retiredAt && isStale(heartbeatAt, atMs);
 
-function silenceOf(basis: Basis, { sources, atMs }: Heartbeats): Doubt | false {
-  const silent = sources.filter((source) => feeds(source, basis) && isSilent(source, atMs));
+function silenceOf(
+  basis: Basis,
+  { sources, atMs }: Heartbeats,
+  offices: Circumstances['offices'],
+): Doubt | false {
+  const silent = sources.filter(
+    (source) => isSilent(source, atMs) && feeds(source, basis, offices),
+  );
   if (silent.length === 0) return false;
   const heardMs = ({ heartbeatAt }: Source) => Date.parse(heartbeatAt);
   return doubt(
@@ -71,14 +90,14 @@ function silenceOf(basis: Basis, { sources, atMs }: Heartbeats): Doubt | false {
 /** Every reason not to rely on some figures, the gravest first. */
 export function doubtsAbout(
   basis: Basis,
-  { isOnline, heartbeats, copyFromMs, nowMs }: Circumstances,
+  { isOnline, heartbeats, offices, copyFromMs, nowMs }: Circumstances,
 ): Doubt[] {
   const { missing = [], stale = [], accounts = [] } = basis;
   const count = basis.heldEvents ?? accounts.reduce((sum, { heldEvents }) => sum + heldEvents, 0);
   const aged = isOnline ? 'old' : 'copy';
   return [
     copyFromMs !== null && doubt(aged, t(`trust.${aged}`, { age: ageLabel(copyFromMs, nowMs) })),
-    heartbeats !== null && silenceOf(basis, heartbeats),
+    heartbeats !== null && silenceOf(basis, heartbeats, offices),
     count > 0 && doubt('held', t('trust.held', { count })),
     missing.length > 0 && doubt('missing', t('trust.missing', { names: missing.join(', ') })),
     stale.length > 0 && doubt('stale', t('terms.stale', { names: namesLabel(stale) })),

@@ -141,3 +141,35 @@ test('every screen with figures owns up to each trouble, and reassures only with
   await open('/');
   await expect(phone.figure('Equity')).toContainText('Current');
 });
+
+test('a silent server warns only its own offices, and a retired one nobody', async ({
+  brokerage,
+  phone,
+}) => {
+  await brokerage.desk({ office: { code: 'LDN' }, account: { source: 'live-1', login: '1' } });
+  await brokerage.desk({ office: { code: 'TYO' }, account: { source: 'live-2', login: '1' } });
+  const silent = brokerage.otherFeed('live-2');
+  await brokerage.feed.symbols('EURUSD');
+  await silent.quote({ UNHEARD: '1' });
+  await hearAt(brokerage, brokerage.feed, inAnHour());
+  await hearAt(brokerage, silent, Date.now() - 60_000);
+
+  await phone.signIn(brokerage.admin);
+  await phone.tap(/All offices/);
+  await phone.radio(/^LDN/).click();
+  await expect(phone.figure('Equity')).toContainText('Current');
+  await phone.tab('Live Log').click();
+  await phone.checkbox('LDN').click();
+  await expect(phone.figure('trust')).toHaveCount(0);
+  await phone.checkbox('TYO').click();
+  await phone.text('The feed from live-2 is down.').click();
+
+  await phone.tap(/live-2 was last heard/);
+  await expect(phone.text('UNHEARD')).toBeVisible();
+  await phone.tap('Retire live-2');
+  await phone.tap('Retire');
+  await phone.expectToast('Retired');
+  await expect(phone.page.getByText('UNHEARD')).toHaveCount(0);
+  await phone.tap('Back');
+  await expect(phone.page.getByText(/is down/)).toHaveCount(0);
+});

@@ -3,6 +3,7 @@ import type { Account, AccountRef } from '@/domain/records/directory';
 import { fieldRefusal } from '@/domain/refusal';
 import { searchableClient } from '@/domain/search/tokens';
 import { announceAccount } from '../feed/announce';
+import { listSource } from '../ledger/book';
 import { bookMembership } from '../ledger/membership';
 import { commandDeletion, commandSave } from '../outbox/accountChanges';
 import { uniqueKey, type Claim } from '../database/uniqueKeys';
@@ -66,6 +67,8 @@ export const ACCOUNTS: RecordKind<'accounts'> = {
     await relist(commit, after, [{ id: after.id, number: after.number, login: after.login }]);
     const group = await commit.require('groups', after.groupId);
     if (!group.hasHadAccounts) commit.patch('groups', group.id, { hasHadAccounts: true });
+    const office = await commit.require('offices', after.officeId);
+    listSource(commit, office, { accountType: after.type, source: after.source });
     if (before?.source !== after.source || before.login !== after.login) {
       if (before) await renewCopies(commit, 'deliveries', after.id);
       await announceAccount(commit, after);

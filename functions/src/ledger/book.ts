@@ -82,10 +82,14 @@ function entryOf(commit: Commit, office: Office, account: Account, booking: Book
   return { ...entry, seal: sealOf(entry) };
 }
 
-/** An office lists the sources that have a share in its totals, so that those are read by id. */
-function listSource(commit: Commit, { sources }: Office, { officeId, accountType, source }: Entry) {
+/** An office lists its sources, so that their shares of its totals are read by id. */
+export function listSource(
+  commit: Commit,
+  { id, sources }: Office,
+  { accountType, source }: Pick<Entry, 'accountType' | 'source'>,
+) {
   if (source === null || sources[accountType].includes(source)) return;
-  commit.patch('offices', officeId, {
+  commit.patch('offices', id, {
     sources: { ...sources, [accountType]: [...sources[accountType], source] },
   });
 }
