@@ -107,6 +107,15 @@ module.exports = defineConfig([
     rules: { 'no-restricted-syntax': ['error', ...NOT_IN_HERMES, RAW_COLOUR] },
   },
   {
+    files: ['{app,components,hooks}/**'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { object: 'router', property: 'push', message: 'A double tap pushes twice. Use navigate.' },
+      ],
+    },
+  },
+  {
     files: ['domain/**'],
     rules: {
       ...forbid(OUTSIDE_WORLD, REACT),

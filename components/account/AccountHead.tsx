@@ -28,7 +28,7 @@ export function AccountHead({ account }: { account: Account }) {
         <Touchable
           testID={`fact:${t('terms.client')}`}
           style={styles.link}
-          onPress={() => router.push(`/clients/${clientId}`)}
+          onPress={() => router.navigate(`/clients/${clientId}`)}
         >
           <Text variant="subheading" style={styles.words}>
             {clientName}
@@ -52,7 +52,7 @@ export function AccountHead({ account }: { account: Account }) {
           <Touchable
             testID={`fact:${t('terms.group')}`}
             style={styles.link}
-            onPress={() => router.push(`/groups/${groupId}`)}
+            onPress={() => router.navigate(`/groups/${groupId}`)}
           >
             <Text variant="caption" tone="accent" style={styles.words}>
               {dotted(group.name, leverageLabel({ leverage: leverage ?? group.leverage }))}

@@ -48,7 +48,7 @@ export function AccountHero({ valued }: { valued: ValuedAccount }) {
           needs="post"
           label={t('account.newTransaction')}
           disabled={isDisabled || awaitsOutcome}
-          onPress={() => router.push(`/accounts/${account.id}/post`)}
+          onPress={() => router.navigate(`/accounts/${account.id}/post`)}
         />
       </Hero>
       <Tiles

@@ -34,7 +34,7 @@ function Entries({ account, filter }: { account: Account; filter: ActivityFilter
 
 export function Activity({ account }: { account: Account }) {
   const [filter, setFilter] = useState<ActivityFilter>('all');
-  const openStatement = () => router.push(`/report/account-statement?accountId=${account.id}`);
+  const openStatement = () => router.navigate(`/report/account-statement?accountId=${account.id}`);
   return (
     <Section
       title={t('account.recent')}

@@ -35,7 +35,7 @@ function PositionRow({ position }: { position: ValuedPosition }) {
       ]}
       figure={{ value: position.floatingPl, signed: true }}
       note={position.currency}
-      onPress={() => router.push(`/trades/${position.id}`)}
+      onPress={() => router.navigate(`/trades/${position.id}`)}
     />
   );
 }
@@ -48,7 +48,7 @@ export function NewestPositions({
   const { accrued = '0' } = accountState;
   const seeAll = {
     label: t('common.seeAll'),
-    onPress: () => router.push(`/accounts/${account.id}/positions`),
+    onPress: () => router.navigate(`/accounts/${account.id}/positions`),
   };
   return (
     <Section

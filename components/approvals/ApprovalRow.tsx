@@ -36,7 +36,7 @@ export function ApprovalRow({ approval, accountId }: Props) {
       ]}
       figure={money && asked && changeFigure(asked.change, money.currency)}
       note={t(`approvals.state.${state}`)}
-      onPress={() => router.push(`/approvals/${id}`)}
+      onPress={() => router.navigate(`/approvals/${id}`)}
     />
   );
 }

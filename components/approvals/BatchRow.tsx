@@ -18,7 +18,7 @@ export function BatchRow({ requests }: { requests: [Approval, ...Approval[]] }) 
       title={t('imports.together.waiting', { number: countLabel(requests.length) })}
       lines={[dotted(staffName(makerEmail), timeLabel(createdAt))]}
       note={t('approvals.state.pending')}
-      onPress={() => router.push(`/jobs/${jobId}/approvals`)}
+      onPress={() => router.navigate(`/jobs/${jobId}/approvals`)}
     />
   );
 }

@@ -10,7 +10,7 @@ export function InboxButton() {
       icon="inbox"
       label={t('approvals.inbox.title')}
       count={useInboxCount()}
-      onPress={() => router.push('/inbox')}
+      onPress={() => router.navigate('/inbox')}
     />
   );
 }

@@ -29,7 +29,7 @@ export function InboxView() {
     writes: true,
     onPress: () => markRead(unread.map(({ id }) => id)),
   };
-  const toHealth = { label: t('controls.health.title'), onPress: () => router.push('/health') };
+  const toHealth = { label: t('controls.health.title'), onPress: () => router.navigate('/health') };
 
   return (
     <DetailScreen title={t('approvals.inbox.title')} reading={own}>

@@ -31,17 +31,17 @@ function MoneySubject({ approval, request }: { approval: Approval; request: Mone
           {
             label: t('terms.account'),
             value: String(request.accountNumber),
-            onPress: () => router.push(`/accounts/${approval.accountId}`),
+            onPress: () => router.navigate(`/accounts/${approval.accountId}`),
           },
           {
             label: t('terms.client'),
             value: clientName,
-            onPress: () => router.push(`/clients/${request.clientId}`),
+            onPress: () => router.navigate(`/clients/${request.clientId}`),
           },
           {
             label: t('posting.transfer.to'),
             value: order.counterpart && String(order.counterpart.accountNumber),
-            onPress: () => router.push(`/accounts/${order.counterpart?.accountId}`),
+            onPress: () => router.navigate(`/accounts/${order.counterpart?.accountId}`),
           },
           { label: t('posting.detail.reference'), value: order.reference },
           { label: t('terms.comment'), value: order.comment },
@@ -52,12 +52,12 @@ function MoneySubject({ approval, request }: { approval: Approval; request: Mone
           {
             label: t('posting.detail.reverses'),
             value: order.reversesId && t('posting.detail.original'),
-            onPress: () => router.push(`/transactions/${order.reversesId}`),
+            onPress: () => router.navigate(`/transactions/${order.reversesId}`),
           },
           {
             label: t('posting.detail.title'),
             value: approval.state === 'approved' && t(`terms.entry.${order.type}`),
-            onPress: () => router.push(`/transactions/${order.transactionId}`),
+            onPress: () => router.navigate(`/transactions/${order.transactionId}`),
           },
         ]}
       />
@@ -80,7 +80,7 @@ function SaveSubject({ approval, request }: { approval: Approval; request: SaveR
           {
             label: t('approvals.record', { record: RECORD_WORDS[collection] }),
             value: dealer?.email ?? request.label,
-            onPress: () => router.push(`/${collection}/${recordId}`),
+            onPress: () => router.navigate(`/${collection}/${recordId}`),
           },
           ...changeFacts(request),
         ]}

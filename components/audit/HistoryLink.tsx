@@ -9,7 +9,7 @@ export function HistoryLink({ subjectId }: { subjectId: string }) {
       compact
       kind="outline"
       label={t('controls.audit.history')}
-      onPress={() => router.push(`/audit/${subjectId}`)}
+      onPress={() => router.navigate(`/audit/${subjectId}`)}
     />
   );
 }

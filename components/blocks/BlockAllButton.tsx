@@ -12,7 +12,7 @@ export function BlockAllButton({ client: { id, accounts } }: { client: Client })
       kind="outline"
       needs="edit-records"
       label={t('serverLink.blocks.all')}
-      onPress={() => router.push(`/clients/${id}/block`)}
+      onPress={() => router.navigate(`/clients/${id}/block`)}
     />
   );
 }

@@ -21,7 +21,7 @@ function EquityRow({ account }: { account: ClientAccount }) {
       badges={accountBadges(account)}
       figure={{ value: account.equity }}
       note={dotted(t('terms.figure.equity'), account.currency)}
-      onPress={() => router.push(`/accounts/${account.id}`)}
+      onPress={() => router.navigate(`/accounts/${account.id}`)}
     />
   );
 }

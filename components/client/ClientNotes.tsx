@@ -40,7 +40,7 @@ export function ClientNotes({ client: { id: clientId, officeId } }: { client: Cl
       add={{
         label: t('notes.add'),
         needs: 'edit-records',
-        onPress: () => router.push(`/clients/${clientId}/note`),
+        onPress: () => router.navigate(`/clients/${clientId}/note`),
       }}
     >
       {(note) => <NoteCard note={note} />}

@@ -31,7 +31,7 @@ export function CommandRow({ command, isOwnPage }: { command: Command; isOwnPage
         dotted(terms.group, leverageLabel(terms), trading),
         dotted(timeLabel(createdAt), deliveryLabel(command)),
       ]}
-      onPress={() => router.push(`/commands/${id}`)}
+      onPress={() => router.navigate(`/commands/${id}`)}
     />
   );
 }

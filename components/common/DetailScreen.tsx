@@ -25,7 +25,7 @@ export function DetailScreen<Data>({ title, reading, edit, children }: Props<Dat
       icon="edit-2"
       label={edit.label}
       disabled={!canWrite}
-      onPress={() => router.push(edit.href)}
+      onPress={() => router.navigate(edit.href)}
     />
   );
   return (

@@ -20,7 +20,7 @@ export function NoOffices() {
       action={{
         writes: true,
         label: t('status.firstOffice.action'),
-        onPress: () => router.push('/offices/new'),
+        onPress: () => router.navigate('/offices/new'),
       }}
     />
   );

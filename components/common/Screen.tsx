@@ -49,13 +49,13 @@ export function TabScreen({
           look="large"
           icon="search"
           label={t('find.title')}
-          onPress={() => router.push('/find')}
+          onPress={() => router.navigate('/find')}
         />
         <IconButton
           look="large"
           icon="settings"
           label={t('common.settings')}
-          onPress={() => router.push('/settings')}
+          onPress={() => router.navigate('/settings')}
         />
       </Row>
       <Toolbar>{toolbar}</Toolbar>

@@ -13,7 +13,7 @@ interface Props {
 export const addAccountTo = (owner: Props['owner']): ButtonProps => ({
   label: t('directory.accounts.add'),
   needs: 'edit-records',
-  onPress: () => router.push({ pathname: '/accounts/new', params: owner }),
+  onPress: () => router.navigate({ pathname: '/accounts/new', params: owner }),
 });
 
 export function AccountsOf({ officeId, owner }: Props) {

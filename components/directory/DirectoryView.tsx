@@ -52,7 +52,7 @@ export function DirectoryView() {
             tone="accent"
             label={t(`directory.${toCreate}.new`)}
             disabled={!canWrite}
-            onPress={() => router.push(`/${toCreate}/new`)}
+            onPress={() => router.navigate(`/${toCreate}/new`)}
           />
         )
       }

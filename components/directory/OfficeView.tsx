@@ -19,7 +19,7 @@ function Members({ officeId }: { officeId: string }) {
   const add = (list: 'groups' | 'clients') => ({
     label: t(`directory.${list}.add`),
     needs: permissionToCreate(list),
-    onPress: () => router.push(`/${list}/new?officeId=${officeId}`),
+    onPress: () => router.navigate(`/${list}/new?officeId=${officeId}`),
   });
   return (
     <>

@@ -19,7 +19,7 @@ export const permissionToCreate = (list: DirectoryList): Permission =>
 export function promptToCreate(
   list: PagedList,
   dealer: Dealer,
-  onPress = () => router.push(`/${list}/new`),
+  onPress = () => router.navigate(`/${list}/new`),
 ): EmptyStateProps {
   const head = { icon: LIST_ICONS[list], title: t(`directory.${list}.none`) };
   if (!may(dealer, 'edit-records')) return head;

@@ -7,5 +7,5 @@ import type { Fact } from '../ui/Facts';
 export const officeFact = (office: Office | undefined): Fact => ({
   label: t('terms.office'),
   value: office && officeLabel(office),
-  onPress: office && (() => router.push(`/offices/${office.id}`)),
+  onPress: office && (() => router.navigate(`/offices/${office.id}`)),
 });

@@ -35,7 +35,7 @@ export function OfficeRow({ record: office }: RowProps<Office>) {
           ? [{ icon: 'user-check', text: t('directory.offices.approvalFact', { amount }) }]
           : []
       }
-      onPress={() => router.push(`/offices/${office.id}`)}
+      onPress={() => router.navigate(`/offices/${office.id}`)}
     />
   );
 }
@@ -52,7 +52,7 @@ export function GroupRow({ record: group, officeCode }: RowProps<Group>) {
           text: t('directory.groups.marginCallFact', { level: group.marginCallPct }),
         },
       ]}
-      onPress={() => router.push(`/groups/${group.id}`)}
+      onPress={() => router.navigate(`/groups/${group.id}`)}
     />
   );
 }
@@ -70,7 +70,7 @@ export function ClientRow({ record: client, officeCode }: RowProps<Client>) {
         { icon: 'phone', text: phoneLabel(client.phone) },
         { icon: 'mail', text: client.email },
       ]}
-      onPress={() => router.push(`/clients/${client.id}`)}
+      onPress={() => router.navigate(`/clients/${client.id}`)}
     />
   );
 }
@@ -86,7 +86,7 @@ export function AccountRow({ record: account, officeCode }: RowProps<Account>) {
       badges={accountBadges(account)}
       figure={{ value: minorText(account.balanceMinor, currency) }}
       note={currency}
-      onPress={() => router.push(`/accounts/${account.id}`)}
+      onPress={() => router.navigate(`/accounts/${account.id}`)}
     />
   );
 }

@@ -59,7 +59,7 @@ export function FoundRow({ row }: { row: Found }) {
       dense
       {...faceOf(row, useTimeLabels())}
       {...whose}
-      onPress={() => router.push(`/${row.kind}s/${row.id}`)}
+      onPress={() => router.navigate(`/${row.kind}s/${row.id}`)}
     />
   );
 }

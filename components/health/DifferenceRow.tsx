@@ -33,7 +33,7 @@ function FundsDifference({ account, difference, part }: PartProps) {
     const minor = difference[field];
     const type = part === 'balance' ? 'adjustment' : minor > 0 ? 'credit_in' : 'credit_out';
     const amount = minorText(part === 'balance' ? minor : Math.abs(minor), currency);
-    router.push(`/accounts/${id}/post?type=${type}&settles=true&amount=${amount}`);
+    router.navigate(`/accounts/${id}/post?type=${type}&settles=true&amount=${amount}`);
   }
 
   return (
@@ -90,13 +90,13 @@ export function DifferenceRow({ account }: { account: Account }) {
       {account.heldEvents > 0 && (
         <Notice
           text={t('problems.refusal.events-held')}
-          onPress={() => router.push('/health/held')}
+          onPress={() => router.navigate('/health/held')}
         />
       )}
       <Button
         kind="link"
         label={t('terms.account')}
-        onPress={() => router.push(`/accounts/${id}`)}
+        onPress={() => router.navigate(`/accounts/${id}`)}
       />
     </EntryRow>
   );

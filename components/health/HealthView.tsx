@@ -59,7 +59,7 @@ function ListLink({ name }: { name: HealthListName }) {
     <RecordRow
       title={t(`controls.health.${name}`)}
       badges={count === undefined ? [] : [badge]}
-      onPress={() => router.push(`/health/${name}`)}
+      onPress={() => router.navigate(`/health/${name}`)}
     />
   );
 }
@@ -89,7 +89,7 @@ export function HealthView() {
           <Button
             kind="outline"
             label={t('controls.verify.title')}
-            onPress={() => router.push('/health/verify')}
+            onPress={() => router.navigate('/health/verify')}
           />
         </>
       )}

@@ -37,7 +37,7 @@ export function HeldRow({ held }: { held: HeldEvent }) {
       lines={[holdLabel(held), subject]}
       figure={size === null ? undefined : { value: size }}
       note={amount === null ? dotted(size && t('log.trade.volume')) : account?.currency}
-      onPress={() => router.push(`/held-events/${id}`)}
+      onPress={() => router.navigate(`/held-events/${id}`)}
     />
   );
 }

@@ -27,7 +27,7 @@ export function UnknownGroups() {
           ]}
           subtitle={t('serverLink.unknown.waiting', { count, number: numberLabel(count) })}
           facts={[{ icon: 'server', text: source }]}
-          onPress={isDue ? undefined : () => router.push(`/server-groups/${id}`)}
+          onPress={isDue ? undefined : () => router.navigate(`/server-groups/${id}`)}
         />
       ))}
     </Section>

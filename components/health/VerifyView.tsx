@@ -41,7 +41,7 @@ function FindingRow(difference: Difference) {
           recomputed: numberLabel(recomputed),
         }),
       ]}
-      onPress={() => router.push(`/${subject.kind}s/${subject.id}`)}
+      onPress={() => router.navigate(`/${subject.kind}s/${subject.id}`)}
     />
   );
 }

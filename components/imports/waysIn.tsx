@@ -6,7 +6,7 @@ import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { Notice } from '../ui/Notice';
 
-const importAccounts = () => router.push('/imports/accounts');
+const importAccounts = () => router.navigate('/imports/accounts');
 
 export function ImportAccountsButton() {
   return (
@@ -36,7 +36,7 @@ export function PostManyButton() {
       needs="post"
       kind="outline"
       label={t('imports.postings.title')}
-      onPress={() => router.push('/imports/postings')}
+      onPress={() => router.navigate('/imports/postings')}
     />
   );
 }

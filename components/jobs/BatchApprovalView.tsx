@@ -68,7 +68,7 @@ export function BatchApprovalView({ id: jobId }: { id: string }) {
           <Button
             kind="link"
             label={t('imports.together.alone')}
-            onPress={() => router.push(`/approvals/${id}`)}
+            onPress={() => router.navigate(`/approvals/${id}`)}
           />
         </>
       )}

@@ -28,7 +28,7 @@ export function JobProgress({ job }: { job: Job }) {
       <Notice
         icon="clock"
         text={t('imports.job.waits')}
-        onPress={() => router.push(`/approvals/${job.approvalId}`)}
+        onPress={() => router.navigate(`/approvals/${job.approvalId}`)}
       />
     );
   return (
@@ -54,7 +54,7 @@ export function JobProgress({ job }: { job: Job }) {
         <Notice
           icon="clock"
           text={t('imports.job.held', counted(held))}
-          onPress={() => router.push(`/jobs/${id}/approvals`)}
+          onPress={() => router.navigate(`/jobs/${id}/approvals`)}
         />
       )}
       {refused > 0 && <Notice text={t('imports.job.left', counted(refused))} />}
@@ -72,7 +72,7 @@ function Unfinished({ job }: { job: Job }) {
         title: t(`imports.${job.kind}.title`),
         ...countsOf(job),
       })}
-      onPress={() => router.push(`/jobs/${job.id}`)}
+      onPress={() => router.navigate(`/jobs/${job.id}`)}
     />
   );
 }

@@ -29,13 +29,13 @@ function Particulars({ entry }: { entry: Entry }) {
           {
             label: t('terms.account'),
             value: String(entry.accountNumber),
-            onPress: () => router.push(`/accounts/${accountId}`),
+            onPress: () => router.navigate(`/accounts/${accountId}`),
           },
           { label: t('terms.client'), value: entry.clientName },
           {
             label: t('log.trade.ticket'),
             value: charge?.ticket,
-            ...(position && { onPress: () => router.push(`/trades/${position.id}`) }),
+            ...(position && { onPress: () => router.navigate(`/trades/${position.id}`) }),
           },
           { label: t('terms.tradingServer'), value: entry.source },
           { label: t('terms.comment'), value: entry.comment },

@@ -80,7 +80,7 @@ export function LogRow({ entry, isReversed }: { entry: Entry; isReversed: boolea
         isDemo && t('terms.accountType.demo'),
         deal ?? staffName(entry.dealerEmail) ?? t('terms.tradingSystem'),
       )}
-      onPress={() => router.push(addressOf(entry))}
+      onPress={() => router.navigate(addressOf(entry))}
     />
   );
 }
@@ -104,7 +104,7 @@ export function ActivityRow({ entry, fate }: { entry: Entry; fate: string | unde
       figure={{ ...face.figure, unit: currency, tone: fate ? 'muted' : undefined }}
       note={`${t(`terms.figure.${moved}`)} ${left}`}
       badges={fate ? [{ label: fate, tone: 'muted' }] : []}
-      onPress={() => router.push(addressOf(entry))}
+      onPress={() => router.navigate(addressOf(entry))}
     />
   );
 }

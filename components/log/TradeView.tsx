@@ -75,13 +75,13 @@ function Trade({ ticket }: { ticket: Ticket }) {
           {
             label: t('terms.account'),
             value: String(position.accountNumber),
-            onPress: () => router.push(`/accounts/${accountId}`),
+            onPress: () => router.navigate(`/accounts/${accountId}`),
           },
           { label: t('terms.client'), value: ticket.clientName },
           {
             label: t('quotes.symbol'),
             value: symbol,
-            onPress: () => router.push(`/symbols/${symbolSegment(symbol)}`),
+            onPress: () => router.navigate(`/symbols/${symbolSegment(symbol)}`),
           },
           { label: t('log.trade.side'), value: t(`terms.side.${position.side}`) },
           { label: t('log.trade.volume'), value: <Figure value={lots.toFixed()} /> },

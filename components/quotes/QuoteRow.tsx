@@ -74,7 +74,7 @@ export function QuoteRow({ symbol, clockOffsetMs, isLast }: Props) {
     <Row gap="none" testID={`quote:${symbol}`} style={[styles.row, isLast && styles.last]}>
       <FavouriteStar symbol={symbol} />
       <Touchable
-        onPress={() => router.push(`/symbols/${symbolSegment(symbol)}`)}
+        onPress={() => router.navigate(`/symbols/${symbolSegment(symbol)}`)}
         style={styles.body}
       >
         {quote ? (

@@ -60,7 +60,7 @@ function ReportForm() {
       ...(takesRange(report) && (report === 'balances' ? day : range)),
       ...(report === 'transactions' && filters),
     }).filter(([, value]) => value);
-    router.push({
+    router.navigate({
       pathname: '/report/[report]',
       params: { report, ...Object.fromEntries(chosen) },
     });

@@ -146,7 +146,11 @@ export function TableLine({ line, grid }: { line: Line; grid: Grid }) {
     );
   };
   return link ? (
-    <Pressable role="button" aria-label={spokenLine(table, line)} onPress={() => router.push(link)}>
+    <Pressable
+      role="button"
+      aria-label={spokenLine(table, line)}
+      onPress={() => router.navigate(link)}
+    >
       {draw}
     </Pressable>
   ) : (

@@ -106,7 +106,7 @@ export function HoldersView({ symbol }: { symbol: string }) {
             line={openPricesOf(row)}
             exposure={row}
             head={head}
-            onPress={() => router.push(`/accounts/${row.accountId}`)}
+            onPress={() => router.navigate(`/accounts/${row.accountId}`)}
           />
         )}
         empty={{

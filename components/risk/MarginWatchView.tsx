@@ -78,7 +78,7 @@ export function MarginWatchView() {
         <IconButton
           icon="sliders"
           label={t('risk.whatIf.title')}
-          onPress={() => router.push('/what-if')}
+          onPress={() => router.navigate('/what-if')}
         />
       }
     >

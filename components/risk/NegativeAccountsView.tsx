@@ -110,7 +110,7 @@ export function NegativeAccountsView() {
           <WatchCard
             row={row}
             action={mayWriteOff && tickBox(row)}
-            onPress={() => router.push(`/accounts/${row.accountId}`)}
+            onPress={() => router.navigate(`/accounts/${row.accountId}`)}
           />
         )}
         footer={

@@ -11,7 +11,7 @@ export function NegativeTotal({ watch }: { watch: MarginWatch | undefined }) {
       lines={[t('status.accounts', { count: watch.counts.negative })]}
       figure={{ value: watch.owed, unit: watch.currency, tone: 'down' }}
       note={t('risk.negative.owed')}
-      onPress={() => router.push('/negative-accounts')}
+      onPress={() => router.navigate('/negative-accounts')}
     />
   );
 }

@@ -11,7 +11,7 @@ export function RingButton({ row: { accountId, clientName, phone } }: { row: Wat
   const mayRecord = useMay('edit-records');
   function ring() {
     void dial(phone);
-    if (mayRecord) router.push(`/accounts/${accountId}/call`);
+    if (mayRecord) router.navigate(`/accounts/${accountId}/call`);
   }
   return (
     <IconButton

@@ -20,7 +20,7 @@ export function RiskSummary() {
     : error !== null && t('risk.watch.countsFailed');
   return (
     <Section title={t('risk.title')}>
-      <Card shape="row" onPress={() => router.push('/margin-watch')}>
+      <Card shape="row" onPress={() => router.navigate('/margin-watch')}>
         <Row justify="space-between">
           <Text variant="row">{t('risk.watch.title')}</Text>
           <Icon name="chevron-right" size={18} tone="muted" />
@@ -36,12 +36,12 @@ export function RiskSummary() {
       <RecordRow
         title={t('risk.exposure.title')}
         facts={[{ icon: 'bar-chart-2', text: t('risk.exposure.hint') }]}
-        onPress={() => router.push('/exposure')}
+        onPress={() => router.navigate('/exposure')}
       />
       <RecordRow
         title={t('risk.whatIf.title')}
         facts={[{ icon: 'sliders', text: t('risk.whatIf.hint') }]}
-        onPress={() => router.push('/what-if')}
+        onPress={() => router.navigate('/what-if')}
       />
     </Section>
   );

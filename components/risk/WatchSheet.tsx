@@ -32,7 +32,7 @@ export function WatchSheet({ row, call, onClose }: Props) {
   const { accountId, currency, depositToEndCall, missing, heldEvents } = row;
   const leaveFor = (href: Href) => () => {
     onClose();
-    router.push(href);
+    router.navigate(href);
   };
   const unpriced = t('trust.missing', { names: namesLabel(missing) });
   return (

@@ -74,7 +74,11 @@ export function WhatIfView() {
         }
         keyOf={(row) => row.accountId}
         renderRow={(row) => (
-          <WatchCard supposed row={row} onPress={() => router.push(`/accounts/${row.accountId}`)} />
+          <WatchCard
+            supposed
+            row={row}
+            onPress={() => router.navigate(`/accounts/${row.accountId}`)}
+          />
         )}
         empty={{
           icon: 'sliders',

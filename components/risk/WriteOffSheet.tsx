@@ -41,7 +41,7 @@ export function WriteOffSheet({ rows, onStarted, onClose }: Props) {
     void start();
     onStarted();
     onClose();
-    router.push(`/jobs/${id}`);
+    router.navigate(`/jobs/${id}`);
   }
   return (
     <ConfirmSheet

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
 import { symbolSegment } from '@/hooks/quotes/useSymbolParam';
 
-export const openHolders = (symbol: string) => router.push(`/exposure/${symbolSegment(symbol)}`);
+export const openHolders = (symbol: string) =>
+  router.navigate(`/exposure/${symbolSegment(symbol)}`);

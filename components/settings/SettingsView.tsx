@@ -43,7 +43,7 @@ export function SettingsView() {
                 tone={tone}
                 title={t(`settings.${name}.title`)}
                 lines={[t(`settings.${name}.detail`)]}
-                onPress={() => router.push(href)}
+                onPress={() => router.navigate(href)}
               />
             ))}
           </Section>

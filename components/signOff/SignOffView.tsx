@@ -59,7 +59,7 @@ function Review({ office: { id: officeId, code }, through }: { office: Office; t
         title={t('reports.heading.accounts.live')}
         action={{
           label: t('reports.name.balances'),
-          onPress: () => router.push(`/report/balances?officeId=${officeId}&to=${through}`),
+          onPress: () => router.navigate(`/report/balances?officeId=${officeId}&to=${through}`),
         }}
       >
         <Facts

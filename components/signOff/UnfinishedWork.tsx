@@ -20,7 +20,7 @@ export function UnfinishedWork({ counts }: { counts: Unfinished }) {
     ...(counts[name] > 0
       ? {
           value: <Badge label={numberLabel(counts[name])} tone="warning" />,
-          onPress: () => router.push(`/health/${LISTS[name]}`),
+          onPress: () => router.navigate(`/health/${LISTS[name]}`),
         }
       : { value: t('controls.health.none') }),
   }));

@@ -7,5 +7,5 @@ import type { Fact } from '../ui/Facts';
 export const signOffFact = ({ id, signOff }: Office, leadsOn: boolean): Fact => ({
   label: t('reports.signOff.through'),
   value: signOff ? dayLabel(signOff.through) : t('reports.signOff.never'),
-  onPress: leadsOn ? () => router.push(`/offices/${id}/sign-off`) : undefined,
+  onPress: leadsOn ? () => router.navigate(`/offices/${id}/sign-off`) : undefined,
 });

@@ -47,7 +47,7 @@ function AccountShare({
       lines={[accountLine(row), dotted(counted)]}
       figure={{ value: isUnknown ? null : row.value, unit: isMoney ? currency : undefined, signed }}
       note={dotted(own)}
-      onPress={() => router.push(`/accounts/${row.accountId}`)}
+      onPress={() => router.navigate(`/accounts/${row.accountId}`)}
     />
   );
 }
@@ -105,7 +105,7 @@ export function BreakdownView({ figure }: Props) {
             writes: true,
             needs: 'edit-records',
             label: t('status.breakdown.addAccount'),
-            onPress: () => router.push('/accounts/new'),
+            onPress: () => router.navigate('/accounts/new'),
           },
         }}
       />

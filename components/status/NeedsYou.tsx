@@ -39,7 +39,7 @@ export function NeedsYou() {
           return (
             <Touchable
               key={need}
-              onPress={() => router.push(href)}
+              onPress={() => router.navigate(href)}
               style={[styles.need, tintOf(palette.tone[tone])]}
             >
               <Text

@@ -21,7 +21,7 @@ const TILE_TONES = {
   openPositions: 'muted',
 } as const satisfies Partial<Record<FigureName, Tone>>;
 
-const openBreakdown = (figure: FigureName) => router.push(`/breakdown/${figure}`);
+const openBreakdown = (figure: FigureName) => router.navigate(`/breakdown/${figure}`);
 
 export function StatusTotals({ status, reading }: { status: Status; reading: Reading<Status> }) {
   const { period } = useStatusScope();

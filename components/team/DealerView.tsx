@@ -47,12 +47,12 @@ export function DealerView({ id }: { id: string }) {
               {
                 label: t('directory.dealers.postings'),
                 value: t('directory.dealers.seeAll'),
-                onPress: () => router.push(`/dealers/${id}/postings`),
+                onPress: () => router.navigate(`/dealers/${id}/postings`),
               },
               {
                 label: t('directory.dealers.edits'),
                 value: t('directory.dealers.seeAll'),
-                onPress: () => router.push(`/audit?dealerId=${id}`),
+                onPress: () => router.navigate(`/audit?dealerId=${id}`),
               },
             ]}
           />

@@ -40,7 +40,7 @@ export function TeamView() {
           tone="accent"
           label={t('directory.dealers.new')}
           disabled={!canWrite}
-          onPress={() => router.push('/dealers/new')}
+          onPress={() => router.navigate('/dealers/new')}
         />
       }
       toolbar={
@@ -57,7 +57,7 @@ export function TeamView() {
             badges={statusBadges(dealer, me)}
             subtitle={t(`terms.role.${dealer.role}`)}
             facts={[{ icon: 'briefcase', text: namesLabel(reachOf(dealer, offices)) }]}
-            onPress={() => router.push(`/dealers/${dealer.id}`)}
+            onPress={() => router.navigate(`/dealers/${dealer.id}`)}
           />
         )}
       />

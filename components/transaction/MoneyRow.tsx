@@ -35,7 +35,7 @@ export function MoneyRow({ money: { id, type, change, currency }, lines, isRever
       lines={lines}
       figure={{ ...figure, tone: isReversed ? 'muted' : undefined }}
       note={dotted(isReversed && t('posting.reversed'), unit)}
-      onPress={() => router.push(`/transactions/${id}`)}
+      onPress={() => router.navigate(`/transactions/${id}`)}
     />
   );
 }

@@ -64,7 +64,7 @@ export function ReversalPanel({ original, reversal, request }: Props) {
           tone="muted"
           icon="rotate-ccw"
           text={t('problems.refusal.already-reversed')}
-          onPress={() => router.push(`/transactions/${reversal.id}`)}
+          onPress={() => router.navigate(`/transactions/${reversal.id}`)}
         />
       )}
       {isOpen && valued !== null && (

@@ -23,7 +23,7 @@ function transferFacts(own: MoneyTransaction, other: MoneyTransaction): Fact[] {
     {
       label: t(own === paid ? 'posting.transfer.to' : 'posting.transfer.from'),
       value: dotted(other.accountNumber, moneyLabel(amount, other.currency, { signed: true })),
-      onPress: () => router.push(`/transactions/${other.id}`),
+      onPress: () => router.navigate(`/transactions/${other.id}`),
     },
     {
       label: t('posting.transfer.rate'),
@@ -51,7 +51,7 @@ export function TransactionFacts({ transaction, otherSide, reversal }: Props) {
           {
             label: t('terms.account'),
             value: dotted(transaction.accountNumber, deleted && t('account.deleted')),
-            onPress: () => router.push(`/accounts/${accountId}`),
+            onPress: () => router.navigate(`/accounts/${accountId}`),
           },
           { label: t('terms.client'), value: clientName },
           ...(otherSide ? transferFacts(transaction, otherSide) : []),
@@ -67,12 +67,12 @@ export function TransactionFacts({ transaction, otherSide, reversal }: Props) {
           {
             label: t('posting.detail.reverses'),
             value: reversesId && t('posting.detail.original'),
-            onPress: () => router.push(`/transactions/${reversesId}`),
+            onPress: () => router.navigate(`/transactions/${reversesId}`),
           },
           {
             label: t('posting.detail.reversedBy'),
             value: reversal && t('posting.detail.theReversal'),
-            onPress: () => router.push(`/transactions/${reversal?.id}`),
+            onPress: () => router.navigate(`/transactions/${reversal?.id}`),
           },
         ]}
       />

@@ -47,7 +47,7 @@ function Transaction({ transaction }: { transaction: MoneyTransaction }) {
         <Notice
           icon="user-check"
           text={t('posting.detail.reversalWaits')}
-          onPress={() => router.push(`/approvals/${asked.id}`)}
+          onPress={() => router.navigate(`/approvals/${asked.id}`)}
         />
       )}
       <TransactionFacts transaction={transaction} otherSide={otherSide} reversal={reversal} />

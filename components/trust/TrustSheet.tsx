@@ -39,7 +39,7 @@ export function TrustSheet({ reading: { basis, refresh }, doubts, isCurrent, onC
           <Notice
             key={kind}
             text={`${brief} ${meaning}`}
-            onPress={remedy ? closeAnd(() => router.push(remedy)) : undefined}
+            onPress={remedy ? closeAnd(() => router.navigate(remedy)) : undefined}
           />
         );
       })}

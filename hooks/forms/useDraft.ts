@@ -47,6 +47,6 @@ export function useDraft<Values extends FieldValues>({
 export function useResumeDraft(): void {
   useEffect(() => {
     const { draft } = useDraftStore.getState();
-    if (draft) router.push({ pathname: draft.pathname, params: draft.params } as Href);
+    if (draft) router.navigate({ pathname: draft.pathname, params: draft.params } as Href);
   }, []);
 }

@@ -85,6 +85,19 @@ withMotion(() => {
   });
 });
 
+test('a double tap opens one form, so none is left to post from again', async ({
+  brokerage,
+  phone,
+}) => {
+  const { account } = await brokerage.desk();
+  await phone.signIn(brokerage.admin, `/accounts/${account.id}`);
+  await expect(phone.button('New transaction')).toBeEnabled();
+  await phone.button('New transaction').evaluate((button) => [button.click(), button.click()]);
+  await expect(phone.field('Amount')).toBeVisible();
+  await phone.tap('Back');
+  await expect(phone.heading('Account 100001')).toBeVisible();
+});
+
 test('a transfer takes at most 9 taps from Status, and its reversal outlasts a lost reply', async ({
   brokerage,
   phone,

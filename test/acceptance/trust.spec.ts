@@ -9,7 +9,7 @@ const SCREENS = {
   '/breakdown/equity': [/^Equity by account$/, ALL],
   '/margin-watch': [/^Near call$/, ALL],
   '/exposure': [/^Clients’ net, largest first$/, ALL],
-  '/exposure/EURUSD': [/^Held by, largest first$/, ALL],
+  '/exposure/EURUSD': [/^Net value$/, ALL],
   '/symbols/EURUSD': [/^Net lots$/, ALL],
   '/accounts/:account/positions': [/^Buy 1 EURUSD$/, ALL],
   '/accounts/:account/post': [/^Balance before$/, ALL],

@@ -78,7 +78,7 @@ function useCreateAndPick<Name extends Pickable>({ from, officeId, onPick }: Pro
     const list: Pickable = from;
     const forPicker = device.newId();
     setRequest(forPicker);
-    router.push({ pathname: `/${list}/new`, params: { officeId, forPicker } });
+    router.navigate({ pathname: `/${list}/new`, params: { officeId, forPicker } });
   };
 }
 
