@@ -136,10 +136,34 @@ test('a damaged row is a problem, and never a wrong account', async () => {
     '6 invalid',
   ]);
 
-  for (const cell of ['<c r="B2" t="e"><v>#N/A</v></c>', '<c r="B2"><f>1+1</f><v/></c>']) {
+  for (const cell of [
+    '<c r="B2" t="e"><v>#N/A</v></c>',
+    '<c r="B2"><f>1+1</f><v/></c>',
+    '<x:c xmlns:x="x" r="B2" t="e"><x:v>#N/A</x:v></x:c>',
+  ]) {
     const workbook = await workbookWith((xml) => xml.replace(/<c r="B2".*?<\/c>/, cell));
     expect(await read('accounts', workbook)).toEqual(['2 not-a-number']);
   }
+});
+
+test.for([
+  ['0000000', '0050216'],
+  ['0000', '50216'],
+  ['0######', '050216'],
+  ['000\\-0000;@', '0050216'],
+  ['"00"General', '0050216'],
+  ['#,##0.00', '50216'],
+])('a login keeps the zeros that the number format %s shows', async ([format, login]) => {
+  const cell = { value: 50216, format };
+  const workbook = await workbookOf([
+    ['Login', 'Name', 'Balance'],
+    [cell, 'Ada', cell],
+    [7, 'Bo', 1],
+  ]);
+  expect(await read('accounts', workbook)).toMatchObject([
+    { terms: { login }, funds: { balanceMinor: 5021600 } },
+    { terms: { login: '7' } },
+  ]);
 });
 
 test.for([

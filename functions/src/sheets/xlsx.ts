@@ -3,6 +3,7 @@ import readWorkbook from 'read-excel-file/universal';
 import { LIMITS } from '@/domain/limits';
 import { fieldRefusal, Refusal } from '@/domain/refusal';
 import { fileTooLarge, textCell, TOP_ROWS, type Cell, type Sheet } from './cells';
+import { leadingZerosWriter } from './leadingZeros';
 
 const UNCOMPRESSED = 0;
 const MOST_CELLS = 2 * LIMITS.fileRows * LIMITS.fileColumns;
@@ -29,25 +30,35 @@ const withErrorsAsText = (xml: string) =>
       '<c $1 t="str"><v>#FORMULA</v></c>',
     );
 
+/** Some programs write `<x:c>` for `<c>`. */
+const xmlOf = (part?: AdmZip.IZipEntry) =>
+  part
+    ?.getData()
+    .toString()
+    .replace(/(<\/?)\w+:/g, '$1') ?? '';
+
 /** A copy of the archive that is safe to read. No part unpacks to more than the size it declares. */
 function measured(bytes: Buffer): Buffer {
   const parts = new AdmZip(bytes).getEntries().filter(({ name }) => /\.(xml|rels)$/.test(name));
   if (parts.reduce((sum, { header }) => sum + header.size, 0) > LIMITS.unpackedFileBytes)
     throw fileTooLarge();
 
+  const withZeros = leadingZerosWriter(xmlOf(parts.find(({ name }) => name === 'styles.xml')));
   const copy = new AdmZip();
   let cells = 0;
   for (const part of parts) {
-    const xml = part.getData().toString();
+    const xml = xmlOf(part);
     cells += xml.includes('sheetData') ? cellsSpannedBy(xml) : 0;
     if (cells > MOST_CELLS) throw fileTooLarge();
-    copy.addFile(part.entryName, Buffer.from(withErrorsAsText(xml))).header.method = UNCOMPRESSED;
+    const asShown = withZeros(withErrorsAsText(xml));
+    copy.addFile(part.entryName, Buffer.from(asShown)).header.method = UNCOMPRESSED;
   }
   return copy.toBuffer();
 }
 
 /** A spreadsheet keeps 15 digits. Beyond them is binary noise, or digits that it has lost. */
 function parseNumber(stored: string): Cell {
+  if (/^0\d+$/.test(stored)) return { number: stored };
   const shown = Number(stored).toPrecision(15);
   return { number: shown.includes('e+') ? shown : String(Number(shown)) };
 }
