@@ -1,7 +1,7 @@
 import { hasBlock } from '@/domain/blocks';
 import type { Client } from '@/domain/records/directory';
 import { accountSchema } from '@/domain/schemas/directory';
-import type { ClientBlock } from '@/lib/forms/blocks';
+import { reasonBeside, type ClientBlock } from '@/lib/forms/blocks';
 import type { Selection } from '@/lib/lists/selection';
 import { useServices } from '../session/useServices';
 import { useCommand } from './useCommand';
@@ -15,11 +15,12 @@ export const accountsOfClient = ({ id: clientId, officeId }: Client): Selection<
 export function useBlockClient() {
   const { database } = useServices();
   const save = useCommand('saveAccount');
-  return async (client: Client, { blocks: added, blockReason }: ClientBlock) => {
+  return async (client: Client, { blocks: added, blockReason: reason }: ClientBlock) => {
     const accounts = await database.fetch(accountsOfClient(client));
     for (const account of accounts) {
       if (added.every((block) => hasBlock(account, block))) continue;
       const blocks = [...(account.blocks ?? []), ...added];
+      const blockReason = reasonBeside(account.blockReason, reason);
       await save(accountSchema.parse({ ...account, blocks, blockReason }));
     }
     return accounts.length;

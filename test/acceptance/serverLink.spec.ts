@@ -6,7 +6,11 @@ test("a dealer blocks all a client's accounts, and trading stops when the server
   brokerage,
   phone,
 }) => {
-  const { office, group, client, commands, answer } = await linkedDesk(brokerage);
+  const { office, group, client, account, commands, answer } = await linkedDesk(brokerage);
+  await brokerage.admin.edit('accounts', account, {
+    blocks: ['withdrawals'],
+    blockReason: 'Court order',
+  });
   await brokerage.otherFeed('old-1').send();
   await brokerage.account(group, { clientId: client.id, source: 'old-1', login: '8' });
   await phone.signIn(await brokerage.dealer([office]), `/clients/${client.id}`);
@@ -20,7 +24,9 @@ test("a dealer blocks all a client's accounts, and trading stops when the server
   await phone.expectToast('2 accounts blocked');
 
   await phone.tap(/^100001/);
-  await expect(phone.text(/may go on until live-1 confirms.*Reason: Chargeback/)).toBeVisible();
+  await expect(
+    phone.text(/may go on until live-1 confirms.*Reason: Chargeback; Court order/),
+  ).toBeVisible();
   await expect(phone.button(/Trading blocked.*Waiting for live-1/)).toBeVisible();
   const [block] = await commands();
   await answer(block, { accepted: false, reason: 'Login is locked' });
