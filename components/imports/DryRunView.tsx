@@ -3,7 +3,7 @@ import type { ImportCheck } from '@/domain/calls/imports';
 import { useDryRun, type CheckedFile } from '@/hooks/imports/useImportCheck';
 import { readingOf } from '@/hooks/queries/reading';
 import { t } from '@/i18n';
-import { problemRowsOf } from '@/lib/imports/problems';
+import { needsFixing, problemRowsOf } from '@/lib/imports/problems';
 import { ListBody } from '../common/ListBody';
 import { PushedScreen } from '../common/Screen';
 import { PostingCard } from '../jobs/PostingCard';
@@ -46,14 +46,16 @@ export function DryRunView({ first, onBack, leave }: Props) {
   // One list for all parts, so that it keeps its place when the part changes.
   const cards: Record<Part, () => ReactElement[]> = {
     problems: () =>
-      problemRowsOf(check).map((line) => (
-        <ProblemCard
-          key={line.row}
-          line={line}
-          dryRun={dryRun}
-          onAssign={() => setAssigning(line.row)}
-        />
-      )),
+      problemRowsOf(check)
+        .sort((a, b) => Number(needsFixing(b)) - Number(needsFixing(a)))
+        .map((line) => (
+          <ProblemCard
+            key={line.row}
+            line={line}
+            dryRun={dryRun}
+            onAssign={() => setAssigning(line.row)}
+          />
+        )),
     ready: () =>
       check.postings.map((posting) => (
         <Row key={posting.row} gap="none">

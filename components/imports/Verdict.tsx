@@ -5,7 +5,13 @@ import { useJobRun } from '@/hooks/imports/useJobRun';
 import { useOffice } from '@/hooks/live/places';
 import { t } from '@/i18n';
 import { counted, rowsLabel } from '@/lib/imports/labels';
-import { fileFailureMessage, findProblem, problemLabel } from '@/lib/imports/problems';
+import {
+  fileFailureMessage,
+  findProblem,
+  needsFixing,
+  problemLabel,
+  problemRowsOf,
+} from '@/lib/imports/problems';
 import { dotted, namesLabel, numberLabel } from '@/lib/labels/format';
 import { ConfirmSheet } from '../common/ConfirmSheet';
 import { JobTotals } from '../jobs/JobTotals';
@@ -23,12 +29,12 @@ interface Props {
 /** What the file would do, and the button that does it. */
 export function Verdict({ dryRun, leave }: Props) {
   const { id, request, check, isBusy, error } = dryRun;
-  const { ready, totals, totalsRows, problems, problemRows } = check;
+  const { ready, totals, totalsRows, problemRows } = check;
   const office = useOffice(request.officeId);
   const { start } = useJobRun(id);
   const [isConfirming, setConfirming] = useState(false);
   const label = t(`imports.${request.kind}.run`, { rows: rowsLabel(request.kind, ready) });
-  const toFix = problemRows.length - problems.filter(({ problem }) => problem === 'skipped').length;
+  const toFix = problemRowsOf(check).filter(needsFixing).length;
   const ofColumns = findProblem(check, 'column-missing', 'column-twice');
   const lacksBalances =
     request.kind === 'accounts' && !dryRun.columns.some(({ field }) => field === 'balance');
@@ -52,6 +58,11 @@ export function Verdict({ dryRun, leave }: Props) {
         </Text>
       </Column>
       <JobTotals totals={totals} />
+      {problemRows.length > toFix && (
+        <Text variant="caption" tone="muted">
+          {t('imports.passedOver', counted(problemRows.length - toFix))}
+        </Text>
+      )}
       {totalsRows.length > 0 && (
         <Text variant="caption" tone="muted">
           {t('imports.totalsRows', { rows: namesLabel(totalsRows.map(String)) })}

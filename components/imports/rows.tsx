@@ -2,7 +2,7 @@ import type { ImportCheck } from '@/domain/calls/imports';
 import { COLUMN_FIELDS, type ColumnField, type ImportKind } from '@/domain/records/imports';
 import type { DryRun } from '@/hooks/imports/useImportCheck';
 import { t } from '@/i18n';
-import { findProblem, problemLabel, type ProblemRow } from '@/lib/imports/problems';
+import { findProblem, needsFixing, problemLabel, type ProblemRow } from '@/lib/imports/problems';
 import { dotted } from '@/lib/labels/format';
 import { ChoiceChip } from '../common/ChoiceChip';
 import { Button } from '../ui/Button';
@@ -57,7 +57,7 @@ function Remedies({ line, dryRun: { assign, isBusy }, onAssign }: ProblemProps) 
         <Button
           {...look}
           label={t('imports.accept', { number: String(match.accountNumber) })}
-          onPress={() => assign(row, match.accountId)}
+          onPress={() => assign(row, match.accountId, { anyPayer: true })}
         />
       )}
       <Button {...look} label={t('imports.assign')} onPress={onAssign} />
@@ -79,7 +79,7 @@ export function ProblemCard(props: ProblemProps) {
         </Text>
       </Column>
       {problems.map((one, index) => (
-        <Text key={index} variant="caption" tone={one.problem === 'skipped' ? 'muted' : 'warning'}>
+        <Text key={index} variant="caption" tone={needsFixing(props.line) ? 'warning' : 'muted'}>
           {problemLabel(one)}
         </Text>
       ))}

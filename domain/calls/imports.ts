@@ -36,7 +36,9 @@ const checkSchema = z
     decimalMark: optional(z.enum(DECIMAL_MARKS)),
     /** The account of a posting's row, whatever the row says. Null skips the row. */
     assignments: optional(
-      z.array(z.object({ row: z.int(), accountId: optional(field.id) })).max(LIMITS.fileRows),
+      z
+        .array(z.object({ row: z.int(), accountId: optional(field.id), anyPayer: field.flag }))
+        .max(LIMITS.fileRows),
     ),
   })
   .refine(

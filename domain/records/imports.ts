@@ -34,6 +34,7 @@ export const FILE_PROBLEMS = [
   'other-type',
   'wrong-currency',
   'repeated',
+  'reference-reused',
   'pays-out',
   'in-and-out',
   'no-account',

@@ -67,10 +67,10 @@ export function useDryRun(first: CheckedFile) {
     readAs: (index: number, field: ColumnField | null) =>
       setColumns(columns.map((column, at) => (at === index ? { ...column, field } : column))),
     /** Null skips the row, and undefined goes back to what it says. */
-    assign(row: number, accountId: string | null | undefined) {
+    assign(row: number, accountId: string | null | undefined, { anyPayer = false } = {}) {
       const others = (request.assignments ?? []).filter((one) => one.row !== row);
       return correct({
-        assignments: accountId === undefined ? others : [...others, { row, accountId }],
+        assignments: accountId === undefined ? others : [...others, { row, accountId, anyPayer }],
       });
     },
     saveProblems: () =>

@@ -38,6 +38,8 @@ const problem = {
   'other-type': 'The trading server has accounts of the other type.',
   'wrong-currency': 'This is not the account’s currency.',
   repeated: 'An earlier row of the file has this too.',
+  'reference-reused':
+    'An earlier import had this reference with other details. If the column holds what payers typed, read it as Description.',
   'pays-out': 'This pays money out.',
   'in-and-out': 'The row says both that money came in and that it went out.',
   'no-account': 'It names no account of this office.',
@@ -88,6 +90,8 @@ export const imports = {
   whichColumns: 'Which column is which?',
   noBalances: 'No column is read as the balance, so every account would open with none.',
   verdict: '{{ready}} ready, {{toFix}} to fix',
+  passedOver_one: '1 other row was entered before, pays out or was skipped.',
+  passedOver_other: '{{number}} other rows were entered before, pay out or were skipped.',
   totalsRows: 'Left out as totals: row {{rows}}.',
   parts: 'What to show',
   part: { problems: 'To fix', ready: 'Ready', columns: 'Columns' },

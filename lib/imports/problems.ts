@@ -16,6 +16,10 @@ export function problemRowsOf({ problems, problemRows }: ImportCheck): ProblemRo
 export const findProblem = ({ problems }: { problems: RowProblem[] }, ...kinds: ImportProblem[]) =>
   problems.find(({ problem }) => kinds.includes(problem));
 
+/** Most of a bank's export was posted before or pays out, and must not bury the few rows that need a dealer. */
+export const needsFixing = (line: ProblemRow): boolean =>
+  !findProblem(line, 'skipped', 'imported-before', 'pays-out');
+
 function messageOf(problem: ImportProblem): string {
   const own = FILE_PROBLEMS.find((one) => one === problem);
   if (own) return t(`imports.problem.${own}`);

@@ -98,8 +98,10 @@ test('thirty matched deposits from a file take at most 8 taps from Status', asyn
   await expect(phone.figure('Balance')).toContainText('3,015.00');
   await phone.tap('Post many at once');
   await pick(phone, 'Office', office.code);
-  await chooseFile(phone, file);
+  await chooseFile(phone, `${file}\n09.01.2027;C1;Top-up;ADA BYRON;7,00`);
   await expect(phone.button('Post 0 transactions')).toBeDisabled();
+  await expect(phone.heading('0 ready, 1 to fix')).toBeVisible();
+  await expect(phone.figure('row:32')).toBeInViewport();
 });
 
 test('pasted rows are assigned or skipped, and an administrator approves them together', async ({

@@ -56,8 +56,13 @@ byhand,100001,,,256`;
     '10 Reference duplicate-reference',
   ]);
 
+  const toOtherClient = { assignments: [{ row: 2, accountId: grace.id }] };
+  expect(problemsOf(await checkFile(dealer, 'postings', office, file, toOtherClient))).toContain(
+    '2 Payer other-payer',
+  );
+
   const assignments = Object.entries({ 3: null, 4: ada, 5: abroad, 6: grace, 7: ada, 9: ada }).map(
-    ([row, account]) => ({ row: Number(row), accountId: account?.id }),
+    ([row, account]) => ({ row: Number(row), accountId: account?.id, anyPayer: true }),
   );
   expect(await post(file, { assignments })).toMatchObject({
     done: 3,
@@ -71,6 +76,34 @@ byhand,100001,,,256`;
   expect(await brokerage.list('deliveries')).toHaveLength(4);
 });
 
+test('logins under the header Account are not taken for other clients’ numbers', async ({
+  brokerage,
+}) => {
+  const { office, ada, post, balances } = await deskOf(brokerage);
+  await brokerage.account(
+    { id: ada.groupId, officeId: office.id },
+    { source: 'live-1', login: '100001' },
+  );
+  expect(problemsOf(await post('Account,Amount\n2027,1\n100001,2'))).toEqual([
+    '3 Account several-accounts',
+  ]);
+  expect(problemsOf(await post('Account,Amount\n100002,4\n100001,8'))).toEqual([]);
+  expect(await balances()).toEqual([8, 5]);
+});
+
+test('new money under a payer’s usual reference is not passed over as imported before', async ({
+  brokerage,
+}) => {
+  const { post, balances } = await deskOf(brokerage);
+  const first = 'Date,Reference,Amount\n2027-01-04,100001,50';
+  const next = 'Date,Reference,Amount\n2027-01-07,100001,70';
+  await post(first);
+  expect(problemsOf(await post(first))).toEqual(['2 imported-before']);
+  expect(problemsOf(await post(next))).toEqual(['2 Reference reference-reused']);
+  await post(next, { columns: ['date', 'description', 'amount'] });
+  expect(await balances()).toEqual([120, 0]);
+});
+
 test('no bank row posts twice: reversed, in an overlapping file, or saved another way', async ({
   brokerage,
 }) => {
@@ -80,7 +113,9 @@ test('no bank row posts twice: reversed, in an overlapping file, or saved anothe
   const [{ id }] = await brokerage.list('moneyTransactions', { reference: 'R1' });
   await brokerage.admin.call('reverseTransaction', { id, acknowledgeRisk: true });
 
-  expect(problemsOf(await post('Account,Amount,Ref\n100002,9,r1'))).toEqual(['2 imported-before']);
+  expect(problemsOf(await post('Account,Amount,Ref\n100002,9,r1'))).toEqual([
+    '2 Ref reference-reused',
+  ]);
   const columns = [null, null, 'description', 'amount'];
   expect(await post(file, { columns })).toMatchObject({ ready: 0 });
   const overlap = await post(`Text;Credit;Date

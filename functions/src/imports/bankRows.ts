@@ -1,4 +1,5 @@
 import { referenceKeyOf } from '@/domain/ledger/orders';
+import { unique } from '@/domain/lists';
 import type { PostingRow } from '@/domain/records/jobs';
 import { Refusal } from '@/domain/refusal';
 import { compact } from '@/domain/search/normalise';
@@ -45,6 +46,9 @@ function marksOfDay(readings: string[]): Marks {
   return { sets: [readings.join(), ...sets], unless: [readings.join(), ...unless] };
 }
 
+const referenceMark = (officeId: string, reference: string) =>
+  uniqueKey.importedRow(officeId, referenceKeyOf(reference));
+
 /**
  * Gives a function that tells how each row of a file, in order, is known again: by its reference, or
  * else by its date, amount, text and place among equal rows. These ids are stored, and must not change.
@@ -66,7 +70,7 @@ export function bankRowMarker(officeId: string) {
     // The same file may be read with other columns the next time.
     const cells = filled(row.line.cells).map(comparableText);
     const own = [markOf(cells, placeAmongEqual(cells))];
-    if (entry.reference) own.push(markOf(referenceKeyOf(entry.reference)));
+    if (entry.reference) own.push(referenceMark(officeId, entry.reference));
 
     // One file may show a row's reference, and another leave it out.
     return {
@@ -82,6 +86,18 @@ export function bankRowMarker(officeId: string) {
 
 export const wasImported = async (reader: Reader, { unless }: Marks): Promise<boolean> =>
   (await reader.getAll('uniqueKeys', unless)).length > 0;
+
+/** Of a row that `wasImported`: it may be new money from a payer who always types the same reference. */
+export async function sharesOnlyReference(
+  reader: Reader,
+  officeId: string,
+  reference: string,
+  marks: Marks,
+): Promise<boolean> {
+  const ofReference = referenceMark(officeId, reference);
+  const unless = unique([...marks.unless, ...marks.sets]).filter((id) => id !== ofReference);
+  return !(await wasImported(reader, { ...marks, unless }));
+}
 
 /** The marks are for good: a row that was declined or reversed does not come back with the next file. */
 export const postBankRow: RowPoster<BankRow> = async (turn, row, acknowledged) => {

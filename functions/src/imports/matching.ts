@@ -37,6 +37,9 @@ function codesIn(row: Row): string[] {
     .filter((code) => /\d/.test(code) && code.length <= 64);
 }
 
+const spellingsOfLogin = (code: string) =>
+  code ? [code, code.toUpperCase(), code.toLowerCase()] : [];
+
 /** A row's Account and Login cells if it has either, and otherwise its text. */
 function namesIn(row: Row) {
   const [number, login] = [row.code('account'), row.code('login')];
@@ -45,9 +48,8 @@ function namesIn(row: Row) {
     numbers: (codes ?? [number])
       .filter((code) => /^[1-9]\d{5,6}$/.test(code) && Number(code) >= FIRST_ACCOUNT_NUMBER)
       .map(Number),
-    logins: (codes ?? [login])
-      .filter(Boolean)
-      .flatMap((code) => [code, code.toUpperCase(), code.toLowerCase()]),
+    logins: (codes ?? [login]).flatMap(spellingsOfLogin),
+    accountAsLogin: spellingsOfLogin(number),
   };
 }
 
@@ -75,14 +77,22 @@ export async function accountsNamedIn(reader: Reader, officeId: string, rows: Ro
     ),
     accountsBy(
       'login',
-      all.flatMap(({ logins }) => logins),
+      all.flatMap(({ logins, accountAsLogin }) => [...logins, ...accountAsLogin]),
     ),
   ]);
+  // Other systems head their logins "Account". If one cell there is only a login, any may be one.
+  const accountsMayBeLogins = all.some(
+    ({ numbers, accountAsLogin }) =>
+      accountAsLogin.some((login) => byLogin.has(login)) &&
+      !numbers.some((number) => byNumber.has(number)),
+  );
   return (row: Row): NamedAccount[] => {
-    const { numbers = [], logins = [] } = names.get(row) ?? {};
+    const { numbers = [], logins = [], accountAsLogin = [] } = names.get(row) ?? {};
     const named = [
       ...numbers.flatMap((number) => byNumber.get(number) ?? []),
-      ...logins.flatMap((login) => byLogin.get(login) ?? []),
+      ...[...logins, ...(accountsMayBeLogins ? accountAsLogin : [])].flatMap(
+        (login) => byLogin.get(login) ?? [],
+      ),
     ];
     return [...new Map(named.map((account) => [account.id, account])).values()];
   };

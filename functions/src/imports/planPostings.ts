@@ -7,7 +7,7 @@ import type { Reader } from '../database/Reader';
 import { refusalIn } from '../jobs/turn';
 import { checkReference } from '../postings/duplicates';
 import type { Row } from '../sheets/Row';
-import { bankRowMarker, wasImported, type BankRow } from './bankRows';
+import { bankRowMarker, sharesOnlyReference, wasImported, type BankRow } from './bankRows';
 import { accountsNamedIn, isSameName, type NamedAccount } from './matching';
 import { inWaves, tally, type Planner } from './plan';
 import { readPosting } from './readPosting';
@@ -21,10 +21,8 @@ const matchOf = ({ id, number, clientName }: NamedAccount): Match => ({
 /** Never a guess between two. */
 function onlyAccount(row: Row, [account, other]: NamedAccount[]): NamedAccount | undefined {
   const column = (['account', 'login'] as const).find((name) => row.text(name)) ?? 'description';
-  if (!account || other) return row.flag(column, other ? 'several-accounts' : 'no-account');
-  const payer = row.text('payer');
-  if (payer && !isSameName(payer, account.clientName)) row.flag('payer', 'other-payer');
-  return account;
+  if (other) return row.flag(column, 'several-accounts');
+  return account ?? row.flag(column, 'no-account');
 }
 
 /** A dealer may have posted it by hand. */
@@ -40,17 +38,19 @@ async function flagUsedReference(
 }
 
 export const planPostings: Planner = async (reader, { officeId, assignments }, rows) => {
-  const assigned = new Map(assignments?.map(({ row, accountId }) => [row, accountId]));
+  const assigned = new Map(assignments?.map((assignment) => [assignment.row, assignment]));
   const [marksOf, uses] = [bankRowMarker(officeId), tally()];
   const read = await inWaves(rows, async (row) => {
     const posting = readPosting(row);
     if (!posting) return undefined;
     const { reference } = posting.entry;
     const marks = marksOf(row, posting.entry);
-    if (assigned.get(row.number) === null) return row.flag(null, 'skipped');
+    if (assigned.get(row.number)?.accountId === null) return row.flag(null, 'skipped');
     if (reference && uses(referenceKeyOf(reference)) > 1) return row.flag('reference', 'repeated');
-    if (await wasImported(reader, marks)) return row.flag(null, 'imported-before');
-    return { ...posting, row, marks };
+    if (!(await wasImported(reader, marks))) return { ...posting, row, marks };
+    return reference && (await sharesOnlyReference(reader, officeId, reference, marks))
+      ? row.flag('reference', 'reference-reused')
+      : row.flag(null, 'imported-before');
   });
 
   const unposted = read.filter(isPresent);
@@ -60,7 +60,7 @@ export const planPostings: Planner = async (reader, { officeId, assignments }, r
     unposted.map(({ row }) => row),
   );
   async function accountOf(row: Row) {
-    const id = assigned.get(row.number);
+    const id = assigned.get(row.number)?.accountId;
     if (!id) return onlyAccount(row, namedBy(row));
     const account = await reader.get('accounts', id);
     return account?.officeId === officeId ? account : row.flag(null, 'no-account');
@@ -72,6 +72,8 @@ export const planPostings: Planner = async (reader, { officeId, assignments }, r
     if (!account) return undefined;
     const { currency, type: accountType, status } = account;
     matches.set(row.number, matchOf(account));
+    const payer = assigned.get(row.number)?.anyPayer ? '' : row.text('payer');
+    if (payer && !isSameName(payer, account.clientName)) row.flag('payer', 'other-payer');
     row.requireCurrency(currency, [column]);
     if (status === 'disabled') row.flag(null, 'account-disabled');
     const minor = row.minor(column, entry.amount, currency);
