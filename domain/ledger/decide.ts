@@ -22,7 +22,11 @@ export interface Decision {
   risks: Risk[];
 }
 
-export const lowersFunds = (change: Funds): boolean => netMinor(change) < 0;
+const lowersFunds = (change: Funds): boolean => netMinor(change) < 0;
+
+/** It would cost money if our figures were wrong. A write-off would pay a debt that is not there. */
+export const carriesRisk = (order: Pick<OrderTerms, 'change' | 'writesOff'>): boolean =>
+  order.writesOff ?? lowersFunds(order.change);
 
 function shortfall(reason: RefusalReason, available: Decimal, currency: string): Refusal {
   const amount = amountText(available.gt(0) ? available : ZERO, currency, 'towardZero');
@@ -67,5 +71,5 @@ export function decideOrder(before: AccountState, order: OrderTerms): Decision {
     const credit = fromMinor(before.creditMinor, before.currency);
     throw shortfall('insufficient-credit', credit, before.currency);
   }
-  return { after, risks: lowersFunds(order.change) ? risksOf(after, order) : [] };
+  return { after, risks: carriesRisk(order) ? risksOf(after, order) : [] };
 }

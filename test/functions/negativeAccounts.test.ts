@@ -114,6 +114,30 @@ test.for(CHANGES)(
   },
 );
 
+test('a debt that its trading server does not show is written off only knowingly', async ({
+  brokerage,
+}) => {
+  const { admin, feed } = brokerage;
+  const { office, group, account } = await deskInDebt(brokerage);
+  const charged = await brokerage.account(group, { source: feed.source });
+  const { id: posting } = await owe(brokerage, charged, '300');
+  await feed.send({ wantPostings: true });
+  await feed.events(
+    { kind: 'ack', posting, accepted: false, reason: 'No money' },
+    { kind: 'balance', account: account.number, balance: '0', credit: '0' },
+  );
+
+  const { id, run } = await prepare(admin, office, [account, '4100'], [charged, '300']);
+  while ((await run()).done < 2);
+  expect((await run()).left.map(({ refusal }) => refusal.risks)).toEqual([
+    ['server-differs'],
+    ['rejected-postings'],
+  ]);
+  await admin.call('postLeftRow', { id, row: 2, acknowledgeRisk: ['rejected-postings'] });
+  expect(await balanceOf(brokerage, account)).toBe(-410000);
+  expect(await balanceOf(brokerage, charged)).toBe(0);
+});
+
 test('one that waits for approval is checked again then', async ({ brokerage }) => {
   const { admin } = brokerage;
   const second = await brokerage.dealer([], { role: 'admin' });

@@ -1,4 +1,4 @@
-import { decideOrder, lowersFunds } from '@/domain/ledger/decide';
+import { carriesRisk, decideOrder } from '@/domain/ledger/decide';
 import { settlesPartOf } from '@/domain/ledger/settles';
 import { checkWriteOff } from '@/domain/ledger/writeOff';
 import type { MoneyOrder } from '@/domain/records/controls';
@@ -30,7 +30,7 @@ export async function assessOrder(reader: Reader, account: Account, order: Money
   if (order.writesOff) checkWriteOff(account, order.amountMinor);
   const [{ accountState, market }, hasRejected] = await Promise.all([
     readAccountState(reader, account),
-    lowersFunds(order.change) && hasDelivery(unlockedOf(reader), account.id, ['rejected']),
+    carriesRisk(order) && hasDelivery(unlockedOf(reader), account.id, ['rejected']),
   ]);
   const decision = attempt(() => decideOrder(accountState, order));
   if (decision instanceof Refusal)
