@@ -25,7 +25,7 @@ export const liftsBlock = (before: Blocked, asked: AskedBlocks): boolean =>
   asked.blocks !== undefined && hasMore(before, asked);
 
 /** Only a block that came from the trading server can stand with no reason. */
-export const lacksBlockReason = (before: Blocked, after: Blocked): boolean =>
+const lacksBlockReason = (before: Blocked, after: Blocked): boolean =>
   !after.blockReason && hasMore(after, before.blockReason ? {} : before);
 
 /** What an edit stores. An account that was never blocked stays without these fields. */

@@ -10,7 +10,6 @@ import { signOffFact } from '../signOff/signOffFact';
 import { Facts } from '../ui/Facts';
 import { Figure } from '../ui/Figure';
 import { RecordHead } from '../ui/RecordHead';
-import { Section } from '../ui/Section';
 import { LIST_ICONS, permissionToCreate } from './emptyStates';
 import { RelatedRows } from './RelatedRows';
 import { ClientRow, GroupRow } from './rows';

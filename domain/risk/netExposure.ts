@@ -1,11 +1,10 @@
 import { decimal, roundTo, sumDecimals, type Decimal } from '../decimal';
 import { groupBy } from '../lists';
-import type { Side } from '../records/legs';
+import type { Leg, Side } from '../records/legs';
 import { printKnown } from '../reports/figures';
 import { conversionOf, convertFromSubledger, type Holding } from '../scope/scope';
 import { floatingPlOf } from '../valuation/floating';
 import { countPositions, sumLegs } from '../valuation/legs';
-import type { Leg } from '../records/legs';
 import type { Market } from '../valuation/Market';
 import { caveatsOf, isPartial, sumValued, unknown, type Valued } from '../valuation/valued';
 

@@ -191,6 +191,26 @@ base(
   },
 );
 
+base('data of format 3 opens whole, and takes further money', async ({ brokerage: { server } }) => {
+  const fixture = fixtureOf(3);
+  await restore(server, fixture);
+  await upgradeFormat(server);
+  const [account] = Object.values(fixture.accounts);
+  const { id: uid } = Object.values(fixture.dealers).find(({ role }) => role === 'admin');
+  const call = (name, input = {}) => runCall(server, name, { uid, signedInAtSec: 0 }, input);
+
+  expect(await call('getStatus', ITS_DAY)).toMatchObject({
+    balance: '5012.34',
+    floatingPl: '500.00',
+    settledPl: '12.34',
+    heldEvents: 1,
+  });
+  const order = { accountId: account.id, type: 'withdrawal', amount: '12.34' };
+  await call('postMoneyTransaction', { ...order, idempotencyKey: 'k', acknowledgeRisk: true });
+  expect(await call('getStatus')).toMatchObject({ balance: '5000.00' });
+  expect(await differencesIn({ admin: { call } })).toEqual([]);
+});
+
 base('a database of a later format is refused, and left as it is', async ({ brokerage }) => {
   const other = { version: FORMAT_VERSION + 1 };
   await brokerage.server.db.doc('meta/format').set(other);

@@ -19,7 +19,7 @@ export const cfd = (symbol, quoteCurrency, overrides = {}) =>
     ...overrides,
   });
 
-export const bySymbol = (rows) => new Map(rows.map((row) => [row.symbol, row]));
+const bySymbol = (rows) => new Map(rows.map((row) => [row.symbol, row]));
 
 /** What one source has sent, for a `Market`. */
 export const sentBy = (source, specs, ticks, accountType = 'live') => ({

@@ -5,7 +5,7 @@ import { withIncrements, type Increments } from '../database/increments';
 
 export type Address = [collection: CollectionName, id: string];
 
-export const keyOf = (...address: Address): string => address.join(':');
+const keyOf = (...address: Address): string => address.join(':');
 export const addressOf = (key: string) => key.split(':') as Address;
 
 /** What is compared at one instant: a page of an office's accounts or, with none, its totals. */
