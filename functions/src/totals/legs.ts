@@ -35,7 +35,7 @@ const monthsWithLegs = (totals: RunningTotals | undefined): Month[] =>
     .sort();
 
 /** The last month in which legs changed has no document: its end is the running totals. */
-async function readMonthEndLegs(totals: Totals, share: Share, month: Month) {
+export async function readMonthEndLegs(totals: Totals, share: Share, month: Month) {
   const running = await totals.get('runningTotals', shareIdOf(share));
   const months = monthsWithLegs(running);
   const latest = months.findLast((one) => one <= month);
