@@ -40,8 +40,9 @@ export function namesLabel(all: readonly string[]): string {
     : names;
 }
 
-/** Keeps a right-to-left name from reordering the figures beside it. */
-const isolate = (text: string) => (/[\u0590-\u08ff]/.test(text) ? `\u2068${text}\u2069` : text);
+/** Keeps a right-to-left name from reordering the figures beside it, or turning the whole line round. */
+const isolate = (text: string) =>
+  /[\u0590-\u08ff]/.test(text) ? `\u200e\u2068${text}\u2069` : text;
 
 export const dotted = (...parts: (string | number | false | null | undefined)[]): string =>
   parts.flatMap((part) => (part || part === 0 ? isolate(String(part)) : [])).join(' · ');

@@ -104,6 +104,14 @@ test('thirty matched deposits from a file take at most 8 taps from Status', asyn
   await expect(phone.figure('row:32')).toBeInViewport();
 });
 
+test('a right-to-left name does not turn its row round', async ({ brokerage, phone }) => {
+  await brokerage.desk({ client: { firstName: 'ليلى', lastName: 'ناصر' } });
+  await phone.signIn(brokerage.admin, '/imports/postings');
+  await fill(phone, { 'Or paste rows': 'Account,Amount\n100001,5' });
+  await phone.tap('Check these rows');
+  await expect(phone.text(/^100001 · /)).toHaveCSS('direction', 'ltr');
+});
+
 test('pasted rows are assigned or skipped, and an administrator approves them together', async ({
   brokerage,
   phone,

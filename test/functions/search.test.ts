@@ -26,11 +26,12 @@ test('one search finds a client, an account, a trade and a transaction, in the d
   const cases = [
     [person, 'mueller zo', 'ZOE@example.com', '020 7946 0958', 'zx77', '880042'],
     [person.toReversed(), '100001', '100 001', '١٠٠٠٠١', 'MT5-880042'],
-    [[['trade', position.id]], 'T5501', ' #t5501 '],
+    [[['trade', position.id]], 'T5501', ' #t5501 ', 'Ticket T5501'],
     [
       [['transaction', deposit.id]],
       'ft2401/77',
       deposit.receipt,
+      `Receipt: ${deposit.receipt}`,
       deposit.receipt.replace('-', '–'),
     ],
     [[], '', ' ?! ', 'nobody'],

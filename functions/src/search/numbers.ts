@@ -15,6 +15,8 @@ import { inOffices } from './inOffices';
 /** A login or a ticket is unique only on its own trading server. */
 const MOST_SERVERS = 4;
 const MOST_REFERENCES = 6;
+/** A number is copied from a screen or an e-mail with its label. */
+const LABEL = /^\s*(account|login|ticket|receipt)[\s:]+(?=\S)/i;
 
 const asTransaction = (entry: Entry) => foundTransaction({ ...entry, id: entry.refId });
 
@@ -41,9 +43,10 @@ export function findNumbered(reader: Reader, dealer: Dealer, text: string) {
   const journal = reader.collection('logEvents');
   const opens = journal.where('type', '==', 'position_open');
   const referenced = journal.where('referenceKey', '==', referenceKeyOf(text));
-  const words = wordsOf(text);
+  const unlabelled = text.replace(LABEL, '');
+  const words = wordsOf(unlabelled);
   const number = /^\d+$/.test(words.join('')) ? Number(words.join('')) : 0;
-  const code = toLatinDigits(visibleText(text)).replace(/^#\s*/, '');
+  const code = toLatinDigits(visibleText(unlabelled)).replace(/^#\s*/, '');
   return Promise.all([
     one(accounts.where('number', '==', number), foundAccount),
     one(deleted.where('number', '==', number), (account) => foundAccount(account, true)),
