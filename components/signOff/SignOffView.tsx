@@ -10,13 +10,14 @@ import { useStaffName } from '@/hooks/session/useStaff';
 import { useServerClock } from '@/hooks/time/useServerClock';
 import { useTimeLabels } from '@/hooks/time/useTimeLabels';
 import { t } from '@/i18n';
-import { fieldMessage } from '@/lib/labels/failures';
+import { fieldMessage, readFailureMessage } from '@/lib/labels/failures';
 import { dayLabel, dotted, namesLabel } from '@/lib/labels/format';
 import { totalsOf } from '@/lib/reports/layout';
 import { ConfirmSheet } from '../common/ConfirmSheet';
 import { DetailScreen } from '../common/DetailScreen';
 import { Unloaded } from '../common/Loaded';
 import { daysOf, RangeField, type RangeChoice } from '../reports/RangePicker';
+import { TrustLine } from '../trust/TrustLine';
 import { Button } from '../ui/Button';
 import { Facts } from '../ui/Facts';
 import { Figure } from '../ui/Figure';
@@ -47,6 +48,13 @@ function Review({ office: { id: officeId, code }, through }: { office: Office; t
       )}
     </>
   );
+  // It is for good, so neither a kept copy nor a screen that stood open may vouch for it.
+  const awaited = [summary, unfinished].find(({ isConfirmed }) => !isConfirmed);
+  function ask() {
+    void summary.refresh();
+    void unfinished.refresh();
+    setAsking(true);
+  }
   async function confirm() {
     await send({ officeId, through });
     setAsking(false);
@@ -55,6 +63,7 @@ function Review({ office: { id: officeId, code }, through }: { office: Office; t
 
   return (
     <>
+      <TrustLine reading={summary} />
       <Section
         title={t('reports.heading.accounts.live')}
         action={{
@@ -71,15 +80,21 @@ function Review({ office: { id: officeId, code }, through }: { office: Office; t
       </Section>
       <UnfinishedWork counts={unfinished.data} />
       {warnings}
-      <Button writes label={t('reports.signOff.action', words)} onPress={() => setAsking(true)} />
+      <Button writes label={t('reports.signOff.action', words)} onPress={ask} />
       {isAsking && (
         <ConfirmSheet
           title={t('reports.signOff.question', words)}
           body={t('reports.signOff.forGood')}
-          confirm={{ label: t('reports.signOff.title'), onPress: confirm }}
+          confirm={{ label: t('reports.signOff.title'), onPress: confirm, disabled: !!awaited }}
           onClose={() => setAsking(false)}
         >
           {warnings}
+          {awaited && (
+            <Notice
+              icon="clock"
+              text={awaited.error ? readFailureMessage(awaited.error) : t('files.confirming')}
+            />
+          )}
         </ConfirmSheet>
       )}
     </>

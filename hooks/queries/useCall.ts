@@ -31,11 +31,12 @@ export function useCall<Name extends CallName>(
   options?: ReadOptions,
 ) {
   const { call } = useServices();
-  const { data, error, copyFromMs, refresh } = useCachedRead(
+  const { data, error, copyFromMs, refresh, isConfirmed } = useCachedRead(
     { key: cacheKey.call(name, input), fetchPage: () => call(name, input) },
     options,
   );
-  return { data: data?.[0], error, copyFromMs, refresh, basis: basisOf(input, data?.[0]) };
+  const [result] = data ?? [];
+  return { data: result, error, copyFromMs, refresh, isConfirmed, basis: basisOf(input, result) };
 }
 
 /** Reads a callable that pages by cursor. `data` is the rows so far, of `pages`, whose first is `head`. */
