@@ -146,6 +146,12 @@ test('a damaged row is a problem, and never a wrong account', async () => {
   }
 });
 
+test.for(['50,216', '50.216', '50 216', "50'216"])('the login %s is 50216', async (written) => {
+  expect(await read('accounts', `Login;Name;ID\n${written};Ada;12.345`)).toMatchObject([
+    { terms: { login: '50216', client: { idNumber: '12.345' } } },
+  ]);
+});
+
 test.for([
   ['0000000', '0050216'],
   ['0000', '50216'],

@@ -8,6 +8,8 @@ import { textOf, type Cell, type Line } from './cells';
 import { hasLostDigits, readNumber, unitOf } from './numbers';
 import type { Table } from './table';
 
+const GROUPED_DIGITS = /^[1-9]\d{0,2}([,. '’])\d{3}(\1\d{3})*$/;
+
 /** One row of a table, read by field. It gathers its problems, the first of each column. */
 export class Row {
   readonly problems: RowProblem[] = [];
@@ -53,6 +55,9 @@ export class Row {
   code(field: ColumnField): string {
     const code = visibleText(this.text(field));
     if (hasLostDigits(code)) this.flag(field, 'digits-lost');
+    // An ID number or a reference may really be written in groups.
+    if ((field === 'login' || field === 'account') && GROUPED_DIGITS.test(code))
+      return code.replace(/\D/g, '');
     return code.replace(/^(\d+)\.0$/, '$1');
   }
 
