@@ -39,6 +39,10 @@ const SIZES: Partial<Record<CallName | 'ingestTrading', CallableOptions>> = {
   resolvePosting: RARE,
   getServerTime: RARE,
   addNote: RARE,
+  getStaff: RARE,
+  getLastSignIn: RARE,
+  retireSource: RARE,
+  dismissHeldEvent: RARE,
 };
 
 export const sizeOf = (name: keyof typeof SIZES): CallableOptions => SIZES[name] ?? OCCASIONAL;

@@ -236,8 +236,6 @@ describe.concurrent('deleting', () => {
     for (const type of ['deposit', 'withdrawal'])
       await admin.call('markPostingEntered', await admin.post(account, type, '5'));
     expect(await reasonOf(admin.call('deleteClient', client))).toBe('client-has-accounts');
-    for (const { id } of await brokerage.list('deliveries'))
-      await brokerage.feed.events({ kind: 'ack', posting: id, accepted: true });
 
     expect(await admin.call('deleteAccount', account)).toEqual({ id: account.id });
     expect(await admin.call('deleteClient', client)).toEqual({ id: client.id });
