@@ -20,6 +20,10 @@ export function groupBy<T, Key>(items: Iterable<T>, keyOf: (item: T) => Key) {
   return groups;
 }
 
+/** The first item of each key, in order. */
+export const uniqueBy = <T>(items: Iterable<T>, keyOf: (item: T) => unknown): T[] =>
+  [...groupBy(items, keyOf).values()].map(([first]) => first);
+
 export const recordOf = <Key extends string, Value>(
   keys: readonly Key[],
   valueOf: (key: Key) => Value,

@@ -1,8 +1,8 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { decideOrder } from '@/domain/ledger/decide';
 import { addFunds } from '@/domain/ledger/funds';
-import type { OrderTerms } from '@/domain/ledger/orders';
 import { unique } from '@/domain/lists';
+import type { MoneyTerms } from '@/domain/records/history';
 import { attempt, covers, Refusal, type RefusalDetails, type Risk } from '@/domain/refusal';
 import { useValuedAccount, type ValuedAccount } from '@/hooks/live/account';
 import { useEarlierLabel } from '@/hooks/postings/useEarlierLabel';
@@ -17,7 +17,7 @@ import { WaitingRequests } from './WaitingRequests';
 
 interface Props {
   valued: ValuedAccount;
-  terms: OrderTerms;
+  terms: MoneyTerms;
   /** The other account of a transfer. */
   toAccountId?: string;
   /** Given where confirming approves this request. */

@@ -1,7 +1,7 @@
 import type { OrderPreview } from '@/domain/calls/postings';
 import { netMinor } from '@/domain/ledger/funds';
-import type { OrderTerms } from '@/domain/ledger/orders';
 import { minorText } from '@/domain/money';
+import type { MoneyTerms } from '@/domain/records/history';
 import type { ValuedAccount } from '@/hooks/live/account';
 import { t } from '@/i18n';
 import { accountLabel } from '@/lib/labels/directory';
@@ -13,7 +13,7 @@ import { BeforeAfter } from './BeforeAfter';
 
 interface Props {
   valued: ValuedAccount;
-  terms: OrderTerms;
+  terms: MoneyTerms;
   /** It would change nothing, so there is no "after". */
   isRefused: boolean;
 }

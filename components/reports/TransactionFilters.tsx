@@ -1,6 +1,6 @@
 import type { ReportQuery } from '@/domain/calls/reports';
 import { unique } from '@/domain/lists';
-import { TRANSACTION_TYPES } from '@/domain/reports/transactions';
+import { TRANSACTION_TYPES } from '@/domain/records/history';
 import { useGroups } from '@/hooks/live/places';
 import { useStaff } from '@/hooks/session/useStaff';
 import { t } from '@/i18n';

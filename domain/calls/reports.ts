@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { Account } from '../records/directory';
+import { TRANSACTION_TYPES } from '../records/history';
 import type { BalanceRow, BALANCES_COLUMNS, BalanceTotals } from '../reports/balances';
 import type {
   CLOSED_TRADE_COLUMNS,
@@ -12,11 +13,10 @@ import { RATE_CHOICES, type RateChoice, type RatesUsed } from '../reports/rates'
 import type { STATEMENT_COLUMNS, StatementRow, StatementTotals } from '../reports/statement';
 import type { StatementPosition } from '../reports/statementPositions';
 import { REPORT_LIMITS, REPORTS, type ReportName, type ZonedTime } from '../reports/terms';
-import {
-  TRANSACTION_TYPES,
-  type TRANSACTION_COLUMNS,
-  type TransactionRow,
-  type TransactionTotals,
+import type {
+  TRANSACTION_COLUMNS,
+  TransactionRow,
+  TransactionTotals,
 } from '../reports/transactions';
 import { currency, cursor, dealerId, id, optional } from '../schemas/fields';
 import { scopeSchema, type AccountTypeChoice } from '../schemas/scope';

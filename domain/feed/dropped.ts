@@ -1,4 +1,4 @@
-import { groupBy } from '../lists';
+import { uniqueBy } from '../lists';
 import type { Dropped } from '../records/prices';
 import { symbolSchema } from '../schemas/symbols';
 
@@ -7,9 +7,7 @@ const MOST_NAME_CHARACTERS = 40;
 
 /** Each symbol and problem once. */
 export const distinctDrops = (drops: readonly Dropped[]): Dropped[] =>
-  [...groupBy(drops, ({ symbol, problem, field }) => `${problem} ${field} ${symbol}`).values()].map(
-    ([first]) => first,
-  );
+  uniqueBy(drops, ({ symbol, problem, field }) => `${problem} ${field} ${symbol}`);
 
 /** The name itself may be what was wrong. */
 const storableName = (symbol: string) =>

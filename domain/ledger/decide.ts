@@ -2,10 +2,10 @@ import { hasBlock } from '../blocks';
 import { ZERO, type Decimal } from '../decimal';
 import { amountText, fromMinor } from '../money';
 import type { Account, Funds } from '../records/directory';
+import type { MoneyTerms } from '../records/history';
 import { Refusal, type RefusalReason, type Risk } from '../refusal';
 import { freeFundsOf, isInCall, marginStateOf, type Valuation } from '../valuation/account';
 import { addFunds, netMinor } from './funds';
-import type { OrderTerms } from './orders';
 import { settlesPartOf } from './settles';
 
 /** All that a decision needs to know of an account. Plain JSON, so the app can preview with it. */
@@ -25,7 +25,7 @@ export interface Decision {
 const lowersFunds = (change: Funds): boolean => netMinor(change) < 0;
 
 /** It would cost money if our figures were wrong. A write-off would pay a debt that is not there. */
-export const carriesRisk = (order: Pick<OrderTerms, 'change' | 'writesOff'>): boolean =>
+export const carriesRisk = (order: Pick<MoneyTerms, 'change' | 'writesOff'>): boolean =>
   order.writesOff ?? lowersFunds(order.change);
 
 function shortfall(reason: RefusalReason, available: Decimal, currency: string): Refusal {
@@ -47,7 +47,7 @@ function checkSettlement(before: AccountState, change: Funds): void {
   if (!settlesPartOf(before.mismatch, change)) throw new Refusal('already-settled');
 }
 
-function risksOf(after: AccountState, order: OrderTerms): Risk[] {
+function risksOf(after: AccountState, order: MoneyTerms): Risk[] {
   const state = marginStateOf(after);
   const risks: Risk[] = [];
   if (isInCall(state)) risks.push('margin-call');
@@ -60,7 +60,7 @@ function risksOf(after: AccountState, order: OrderTerms): Risk[] {
 }
 
 /** Checks the account's state, then its funds, then the risk. Throws the first refusal. */
-export function decideOrder(before: AccountState, order: OrderTerms): Decision {
+export function decideOrder(before: AccountState, order: MoneyTerms): Decision {
   if (before.status === 'disabled') throw new Refusal('account-disabled');
   if (order.settles) checkSettlement(before, order.change);
   if (order.type === 'withdrawal' || order.type === 'transfer')

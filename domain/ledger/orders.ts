@@ -16,8 +16,6 @@ export interface PostingEntry {
   writesOff?: true;
 }
 
-export type OrderTerms = MoneyTerms;
-
 /** The limits on what a dealer enters. They do not bind the trading system. */
 export function amountProblem(
   type: MoneyTerms['type'],
@@ -36,7 +34,7 @@ export function amountProblem(
 export const referenceKeyOf = (reference: string): string =>
   comparableText(reference).replace(/ /g, '');
 
-export function postingTerms(entry: PostingEntry, currency: string): OrderTerms {
+export function postingTerms(entry: PostingEntry, currency: string): MoneyTerms {
   const { type, comment, reference, bookOnly = false, settles, writesOff } = entry;
   const amountMinor = toMinor(entry.amount, currency);
   return {
@@ -60,7 +58,7 @@ export const isReversible = (transaction: MoneyTransaction): boolean =>
 export const givingBackIdOf = ({ id, change, counterpart }: MoneyTransaction): string =>
   counterpart && change.balanceMinor < 0 ? counterpart.transactionId : id;
 
-export function reversalTerms(original: MoneyTransaction, comment: string): OrderTerms {
+export function reversalTerms(original: MoneyTransaction, comment: string): MoneyTerms {
   if (!isReversible(original)) throw new Refusal('not-reversible');
   const change = negateFunds(original.change);
   return {

@@ -1,10 +1,11 @@
 import { amountText, fromMinor, negateMinor, toMinor } from '../money';
 import type { Account } from '../records/directory';
+import type { MoneyTerms } from '../records/history';
 import { Refusal } from '../refusal';
 import { isOldPrice } from '../time';
 import type { Market } from '../valuation/Market';
 import { quotient } from '../valuation/quotient';
-import { postingTerms, type OrderTerms, type PostingEntry } from './orders';
+import { postingTerms, type PostingEntry } from './orders';
 
 type Owned = Pick<Account, 'id' | 'clientId' | 'type'>;
 
@@ -12,7 +13,7 @@ export const canTransferBetween = (from: Owned, to: Owned): boolean =>
   from.id !== to.id && from.clientId === to.clientId && from.type === to.type;
 
 /** One side of a transfer. The paying side's amount is negative. */
-export const transferSide = (amountMinor: number, comment: string): OrderTerms => ({
+export const transferSide = (amountMinor: number, comment: string): MoneyTerms => ({
   type: 'transfer',
   countsAs: 'transfers',
   amountMinor,
@@ -26,7 +27,7 @@ export const transferSide = (amountMinor: number, comment: string): OrderTerms =
 export const enteredTerms = (
   entry: PostingEntry | { amount: string; comment: string },
   currency: string,
-): OrderTerms =>
+): MoneyTerms =>
   'type' in entry
     ? postingTerms(entry, currency)
     : transferSide(negateMinor(toMinor(entry.amount, currency)), entry.comment);

@@ -11,7 +11,8 @@ export const POSTING_TYPES = [
   'credit_out',
 ] as const;
 export type PostingType = (typeof POSTING_TYPES)[number];
-export type TransactionType = PostingType | 'transfer' | 'reversal' | 'correction';
+export const TRANSACTION_TYPES = [...POSTING_TYPES, 'transfer', 'reversal', 'correction'] as const;
+export type TransactionType = (typeof TRANSACTION_TYPES)[number];
 
 /** The totals that transactions count in. */
 export const MONEY_FLOWS = [...POSTING_TYPES, 'transfers'] as const;

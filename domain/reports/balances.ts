@@ -1,7 +1,6 @@
 import { withoutResidue, ZERO } from '../decimal';
 import { changeOfFlows, sumFlows } from '../ledger/flows';
 import { recordOf } from '../lists';
-import { amountText } from '../money';
 import type { Account } from '../records/directory';
 import { unpackLegs } from '../records/legs';
 import { subledgerIdOf, type AccountMonth } from '../records/totals';
@@ -15,7 +14,7 @@ import {
 } from '../status/totals';
 import { shiftDay, type Day } from '../time';
 import { negateLeg, sumLegs } from '../valuation/legs';
-import { isPartial, type Valued } from '../valuation/valued';
+import { isPartial, printWhole, type Valued } from '../valuation/valued';
 import { printTotals, sumConverted, type PrintedTotals } from './figures';
 import { OWNER_COLUMNS, ownerCells, type OwnerCells } from './ownerCells';
 import type { RangeMarkets } from './rates';
@@ -83,9 +82,7 @@ export function valueBalance(
       accountId: account.id,
       number: account.number,
       currency: account.currency,
-      ...recordOf(HELD_FIGURES, (name) =>
-        isPartial(figures[name]) ? null : amountText(figures[name].known, account.currency),
-      ),
+      ...recordOf(HELD_FIGURES, (name) => printWhole(figures[name], account.currency)),
       ...ownerCells(account, held.subledger),
     },
     shortfall: convertFromSubledger(shortfall, held.subledger, currency, rates),

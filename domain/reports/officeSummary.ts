@@ -5,7 +5,7 @@ import { BALANCE_FLOWS, CREDIT_FLOWS, type MonthOfDays } from '../records/totals
 import type { Scope } from '../scope/scope';
 import { countAccounts, valueHeld, type SubledgerTotals } from '../status/totals';
 import type { Market } from '../valuation/Market';
-import { addValued, exactly, sumValued, type Valued } from '../valuation/valued';
+import { exactly, subtractValued, sumValued, type Valued } from '../valuation/valued';
 import { figuresByDay, type DayFigures } from './days';
 import {
   printLine,
@@ -114,8 +114,7 @@ function convert(
 ): Record<Figure, Valued> {
   const sums = sumConverted(subledgers, SUMMARY_FIGURES, currency, rates);
   const openings = sumConverted(subledgers, OPENINGS, currency, openingRates);
-  const effectOn = (name: (typeof OPENINGS)[number]) =>
-    addValued(sums[name], { ...openings[name], known: openings[name].known.neg() });
+  const effectOn = (name: (typeof OPENINGS)[number]) => subtractValued(sums[name], openings[name]);
   return {
     ...sums,
     ...openings,

@@ -2,12 +2,12 @@ import { sumDecimals } from '../decimal';
 import { ascending, groupBy } from '../lists';
 import type { Position } from '../records/history';
 import type { Leg, Side } from '../records/legs';
-import { convertFromSubledger, type Subledger, type Holding } from '../scope/scope';
-import { floatingPlOf } from '../valuation/floating';
+import { clientsPlOf } from '../scope/clientsPl';
+import type { Subledger, Holding } from '../scope/scope';
 import { countPositions, legOf } from '../valuation/legs';
 import type { Market } from '../valuation/Market';
 import { valuePosition, type ValuedPosition } from '../valuation/position';
-import { isPartial, sumValued } from '../valuation/valued';
+import { isPartial } from '../valuation/valued';
 import { printKnown, printTotals, type PrintedTotals } from './figures';
 import type { InZone } from './terms';
 
@@ -45,14 +45,6 @@ export interface PositionTotals extends PrintedTotals<'floatingPl'> {
   bySymbol: SymbolTotals[];
 }
 
-const valueOf = ({ subledger, legs }: Holding, currency: string, market: Market) =>
-  convertFromSubledger(
-    floatingPlOf(legs, subledger.group.currency, market.seenBy(subledger.accountType)),
-    subledger,
-    currency,
-    market,
-  );
-
 export function positionRow(
   position: Position,
   subledger: Subledger,
@@ -60,12 +52,13 @@ export function positionRow(
   market: Market,
   inZone: InZone,
 ): PositionRow {
+  const holding = { subledger, legs: [legOf(position)] };
   return {
     ...valuePosition(position, market),
     accountId: position.accountId,
     accountNumber: position.accountNumber,
     openedAt: inZone(position.openedAt),
-    value: printKnown(valueOf({ subledger, legs: [legOf(position)] }, currency, market), currency),
+    value: printKnown(clientsPlOf([holding], currency, market), currency),
   };
 }
 
@@ -79,9 +72,6 @@ export function positionTotals(
   currency: string,
   market: Market,
 ): PositionTotals {
-  const sum = (some: readonly Holding[]) =>
-    sumValued(some.map((holding) => valueOf(holding, currency, market)));
-
   const single = holdings.flatMap(({ subledger, legs }) =>
     legs.map((leg) => ({ symbol: leg.symbol, subledger, legs: [leg] })),
   );
@@ -89,7 +79,7 @@ export function positionTotals(
     .sort(([a], [b]) => ascending(a, b))
     .map(([symbol, own]) => {
       const legs = legsOf(own);
-      const floatingPl = sum(own);
+      const floatingPl = clientsPlOf(own, currency, market);
       return {
         symbol,
         openPositions: countPositions(legs),
@@ -101,7 +91,7 @@ export function positionTotals(
     });
 
   return {
-    ...printTotals({ floatingPl: sum(holdings) }, currency),
+    ...printTotals({ floatingPl: clientsPlOf(holdings, currency, market) }, currency),
     openPositions: countPositions(legsOf(holdings)),
     bySymbol,
   };

@@ -1,13 +1,12 @@
 import { decimal, roundTo } from '../decimal';
 import { ascending } from '../lists';
-import { amountText } from '../money';
 import { legKeyOf, type Leg } from '../records/legs';
 import { marketOf, type Holding } from '../scope/scope';
 import { floatingPlOf } from '../valuation/floating';
 import type { Market } from '../valuation/Market';
 import { exitPriceOf } from '../valuation/position';
 import { quotient } from '../valuation/quotient';
-import { isPartial } from '../valuation/valued';
+import { printWhole } from '../valuation/valued';
 
 /** An account's positions of one symbol and side that were open at a statement's end. */
 export interface StatementPosition extends Pick<Leg, 'symbol' | 'side'> {
@@ -37,7 +36,7 @@ export function statementPositions({ subledger, legs }: Holding, whole: Market) 
         volume: leg.lots,
         openPrice: roundTo(mean, market.spec(leg)?.digits ?? MOST_PRICE_DECIMALS),
         marketPrice: exitPriceOf(leg, market),
-        floatingPl: isPartial(floatingPl) ? null : amountText(floatingPl.known, currency),
+        floatingPl: printWhole(floatingPl, currency),
       };
     });
 }

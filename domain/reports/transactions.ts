@@ -2,13 +2,7 @@ import { z } from 'zod';
 import { netMinor } from '../ledger/funds';
 import { ascending, groupBy, recordOf } from '../lists';
 import { fromMinor, minorText, sumMinor } from '../money';
-import {
-  MONEY_FLOWS,
-  POSTING_TYPES,
-  type MoneyFlow,
-  type MoneyTransaction,
-  type TransactionType,
-} from '../records/history';
+import { MONEY_FLOWS, type MoneyFlow, type MoneyTransaction } from '../records/history';
 import type { Subledger } from '../scope/scope';
 import type { Market } from '../valuation/Market';
 import { exactly } from '../valuation/valued';
@@ -16,13 +10,6 @@ import { printTotals, sumConverted } from './figures';
 import { OWNER_COLUMNS, type OwnerCells } from './ownerCells';
 import { RECEIPT_COLUMNS, receiptCells, type ReceiptCells } from './receiptCells';
 import { timeCells, type InZone, type TimeCells } from './terms';
-
-export const TRANSACTION_TYPES = [
-  ...POSTING_TYPES,
-  'transfer',
-  'reversal',
-  'correction',
-] as const satisfies TransactionType[];
 
 export interface TransactionRow
   extends

@@ -1,10 +1,11 @@
-import { decimal, sumDecimals, withoutResidue, type Decimal } from '../decimal';
+import { decimal, withoutResidue, type Decimal } from '../decimal';
 import { groupBy, isPresent } from '../lists';
 import type { Account } from '../records/directory';
 import { unpackLegs, type Leg, type Side } from '../records/legs';
 import { marginLevelPctOf, valuationOf } from '../valuation/account';
 import type { MarginTerms } from '../valuation/margin';
 import type { Market } from '../valuation/Market';
+import { netOf } from './netExposure';
 
 /** Bids for a buyer and asks for a seller. Null where no price of this symbol crosses the level. */
 export interface MarginPrices {
@@ -21,7 +22,7 @@ const FURTHEST_MULTIPLE = 100;
 
 function netHoldingOf(legs: [Leg, ...Leg[]], currency: string, market: Market) {
   const [spec, quote] = [market.spec(legs[0]), market.bidAsk(legs[0])];
-  const units = sumDecimals(legs.map((leg) => (leg.side === 'buy' ? leg.units : `-${leg.units}`)));
+  const units = netOf(legs, 'units');
   if (!spec || !quote || units.eq(0)) return null;
   const side: Side = units.gt(0) ? 'buy' : 'sell';
   const price = side === 'buy' ? quote.bid : quote.ask;

@@ -1,22 +1,12 @@
 import { netMinor } from '../ledger/funds';
-import { groupBy } from '../lists';
+import { groupBy, uniqueBy } from '../lists';
 import { fromMinor, sumMinor } from '../money';
+import { ownFloatingPlOf } from '../scope/clientsPl';
 import { convertFromSubledger, type Holding } from '../scope/scope';
-import { floatingPlOf } from '../valuation/floating';
 import { usedMarginOf } from '../valuation/margin';
 import type { Market } from '../valuation/Market';
 import { sumValued, type Valued } from '../valuation/valued';
 import type { Finding } from './watch';
-
-const ownFloatingPlOf = ({ subledger, legs }: Holding, market: Market) =>
-  floatingPlOf(legs, subledger.group.currency, market.seenBy(subledger.accountType));
-
-export const clientsPlOf = (holdings: readonly Holding[], currency: string, market: Market) =>
-  sumValued(
-    holdings.map((holding) =>
-      convertFromSubledger(ownFloatingPlOf(holding, market), holding.subledger, currency, market),
-    ),
-  );
 
 /** What some accounts lack to reach an equity of 0. Those of a subledger are valued as one. */
 export function shortfallOf(
@@ -48,11 +38,10 @@ export function samplesOf(holdings: readonly Holding[], market: Market): Valued[
   );
   return [...alike.values()].flatMap((some) => {
     const [{ subledger }] = some;
-    const held = groupBy(
+    const legs = uniqueBy(
       some.flatMap(({ legs }) => legs),
       ({ source, symbol }) => `${source}\t${symbol}`,
     );
-    const legs = [...held.values()].map(([first]) => first);
     return [
       ownFloatingPlOf({ subledger, legs }, market),
       usedMarginOf(legs, subledger.group, market.seenBy(subledger.accountType)),

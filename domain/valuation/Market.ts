@@ -1,5 +1,5 @@
 import { decimal, ONE, type Decimal } from '../decimal';
-import { ascending, groupBy, isPresent, unique } from '../lists';
+import { ascending, isPresent, unique, uniqueBy } from '../lists';
 import { memoised } from '../memoised';
 import type { AccountType } from '../records/directory';
 import type { Leg } from '../records/legs';
@@ -187,8 +187,7 @@ export class Market {
       )
       .filter(isPresent)
       .sort((a, b) => this.bestFirst(a.tick, b.tick));
-    const byPair = groupBy(quotes, ({ base, quote }) => pairOf(base, quote));
-    const best = [...byPair.values()].map(([first]) => first);
+    const best = uniqueBy(quotes, ({ base, quote }) => pairOf(base, quote));
     const ratesBy = memoised(
       (day: Day) =>
         new Rates(

@@ -4,7 +4,7 @@ import { roundTo } from '../decimal';
 import { accruedOf, floatingPlOf } from './floating';
 import { legOf } from './legs';
 import type { Market } from './Market';
-import { isPartial } from './valued';
+import { printWhole } from './valued';
 
 export interface ValuedPosition extends Pick<
   Position,
@@ -38,7 +38,7 @@ export function valuePosition(position: Position, whole: Market): ValuedPosition
     openedAt,
     currency,
     currentPrice: exitPriceOf(position, market),
-    floatingPl: isPartial(floatingPl) ? null : amountText(floatingPl.known, currency),
+    floatingPl: printWhole(floatingPl, currency),
     accrued: amountText(accruedOf(legs, currency), currency),
   };
 }

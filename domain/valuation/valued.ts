@@ -1,5 +1,6 @@
 import { ZERO, type Decimal } from '../decimal';
 import { unique } from '../lists';
+import { amountText } from '../money';
 import type { Instant } from '../time';
 
 /** How old the quotes behind a figure are. */
@@ -41,8 +42,15 @@ export const addValued = (a: Valued, b: Valued): Valued => ({
   ...mergeAges(a, b),
 });
 
+export const subtractValued = (a: Valued, b: Valued): Valued =>
+  addValued(a, { ...b, known: b.known.neg() });
+
 export const sumValued = (parts: readonly Valued[]): Valued =>
   parts.reduce(addValued, exactly(ZERO));
+
+/** "n/a" where any part of the figure is not known. */
+export const printWhole = (figure: Valued, currency: string): string | null =>
+  isPartial(figure) ? null : amountText(figure.known, currency);
 
 /** The warnings that go with some figures. */
 export const caveatsOf = (figures: readonly Valued[]) => ({

@@ -1,10 +1,9 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import type { CallInput } from '@/domain/calls';
 import type { OrderPreview } from '@/domain/calls/postings';
-import type { OrderTerms } from '@/domain/ledger/orders';
 import { minorText } from '@/domain/money';
 import type { Account } from '@/domain/records/directory';
-import { POSTING_TYPES } from '@/domain/records/history';
+import { POSTING_TYPES, type MoneyTerms } from '@/domain/records/history';
 import { Refusal } from '@/domain/refusal';
 import { useServices } from '../session/useServices';
 
@@ -12,7 +11,7 @@ const PREVIEW_EVERY_MS = 10_000;
 
 interface Subject {
   account: Account;
-  terms: OrderTerms;
+  terms: MoneyTerms;
   /** The other account of a transfer. */
   to: Pick<Account, 'id'> & Partial<Account>;
   forApproval: boolean;

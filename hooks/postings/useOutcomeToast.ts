@@ -1,7 +1,7 @@
 import type { PostingResult } from '@/domain/calls/postings';
-import type { OrderTerms } from '@/domain/ledger/orders';
 import { minorText } from '@/domain/money';
 import type { Account } from '@/domain/records/directory';
+import type { MoneyTerms } from '@/domain/records/history';
 import { t } from '@/i18n';
 import { dotted, moneyLabel } from '@/lib/labels/format';
 import { awaitAnswer } from '@/stores/awaited';
@@ -10,7 +10,7 @@ import { useAnnounce } from '../device/useAnnounce';
 /** Tells how far a posting or reversal got, and has its next step told too. */
 export function useOutcomeToast() {
   const announce = useAnnounce();
-  return (result: PostingResult, terms: OrderTerms, { source, currency }: Account) => {
+  return (result: PostingResult, terms: MoneyTerms, { source, currency }: Account) => {
     const type = t(`terms.entry.${terms.type}`);
     if (result.outcome === 'awaiting-approval') {
       awaitAnswer({ from: 'approvals', id: result.id });

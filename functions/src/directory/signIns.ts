@@ -6,6 +6,9 @@ import type { Server } from '../server';
 import { Commit } from '../database/Commit';
 import { Reader } from '../database/Reader';
 
+export const findUser = async ({ auth }: Server, uid: string) =>
+  (await auth.getUsers([{ uid }])).users[0];
+
 /** A stranger may have signed up under an invited address, so such a user is never adopted. */
 export async function requireFreeEmail(
   { auth }: Server,
@@ -27,7 +30,7 @@ export async function syncSignIn(server: Server, uid: string): Promise<void> {
   // Nobody learns this password: the dealer sets their own from the invitation.
   const uninvited = { email, password: `${randomBytes(32).toString('base64')}aA1!` };
   const disabled = !active;
-  const [user] = (await auth.getUsers([{ uid }])).users;
+  const user = await findUser(server, uid);
   const isReaddressed = user !== undefined && user.email !== email;
   if (user) await auth.updateUser(uid, { disabled, ...(isReaddressed && uninvited) });
   else await auth.createUser({ uid, disabled, ...uninvited });
@@ -44,7 +47,7 @@ export async function syncSignIn(server: Server, uid: string): Promise<void> {
  * it is noticed, the dealer document ends the older sessions for the rules too.
  */
 export async function requireUnrevokedSignIn(server: Server, uid: string, signedInAtSec: number) {
-  const [user] = (await server.auth.getUsers([{ uid }])).users;
+  const user = await findUser(server, uid);
   if (!user) throw new Refusal('not-allowed');
   const validFromSec = user.tokensValidAfterTime ? Date.parse(user.tokensValidAfterTime) / 1000 : 0;
   if (signedInAtSec >= validFromSec) return;

@@ -2,6 +2,7 @@ import { areColleagues } from '@/domain/access';
 import { instantOf } from '@/domain/time';
 import type { Handler } from '../calls/context';
 import { Reader } from '../database/Reader';
+import { findUser } from './signIns';
 
 export const getStaff: Handler<'getStaff'> = async (context) => {
   const reader = new Reader(context);
@@ -20,7 +21,7 @@ export const getStaff: Handler<'getStaff'> = async (context) => {
 
 export const getLastSignIn: Handler<'getLastSignIn'> = async (context, { id }) => {
   await new Reader(context).require('dealers', id);
-  const [user] = (await context.auth.getUsers([{ uid: id }])).users;
+  const user = await findUser(context, id);
   const time = user?.metadata.lastSignInTime;
   return { at: time ? instantOf(Date.parse(time)) : null };
 };

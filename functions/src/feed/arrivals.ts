@@ -1,4 +1,5 @@
 import { GrpcStatus } from 'firebase-admin/firestore';
+import { unique } from '@/domain/lists';
 import type { Account } from '@/domain/records/directory';
 import { ANY_SOURCE, type Awaited } from '@/domain/records/market';
 import type { CallContext } from '../calls/context';
@@ -16,7 +17,7 @@ const MOST_MS = 10_000;
 export function readDue(server: Server, source: string): Promise<Awaited[]> {
   const reader = new Reader(server);
   const due = reader.collection('awaited').where('isDue', '==', true);
-  return reader.list(due.where('source', 'in', [...new Set([source, ANY_SOURCE])]));
+  return reader.list(due.where('source', 'in', unique([source, ANY_SOURCE])));
 }
 
 /** Says whether more events are due for the same reason. */

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { chunk } from '@/domain/lists';
 import type { Job } from '@/domain/records/jobs';
 import { Refusal } from '@/domain/refusal';
@@ -10,7 +11,7 @@ import type { Reader } from '../database/Reader';
 /** A row is under 4 KB, a document holds 1 MiB, and a commit 10. */
 const ROWS_PER_PART = 200;
 const PARTS_PER_COMMIT = 8;
-const UNCONFIRMED_FOR_MS = 24 * 3_600_000;
+const UNCONFIRMED_FOR_MS = millisecondsInDay;
 
 const partIdOf = ({ partsId }: Job, index: number) =>
   `${partsId}_${Math.floor(index / ROWS_PER_PART)}`;
@@ -52,7 +53,11 @@ export async function prepareJob(
     makerEmail: context.dealer.email,
     state: 'checked',
     approvalId: null,
-    ...{ total: rows.length, done: 0, held: 0, refused: 0, left: [] },
+    total: rows.length,
+    done: 0,
+    held: 0,
+    refused: 0,
+    left: [],
     partsId: newId(),
     createdAt: instantOf(context.nowMs()),
     expiresAt: instantOf(context.nowMs() + UNCONFIRMED_FOR_MS),

@@ -1,4 +1,4 @@
-import type { OrderTerms } from '@/domain/ledger/orders';
+import type { MoneyTerms } from '@/domain/records/history';
 import type { Commit } from '../database/Commit';
 import { derivedId } from '../database/ids';
 import { bookMoney } from './money';
@@ -8,7 +8,7 @@ import type { Timing } from './trades';
 export const bookServerMoney = (
   commit: Commit,
   { accountId, source }: { accountId: string; source: string },
-  terms: OrderTerms,
+  terms: MoneyTerms,
   timing: Timing,
 ) =>
   bookMoney(

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import type { Query } from 'firebase-admin/firestore';
 import { PAGE_SIZE } from '@/domain/limits';
 import type { Approval } from '@/domain/records/approvals';
@@ -11,7 +12,7 @@ import { reversalIdOf } from '../database/ids';
 import type { Reader } from '../database/Reader';
 import { uniqueKey } from '../database/uniqueKeys';
 
-const LOOK_BACK_MS = 24 * 60 * 60 * 1000;
+const LOOK_BACK_MS = millisecondsInDay;
 const MOST_COMPARED = 100;
 
 /** A posting that stands or waits, and that an order may be repeating. */

@@ -1,9 +1,9 @@
 import { requireOffice, seesOffice } from '@/domain/access';
 import type { PostingResult } from '@/domain/calls/postings';
 import { fundsText } from '@/domain/ledger/funds';
-import type { OrderTerms } from '@/domain/ledger/orders';
 import type { PostingKey } from '@/domain/records/collections';
 import type { MoneyOrder } from '@/domain/records/controls';
+import type { MoneyTerms } from '@/domain/records/history';
 import type { Dealer } from '@/domain/records/people';
 import {
   covers,
@@ -58,8 +58,8 @@ const withIdsOf = (request: string, { counterpart, ...order }: MoneyOrder): Mone
 interface Submission {
   /** What makes a request a retry of another. Its digest is stored, so it must not change. */
   identity: unknown[];
-  termsIn: (currency: string) => OrderTerms;
-  orderOf: (terms: OrderTerms, commit: Commit) => MoneyOrder | Promise<MoneyOrder>;
+  termsIn: (currency: string) => MoneyTerms;
+  orderOf: (terms: MoneyTerms, commit: Commit) => MoneyOrder | Promise<MoneyOrder>;
 }
 
 /** Submits an order under a dealer's key, or gives the answer that the key has had. */

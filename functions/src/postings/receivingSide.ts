@@ -1,8 +1,9 @@
-import { reversalTerms, type OrderTerms } from '@/domain/ledger/orders';
+import { reversalTerms } from '@/domain/ledger/orders';
 import { canTransferBetween, exchange, transferSide } from '@/domain/ledger/transfer';
 import { negateMinor } from '@/domain/money';
 import type { MoneyOrder } from '@/domain/records/controls';
 import type { Account } from '@/domain/records/directory';
+import type { MoneyTerms } from '@/domain/records/history';
 import { fieldRefusal, mustExist, Refusal } from '@/domain/refusal';
 import type { Reader } from '../database/Reader';
 import { readAccountState } from './accountState';
@@ -12,7 +13,7 @@ async function termsOf(
   from: Account,
   to: Account,
   { reversesId, amountMinor, comment }: MoneyOrder,
-): Promise<OrderTerms> {
+): Promise<MoneyTerms> {
   if (reversesId) {
     // Each side gets back what it had, whatever the rate is now.
     const { counterpart } = await reader.require('moneyTransactions', reversesId);

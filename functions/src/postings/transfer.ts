@@ -1,8 +1,8 @@
 import { requireOffice } from '@/domain/access';
 import { decimal } from '@/domain/decimal';
-import type { OrderTerms } from '@/domain/ledger/orders';
 import { enteredTerms } from '@/domain/ledger/transfer';
 import type { MoneyOrder } from '@/domain/records/controls';
+import type { MoneyTerms } from '@/domain/records/history';
 import type { Dealer } from '@/domain/records/people';
 import type { Handler } from '../calls/context';
 import { newId } from '../database/ids';
@@ -13,7 +13,7 @@ import { submitOnce } from './keys';
 export async function transferOrder(
   reader: Reader,
   dealer: Dealer,
-  paying: OrderTerms,
+  paying: MoneyTerms,
   accountId: string,
 ): Promise<MoneyOrder> {
   const { officeId, number: accountNumber } = await reader.require('accounts', accountId);

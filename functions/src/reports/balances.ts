@@ -2,7 +2,7 @@ import type { Query } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { decimal } from '@/domain/decimal';
 import { QUERY_COMBINATIONS } from '@/domain/limits';
-import { chunk, groupBy } from '@/domain/lists';
+import { chunk, groupBy, uniqueBy } from '@/domain/lists';
 import type { Account } from '@/domain/records/directory';
 import {
   BALANCES_COLUMNS,
@@ -47,8 +47,7 @@ async function readCandidates(reader: Reader, scope: Scope, after: number, most:
       return (await reader.list(query)).map((account) => ({ ...account, isDeleted }));
     }),
   );
-  return [...groupBy((await Promise.all(reads)).flat(), ({ id }) => id).values()]
-    .map(([account]) => account)
+  return uniqueBy((await Promise.all(reads)).flat(), ({ id }) => id)
     .sort((a, b) => a.number - b.number)
     .slice(0, most);
 }

@@ -1,5 +1,4 @@
-import { QUERY_COMBINATIONS } from '@/domain/limits';
-import { chunk, isPresent, unique } from '@/domain/lists';
+import { isPresent, unique } from '@/domain/lists';
 import type { MoneyTransaction } from '@/domain/records/history';
 import type { ReceiptCells } from '@/domain/reports/receiptCells';
 import type { Reader } from '../database/Reader';
@@ -12,12 +11,8 @@ const sidesOf = ({ id, counterpart }: Posted) => [id, counterpart?.transactionId
 export async function readRejectedIds(reader: Reader, transactions: readonly Posted[]) {
   const postings = transactions.filter(({ dealerEmail }) => dealerEmail !== null);
   const rejected = reader.collection('deliveries').where('state', '==', 'rejected');
-  const found = await Promise.all(
-    chunk(unique(postings.flatMap(sidesOf)), QUERY_COMBINATIONS).map((ids) =>
-      reader.list(rejected.where('id', 'in', ids)),
-    ),
-  );
-  const ids = new Set(found.flat().map(({ id }) => id));
+  const found = await reader.listIn(rejected, 'id', unique(postings.flatMap(sidesOf)));
+  const ids = new Set(found.map(({ id }) => id));
   return postings.filter((one) => sidesOf(one).some((id) => ids.has(id))).map(({ id }) => id);
 }
 

@@ -9,11 +9,12 @@ import {
   type Assessment,
 } from '@/domain/risk/watch';
 import { shocked } from '@/domain/risk/shocks';
-import { clientsPlOf, samplesOf, shortfallOf } from '@/domain/risk/watchTotals';
+import { samplesOf, shortfallOf } from '@/domain/risk/watchTotals';
+import { clientsPlOf } from '@/domain/scope/clientsPl';
 import type { Holding, Scope } from '@/domain/scope/scope';
 import type { Market } from '@/domain/valuation/Market';
 import { figuresOf, isInCall } from '@/domain/valuation/account';
-import { addValued, caveatsOf } from '@/domain/valuation/valued';
+import { caveatsOf, subtractValued } from '@/domain/valuation/valued';
 import type { Handler } from '../calls/context';
 import { readRosterLines } from '../rosters/read';
 import { withAccountFigures } from '../status/accountRows';
@@ -54,7 +55,7 @@ async function readRows(
 function movedPlOf(holdings: Holding[], currency: string, live: Market, moved: Market) {
   const before = clientsPlOf(holdings, currency, live);
   const after = clientsPlOf(holdings, currency, moved);
-  return { after, change: addValued(after, { ...before, known: before.known.neg() }) };
+  return { after, change: subtractValued(after, before) };
 }
 
 export const getMarginWatch: Handler<'getMarginWatch'> = (context, request) =>

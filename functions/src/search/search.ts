@@ -1,4 +1,4 @@
-import { groupBy } from '@/domain/lists';
+import { uniqueBy } from '@/domain/lists';
 import type { Found } from '@/domain/search/found';
 import { searchQueryOf } from '@/domain/search/query';
 import type { Handler } from '../calls/context';
@@ -16,12 +16,9 @@ export const search: Handler<'search'> = async (context, { text }) => {
     findPeople(reader, context.dealer, query),
   ]);
   const answers: { rows: Found[]; hasMore: boolean }[] = [...numbered, people];
-  const byRecord = groupBy(
-    answers.flatMap(({ rows }) => rows),
-    ({ kind, id }) => kind + id,
-  );
+  const found = answers.flatMap(({ rows }) => rows);
   return {
-    rows: [...byRecord.values()].map(([first]) => first),
+    rows: uniqueBy(found, ({ kind, id }) => kind + id),
     hasMore: answers.some(({ hasMore }) => hasMore),
   };
 };

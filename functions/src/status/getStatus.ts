@@ -1,7 +1,6 @@
-import { amountText } from '@/domain/money';
 import { sumConverted } from '@/domain/reports/figures';
 import { totalsOf } from '@/domain/status/totals';
-import { isPartial } from '@/domain/valuation/valued';
+import { printWhole } from '@/domain/valuation/valued';
 import type { Handler } from '../calls/context';
 import { readSnapshot } from '../paging/snapshot';
 import { readValuedSubledgers } from '../totals/read';
@@ -33,7 +32,7 @@ export const getStatus: Handler<'getStatus'> = (context, request) =>
       ...scope.range,
       asOf: reader.now,
       offices,
-      netDeposits: isPartial(netDeposits) ? null : amountText(netDeposits.known, scope.currency),
+      netDeposits: printWhole(netDeposits, scope.currency),
       heldEvents,
     };
   });

@@ -10,10 +10,9 @@ import {
 import { Commit } from '../database/Commit';
 import { Reader } from '../database/Reader';
 import { uniqueKey } from '../database/uniqueKeys';
+import type { RecordName } from '../directory/save';
 import type { Server } from '../server';
 import { pagesOf } from './rewriteEach';
-
-type RecordName = 'offices' | 'groups' | 'clients' | 'accounts' | 'dealers';
 
 interface Derivation<Row> {
   /** The fields that follow from what people entered. */

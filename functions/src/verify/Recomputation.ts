@@ -1,4 +1,5 @@
 import type { DocumentData } from 'firebase-admin/firestore';
+import { unique } from '@/domain/lists';
 import type { CollectionName, Collections } from '@/domain/records/collections';
 import type { Commit } from '../database/Commit';
 import { withIncrements, type Increments } from '../database/increments';
@@ -60,7 +61,9 @@ export class Recomputation {
     const changed = [...this.changes].flatMap(([key, change]) =>
       change.area === areaIdOf(area) && key > afterKey ? key : [],
     );
-    return [...new Set([...kept, ...changed])].sort().slice(0, most);
+    return unique([...kept, ...changed])
+      .sort()
+      .slice(0, most);
   }
 
   agree(...address: Address): void {
