@@ -9,7 +9,7 @@ import type { RecordKind, RecordName } from '../directory/save';
 import { requestApproval } from './request';
 
 /** The part of a save that needs a second person. */
-export interface Held extends Pick<SaveRequest, 'fields'> {
+export interface HeldBack extends Pick<SaveRequest, 'fields'> {
   cause: ApprovalCause;
 }
 
@@ -18,10 +18,10 @@ export function holdBack<Wanted extends object>(
   wanted: Wanted,
   cause: ApprovalCause,
   meanwhile: Partial<NoInfer<Wanted>>,
-): { content: Wanted; held?: Held } {
+): { content: Wanted; held?: HeldBack } {
   const names = keysOf(meanwhile).filter((name) => meanwhile[name] !== wanted[name]);
   if (names.length === 0) return { content: wanted };
-  const fields = recordOf(names, (name) => wanted[name]) as Held['fields'];
+  const fields = recordOf(names, (name) => wanted[name]) as HeldBack['fields'];
   return { content: { ...wanted, ...meanwhile }, held: { cause, fields } };
 }
 
@@ -31,7 +31,7 @@ export async function requestRest<Name extends RecordName>(
   maker: Dealer,
   kind: RecordKind<Name>,
   saved: Collections[Name],
-  { cause, fields }: Held,
+  { cause, fields }: HeldBack,
 ): Promise<string> {
   const { id: recordId, updatedAt } = saved;
   const wanted = { ...saved, ...fields };

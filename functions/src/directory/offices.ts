@@ -42,7 +42,10 @@ export const officeSave = (input: ParsedInput<'saveOffice'>): Save<'offices'> =>
       groupIds: [],
       sources: { live: [], demo: [] },
       ...before,
-      ...{ code, name, baseCurrency, approvalAbove: to },
+      code,
+      name,
+      baseCurrency,
+      approvalAbove: to,
       ...searchableOffice(input),
     };
     const isHigher = from !== null && (to === null || decimal(to).gt(from));

@@ -9,7 +9,7 @@ import type { Dealer } from '@/domain/records/people';
 import { mustExist, Refusal } from '@/domain/refusal';
 import { nextUpdatedAt, type Instant } from '@/domain/time';
 import { lapseRequests } from '../approvals/request';
-import { requestRest, type Held } from '../approvals/saves';
+import { requestRest, type HeldBack } from '../approvals/saves';
 import { audit, type Actor, type AuditedFields } from '../audit';
 import type { CallContext } from '../calls/context';
 import { derivedId } from '../database/ids';
@@ -108,7 +108,7 @@ export interface Save<Name extends RecordName, Extra = object> {
     commit: Commit,
     before: Collections[Name] | undefined,
     isApproved: boolean,
-  ) => Promise<{ content: Content<Name>; held?: Held } & Extra>;
+  ) => Promise<{ content: Content<Name>; held?: HeldBack } & Extra>;
 }
 
 /** It is stored, so it must not change when a schema reorders its fields or gains an optional one. */

@@ -80,7 +80,12 @@ export async function holdEvent(
   const inherited = stillAwaits ?? open?.awaits ?? open?.id;
   const wait = inherited ? { id: inherited } : waitOf(unapplied, obstacle);
   const held: HeldEvent = {
-    ...{ source, accountType, heldAt, byHandOnly, reason, state: 'held' },
+    source,
+    accountType,
+    heldAt,
+    byHandOnly,
+    reason,
+    state: 'held',
     id: heldIdOf(source, event.seq),
     seq: event.seq,
     event: worthKeeping(event),

@@ -26,7 +26,11 @@ export const money: Applier<'money'> = async (commit, { source }, event, account
 export const charge: Applier<'charge'> = async (commit, { source }, event, account) => {
   const { position: ticket, comment } = event;
   await book(commit, {
-    ...{ kind: 'charge', type: 'charge', accountId: account.id, source, comment },
+    kind: 'charge',
+    type: 'charge',
+    accountId: account.id,
+    source,
+    comment,
     change: { balanceMinor: minorOf(event.amount, account), creditMinor: 0 },
     charge: { category: oneOf(CHARGE_CATEGORIES, event.category), ticket },
     ...(ticket && { positionId: positionIdOf(source, ticket) }),

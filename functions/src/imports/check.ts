@@ -60,6 +60,10 @@ export const checkImport: Handler<'checkImport'> = async (context, input) => {
       field: column.field,
       example: textOf(lines.find(({ cells }) => cells[index])?.cells[index]),
     })),
-    ...{ totals, postings, sheet, sheets, totalsRows },
+    totals,
+    postings,
+    sheet,
+    sheets,
+    totalsRows,
   };
 };

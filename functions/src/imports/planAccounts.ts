@@ -6,7 +6,7 @@ import { fieldRefusal } from '@/domain/refusal';
 import { newId } from '../database/ids';
 import type { Reader } from '../database/Reader';
 import { uniqueKey } from '../database/uniqueKeys';
-import type { AccountRow } from '../jobs/openAccounts';
+import type { IncomingRow } from '../jobs/openAccounts';
 import { inWaves, tally, type Planner } from './plan';
 import { readAccount } from './readAccount';
 
@@ -18,7 +18,10 @@ async function accountsOfClient(reader: Reader, officeId: string, email: string)
   return key ? (await reader.require('clients', key.ownerId)).accounts.length : 0;
 }
 
-function amountsOf({ account: { type: accountType, opening }, currency }: AccountRow): JobAmount[] {
+function amountsOf({
+  account: { type: accountType, opening },
+  currency,
+}: IncomingRow): JobAmount[] {
   if (!opening) return [];
   return (['balance', 'credit'] as const).map((figure) => {
     return { figure, accountType, currency, minor: opening.funds[`${figure}Minor`] };
@@ -34,7 +37,10 @@ export const planAccounts: Planner = async (reader, input, rows) => {
   const groups = await reader.getAll('groups', groupIds);
   const server = source === null ? undefined : await reader.get('sources', sourceIdOf(source));
   const destination = {
-    ...{ officeId, source, groups, sourceType: server?.accountType ?? null },
+    officeId,
+    source,
+    groups,
+    sourceType: server?.accountType ?? null,
     defaultGroup: group ?? (groups.length === 1 ? groups[0]?.name : undefined),
   };
 
@@ -56,7 +62,7 @@ export const planAccounts: Planner = async (reader, input, rows) => {
   const [uses, ofClient] = [tally(), tally()];
   const ready = candidates
     .filter(isPresent)
-    .map(({ row, key, held, terms, funds, currency }): AccountRow | undefined => {
+    .map(({ row, key, held, terms, funds, currency }): IncomingRow | undefined => {
       const { email } = terms.client;
       if (uses(key) > 1) return row.flag('login', 'repeated');
       if (email && held + ofClient(email) > LIMITS.accountsPerClient)

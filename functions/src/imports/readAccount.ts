@@ -45,8 +45,12 @@ function clientIn(row: Row, officeId: string) {
     row.code(name).replace(NOTHING, '');
   const named = detail('country');
   const { data, error } = clientSchema.safeParse({
-    ...{ id: officeId, officeId, ...namesIn(row) },
-    ...{ email: detail('email'), phone: detail('phone'), idNumber: detail('idNumber') },
+    id: officeId,
+    officeId,
+    ...namesIn(row),
+    email: detail('email'),
+    phone: detail('phone'),
+    idNumber: detail('idNumber'),
     country: named && (countryCodeOf(named) ?? row.flag('country', 'unknown-country')),
   });
   for (const { path, message } of error?.issues ?? []) {

@@ -2,7 +2,7 @@ import { Refusal } from '@/domain/refusal';
 import { openAccount, prefetchIncoming, type IncomingAccount } from '../directory/openAccount';
 import { refusalIn, type Turn, type TurnResult } from './turn';
 
-export interface AccountRow {
+export interface IncomingRow {
   row: number;
   account: IncomingAccount;
   /** What its amounts were read in. */
@@ -13,7 +13,7 @@ export interface AccountRow {
 
 const MOST_ROWS = 40;
 
-async function open({ commit, job }: Turn, { account, currency, mark }: AccountRow) {
+async function open({ commit, job }: Turn, { account, currency, mark }: IncomingRow) {
   // A group with no account yet can change its office and its currency.
   const group = await commit.require('groups', account.groupId);
   const isKnown = mark && (await commit.get('uniqueKeys', mark));
@@ -25,7 +25,7 @@ async function open({ commit, job }: Turn, { account, currency, mark }: AccountR
 }
 
 /** Opens as many accounts as one commit holds. */
-export async function openAccounts(turn: Turn, waiting: AccountRow[]): Promise<TurnResult> {
+export async function openAccounts(turn: Turn, waiting: IncomingRow[]): Promise<TurnResult> {
   const { commit } = turn;
   const rows = waiting.slice(0, MOST_ROWS);
   const accounts = rows.map(({ account }) => account);

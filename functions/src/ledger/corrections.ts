@@ -59,7 +59,12 @@ function bookingOf(correction: Correction): Booking {
   const { original, before, after } = correction;
   const { accountId, kind, source, refId, positionId, charge, trade, comment } = original;
   return {
-    ...{ accountId, kind, source, refId, comment, ...linkOf(correction) },
+    accountId,
+    kind,
+    source,
+    refId,
+    comment,
+    ...linkOf(correction),
     type: 'correction',
     trade: trade && { ...trade, price: mustExist((after ?? before).price) },
     ...(positionId && { positionId }),
@@ -74,8 +79,13 @@ async function correctMoney(commit: Commit, correction: Correction): Promise<voi
     commit,
     { accountId, source: mustExist(source) },
     {
-      ...{ type: 'correction', countsAs: mustExist(countsAs), amountMinor: netMinor(change) },
-      ...{ change, comment, bookOnly: false, reversesId: null },
+      type: 'correction',
+      countsAs: mustExist(countsAs),
+      amountMinor: netMinor(change),
+      change,
+      comment,
+      bookOnly: false,
+      reversesId: null,
     },
     linkOf(correction),
   );

@@ -16,7 +16,14 @@ export function moneyBooking(transaction: Facts): Booking {
   const { id: refId, reversesId, reference, referenceKey, counterpart } = transaction;
   return {
     kind: 'money',
-    ...{ accountId, type, countsAs, change, comment, source, dealerEmail, refId },
+    accountId,
+    type,
+    countsAs,
+    change,
+    comment,
+    source,
+    dealerEmail,
+    refId,
     ...(reversesId && { reversesId }),
     ...(reference && { reference, referenceKey }),
     ...(counterpart && { counterpart }),

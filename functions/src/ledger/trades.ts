@@ -9,7 +9,7 @@ import type { Commit } from '../database/Commit';
 import { derivedId } from '../database/ids';
 import { book, stampOf, type Booking } from './book';
 
-type Opening = Pick<
+type OpenedPosition = Pick<
   Position,
   | 'id'
   | 'accountId'
@@ -35,7 +35,7 @@ interface Closing extends CloseItems {
   closedAt: Instant;
 }
 
-export function openBooking(opening: Opening): Booking {
+export function openBooking(opening: OpenedPosition): Booking {
   const { id, accountId, source, ticket, symbol, side, volume, openPrice: price } = opening;
   return {
     kind: 'position_open',
@@ -51,7 +51,7 @@ export function openBooking(opening: Opening): Booking {
 }
 
 /** `refId` is the position's own id, unless some of its lots stay open. */
-export function closeBooking(position: Opening, closing: Closing, refId: string): Booking {
+export function closeBooking(position: OpenedPosition, closing: Closing, refId: string): Booking {
   const { id: positionId, accountId, source, ticket, symbol, side, openPrice } = position;
   const { volume, closePrice: price, settledPlMinor, closedAt, ...items } = closing;
   const positions = refId === positionId ? -1 : 0;
@@ -72,7 +72,7 @@ export function closeBooking(position: Opening, closing: Closing, refId: string)
 export async function bookOpen(
   commit: Commit,
   account: Account,
-  opening: Omit<Opening, 'accountId'>,
+  opening: Omit<OpenedPosition, 'accountId'>,
   ordinal: number,
 ): Promise<void> {
   const booking = openBooking({ ...opening, accountId: account.id });
@@ -115,7 +115,12 @@ export async function bookAccrual(
   commit.patch('positions', id, { accruedMinor: totalMinor, accrualSeq: timing.ordinal });
   if (accruedMinor === 0) return;
   await book(commit, {
-    ...{ kind: 'accrual', type: 'accrual', accountId, source, refId: id, positionId: id },
+    kind: 'accrual',
+    type: 'accrual',
+    accountId,
+    source,
+    refId: id,
+    positionId: id,
     legs: [legChangeOf(position, { accruedMinor })],
     ...timing,
   });

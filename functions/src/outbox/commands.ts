@@ -102,7 +102,10 @@ export async function countAsApplied(commit: Commit, command: Command, ackSeq: n
 export function offeredCommand({ id, type, accountNumber, login, terms }: Command): OfferedCommand {
   const { group, email, ...always } = terms;
   return {
-    ...{ id, kind: type, account: accountNumber, ...always },
+    id,
+    kind: type,
+    account: accountNumber,
+    ...always,
     ...(login !== null && { login }),
     ...(group !== null && { group }),
     ...(email !== '' && { email }),

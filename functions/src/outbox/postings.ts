@@ -38,7 +38,12 @@ export async function queuePosting(
     {
       kind: 'posting',
       ...stampOf(transaction),
-      ...{ id, type, change, comment, receipt, dealerId },
+      id,
+      type,
+      change,
+      comment,
+      receipt,
+      dealerId,
       ...(reference && { reference }),
       accountIds: [account.id, counterpart?.accountId].filter(isPresent),
     },

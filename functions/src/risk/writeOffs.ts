@@ -17,7 +17,11 @@ export const prepareWriteOffs: Handler<'prepareWriteOffs'> = async (context, inp
     const { number: accountNumber, clientName, currency, type: accountType } = account;
     const minor = toMinor(amount, currency);
     const row: PostingRow = {
-      ...{ row: index + 1, accountId, accountNumber, clientName, currency },
+      row: index + 1,
+      accountId,
+      accountNumber,
+      clientName,
+      currency,
       type: 'adjustment',
       amount: minorText(minor, currency),
       comment: 'Negative balance written off',

@@ -8,7 +8,7 @@ import { lacksLegs, unpackLine } from './line';
 /** The pages that a warm function has unpacked, by id. It holds no more than one ranking needs. */
 export type RosterCache = Map<string, { version: string; lines: RosterLine[] }>;
 
-async function readPage(reader: Reader, id: string, version: string): Promise<RosterLine[]> {
+async function readRosterPage(reader: Reader, id: string, version: string): Promise<RosterLine[]> {
   const { rosters } = reader.server;
   const known = rosters.get(id);
   if (known?.version === version) return known.lines;
@@ -38,7 +38,11 @@ async function readNewestLines(reader: Reader, writers: RosterKey[]): Promise<Ro
   ]);
   const pages = versions.flatMap((writer) =>
     Object.entries(writer.pages).map(([page, version]) =>
-      readPage(reader, rosterIdOf(writer, Number(page)), `${version} ${rebuilds?.corrections}`),
+      readRosterPage(
+        reader,
+        rosterIdOf(writer, Number(page)),
+        `${version} ${rebuilds?.corrections}`,
+      ),
     ),
   );
   const newest = new Map<number, RosterLine>();

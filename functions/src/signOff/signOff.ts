@@ -37,7 +37,10 @@ async function signStep(context: CallContext, officeId: string, signed: Day, goa
       commit.create('signedDays', id, { officeId, signOff, ...days });
     }
     audit(commit, context.dealer, {
-      ...{ subject: 'office', subjectId: officeId, label: office.code, officeId },
+      subject: 'office',
+      subjectId: officeId,
+      label: office.code,
+      officeId,
       action: 'sign-off',
       before: { signedThrough: signed || null },
       after: { signedThrough: through, ...(await countUnfinished(commit.unlocked, office)) },

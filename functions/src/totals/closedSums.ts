@@ -3,17 +3,17 @@ import { daysWithin } from '@/domain/ledger/flows';
 import { shareIdOf, type MonthOfDays, type Share } from '@/domain/records/totals';
 import { monthOf, type DayRange } from '@/domain/time';
 import type { Reader } from '../database/Reader';
-import { fitting, readLegTotals, textBeside, type Totals, type TradeKey } from './legs';
+import { fitting, readLegTotals, textBeside, type TotalsReader, type TradeKey } from './legs';
 
 /** What a close reads of the totals. */
-export const readCloseTotals = (totals: Totals, key: TradeKey) =>
+export const readCloseTotals = (totals: TotalsReader, key: TradeKey) =>
   Promise.all([
     readLegTotals(totals, key),
     totals.get('closedMonths', shareIdOf(key, monthOf(key.day))),
   ]);
 
 /** The sums of closed trades that a close alters, as they then stand. */
-export async function closedSumsAfter(totals: Totals, key: TradeKey, change: ClosedSum) {
+export async function closedSumsAfter(totals: TotalsReader, key: TradeKey, change: ClosedSum) {
   const [[, ofDay, accountMonth], ofMonth] = await readCloseTotals(totals, key);
   return {
     ofDay: fitting(addToClosedSums(ofDay?.closed, change), ofDay?.legs),

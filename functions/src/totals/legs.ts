@@ -12,7 +12,7 @@ import { daysOfMonth, monthOf, shiftDay, type Day, type Month } from '@/domain/t
 import { addToPacked, negateLeg } from '@/domain/valuation/legs';
 import type { Reader } from '../database/Reader';
 
-export type Totals = Pick<Reader, 'get'>;
+export type TotalsReader = Pick<Reader, 'get'>;
 export type TradeKey = Share & { accountId: string; day: Day };
 type PeriodLegs = [collection: 'dayLegs' | 'monthEndLegs', period: string, legs: PackedLegs];
 
@@ -35,7 +35,7 @@ const monthsWithLegs = (totals: RunningTotals | undefined): Month[] =>
     .sort();
 
 /** The last month in which legs changed has no document: its end is the running totals. */
-export async function readMonthEndLegs(totals: Totals, share: Share, month: Month) {
+export async function readMonthEndLegs(totals: TotalsReader, share: Share, month: Month) {
   const running = await totals.get('runningTotals', shareIdOf(share));
   const months = monthsWithLegs(running);
   const latest = months.findLast((one) => one <= month);
@@ -59,7 +59,7 @@ export async function readLegsOn(reader: Reader, share: RunningTotals, day: Day)
 }
 
 /** What a trade reads of the totals. Asking for many trades at once makes that one round trip. */
-export const readLegTotals = (totals: Totals, key: TradeKey) =>
+export const readLegTotals = (totals: TotalsReader, key: TradeKey) =>
   Promise.all([
     totals.get('runningTotals', shareIdOf(key)),
     totals.get('dayLegs', shareIdOf(key, key.day)),
@@ -67,7 +67,7 @@ export const readLegTotals = (totals: Totals, key: TradeKey) =>
   ]);
 
 /** Every sum of legs that some changes on one day alter, as it then stands. Null with no change. */
-export async function legsAfter(totals: Totals, key: TradeKey, changes: Leg[]) {
+export async function legsAfter(totals: TotalsReader, key: TradeKey, changes: Leg[]) {
   if (changes.length === 0) return null;
   const [running, ofDay, accountMonth] = await readLegTotals(totals, key);
   const changed = (packed = '', beside = '') =>

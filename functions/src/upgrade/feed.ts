@@ -28,8 +28,13 @@ export async function upgradeFeed(server: Server): Promise<void> {
     const { nextSeq = 0, heartbeatAt = '' } = recalled.get(name) ?? {};
     const last = time > heartbeatAt ? time : heartbeatAt;
     recalled.set(name, {
-      ...{ name, accountType, nextSeq: Math.max(nextSeq, seq + 1), droppedTicks: 0 },
-      ...{ heartbeatAt: last, newestEventAt: last, retiredAt: last },
+      name,
+      accountType,
+      nextSeq: Math.max(nextSeq, seq + 1),
+      droppedTicks: 0,
+      heartbeatAt: last,
+      newestEventAt: last,
+      retiredAt: last,
     });
   }
 
