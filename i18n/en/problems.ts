@@ -54,7 +54,7 @@ const field = {
   'too-many-decimals': 'Too many decimals: use at most 2, or none where the currency has none.',
   zero: 'The amount cannot be 0.',
   negative: 'This cannot be negative.',
-  'time-of-day': 'Enter a time on the 24-hour clock, such as 15:30.',
+  'time-of-day': 'Enter a time on the 24-hour clock, such as 03:30 or 15:30.',
   'price-move': 'A price can fall by less than 100%, or rise by up to 1,000%.',
   'no-price': 'One of these symbols has no price to move.',
   'above-limit': 'The limit is 10,000,000 a transaction.',

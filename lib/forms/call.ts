@@ -17,11 +17,14 @@ function nextTimeOf(typed: string, now: Instant, instantAt: TimeLabels['instantA
   const [, hour, minute = '00'] =
     /^([01]?\d|2[0-3])(?:[:., ]?([0-5]\d))?$/.exec(plainTextOf(typed)) ?? [];
   if (!hour) return undefined;
-  return [-1, 0, 1, 2]
-    .map((days) =>
-      instantAt(`${shiftDay(now.slice(0, 10), days)}T${hour.padStart(2, '0')}:${minute}:00`),
-    )
-    .find((time) => time > now);
+  const nextAt = (hours: string) =>
+    [-1, 0, 1, 2]
+      .map((days) => instantAt(`${shiftDay(now.slice(0, 10), days)}T${hours}:${minute}:00`))
+      .find((time) => time > now);
+  if (hour.length === 2) return nextAt(hour);
+  // At noon, "3" may mean 15:00. Taken for 03:00, it would hide the account all night.
+  const [morning, afternoon] = [nextAt(`0${hour}`), nextAt(String(Number(hour) + 12))];
+  return morning && afternoon && morning < afternoon ? morning : undefined;
 }
 
 export const callFormSchema = (nowMs: () => number, instantAt: TimeLabels['instantAt']) =>
