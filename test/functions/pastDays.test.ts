@@ -244,6 +244,9 @@ describe.concurrent('a sign-off', () => {
     });
     expect(Object.values(await unfinishedIn(await brokerage.office()))).toEqual([0, 0, 0]);
     await admin.call('signOff', { officeId: office.id, through: DECEMBER.to });
+    const heldIn = async (range) =>
+      (await run(brokerage, 'balances', { officeId: office.id, to: range.to })).heldEvents;
+    expect([await heldIn(DECEMBER), await heldIn(JANUARY)]).toEqual([0, 1]);
     const [{ changes }] = await brokerage.list('auditEntries', { action: 'sign-off' });
     expect(changes).toContainEqual({ field: 'heldEvents', before: null, after: 1 });
   });

@@ -95,6 +95,12 @@ export async function readHeading(
   { scope, group, account, filters, rates, signOffs }: Subject,
 ): Promise<ReportHeading> {
   const { type, currency, dealer } = filters;
+  // A held event will count on an open day, so it casts no doubt on signed-off figures.
+  const offices = scope.offices.filter(({ id }) => !signOffs.has(id));
+  const heldEvents =
+    offices.length === 0
+      ? 0
+      : (account?.heldEvents ?? (await countHeldEvents(reader, { ...scope, offices })));
   return {
     ...scope.range,
     asOf: inZoneOf(reader)(reader.now),
@@ -109,7 +115,7 @@ export async function readHeading(
       login: account.login,
     },
     accountType: scope.accountType,
-    heldEvents: account?.heldEvents ?? (await countHeldEvents(reader, scope)),
+    heldEvents,
     filters: { type, currency, dealer },
     rates,
     signOffs: scope.offices.flatMap(({ id, code: office }) => {
