@@ -5,7 +5,7 @@ import type { Account } from '@/domain/records/directory';
 import type { Entry } from '@/domain/records/journal';
 import { ACTIVITY_KINDS, useActivity, type ActivityFilter } from '@/hooks/live/activity';
 import { t } from '@/i18n';
-import { PagedRows } from '../directory/RelatedRows';
+import { PagedRows } from '../common/RelatedRows';
 import { ActivityRow } from '../log/LogRow';
 import { Section } from '../ui/Section';
 import { Segments } from '../ui/Segments';

@@ -3,6 +3,7 @@ import type { ValuedPosition } from '@/domain/valuation/position';
 import { figuresOf } from '@/domain/valuation/account';
 import { useOpenPositions, type ValuedAccount } from '@/hooks/live/account';
 import { t } from '@/i18n';
+import { positionLabel } from '@/lib/labels/entries';
 import { numberLabel } from '@/lib/labels/format';
 import { ListBody } from '../common/ListBody';
 import { RoundingRow } from '../common/RoundingRow';
@@ -16,16 +17,12 @@ import { Text } from '../ui/Text';
 const SHOWN_IN_DETAIL = 5;
 
 function PositionRow({ position }: { position: ValuedPosition }) {
-  const { side, volume, symbol, accrued } = position;
+  const { side, accrued } = position;
   return (
     <EntryRow
       icon={side === 'buy' ? 'trending-up' : 'trending-down'}
       tone={side === 'buy' ? 'accent' : 'second'}
-      title={t('account.position', {
-        side: t(`terms.side.${side}`),
-        volume: numberLabel(volume),
-        symbol,
-      })}
+      title={positionLabel(position)}
       lines={[
         t('account.prices', {
           open: numberLabel(position.openPrice),

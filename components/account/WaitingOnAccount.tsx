@@ -1,9 +1,8 @@
 import { PAGE_SIZE } from '@/domain/limits';
 import type { Account } from '@/domain/records/directory';
 import { UNSENT_STATES } from '@/domain/records/outbox';
-import { useWaitingMoneyOf } from '@/hooks/approvals/waitingMoney';
+import { useWaitingMoneyOf, useWaitingRequests } from '@/hooks/approvals/waitingMoney';
 import { useLiveList } from '@/hooks/live/useLive';
-import { useWaitingRequests } from '@/hooks/live/waitingRequests';
 import { t } from '@/i18n';
 import { ApprovalRow } from '../approvals/ApprovalRow';
 import { DeliveryRow } from '../transaction/MoneyRow';

@@ -8,7 +8,7 @@ import type {
 } from '@/domain/records/approvals';
 import type { Announcement } from '@/hooks/device/useAnnounce';
 import { t } from '@/i18n';
-import { rowsLabel } from '@/lib/imports/labels';
+import { jobRowsLabel } from '@/lib/imports/labels';
 import { dotted } from '@/lib/labels/format';
 import type { BadgeProps } from '../ui/Badge';
 import type { IconName } from '../ui/Icon';
@@ -40,7 +40,7 @@ export function requestTitle(request: ApprovalRequest): string {
     case 'save':
       return dotted(RECORD_WORDS[request.collection], request.label);
     case 'import':
-      return t('imports.accounts.run', { rows: rowsLabel('accounts', request.total) });
+      return t('imports.accounts.run', { rows: jobRowsLabel('accounts', request.total) });
   }
 }
 

@@ -9,6 +9,7 @@ import { useStaff } from '@/hooks/session/useStaff';
 import { useServerClock } from '@/hooks/time/useServerClock';
 import { t } from '@/i18n';
 import type { Summary } from '@/lib/files/table';
+import { officeCodesById } from '@/lib/labels/directory';
 import { dayLabel } from '@/lib/labels/format';
 import type { Selection } from '@/lib/lists/selection';
 import { ChoiceChip } from '../common/ChoiceChip';
@@ -29,7 +30,7 @@ interface Props extends Pick<Selection<'auditEntries'>, 'where'> {
 }
 
 function AuditScreen({ title, toolbar, where, filters = [] }: Props) {
-  const codes = new Map(useOffices().data?.map(({ id, code }) => [id, code]));
+  const codes = officeCodesById(useOffices().data);
   const selection = { from: 'auditEntries', where, orderBy: [['createdAt', 'desc']] } as const;
   const reading = usePagedList(selection);
   const exporter = useAuditExport(selection, filters, codes);

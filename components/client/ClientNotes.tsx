@@ -7,7 +7,7 @@ import { useTimeLabels } from '@/hooks/time/useTimeLabels';
 import { t } from '@/i18n';
 import { dotted } from '@/lib/labels/format';
 import { outcomeLabel } from '@/lib/labels/notes';
-import { RelatedRows } from '../directory/RelatedRows';
+import { RelatedRows } from '../common/RelatedRows';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { useDirectoryList } from '@/hooks/directory/useDirectoryList';
 import { t } from '@/i18n';
+import { RelatedRows } from '../common/RelatedRows';
 import type { ButtonProps } from '../ui/Button';
-import { RelatedRows } from './RelatedRows';
 import { AccountRow } from './rows';
 
 interface Props {

@@ -6,6 +6,7 @@ import { useLiveList } from '@/hooks/live/useLive';
 import type { Reading } from '@/hooks/queries/reading';
 import { useDealer } from '@/hooks/session/useDealer';
 import { t } from '@/i18n';
+import { officeCodesById } from '@/lib/labels/directory';
 import type { PagedList } from '@/lib/lists/directory';
 import { matching } from '@/lib/lists/matching';
 import { ListBody } from '../common/ListBody';
@@ -56,7 +57,7 @@ export function RecordList<Name extends PagedList>({
   const nextStep = useNextStep(list, search === '' && reading.data?.length === 0);
   const ListRow: ComponentType<RowProps<Collections[Name]>> = ROWS[list];
   const noMatches = reading.isPartial ? NO_MATCHES_ON_PHONE : NO_MATCHES;
-  const codes = new Map(offices.data?.map(({ id, code }) => [id, code]));
+  const codes = officeCodesById(offices.data);
   return (
     <ListBody
       dense={list === 'accounts'}

@@ -6,12 +6,12 @@ import { t } from '@/i18n';
 import { WaitingSaves } from '../approvals/WaitingSaves';
 import { HistoryLink } from '../audit/HistoryLink';
 import { DetailScreen } from '../common/DetailScreen';
+import { RelatedRows } from '../common/RelatedRows';
 import { signOffFact } from '../signOff/signOffFact';
 import { Facts } from '../ui/Facts';
 import { Figure } from '../ui/Figure';
 import { RecordHead } from '../ui/RecordHead';
 import { LIST_ICONS, permissionToCreate } from './emptyStates';
-import { RelatedRows } from './RelatedRows';
 import { ClientRow, GroupRow } from './rows';
 
 function Members({ officeId }: { officeId: string }) {

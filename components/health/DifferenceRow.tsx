@@ -4,7 +4,7 @@ import { minorText } from '@/domain/money';
 import type { Account, Funds, Mismatch } from '@/domain/records/directory';
 import { useTimeLabels } from '@/hooks/time/useTimeLabels';
 import { t } from '@/i18n';
-import { dotted, moneyLabel, numberLabel } from '@/lib/labels/format';
+import { dotted, minorLabel, numberLabel } from '@/lib/labels/format';
 import { mismatchLabel } from '@/lib/labels/health';
 import { Button } from '../ui/Button';
 import { EntryRow } from '../ui/EntryRow';
@@ -41,7 +41,7 @@ function FundsDifference({ account, difference, part }: PartProps) {
       <Facts
         facts={(['theirs', 'ours', 'unsent'] as const).map((side) => ({
           label: t(`posting.difference.${part}.${side}`),
-          value: moneyLabel(minorText(sides[side][field], currency), currency),
+          value: minorLabel(sides[side][field], currency),
         }))}
       />
       {account.heldEvents === 0 && (

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { PAGE_SIZE } from '@/domain/limits';
 import { useLiveList } from '@/hooks/live/useLive';
 import { t } from '@/i18n';
-import { numberLabel } from '@/lib/labels/format';
+import { counted } from '@/lib/labels/format';
 import { RecordRow } from '../ui/RecordRow';
 import { Section } from '../ui/Section';
 
@@ -25,7 +25,7 @@ export function UnknownGroups() {
               ? { label: t('serverLink.unknown.booking'), tone: 'up' }
               : { label: t('serverLink.unknown.link'), tone: 'warning' },
           ]}
-          subtitle={t('serverLink.unknown.waiting', { count, number: numberLabel(count) })}
+          subtitle={t('serverLink.unknown.waiting', counted(count))}
           facts={[{ icon: 'server', text: source }]}
           onPress={isDue ? undefined : () => router.navigate(`/server-groups/${id}`)}
         />

@@ -4,7 +4,7 @@ import type { DryRun } from '@/hooks/imports/useImportCheck';
 import { useJobRun } from '@/hooks/imports/useJobRun';
 import { useOffice } from '@/hooks/live/places';
 import { t } from '@/i18n';
-import { counted, rowsLabel } from '@/lib/imports/labels';
+import { jobRowsLabel } from '@/lib/imports/labels';
 import {
   fileFailureMessage,
   findProblem,
@@ -12,7 +12,7 @@ import {
   problemLabel,
   problemRowsOf,
 } from '@/lib/imports/problems';
-import { dotted, namesLabel, numberLabel } from '@/lib/labels/format';
+import { counted, dotted, namesLabel, numberLabel } from '@/lib/labels/format';
 import { ConfirmSheet } from '../common/ConfirmSheet';
 import { JobTotals } from '../jobs/JobTotals';
 import { Button } from '../ui/Button';
@@ -33,7 +33,7 @@ export function Verdict({ dryRun, leave }: Props) {
   const office = useOffice(request.officeId);
   const { start } = useJobRun(id);
   const [isConfirming, setConfirming] = useState(false);
-  const label = t(`imports.${request.kind}.run`, { rows: rowsLabel(request.kind, ready) });
+  const label = t(`imports.${request.kind}.run`, { rows: jobRowsLabel(request.kind, ready) });
   const toFix = problemRowsOf(check).filter(needsFixing).length;
   const ofColumns = findProblem(check, 'column-missing', 'column-twice');
   const lacksBalances =

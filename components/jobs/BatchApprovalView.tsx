@@ -2,14 +2,13 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { jobTotalsOf } from '@/domain/ledger/jobTotals';
 import { ascending } from '@/domain/lists';
-import { minorText } from '@/domain/money';
 import type { Approval, MoneyRequest } from '@/domain/records/approvals';
 import type { PostingType } from '@/domain/records/history';
 import { useBatchDecision } from '@/hooks/imports/useBatchDecision';
 import { useLiveList } from '@/hooks/live/useLive';
 import { useDealer, useMay } from '@/hooks/session/useDealer';
 import { t } from '@/i18n';
-import { dotted, moneyLabel } from '@/lib/labels/format';
+import { dotted, minorLabel } from '@/lib/labels/format';
 import { ConfirmSheet } from '../common/ConfirmSheet';
 import { ListBody } from '../common/ListBody';
 import { PushedScreen } from '../common/Screen';
@@ -53,10 +52,7 @@ export function BatchApprovalView({ id: jobId }: { id: string }) {
   const row = ({ id, request: { order, accountNumber, clientName, currency } }: Waiting) => (
     <Card shape="row">
       <CheckRow
-        label={dotted(
-          t(`terms.entry.${order.type}`),
-          moneyLabel(minorText(order.amountMinor, currency), currency),
-        )}
+        label={dotted(t(`terms.entry.${order.type}`), minorLabel(order.amountMinor, currency))}
         detail={dotted(accountNumber, clientName, order.reference, order.comment)}
         checked={!unticked[id]}
         disabled={!mayDecide}

@@ -5,9 +5,9 @@ import { useResumedJob } from '@/hooks/imports/useJobRun';
 import { useLiveList } from '@/hooks/live/useLive';
 import { useDealer, useMay } from '@/hooks/session/useDealer';
 import { t } from '@/i18n';
-import { counted, rowsLabel } from '@/lib/imports/labels';
+import { jobRowsLabel } from '@/lib/imports/labels';
 import { refusalMessage } from '@/lib/labels/failures';
-import { numberLabel } from '@/lib/labels/format';
+import { counted, numberLabel } from '@/lib/labels/format';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { ProgressBar } from '../ui/ProgressBar';
@@ -48,7 +48,7 @@ export function JobProgress({ job }: { job: Job }) {
         </>
       )}
       {state === 'done' && booked > 0 && (
-        <Notice tone="up" text={t(`imports.${kind}.done`, { rows: rowsLabel(kind, booked) })} />
+        <Notice tone="up" text={t(`imports.${kind}.done`, { rows: jobRowsLabel(kind, booked) })} />
       )}
       {held > 0 && (
         <Notice

@@ -5,7 +5,7 @@ import { useLiveRecord } from '@/hooks/live/useLive';
 import { useCommand } from '@/hooks/mutations/useCommand';
 import { useDealer } from '@/hooks/session/useDealer';
 import { t } from '@/i18n';
-import { rowsLabel } from '@/lib/imports/labels';
+import { jobRowsLabel } from '@/lib/imports/labels';
 import { ConfirmSheet } from '../common/ConfirmSheet';
 import { DetailScreen } from '../common/DetailScreen';
 import { ListBody } from '../common/ListBody';
@@ -79,7 +79,7 @@ export function JobView({ id }: { id: string }) {
     );
   }
 
-  const size = rowsLabel(job.kind, job.total);
+  const size = jobRowsLabel(job.kind, job.total);
   return (
     <PushedScreen title={t(`imports.${job.kind}.title`)}>
       <ListBody

@@ -7,17 +7,14 @@ import { unpackLegs } from '@/domain/records/legs';
 import { useStaffName } from '@/hooks/session/useStaff';
 import { useTimeLabels } from '@/hooks/time/useTimeLabels';
 import { t } from '@/i18n';
-import { entryLabel } from '@/lib/labels/entries';
+import { entryLabel, positionLabel } from '@/lib/labels/entries';
 import { dotted, numberLabel } from '@/lib/labels/format';
 import { counterpartLabel } from '@/lib/labels/transfer';
 import { ENTRY_LOOKS } from '../common/entryLooks';
 import { EntryRow } from '../ui/EntryRow';
 
-const lotsLabel = ({ side, volume, symbol }: Trade) =>
-  t('account.position', { side: t(`terms.side.${side}`), volume: numberLabel(volume), symbol });
-
 const dealLabel = (trade: Trade, gap = ' ') =>
-  lotsLabel(trade) + gap + t('log.atPrice', { price: numberLabel(trade.price) });
+  positionLabel(trade) + gap + t('log.atPrice', { price: numberLabel(trade.price) });
 
 function itemsLabel({ trade, currency }: Entry): string {
   const items = (['swap', 'commission'] as const).map((item) => {
@@ -60,7 +57,7 @@ export function LogRow({ entry, isReversed }: { entry: Entry; isReversed: boolea
   const isDemo = entry.accountType === 'demo';
   const tone = isDemo || isReversed ? 'muted' : undefined;
   // With no amount, the deal takes its place.
-  const deal = trade && (movesMoney ? lotsLabel(trade) : dealLabel(trade, '\n'));
+  const deal = trade && (movesMoney ? positionLabel(trade) : dealLabel(trade, '\n'));
   return (
     <EntryRow
       dense

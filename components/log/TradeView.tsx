@@ -10,7 +10,7 @@ import { t } from '@/i18n';
 import { dotted, numberLabel } from '@/lib/labels/format';
 import { DetailScreen } from '../common/DetailScreen';
 import { ENTRY_LOOKS } from '../common/entryLooks';
-import { RelatedRows } from '../directory/RelatedRows';
+import { RelatedRows } from '../common/RelatedRows';
 import { AmountCard } from '../ui/AmountCard';
 import { Facts } from '../ui/Facts';
 import { Figure } from '../ui/Figure';

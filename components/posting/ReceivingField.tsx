@@ -1,11 +1,11 @@
 import { canTransferBetween } from '@/domain/ledger/transfer';
-import { minorText } from '@/domain/money';
 import type { Account } from '@/domain/records/directory';
 import { useFormField } from '@/hooks/forms/useFormField';
 import { useLiveList } from '@/hooks/live/useLive';
 import { t } from '@/i18n';
 import { accountLabel } from '@/lib/labels/directory';
-import { dotted, moneyLabel } from '@/lib/labels/format';
+import { dotted, minorLabel } from '@/lib/labels/format';
+import { accountsOfClient } from '@/lib/lists/directory';
 import { Unloaded } from '../common/Loaded';
 import { CheckRow } from '../ui/CheckRow';
 import { Field } from '../ui/Field';
@@ -17,7 +17,7 @@ import type { PostingControl } from './AmountField';
 export function ReceivingField({ control, from }: { control: PostingControl; from: Account }) {
   const { value, onChange, error } = useFormField({ control, name: 'toAccountId' });
   const { officeId, clientId } = from;
-  const reading = useLiveList({ from: 'accounts', where: { officeId, clientId } });
+  const reading = useLiveList(accountsOfClient({ id: clientId, officeId }));
   const others = reading.data
     ?.filter((account) => canTransferBetween(from, account))
     .sort((a, b) => a.number - b.number);
@@ -33,7 +33,7 @@ export function ReceivingField({ control, from }: { control: PostingControl; fro
             role="radio"
             label={accountLabel(account)}
             detail={dotted(
-              moneyLabel(minorText(account.balanceMinor, account.currency), account.currency),
+              minorLabel(account.balanceMinor, account.currency),
               account.source,
               account.login,
               account.status === 'disabled' && t('terms.accountStatus.disabled'),

@@ -1,10 +1,9 @@
 import { netMinor } from '@/domain/ledger/funds';
-import { minorText } from '@/domain/money';
 import type { Account } from '@/domain/records/directory';
 import { useWaitingMoneyOf } from '@/hooks/approvals/waitingMoney';
 import { useTimeLabels } from '@/hooks/time/useTimeLabels';
 import { t } from '@/i18n';
-import { dotted, moneyLabel } from '@/lib/labels/format';
+import { dotted, minorLabel } from '@/lib/labels/format';
 import { counterpartLabel } from '@/lib/labels/transfer';
 import { askedOf } from '../approvals/requestLooks';
 import { Notice } from '../ui/Notice';
@@ -16,9 +15,7 @@ export function WaitingRequests({ account, exceptId }: { account: Account; excep
     if (request.kind !== 'money' || id === exceptId) return [];
     const { order, currency } = request;
     const asked = askedOf(request, account.id);
-    const amount = moneyLabel(minorText(netMinor(asked.change), currency), currency, {
-      signed: true,
-    });
+    const amount = minorLabel(netMinor(asked.change), currency, { signed: true });
     return dotted(
       t(`terms.entry.${order.type}`),
       amount,

@@ -54,24 +54,19 @@ export function HoldersView({ symbol }: { symbol: string }) {
     <>
       <StatusFilters />
       {head?.exposure && (
-        <>
-          <Hero
-            label={t('risk.exposure.netValue')}
-            figure={{ value: head.exposure.netValue, unit: head.currency }}
-            badge={
-              <Badge
-                tone={LEAN_TONES[leanOf(head.exposure)]}
-                label={t(`risk.exposure.clients.${leanOf(head.exposure)}`)}
-              />
-            }
-            caption={dotted(
-              leanLabel(head.exposure),
-              t('status.accounts', { count: head.holders }),
-            )}
-          >
-            <Sides exposure={head.exposure} currency={head.currency} />
-          </Hero>
-        </>
+        <Hero
+          label={t('risk.exposure.netValue')}
+          figure={{ value: head.exposure.netValue, unit: head.currency }}
+          badge={
+            <Badge
+              tone={LEAN_TONES[leanOf(head.exposure)]}
+              label={t(`risk.exposure.clients.${leanOf(head.exposure)}`)}
+            />
+          }
+          caption={dotted(leanLabel(head.exposure), t('status.accounts', { count: head.holders }))}
+        >
+          <Sides exposure={head.exposure} currency={head.currency} />
+        </Hero>
       )}
     </>
   );

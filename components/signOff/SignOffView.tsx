@@ -10,6 +10,7 @@ import { useStaffName } from '@/hooks/session/useStaff';
 import { useServerClock } from '@/hooks/time/useServerClock';
 import { useTimeLabels } from '@/hooks/time/useTimeLabels';
 import { t } from '@/i18n';
+import { officeLabel } from '@/lib/labels/directory';
 import { fieldMessage, readFailureMessage } from '@/lib/labels/failures';
 import { dayLabel, dotted, namesLabel } from '@/lib/labels/format';
 import { totalsOf } from '@/lib/reports/layout';
@@ -104,7 +105,7 @@ function Review({ office: { id: officeId, code }, through }: { office: Office; t
 function SignOffForm({ office, today }: { office: Office; today: Day }) {
   const staffName = useStaffName();
   const { instantLabel } = useTimeLabels();
-  const { code, name, signOff } = office;
+  const { signOff } = office;
   const isSigned = (day: Day) => signOff !== undefined && day <= signOff.through;
   const [choice, setChoice] = useState<RangeChoice>({
     period: isSigned(rangeOfPeriod('last-month', today).to) ? 'yesterday' : 'last-month',
@@ -114,7 +115,7 @@ function SignOffForm({ office, today }: { office: Office; today: Day }) {
     <>
       <Facts
         facts={[
-          { label: t('terms.office'), value: dotted(code, name) },
+          { label: t('terms.office'), value: officeLabel(office) },
           signOffFact(office, false),
           {
             label: t('reports.signOff.by'),

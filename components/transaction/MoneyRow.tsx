@@ -23,18 +23,17 @@ export const changeFigure = (change: Funds, currency: string): FigureProps => ({
 interface Props {
   money: Pick<MoneyTransaction, 'id' | 'type' | 'change' | 'currency'>;
   lines: string[];
-  isReversed?: boolean;
 }
 
-export function MoneyRow({ money: { id, type, change, currency }, lines, isReversed }: Props) {
+export function MoneyRow({ money: { id, type, change, currency }, lines }: Props) {
   const { unit, ...figure } = changeFigure(change, currency);
   return (
     <EntryRow
       {...ENTRY_LOOKS[type]}
       title={t(`terms.entry.${type}`)}
       lines={lines}
-      figure={{ ...figure, tone: isReversed ? 'muted' : undefined }}
-      note={dotted(isReversed && t('posting.reversed'), unit)}
+      figure={figure}
+      note={unit}
       onPress={() => router.navigate(`/transactions/${id}`)}
     />
   );

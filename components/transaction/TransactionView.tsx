@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { givingBackIdOf, isReversible } from '@/domain/ledger/orders';
 import type { MoneyTransaction } from '@/domain/records/history';
+import { useWaitingRequests } from '@/hooks/approvals/waitingMoney';
 import { useLiveList, useLiveRecord } from '@/hooks/live/useLive';
-import { useWaitingRequests } from '@/hooks/live/waitingRequests';
 import { useMay } from '@/hooks/session/useDealer';
 import { useTimeLabels } from '@/hooks/time/useTimeLabels';
 import { t } from '@/i18n';

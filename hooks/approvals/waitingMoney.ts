@@ -22,3 +22,11 @@ export const useWaitingMoneyOf = (account: Pick<Account, 'id' | 'clientId'> | un
 
 export const useAwaitsMoney = (account: Account | undefined): boolean =>
   useWaitingMoneyOf(account).length > 0;
+
+/** One account's requests that await approval. */
+export const useWaitingRequests = (officeId: string, accountId: string) =>
+  useLiveList({
+    from: 'approvals',
+    where: { officeId, accountId, state: 'pending' },
+    limit: PAGE_SIZE,
+  }).data ?? [];

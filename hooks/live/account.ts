@@ -3,7 +3,6 @@ import useLatestCallback from 'use-latest-callback';
 import type { CallResult } from '@/domain/calls';
 import type { AccountState } from '@/domain/ledger/decide';
 import type { Account } from '@/domain/records/directory';
-import type { Instant } from '@/domain/time';
 import { marginStateOf, type MarginState } from '@/domain/valuation/account';
 import type { ValuedPosition } from '@/domain/valuation/position';
 import type { Basis } from '@/lib/trust/doubts';
@@ -18,8 +17,6 @@ export interface ValuedAccount {
   accountState: AccountState;
   marginState: MarginState;
   positions: ValuedPosition[];
-  /** When its positions were priced. */
-  valuedAt?: Instant;
 }
 
 function bookedPartOf({
@@ -87,7 +84,7 @@ export function useValuedAccount(id: string | null): Reading<ValuedAccount | nul
   };
   if (!account) return { ...reading, data: account };
   if (valuation.data) {
-    const { legs, rows: positions, asOf: valuedAt } = valuation.data;
+    const { legs, rows: positions } = valuation.data;
     // While the positions are the ones that were valued, a posting shows without waiting for a call.
     const accountState = {
       ...valuation.data.situation,
@@ -95,7 +92,7 @@ export function useValuedAccount(id: string | null): Reading<ValuedAccount | nul
     };
     // A copy that an older release saved has none.
     const { marginState = marginStateOf(accountState) } = valuation.data;
-    return { ...reading, data: { account, accountState, marginState, positions, valuedAt } };
+    return { ...reading, data: { account, accountState, marginState, positions } };
   }
   const accountState = stateWithoutPrices(account);
   const isBeingValued = account.hasPositions && isOnline && !valuation.error;

@@ -2,14 +2,9 @@ import { hasBlock } from '@/domain/blocks';
 import type { Client } from '@/domain/records/directory';
 import { accountSchema } from '@/domain/schemas/directory';
 import { reasonBeside, type ClientBlock } from '@/lib/forms/blocks';
-import type { Selection } from '@/lib/lists/selection';
+import { accountsOfClient } from '@/lib/lists/directory';
 import { useServices } from '../session/useServices';
 import { useCommand } from './useCommand';
-
-export const accountsOfClient = ({ id: clientId, officeId }: Client): Selection<'accounts'> => ({
-  from: 'accounts',
-  where: { officeId, clientId },
-});
 
 /** Saves each account that lacks one of the blocks, so trying again finishes the work. Counts them all. */
 export function useBlockClient() {

@@ -216,7 +216,6 @@ export const reports = {
     copiedDetail: '{{rows}} and the totals are on the clipboard.',
     tooLong: 'With {{rows}}, this report is too long for the clipboard. The file holds all of it.',
     notCopied: 'The clipboard did not take this report. The file holds all of it.',
-    stopped: 'Nothing was exported',
     tooManyRows: {
       table:
         'This report has {{rows}}, and an export holds at most {{limit}}. Choose a shorter range, or one office or group, and export it in parts.',

@@ -6,6 +6,9 @@ import { dotted } from './format';
 export const officeLabel = ({ code, name }: Pick<Office, 'code' | 'name'>): string =>
   dotted(code, name);
 
+export const officeCodesById = (offices: Office[] | undefined) =>
+  new Map(offices?.map(({ id, code }) => [id, code]));
+
 export const leverageLabel = ({ leverage }: Pick<Group, 'leverage'>): string => `1:${leverage}`;
 
 export const accountLabel = ({ number }: Account): string =>

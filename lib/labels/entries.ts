@@ -1,8 +1,10 @@
+import type { Position } from '@/domain/records/history';
 import type { ChargeCategory, Entry } from '@/domain/records/journal';
 import { t } from '@/i18n';
+import { numberLabel } from './format';
 
 // Looked up once, since an export words them on each of its rows.
-const ENTRY_WORDS = t('terms.entry', { returnObjects: true });
+export const ENTRY_WORDS = t('terms.entry', { returnObjects: true });
 const CHARGE_WORDS = t('terms.charge', { returnObjects: true });
 
 /** A charge goes by its category, and a correction by what it corrects. */
@@ -14,3 +16,10 @@ export function entryLabel(
   if (!corrects) return entry;
   return t(corrects.isCancelled ? 'terms.cancelled' : 'terms.amended', { entry });
 }
+
+export const positionLabel = ({
+  side,
+  volume,
+  symbol,
+}: Pick<Position, 'side' | 'volume' | 'symbol'>): string =>
+  t('account.position', { side: t(`terms.side.${side}`), volume: numberLabel(volume), symbol });

@@ -2,6 +2,7 @@ import { format } from 'date-fns/format';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { parseISO } from 'date-fns/parseISO';
 import type { Tone } from '@/constants/palette';
+import { minorText } from '@/domain/money';
 import type { Day } from '@/domain/time';
 import { t } from '@/i18n';
 
@@ -24,6 +25,15 @@ export const moneyLabel = (
   options?: { signed?: boolean },
 ): string =>
   plain === null ? numberLabel(null) : `${numberLabel(plain, options)}\u00a0${currency}`;
+
+export const minorLabel = (
+  minor: number,
+  currency: string,
+  options?: { signed?: boolean },
+): string => moneyLabel(minorText(minor, currency), currency, options);
+
+/** For a plural whose number is shown with its digits grouped. */
+export const counted = (count: number) => ({ count, number: numberLabel(count) });
 
 export const toneOfSign = (plain: string): Tone =>
   (({ [-1]: 'down', 0: 'plain', 1: 'up' }) as const)[signOf(plain)];

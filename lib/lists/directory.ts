@@ -1,3 +1,4 @@
+import type { Client } from '@/domain/records/directory';
 import type { Selection } from './selection';
 
 export const DIRECTORY_LISTS = ['offices', 'groups', 'clients', 'accounts'] as const;
@@ -14,3 +15,11 @@ export const inDirectoryOrder = <Name extends PagedList>(
   from: Name,
   where?: Selection<Name>['where'],
 ) => ({ from, where, orderBy: [['sortKey', 'asc']] }) as Selection<Name>;
+
+export const accountsOfClient = ({
+  id: clientId,
+  officeId,
+}: Pick<Client, 'id' | 'officeId'>): Selection<'accounts'> => ({
+  from: 'accounts',
+  where: { officeId, clientId },
+});

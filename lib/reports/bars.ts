@@ -1,6 +1,6 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import type { Day, DayRange } from '@/domain/time';
 
-const DAY_MS = 86_400_000;
 const BAR = { share: 0.7, widest: 28, thinnest: 1 };
 
 interface Point {
@@ -10,7 +10,7 @@ interface Point {
 
 /** A bar for each day, as SVG paths. Floats only place the bars: no figure is printed from them. */
 export function barsOf(points: readonly Point[], range: DayRange, width: number, height: number) {
-  const indexOf = (day: Day) => (Date.parse(day) - Date.parse(range.from)) / DAY_MS;
+  const indexOf = (day: Day) => (Date.parse(day) - Date.parse(range.from)) / millisecondsInDay;
   const slot = width / (indexOf(range.to) + 1);
   const centreOf = (day: Day) => (indexOf(day) + 0.5) * slot;
   const barWidth = Math.max(BAR.thinnest, Math.min(BAR.widest, slot * BAR.share));

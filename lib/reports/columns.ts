@@ -4,7 +4,7 @@ import type { CloseReason, MoneyFlow } from '@/domain/records/history';
 import type { ChargeCategory, Entry, EntryType } from '@/domain/records/journal';
 import { SIDES, type Side } from '@/domain/records/legs';
 import { t } from '@/i18n';
-import { entryLabel } from '../labels/entries';
+import { ENTRY_WORDS, entryLabel } from '../labels/entries';
 
 /** Every column of every report, and what it holds. A `gain` is money that shows its sign. */
 const KINDS = {
@@ -105,7 +105,6 @@ export const columnLabel = (key: ColumnKey, currency = ''): string =>
   t(`reports.column.${key}`, { currency });
 
 // Looked up once, since an export words them on each of its rows.
-const ENTRY_WORDS = t('terms.entry', { returnObjects: true });
 const SIDE_WORDS = recordOf(SIDES, (side) => t(`terms.side.${side}`));
 const REASON_WORDS = t('terms.closeReason', { returnObjects: true });
 const ACCOUNT_TYPE_WORDS = t('terms.accountType', { returnObjects: true });

@@ -1,10 +1,11 @@
+import { millisecondsInWeek } from 'date-fns/constants';
 import { z } from 'zod';
 import { isPrivateKey } from './cacheKey';
 import { PHONE_FORMAT_VERSION, readStored } from './stored';
 
 /** Android holds 2 MB an entry, and a character can take four bytes once it is sealed. */
 export const COPY_CHARACTERS = 500_000;
-const COPY_LIFE_MS = 7 * 24 * 3600_000;
+const COPY_LIFE_MS = millisecondsInWeek;
 
 export interface CacheEntry<Data = unknown> {
   data: Data;

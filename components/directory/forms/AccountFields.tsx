@@ -6,6 +6,7 @@ import { useFormField } from '@/hooks/forms/useFormField';
 import { useOffices } from '@/hooks/live/places';
 import { useLiveList, useLiveRecord } from '@/hooks/live/useLive';
 import { t } from '@/i18n';
+import { officeCodesById } from '@/lib/labels/directory';
 import { dotted } from '@/lib/labels/format';
 import type { AccountInput, AccountValues } from '@/lib/forms/account';
 import { groupOption, type Choice } from '@/lib/forms/choices';
@@ -39,7 +40,7 @@ export function OwnerFields({ control, lockOf, account }: Props & { account?: Ac
   const client = useLiveRecord('clients', clientId.value).data;
   const group = useLiveRecord('groups', groupId.value).data;
   const offices = useOffices().data;
-  const codes = new Map(offices?.map(({ id, code }) => [id, code]));
+  const codes = officeCodesById(offices);
 
   return (
     <>

@@ -6,9 +6,9 @@ import { t } from '@/i18n';
 import { differenceLabel } from '@/lib/labels/outbox';
 import { dotted } from '@/lib/labels/format';
 import { ConfirmSheet } from '../../common/ConfirmSheet';
+import { RelatedRows } from '../../common/RelatedRows';
 import { MoneyRow } from '../../transaction/MoneyRow';
 import { Notice } from '../../ui/Notice';
-import { RelatedRows } from '../RelatedRows';
 
 interface Props {
   account: Account;

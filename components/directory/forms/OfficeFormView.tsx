@@ -3,7 +3,7 @@ import { useRecordForm } from '@/hooks/forms/useRecordForm';
 import { useCommand } from '@/hooks/mutations/useCommand';
 import { useSavedToast } from '@/hooks/approvals/useSavedToast';
 import { t } from '@/i18n';
-import { dotted } from '@/lib/labels/format';
+import { officeLabel } from '@/lib/labels/directory';
 import { CURRENCY_CHOICES } from '@/lib/forms/choices';
 import { officeForm } from '@/lib/forms/office';
 import { FormChoice } from '../../forms/ChoicePicker';
@@ -20,8 +20,7 @@ function OfficeForm({ title, record }: Opened<'offices'>) {
     kind: officeForm,
     record,
     send,
-    onSaved: (saved, { code, name }) =>
-      tellSaved(saved, t('directory.offices.saved'), dotted(code, name)),
+    onSaved: (saved, office) => tellSaved(saved, t('directory.offices.saved'), officeLabel(office)),
   });
   const { control } = form;
 

@@ -3,12 +3,12 @@ import type { ListReading } from '@/hooks/queries/reading';
 import { useIsOnline } from '@/hooks/device/useConnection';
 import { t } from '@/i18n';
 import { readFailureMessage } from '@/lib/labels/failures';
-import { Unloaded } from '../common/Loaded';
 import { TrustLine } from '../trust/TrustLine';
 import { Button, type ButtonProps } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
+import { Unloaded } from './Loaded';
 
 interface Props<Row> {
   reading: ListReading<Row>;
