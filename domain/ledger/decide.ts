@@ -26,7 +26,7 @@ const lowersFunds = (change: Funds): boolean => netMinor(change) < 0;
 
 /** It would cost money if our figures were wrong. A write-off would pay a debt that is not there. */
 export const carriesRisk = (order: Pick<MoneyTerms, 'change' | 'writesOff'>): boolean =>
-  order.writesOff ?? lowersFunds(order.change);
+  order.writesOff === true || lowersFunds(order.change);
 
 function shortfall(reason: RefusalReason, available: Decimal, currency: string): Refusal {
   const amount = amountText(available.gt(0) ? available : ZERO, currency, 'towardZero');

@@ -24,7 +24,7 @@ export const prepareWriteOffs: Handler<'prepareWriteOffs'> = async (context, inp
       currency,
       type: 'adjustment',
       amount: minorText(minor, currency),
-      comment: 'Negative balance written off',
+      comment: 'Write-off of a negative balance',
       reference: '',
       writesOff: true,
     };
