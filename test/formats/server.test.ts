@@ -191,6 +191,13 @@ base(
   },
 );
 
+base('an upgrade does not guess the time zone of a deployed project', async () => {
+  const command = ['--import', 'tsx', 'scripts/upgrade.ts', '--project', 'deployed-elsewhere'];
+  await expect(promisify(execFile)(process.execPath, command)).rejects.toThrow(
+    'functions/.env.deployed-elsewhere is missing',
+  );
+});
+
 base('data of format 3 opens whole, and takes further money', async ({ brokerage: { server } }) => {
   const fixture = fixtureOf(3);
   await restore(server, fixture);
