@@ -41,7 +41,10 @@ export function MarginWatchView() {
   const opened = rows?.find(({ accountId }) => accountId === openId);
   if (openId && !opened) setOpenId(null);
 
-  const toRing = rows?.filter((row) => callOn(row)?.state !== 'dealt-with');
+  // No promise holds off a stop-out.
+  const toRing = rows?.filter(
+    (row) => row.state === 'stop-out' || callOn(row)?.state !== 'dealt-with',
+  );
   const header = (
     <>
       <StatusFilters compact>

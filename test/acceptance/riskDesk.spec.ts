@@ -52,7 +52,11 @@ test('one dealer’s call shows on the other’s list, and a promise that runs o
 
   await secondPhone.checkbox('Hide dealt with').click();
   await expect(rowOf('Berg')).toHaveCount(0);
-  await expect(rowOf('Abara')).toBeVisible();
+  await phone.tap('Ring Ada Abara');
+  await phone.radio('Will reduce').click();
+  await phone.radio('15 min').click();
+  await phone.tap('Save');
+  await expect(rowOf('Abara')).toContainText('Will reduce');
   brokerage.setClock(Date.now() + 16 * 60_000);
   await secondPhone.page.clock.setSystemTime(Date.now() + 16 * 60_000);
   await expect(rowOf('Berg')).toContainText('Overdue · Will fund');
