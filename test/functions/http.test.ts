@@ -55,6 +55,7 @@ describe('a callable', () => {
     ).toEqual({
       outcome: 'posted',
       id: expect.any(String),
+      receipt: '100001-2',
       balance: '500.00',
       credit: '0.00',
     });

@@ -1,4 +1,3 @@
-import { FieldValue } from 'firebase-admin/firestore';
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 import { expect, vi } from 'vitest';

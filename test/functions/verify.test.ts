@@ -34,7 +34,7 @@ test('a balance altered by hand is found, and only its account is named', async 
 });
 
 test('an altered running total, leg and day total each name their group', async ({ brokerage }) => {
-  const { account, group } = await tradedDesk(brokerage);
+  const { group } = await tradedDesk(brokerage);
   const totals = `${group.id}_live`;
   const [{ closedDay: day }] = await brokerage.list('positions', { status: 'closed' });
   const { legs } = await brokerage.read('runningTotals', `${totals}_source-live-1`);
