@@ -1,3 +1,4 @@
+import { storedCopy } from '../support/browser/storedCopy';
 import { expect, test } from '../support/browserTest';
 import { cfd } from '../support/symbols';
 
@@ -66,7 +67,6 @@ test('one dealer’s call shows on the other’s list, and a promise that runs o
 test('a what-if shows whom a move would reach, and cannot pass for the live list', async ({
   brokerage,
   phone,
-  page,
 }) => {
   const office = await goldBuyers(brokerage, 5800);
   await phone.signIn(await brokerage.dealer([office], { role: 'viewer' }));
@@ -91,7 +91,7 @@ test('a what-if shows whom a move would reach, and cannot pass for the live list
 
   await phone.tap('Back');
   await phone.tap('See by account');
-  const stored = () => page.evaluate(() => JSON.stringify(localStorage));
+  const stored = () => storedCopy(phone);
   await expect.poll(stored).toContain('getBreakdown');
   expect(await stored()).not.toContain('shocks');
 });

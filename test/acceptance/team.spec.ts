@@ -29,6 +29,9 @@ test('a dealer with no office is told so, and sees each change of rights at once
   await expect(phone.button('New office')).toHaveCount(0);
 
   await change(admin.radio('Administrator'));
+  // New rights empty the offline copy, and the chosen list with it.
+  await expect(phone.radio('Accounts')).toBeChecked();
+  await phone.radio('Offices').click();
   await phone.tap('New office');
   await expect(phone.field('Code')).toBeVisible();
 
