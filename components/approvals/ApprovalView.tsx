@@ -27,7 +27,7 @@ function StateNotice({ approval }: { approval: Approval }) {
 }
 
 function ApprovalDetails({ approval }: { approval: Approval }) {
-  const { id, request, decision } = approval;
+  const { id, request, decision, otherPayer } = approval;
   const { instantLabel } = useTimeLabels();
   const staffName = useStaffName();
   const isMaker = useDealer().id === approval.makerId;
@@ -43,6 +43,7 @@ function ApprovalDetails({ approval }: { approval: Approval }) {
     <>
       <RequestSubject approval={approval} />
       <StateNotice approval={approval} />
+      {otherPayer && <Notice text={t('approvals.otherPayer', { payer: otherPayer })} />}
       <Facts
         facts={[
           { label: t('approvals.askedBy'), value: staffName(approval.makerEmail) },

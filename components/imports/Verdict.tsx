@@ -60,7 +60,7 @@ export function Verdict({ dryRun, leave }: Props) {
       <JobTotals totals={totals} />
       {problemRows.length > toFix && (
         <Text variant="caption" tone="muted">
-          {t('imports.passedOver', counted(problemRows.length - toFix))}
+          {t(`imports.${request.kind}.passedOver`, counted(problemRows.length - toFix))}
         </Text>
       )}
       {totalsRows.length > 0 && (

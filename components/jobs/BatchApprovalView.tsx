@@ -7,14 +7,19 @@ import type { PostingType } from '@/domain/records/history';
 import { useBatchDecision } from '@/hooks/imports/useBatchDecision';
 import { useLiveList } from '@/hooks/live/useLive';
 import { useDealer, useMay } from '@/hooks/session/useDealer';
+import { useStaffName } from '@/hooks/session/useStaff';
+import { useTimeLabels } from '@/hooks/time/useTimeLabels';
 import { t } from '@/i18n';
-import { dotted, minorLabel } from '@/lib/labels/format';
+import { counted, dotted, minorLabel } from '@/lib/labels/format';
 import { ConfirmSheet } from '../common/ConfirmSheet';
 import { ListBody } from '../common/ListBody';
 import { PushedScreen } from '../common/Screen';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { CheckRow } from '../ui/CheckRow';
+import { Facts } from '../ui/Facts';
+import { Notice } from '../ui/Notice';
+import { Text } from '../ui/Text';
 import { JobTotals } from './JobTotals';
 import { RefusalLines } from './RefusalLines';
 
@@ -29,6 +34,28 @@ const totalsOf = (requests: Waiting[]) =>
       return { figure: order.type as PostingType, accountType, currency, minor: order.amountMinor };
     }),
   );
+
+function Summary({ requests }: { requests: Waiting[] }) {
+  const ofOthers = requests.filter(({ otherPayer }) => otherPayer).length;
+  return (
+    <>
+      <JobTotals totals={totalsOf(requests)} />
+      {ofOthers > 0 && <Notice text={t('imports.together.otherPayers', counted(ofOthers))} />}
+    </>
+  );
+}
+
+function Asker({ request: { makerEmail, createdAt } }: { request: Waiting }) {
+  const [staffName, { instantLabel }] = [useStaffName(), useTimeLabels()];
+  return (
+    <Facts
+      facts={[
+        { label: t('approvals.askedBy'), value: staffName(makerEmail) },
+        { label: t('terms.time'), value: instantLabel(createdAt) },
+      ]}
+    />
+  );
+}
 
 /** The waiting postings of one job. An administrator unticks any, and decides the rest together. */
 export function BatchApprovalView({ id: jobId }: { id: string }) {
@@ -49,7 +76,11 @@ export function BatchApprovalView({ id: jobId }: { id: string }) {
   const ticked = waiting?.filter(({ id }) => !unticked[id]) ?? [];
   const mayDecide = mayApprove && Boolean(waiting?.some(({ makerId }) => makerId !== dealer.id));
 
-  const row = ({ id, request: { order, accountNumber, clientName, currency } }: Waiting) => (
+  const row = ({
+    id,
+    otherPayer,
+    request: { order, accountNumber, clientName, currency },
+  }: Waiting) => (
     <Card shape="row">
       <CheckRow
         label={dotted(t(`terms.entry.${order.type}`), minorLabel(order.amountMinor, currency))}
@@ -58,6 +89,11 @@ export function BatchApprovalView({ id: jobId }: { id: string }) {
         disabled={!mayDecide}
         onPress={() => setUnticked({ ...unticked, [id]: !unticked[id] })}
       />
+      {otherPayer && (
+        <Text variant="caption" tone="warning">
+          {t('approvals.otherPayer', { payer: otherPayer })}
+        </Text>
+      )}
       {refusals[id] && (
         <>
           <RefusalLines refusal={refusals[id].details} />
@@ -102,7 +138,8 @@ export function BatchApprovalView({ id: jobId }: { id: string }) {
         }}
         header={
           <>
-            <JobTotals totals={totalsOf(ticked)} />
+            <Summary requests={ticked} />
+            {waiting?.[0] && <Asker request={waiting[0]} />}
             {mayDecide && buttons}
           </>
         }
@@ -114,7 +151,7 @@ export function BatchApprovalView({ id: jobId }: { id: string }) {
           confirm={{ label: t('imports.confirm'), onPress: () => confirm(asked) }}
           onClose={() => setAsked(null)}
         >
-          <JobTotals totals={totalsOf(asked.of)} />
+          <Summary requests={asked.of} />
         </ConfirmSheet>
       )}
     </PushedScreen>

@@ -54,6 +54,8 @@ export interface Approval<Request extends ApprovalRequest = ApprovalRequest> {
   cause: ApprovalCause;
   /** Set where it is one of a job's postings, which can be decided together. */
   jobId?: string;
+  /** Of such a posting: who paid, where that is not the client. */
+  otherPayer?: string;
   /** `withdrawn`: its maker cancelled it. `lapsed`: its record changed. */
   state: 'pending' | 'approved' | 'declined' | 'withdrawn' | 'lapsed';
   makerId: string;

@@ -3,6 +3,12 @@ import type { FieldProblem, RefusalReason } from '../refusal';
 export const IMPORT_KINDS = ['accounts', 'postings'] as const;
 export type ImportKind = (typeof IMPORT_KINDS)[number];
 
+/**
+ * The columns that name an account. Other systems head their logins "Account", so that header gives
+ * `accountOrLogin`: only a person or a program can say that a column holds Offdesk's numbers.
+ */
+export const ACCOUNT_COLUMNS = ['accountOrLogin', 'account', 'login'] as const;
+
 /** What a column of each kind of file can hold. */
 export const COLUMN_FIELDS = {
   accounts: [
@@ -10,7 +16,7 @@ export const COLUMN_FIELDS = {
     ...(['idNumber', 'group', 'type', 'leverage', 'balance', 'credit', 'currency'] as const),
   ],
   postings: [
-    ...(['date', 'account', 'login', 'type', 'amount', 'moneyIn', 'moneyOut'] as const),
+    ...(['date', ...ACCOUNT_COLUMNS, 'type', 'amount', 'moneyIn', 'moneyOut'] as const),
     ...(['currency', 'reference', 'description', 'payer'] as const),
   ],
 } as const;
@@ -26,6 +32,7 @@ export const FILE_PROBLEMS = [
   'column-twice',
   'extra-cells',
   'digits-lost',
+  'number-format',
   'unknown-country',
   'no-group',
   'unknown-group',
@@ -34,11 +41,13 @@ export const FILE_PROBLEMS = [
   'other-type',
   'wrong-currency',
   'repeated',
+  'account-exists',
   'reference-reused',
   'pays-out',
   'in-and-out',
   'no-account',
   'several-accounts',
+  'number-or-login',
   'other-payer',
   'skipped',
 ] as const;

@@ -25,6 +25,8 @@ export interface PostingRow {
   currency: string;
   comment: string;
   reference: string;
+  /** Who paid, where that is not the client and the dealer has accepted it. */
+  otherPayer?: string;
   writesOff?: true;
 }
 

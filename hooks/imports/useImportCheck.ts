@@ -43,6 +43,7 @@ export function useDryRun(first: CheckedFile) {
   const { run, isBusy, error } = useAttempt();
   const [checked, setChecked] = useState(first);
   const [columns, setColumns] = useState(first.check.columns);
+  const [settledColumn, setSettledColumn] = useState<string>();
   const { request } = checked;
 
   const correct = (changes: Partial<ImportRequest>) =>
@@ -66,6 +67,14 @@ export function useDryRun(first: CheckedFile) {
     isOutdated: columns !== checked.check.columns,
     readAs: (index: number, field: ColumnField | null) =>
       setColumns(columns.map((column, at) => (at === index ? { ...column, field } : column))),
+    /** The header of a column that could hold numbers or logins, once the dealer has said which. */
+    settledColumn,
+    settle(index: number, field: ColumnField | null) {
+      setSettledColumn(columns[index]?.name);
+      return correct({
+        columns: columns.map((column, at) => (at === index ? field : column.field)),
+      });
+    },
     /** Null skips the row, and undefined goes back to what it says. */
     assign(row: number, accountId: string | null | undefined, { anyPayer = false } = {}) {
       const others = (request.assignments ?? []).filter((one) => one.row !== row);

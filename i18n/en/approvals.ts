@@ -39,6 +39,7 @@ export const approvals = {
   saveWaits: 'The change awaits approval',
   saveWaitsDetail: 'What needs another administrator stays as it was. The rest is saved.',
   askedBy: 'Asked by',
+  otherPayer: 'The dealer accepted “{{payer}}” as payer. That is not the client’s name.',
   decidedBy: 'Closed by',
   decidedAt: 'Closed at',
   note: 'Note on the decision',

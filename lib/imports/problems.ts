@@ -16,9 +16,9 @@ export function problemRowsOf({ problems, problemRows }: ImportCheck): ProblemRo
 export const findProblem = ({ problems }: { problems: RowProblem[] }, ...kinds: ImportProblem[]) =>
   problems.find(({ problem }) => kinds.includes(problem));
 
-/** Most of a bank's export was posted before or pays out, and must not bury the few rows that need a dealer. */
+/** Rows that came in before or pay out can be most of a file, and must not bury the few that need a dealer. */
 export const needsFixing = (line: ProblemRow): boolean =>
-  !findProblem(line, 'skipped', 'imported-before', 'pays-out');
+  !findProblem(line, 'skipped', 'imported-before', 'account-exists', 'pays-out');
 
 function messageOf(problem: ImportProblem): string {
   const own = FILE_PROBLEMS.find((one) => one === problem);

@@ -104,6 +104,27 @@ test('thirty matched deposits from a file take at most 8 taps from Status', asyn
   await expect(phone.figure('row:32')).toBeInViewport();
 });
 
+test('logins that are also account numbers take one answer for the column', async ({
+  brokerage,
+  phone,
+}) => {
+  const { office, group } = await brokerage.desk();
+  const client = await brokerage.client(office, { firstName: 'Grace', lastName: 'Hopper' });
+  await brokerage.account(group, { clientId: client.id, source: 'live-1', login: '100001' });
+  await phone.signIn(brokerage.admin, '/imports/postings');
+  await chooseFile(phone, 'Account;Amount\n100001;1.250\n100001;2.500');
+  await phone.radio('1.234,50').click();
+  await expect(phone.text(/^“100001” in Account is one account’s number/)).toBeVisible();
+  await expect(phone.heading('0 ready, 2 to fix')).toBeVisible();
+
+  await phone.radio('Offdesk numbers').click();
+  await expect(phone.heading('2 ready, 0 to fix')).toBeVisible();
+  await phone.radio('Ready').click();
+  await expect(phone.text('100001 · Ada Byron')).toHaveCount(2);
+  await phone.radio('Trading logins').click();
+  await expect(phone.text('100002 · Grace Hopper')).toHaveCount(2);
+});
+
 test('a right-to-left name does not turn its row round', async ({ brokerage, phone }) => {
   await brokerage.desk({ client: { firstName: 'ليلى', lastName: 'ناصر' } });
   await phone.signIn(brokerage.admin, '/imports/postings');
@@ -119,7 +140,8 @@ test('pasted rows are assigned or skipped, and an administrator approves them to
 }) => {
   await brokerage.dealer([], { role: 'admin' });
   const { office, account } = await brokerage.desk({ office: { approvalAbove: '10' } });
-  await phone.signIn(await brokerage.dealer([office]), '/imports/postings');
+  const dealer = await brokerage.dealer([office], { name: 'Dana Reyes' });
+  await phone.signIn(dealer, '/imports/postings');
   await fill(phone, {
     'Or paste rows': `Text\tPayer\tAmount
 Thanks\t\t100
@@ -147,6 +169,9 @@ Rent\t\t400
 
   await secondPhone.signIn(brokerage.admin, '/inbox');
   await secondPhone.tap(/^A batch of 4 transactions/);
+  await expect(secondPhone.fact('Asked by')).toContainText('Dana Reyes');
+  await expect(secondPhone.text(/^The dealer accepted “Lord Byron”/)).toHaveCount(1);
+  await expect(secondPhone.text(/^1 of these has a payer/)).toBeVisible();
   await secondPhone.checkbox(/200\.00/).click();
   await secondPhone.tap('Approve 3');
   await expect(secondPhone.sheet()).toContainText('1,700.00 USD');

@@ -28,16 +28,18 @@ async function read(kind, content, corrections) {
 const refusalOf = (content) => read('accounts', content).catch(({ details }) => details);
 const workbookOf = (rows) => writeWorkbook(rows).toBuffer();
 
-async function workbookWith(edit) {
-  const zip = new AdmZip(
-    await workbookOf([
-      ['Name', 'Balance'],
-      ['Ada', 7],
-    ]),
-  );
-  const path = 'xl/worksheets/sheet1.xml';
+function edited(workbook, path, edit) {
+  const zip = new AdmZip(workbook);
   zip.updateFile(path, Buffer.from(edit(zip.readAsText(path))));
   return zip.toBuffer();
+}
+
+async function workbookWith(edit) {
+  const workbook = await workbookOf([
+    ['Name', 'Balance'],
+    ['Ada', 7],
+  ]);
+  return edited(workbook, 'xl/worksheets/sheet1.xml', edit);
 }
 
 describe('a file as people save it gives the clean file’s accounts', () => {
@@ -156,10 +158,15 @@ test.for([
   ['0000000', '0050216'],
   ['0000', '50216'],
   ['0######', '050216'],
-  ['000\\-0000;@', '0050216'],
+  ['000\\-0000;@', '005-0216'],
+  ['000\\ 0000', '0050216'],
+  ['"MT"0000000', 'MT0050216'],
+  ['[Blue]\\M\\T\\5\\-0_);\\(0\\)', 'MT5-50216'],
+  ['"A&B;"General"/1"', 'A&B;50216/1'],
+  ['"7"000000', '7050216'],
   ['"00"General', '0050216'],
   ['#,##0.00', '50216'],
-])('a login keeps the zeros that the number format %s shows', async ([format, login]) => {
+])('a login is what the number format %s shows', async ([format, login]) => {
   const cell = { value: 50216, format };
   const workbook = await workbookOf([
     ['Login', 'Name', 'Balance'],
@@ -169,6 +176,25 @@ test.for([
   expect(await read('accounts', workbook)).toMatchObject([
     { terms: { login }, funds: { balanceMinor: 5021600 } },
     { terms: { login: '7' } },
+  ]);
+});
+
+test('a format on text counts too, and one that cannot be followed is a problem', async () => {
+  const workbook = await workbookOf([
+    [{ value: 'Login', format: '@' }, 'Name', 'Balance'],
+    [{ value: '00123', format: '@' }, 'Ada', { value: 5, format: '"$"#,##0.00' }],
+    [{ value: 123, format: '[<1000]"MT"0;0' }, 'Bo', 1],
+    [{ value: 12.5, format: '"MT"00000' }, 'Cy', 1],
+    [null, 'Total', { value: 7, format: '0" kr"' }],
+  ]);
+  // The writer gives text only the built-in format 49.
+  const prefixed = edited(workbook, 'xl/styles.xml', (xml) =>
+    xml.replace('</numFmts>', '<numFmt numFmtId="49" formatCode="\\M\\T@"/>$&'),
+  );
+  expect(await read('accounts', prefixed)).toMatchObject([
+    { terms: { login: 'MT00123' }, funds: { balanceMinor: 500 } },
+    '3 number-format',
+    '4 number-format',
   ]);
 });
 

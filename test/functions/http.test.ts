@@ -5,6 +5,7 @@ import { PROJECT_ID } from '@/dev/settings';
 import { callOverHttp, functionUrl, sendBatch, signatureHeaders, signIn } from '@/dev/stack/wire';
 import { receiveBatch } from '@/functions/src/feed/receive';
 import { openBrokerage } from '../support/brokerage';
+import { importRequest } from '../support/imports';
 import { moneyEvent, times } from './scenes';
 
 // The one file that uses the Functions emulator's project, so its tests run in turn.
@@ -73,6 +74,17 @@ describe('a callable', () => {
     expect(await call(posting(type, amount))).toMatchObject({
       status: 400,
       body: { error: { status, details } },
+    });
+  });
+
+  test('takes a file of 20,000 rows, far past the limit of other requests', async () => {
+    const rows = Array.from({ length: 20_000 }, (_, n) => `${n},Client ${n},0.01`);
+    const file = ['Login,Name,Balance', ...rows].join('\n');
+    const request = importRequest('accounts', { id: account.officeId }, file, { source: 'old' });
+    expect(await callOverHttp(token, 'checkImport', request)).toMatchObject({
+      ready: 20_000,
+      problems: [],
+      totals: expect.arrayContaining([expect.objectContaining({ amount: '200.00' })]),
     });
   });
 

@@ -1,6 +1,6 @@
 import { expect, vi } from 'vitest';
 import indexes from '@/firestore.indexes.json';
-import { problemFileOf } from '@/lib/imports/problems';
+import { needsFixing, problemFileOf, problemRowsOf } from '@/lib/imports/problems';
 import { checkFile, importFile, problemsOf, runWhole } from '../support/imports';
 import { reasonOf, refusalOf, test } from '../support/serverTest';
 import { differencesIn } from '../support/verify';
@@ -38,7 +38,8 @@ test('a file makes clients, accounts and opening balances, once', async ({ broke
   expect(await runWhole(admin, checked)).toMatchObject({ done: 3, refused: 0 });
   expect(await runWhole(admin, twin)).toMatchObject({ done: 3, refused: 3 });
   const again = await importFile(admin, 'accounts', office, BOOK, ON_SERVER);
-  expect(problemsOf(again)).toEqual([2, 3, 4].map((row) => `${row} Login login-taken`));
+  expect(problemsOf(again)).toEqual([2, 3, 4].map((row) => `${row} Login account-exists`));
+  expect(problemRowsOf(again).filter(needsFixing)).toEqual([]);
 
   const accounts = (await brokerage.list('accounts')).sort((a, b) => a.number - b.number);
   expect(accounts).toMatchObject([
@@ -57,6 +58,19 @@ test('a file makes clients, accounts and opening balances, once', async ({ broke
     totals: { broughtIn: '12500.50', deposit: '0.00', closingBalance: '12500.50' },
   });
   expect(await differencesIn(brokerage)).toEqual([]);
+});
+
+test('a login that another client or office has is to be fixed', async ({ brokerage }) => {
+  const { admin, office } = await officeOf(brokerage);
+  await importFile(admin, 'accounts', office, fileOf(2), ON_SERVER);
+  const file = fileOf(2, () => 'CLIENT 0');
+  const renamed = await checkFile(admin, 'accounts', office, file, ON_SERVER);
+  expect(problemsOf(renamed)).toEqual(['2 Login account-exists', '3 Login login-taken']);
+  expect(problemRowsOf(renamed).filter(needsFixing)).toMatchObject([{ row: 3 }]);
+
+  const other = await officeOf(brokerage);
+  const elsewhere = await checkFile(admin, 'accounts', other.office, fileOf(1), ON_SERVER);
+  expect(problemsOf(elsewhere)).toEqual(['2 Login login-taken']);
 });
 
 test('each problem names its row and column, and the saved rows import once fixed', async ({

@@ -76,19 +76,72 @@ byhand,100001,,,256`;
   expect(await brokerage.list('deliveries')).toHaveLength(4);
 });
 
-test('logins under the header Account are not taken for other clients’ numbers', async ({
+/** Grace also has 100003, whose login is Ada's number. */
+async function deskWithCollision(brokerage) {
+  const desk = await deskOf(brokerage);
+  const { groupId: id, officeId, clientId } = desk.grace;
+  await brokerage.account({ id, officeId }, { clientId, source: 'live-1', login: '100001' });
+  const check = (file, rest) => checkFile(desk.dealer, 'postings', desk.office, file, rest);
+  async function readAs(file, columns) {
+    const checked = await check(file, { columns });
+    return [...checked.postings.map(({ accountNumber }) => accountNumber), ...problemsOf(checked)];
+  }
+  return { ...desk, check, readAs };
+}
+
+test('one account’s number that is another’s login waits until the column is named', async ({
   brokerage,
 }) => {
-  const { office, ada, post, balances } = await deskOf(brokerage);
-  await brokerage.account(
-    { id: ada.groupId, officeId: office.id },
-    { source: 'live-1', login: '100001' },
-  );
-  expect(problemsOf(await post('Account,Amount\n2027,1\n100001,2'))).toEqual([
-    '3 Account several-accounts',
+  const { check, readAs, post } = await deskWithCollision(brokerage);
+  const file = 'Account,Amount\n100001,1\n100002,2';
+  const unsettled = [100002, '2 Account number-or-login'];
+  expect(await readAs(file)).toEqual(unsettled);
+  const guessed = (await check(file)).columns.map(({ field }) => field);
+  expect(await readAs(file, guessed)).toEqual(unsettled);
+  expect(await readAs('Account,Amount\n"100,001",1\n2027,2')).toEqual(unsettled);
+
+  expect(await readAs(file, ['account', 'amount'])).toEqual([100001, 100002]);
+  expect(await readAs(file, ['login', 'amount'])).toEqual([100003, '3 Account no-account']);
+
+  await post(file, { columns: ['login', 'amount'] });
+  expect(await readAs('Amount;Account\n1,00;100001')).toEqual(['2 imported-before']);
+});
+
+test('a row’s payer or Login cell tells a number from a login', async ({ brokerage }) => {
+  const { readAs, grace } = await deskWithCollision(brokerage);
+  const { groupId: id, officeId, clientId } = grace;
+  await brokerage.account({ id, officeId }, { clientId, source: 'live-1', login: '100002' });
+  expect(
+    await readAs(`Account,Login,Payer,Amount
+100001,,Ada Byron,1
+100001,,Grace Hopper,2
+100001,MT5-7001,,3
+100001,,Lord Byron,4
+100002,,Grace Hopper,5
+100001,2027,Ada Byron,6`),
+  ).toEqual([
+    100001,
+    100003,
+    100001,
+    '5 Account number-or-login',
+    '6 Account number-or-login',
+    '7 Account several-accounts',
   ]);
-  expect(problemsOf(await post('Account,Amount\n100002,4\n100001,8'))).toEqual([]);
-  expect(await balances()).toEqual([8, 5]);
+});
+
+test('a request names the payer whom the dealer accepted for its client', async ({ brokerage }) => {
+  await brokerage.dealer([], { role: 'admin' });
+  const { ada, post } = await deskOf(brokerage, { approvalAbove: '1' });
+  const assignments = [2, 3].map((row) => ({ row, accountId: ada.id, anyPayer: true }));
+  await post('Payer,Amount\nLord Byron,20\nBYRON ADA,30', { assignments });
+  const payers = (await brokerage.list('approvals')).map(({ request, otherPayer }) => [
+    request.order.amountMinor,
+    otherPayer,
+  ]);
+  expect(payers.sort()).toEqual([
+    [2000, 'Lord Byron'],
+    [3000, undefined],
+  ]);
 });
 
 test('new money under a payer’s usual reference is not passed over as imported before', async ({

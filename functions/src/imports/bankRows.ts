@@ -1,5 +1,6 @@
 import { referenceKeyOf } from '@/domain/ledger/orders';
 import { unique } from '@/domain/lists';
+import { ACCOUNT_COLUMNS } from '@/domain/records/imports';
 import type { PostingRow } from '@/domain/records/jobs';
 import { Refusal } from '@/domain/refusal';
 import { compact } from '@/domain/search/normalise';
@@ -58,7 +59,7 @@ export function bankRowMarker(officeId: string) {
   const markOf = (...facts: unknown[]) => uniqueKey.importedRow(officeId, ...facts);
 
   return (row: Row, entry: Pick<PostingRow, 'type' | 'amount' | 'reference'>): Marks => {
-    const texts = (['account', 'login', 'description', 'payer'] as const).map((name) =>
+    const texts = ([...ACCOUNT_COLUMNS, 'description', 'payer'] as const).map((name) =>
       row.text(name),
     );
     const facts = [entry.type, entry.amount, compact(texts.join(''))];

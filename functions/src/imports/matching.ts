@@ -1,6 +1,7 @@
 import { QUERY_COMBINATIONS } from '@/domain/limits';
 import { chunk, groupBy, unique } from '@/domain/lists';
 import { FIRST_ACCOUNT_NUMBER, type Account } from '@/domain/records/directory';
+import { ACCOUNT_COLUMNS } from '@/domain/records/imports';
 import { respelledWordsOf, wordsOf } from '@/domain/search/normalise';
 import { toLatinDigits } from '@/domain/typedNumber';
 import type { Reader } from '../database/Reader';
@@ -40,21 +41,45 @@ function codesIn(row: Row): string[] {
 const spellingsOfLogin = (code: string) =>
   code ? [code, code.toUpperCase(), code.toLowerCase()] : [];
 
-/** A row's Account and Login cells if it has either, and otherwise its text. */
-function namesIn(row: Row) {
-  const [number, login] = [row.code('account'), row.code('login')];
-  const codes = number || login ? undefined : codesIn(row);
+const namesOf = (asNumbers: string[], asLogins: string[]) => ({
+  numbers: asNumbers
+    .filter((code) => /^[1-9]\d{5,6}$/.test(code) && Number(code) >= FIRST_ACCOUNT_NUMBER)
+    .map(Number),
+  logins: asLogins.flatMap(spellingsOfLogin),
+});
+type Names = ReturnType<typeof namesOf>;
+
+/** The cell that may be either a number or a login, and the rest: other such cells, or else the text. */
+function namesIn(row: Row): { either: Names; rest: Names } {
+  const [either = '', number = '', login = ''] = ACCOUNT_COLUMNS.map((name) => row.code(name));
+  const codes = either || number || login ? undefined : codesIn(row);
   return {
-    numbers: (codes ?? [number])
-      .filter((code) => /^[1-9]\d{5,6}$/.test(code) && Number(code) >= FIRST_ACCOUNT_NUMBER)
-      .map(Number),
-    logins: (codes ?? [login]).flatMap(spellingsOfLogin),
-    accountAsLogin: spellingsOfLogin(number),
+    either: namesOf([either], [either]),
+    rest: namesOf(codes ?? [number], codes ?? [login]),
   };
 }
 
-/** Gives a function that lists every account of the office that one of these rows names. */
-export async function accountsNamedIn(reader: Reader, officeId: string, rows: Row[]) {
+const distinct = (accounts: NamedAccount[]) => [
+  ...new Map(accounts.map((account) => [account.id, account])).values(),
+];
+
+/** Never a guess between two. */
+function onlyAccount(row: Row, either: NamedAccount[], rest: NamedAccount[]) {
+  const isBorneOut = ({ id, clientName }: NamedAccount) =>
+    rest.some((one) => one.id === id) || isSameName(row.text('payer'), clientName);
+  const isByNumber = ({ number }: NamedAccount) => String(number) === row.code('accountOrLogin');
+  const collides = either.length > 1 && either.some(isByNumber);
+  const meant = collides ? either.filter(isBorneOut) : either;
+  if (collides && meant.length !== 1) return row.flag('accountOrLogin', 'number-or-login');
+
+  const [account, other] = distinct([...meant, ...rest]);
+  const column = ACCOUNT_COLUMNS.find((name) => row.text(name)) ?? 'description';
+  if (other) return row.flag(column, 'several-accounts');
+  return account ?? row.flag(column, 'no-account');
+}
+
+/** Gives a function that finds the one account of the office that one of these rows names, or flags it. */
+export async function accountFinder(reader: Reader, officeId: string, rows: Row[]) {
   const ofOffice = reader
     .collection('accounts')
     .where('officeId', '==', officeId)
@@ -68,8 +93,7 @@ export async function accountsNamedIn(reader: Reader, officeId: string, rows: Ro
     return groupBy(found, (account) => account[field]);
   }
 
-  const names = new Map(rows.map((row) => [row, namesIn(row)]));
-  const all = [...names.values()];
+  const all = rows.map(namesIn).flatMap(({ either, rest }) => [either, rest]);
   const [byNumber, byLogin] = await Promise.all([
     accountsBy(
       'number',
@@ -77,24 +101,17 @@ export async function accountsNamedIn(reader: Reader, officeId: string, rows: Ro
     ),
     accountsBy(
       'login',
-      all.flatMap(({ logins, accountAsLogin }) => [...logins, ...accountAsLogin]),
+      all.flatMap(({ logins }) => logins),
     ),
   ]);
-  // Other systems head their logins "Account". If one cell there is only a login, any may be one.
-  const accountsMayBeLogins = all.some(
-    ({ numbers, accountAsLogin }) =>
-      accountAsLogin.some((login) => byLogin.has(login)) &&
-      !numbers.some((number) => byNumber.has(number)),
-  );
-  return (row: Row): NamedAccount[] => {
-    const { numbers = [], logins = [], accountAsLogin = [] } = names.get(row) ?? {};
-    const named = [
+  const accountsOf = ({ numbers, logins }: Names) =>
+    distinct([
       ...numbers.flatMap((number) => byNumber.get(number) ?? []),
-      ...[...logins, ...(accountsMayBeLogins ? accountAsLogin : [])].flatMap(
-        (login) => byLogin.get(login) ?? [],
-      ),
-    ];
-    return [...new Map(named.map((account) => [account.id, account])).values()];
+      ...logins.flatMap((login) => byLogin.get(login) ?? []),
+    ]);
+  return (row: Row): NamedAccount | undefined => {
+    const { either, rest } = namesIn(row);
+    return onlyAccount(row, accountsOf(either), accountsOf(rest));
   };
 }
 

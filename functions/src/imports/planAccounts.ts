@@ -1,8 +1,10 @@
 import type { JobAmount } from '@/domain/ledger/jobTotals';
 import { LIMITS } from '@/domain/limits';
 import { isPresent } from '@/domain/lists';
+import { fullName } from '@/domain/records/directory';
 import { sourceIdOf } from '@/domain/records/market';
 import { fieldRefusal } from '@/domain/refusal';
+import { wordsOf } from '@/domain/search/normalise';
 import { newId } from '../database/ids';
 import type { Reader } from '../database/Reader';
 import { uniqueKey } from '../database/uniqueKeys';
@@ -16,6 +18,19 @@ const CLOCK_ROOM_MS = 60_000;
 async function accountsOfClient(reader: Reader, officeId: string, email: string) {
   const key = email && (await reader.get('uniqueKeys', uniqueKey.clientEmail(officeId, email)));
   return key ? (await reader.require('clients', key.ownerId)).accounts.length : 0;
+}
+
+/** Stricter than a payer's name: another initial is another person. */
+const spellingOf = (name: string) => wordsOf(name).sort().join(' ');
+
+/** A login that the office has for a client of that name was brought in before, and needs no fixing. */
+async function takenLoginProblem(reader: Reader, officeId: string, id: string, names: string[]) {
+  await reader.preloadAccount(id);
+  const account = await reader.get('accounts', id);
+  const isSame =
+    account?.officeId === officeId &&
+    names.map(spellingOf).includes(spellingOf(account.clientName));
+  return isSame ? 'account-exists' : 'login-taken';
 }
 
 function amountsOf({
@@ -45,6 +60,7 @@ export const planAccounts: Planner = async (reader, input, rows) => {
   };
 
   const placeAmongEqual = tally();
+  const namesByEmail = new Map<string, string>();
   const candidates = await inWaves(rows, async (row) => {
     const read = readAccount(row, destination);
     if (!read) return undefined;
@@ -54,9 +70,16 @@ export const planAccounts: Planner = async (reader, input, rows) => {
       source && login
         ? uniqueKey.loginInAnySpelling(source, login)
         : uniqueKey.importedRow(officeId, ...facts, placeAmongEqual(...facts));
-    if (await reader.get('uniqueKeys', key))
-      return row.flag('login', login ? 'login-taken' : 'imported-before');
-    return { ...read, row, key, held: await accountsOfClient(reader, officeId, client.email) };
+    // Rows with one e-mail are one client, who has the first row's name.
+    const clientName = namesByEmail.get(client.email) ?? fullName(client);
+    if (client.email) namesByEmail.set(client.email, clientName);
+
+    const taken = await reader.get('uniqueKeys', key);
+    if (!taken)
+      return { ...read, row, key, held: await accountsOfClient(reader, officeId, client.email) };
+    if (!login) return row.flag('login', 'imported-before');
+    const names = [fullName(client), clientName];
+    return row.flag('login', await takenLoginProblem(reader, officeId, taken.ownerId, names));
   });
 
   const [uses, ofClient] = [tally(), tally()];

@@ -1,14 +1,16 @@
 import type { Match } from '@/domain/calls/imports';
 import { postingTerms, referenceKeyOf } from '@/domain/ledger/orders';
+import { LIMITS } from '@/domain/limits';
 import { isPresent } from '@/domain/lists';
 import { minorText } from '@/domain/money';
 import type { PostingRow } from '@/domain/records/jobs';
+import { clip } from '@/domain/search/normalise';
 import type { Reader } from '../database/Reader';
 import { refusalIn } from '../jobs/turn';
 import { checkReference } from '../postings/duplicates';
 import type { Row } from '../sheets/Row';
 import { bankRowMarker, sharesOnlyReference, wasImported, type BankRow } from './bankRows';
-import { accountsNamedIn, isSameName, type NamedAccount } from './matching';
+import { accountFinder, isSameName, type NamedAccount } from './matching';
 import { inWaves, tally, type Planner } from './plan';
 import { readPosting } from './readPosting';
 
@@ -17,13 +19,6 @@ const matchOf = ({ id, number, clientName }: NamedAccount): Match => ({
   accountNumber: number,
   clientName,
 });
-
-/** Never a guess between two. */
-function onlyAccount(row: Row, [account, other]: NamedAccount[]): NamedAccount | undefined {
-  const column = (['account', 'login'] as const).find((name) => row.text(name)) ?? 'description';
-  if (other) return row.flag(column, 'several-accounts');
-  return account ?? row.flag(column, 'no-account');
-}
 
 /** A dealer may have posted it by hand. */
 async function flagUsedReference(
@@ -54,14 +49,14 @@ export const planPostings: Planner = async (reader, { officeId, assignments }, r
   });
 
   const unposted = read.filter(isPresent);
-  const namedBy = await accountsNamedIn(
+  const accountNamedBy = await accountFinder(
     reader,
     officeId,
     unposted.map(({ row }) => row),
   );
   async function accountOf(row: Row) {
     const id = assigned.get(row.number)?.accountId;
-    if (!id) return onlyAccount(row, namedBy(row));
+    if (!id) return accountNamedBy(row);
     const account = await reader.get('accounts', id);
     return account?.officeId === officeId ? account : row.flag(null, 'no-account');
   }
@@ -72,15 +67,17 @@ export const planPostings: Planner = async (reader, { officeId, assignments }, r
     if (!account) return undefined;
     const { currency, type: accountType, status } = account;
     matches.set(row.number, matchOf(account));
-    const payer = assigned.get(row.number)?.anyPayer ? '' : row.text('payer');
-    if (payer && !isSameName(payer, account.clientName)) row.flag('payer', 'other-payer');
+    const payer = row.text('payer');
+    const isOtherPayer = payer !== '' && !isSameName(payer, account.clientName);
+    if (isOtherPayer && !assigned.get(row.number)?.anyPayer) row.flag('payer', 'other-payer');
     row.requireCurrency(currency, [column]);
     if (status === 'disabled') row.flag(null, 'account-disabled');
     const minor = row.minor(column, entry.amount, currency);
     if (minor === undefined) return undefined;
 
     const amount = minorText(minor, currency);
-    const posting = { ...entry, ...matchOf(account), row: row.number, amount, currency };
+    const paidBy = isOtherPayer && { otherPayer: clip(payer, LIMITS.nameLength) };
+    const posting = { ...entry, ...matchOf(account), ...paidBy, row: row.number, amount, currency };
     await flagUsedReference(reader, row, account, posting);
     if (row.problems.length > 0) return undefined;
     return { posting, marks, amount: { figure: entry.type, accountType, currency, minor } };

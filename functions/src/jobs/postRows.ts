@@ -26,8 +26,9 @@ export const submitRow: RowPoster<PostingRow> = async (turn, row, acknowledged) 
     transactionId: derivedId('job-row', job.id, row.row),
   };
   const result = await submitOrder(commit, dealer, account, order, acknowledged);
+  const { otherPayer } = row;
   if (result.outcome === 'awaiting-approval')
-    commit.patch('approvals', result.id, { jobId: job.id });
+    commit.patch('approvals', result.id, { jobId: job.id, ...(otherPayer && { otherPayer }) });
   return result;
 };
 

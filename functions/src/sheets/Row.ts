@@ -1,6 +1,11 @@
 import type { z } from 'zod';
 import { toMinor } from '@/domain/money';
-import type { ColumnField, ImportProblem, RowProblem } from '@/domain/records/imports';
+import {
+  ACCOUNT_COLUMNS,
+  type ColumnField,
+  type ImportProblem,
+  type RowProblem,
+} from '@/domain/records/imports';
 import { attempt, fieldProblemSchema, Refusal } from '@/domain/refusal';
 import { isMarkOf } from '@/domain/typedAmount';
 import { visibleText } from '@/domain/visibleText';
@@ -55,9 +60,11 @@ export class Row {
   code(field: ColumnField): string {
     const code = visibleText(this.text(field));
     if (hasLostDigits(code)) this.flag(field, 'digits-lost');
+    const [cell, namesAccount] = [this.cell(field), ACCOUNT_COLUMNS.some((one) => one === field)];
+    if (namesAccount && typeof cell !== 'string' && cell.shown === null)
+      this.flag(field, 'number-format');
     // An ID number or a reference may really be written in groups.
-    if ((field === 'login' || field === 'account') && GROUPED_DIGITS.test(code))
-      return code.replace(/\D/g, '');
+    if (namesAccount && GROUPED_DIGITS.test(code)) return code.replace(/\D/g, '');
     return code.replace(/^(\d+)\.0$/, '$1');
   }
 

@@ -2,7 +2,13 @@ import type { ColumnField, DecimalMark } from '@/domain/records/imports';
 import { Refusal } from '@/domain/refusal';
 
 /** Text, or what a workbook holds as a number, whose point is always a decimal point. */
-export type Cell = string | { number: string };
+export type Cell = string | NumberCell;
+
+interface NumberCell {
+  number: string;
+  /** Set where its format adds to it. Null where that format is too intricate to follow. */
+  shown?: string | null;
+}
 
 /** One way to see a file as rows: a sheet of a workbook, or a CSV under one delimiter. */
 export interface Sheet {
@@ -29,7 +35,8 @@ export interface Line {
 
 export const TOP_ROWS = 50;
 
-export const textOf = (cell: Cell = ''): string => (typeof cell === 'string' ? cell : cell.number);
+export const textOf = (cell: Cell = ''): string =>
+  typeof cell === 'string' ? cell : (cell.shown ?? cell.number);
 
 export const filled = (cells: Cell[]): string[] => cells.map(textOf).filter(Boolean);
 

@@ -4,7 +4,7 @@ import type { ColumnField, ImportKind } from '@/domain/records/imports';
 import { compact } from '@/domain/search/normalise';
 
 /** The usual headers of each field. Where a file has several, the earliest here is the one meant. */
-const HEADERS: { [Kind in ImportKind]: Record<ColumnField<Kind>, string> } = {
+const HEADERS: { [Kind in ImportKind]: Record<Exclude<ColumnField<Kind>, 'account'>, string> } = {
   accounts: {
     login:
       'login, trading login, login id, mt4 login, mt5 login, account number, account no, account id, trading account, account',
@@ -27,7 +27,7 @@ const HEADERS: { [Kind in ImportKind]: Record<ColumnField<Kind>, string> } = {
   },
   postings: {
     date: 'date, booking date, transaction date, posting date, date de comptabilisation, buchungstag, datum, fecha, value date',
-    account: 'account, account number, account no',
+    accountOrLogin: 'account, account number, account no',
     login: 'login, trading login, login id',
     type: 'type, transaction type, credit/debit, debit/credit, cr/dr, dr/cr, d/c',
     amount: 'amount, transaction amount, betrag, montant, importe',

@@ -10,7 +10,7 @@ const BESIDE_TOTAL = /^(grand|sub|all|of|accounts?|rows?|records?|\d+)$/;
 
 /** It starts with a word, and says no more than "Total USD" and figures. */
 function isLabelledTotal({ cells }: Line): boolean {
-  const texts = filled(cells);
+  const texts = filled(cells.map((cell) => (typeof cell === 'string' ? cell : cell.number)));
   if (isFigure(texts[0] ?? '')) return false;
   const words = texts.flatMap(wordsOf);
   const others = words.filter((word) => !TOTAL_WORD.test(word));

@@ -3,7 +3,7 @@ import readWorkbook from 'read-excel-file/universal';
 import { LIMITS } from '@/domain/limits';
 import { fieldRefusal, Refusal } from '@/domain/refusal';
 import { fileTooLarge, textCell, TOP_ROWS, type Cell, type Sheet } from './cells';
-import { leadingZerosWriter } from './leadingZeros';
+import { attributeOf, formatsIn, formatted } from './formats';
 
 const UNCOMPRESSED = 0;
 const MOST_CELLS = 2 * LIMITS.fileRows * LIMITS.fileColumns;
@@ -30,30 +30,35 @@ const withErrorsAsText = (xml: string) =>
       '<c $1 t="str"><v>#FORMULA</v></c>',
     );
 
-/** Some programs write `<x:c>` for `<c>`. */
-const xmlOf = (part?: AdmZip.IZipEntry) =>
-  part
-    ?.getData()
-    .toString()
-    .replace(/(<\/?)\w+:/g, '$1') ?? '';
+/** The reader gives no formats, so it is also given a sheet whose cells hold their styles. */
+const withStylesAsText = (xml: string) =>
+  xml.replace(/(<c\b[^<>]*>).*?(?=<c\b|<\/row>|$)/gs, (cell, tag: string) => {
+    if (tag.endsWith('/>')) return cell;
+    const [place = ''] = /\sr=["']\w+["']/.exec(tag) ?? [];
+    return `<c${place} t="str"><v>${Number(attributeOf(tag, 's') ?? 0)}</v></c>`;
+  });
 
-/** A copy of the archive that is safe to read. No part unpacks to more than the size it declares. */
-function measured(bytes: Buffer): Buffer {
-  const parts = new AdmZip(bytes).getEntries().filter(({ name }) => /\.(xml|rels)$/.test(name));
-  if (parts.reduce((sum, { header }) => sum + header.size, 0) > LIMITS.unpackedFileBytes)
+interface Part {
+  path: string;
+  xml: string;
+}
+
+const isSheet = ({ xml }: Part) => xml.includes('sheetData');
+
+/** Refuses what is not safe to read. No part unpacks to more than the size it declares. */
+function partsOf(bytes: Buffer): Part[] {
+  const entries = new AdmZip(bytes).getEntries().filter(({ name }) => /\.(xml|rels)$/.test(name));
+  if (entries.reduce((sum, { header }) => sum + header.size, 0) > LIMITS.unpackedFileBytes)
     throw fileTooLarge();
 
-  const withZeros = leadingZerosWriter(xmlOf(parts.find(({ name }) => name === 'styles.xml')));
-  const copy = new AdmZip();
-  let cells = 0;
-  for (const part of parts) {
-    const xml = xmlOf(part);
-    cells += xml.includes('sheetData') ? cellsSpannedBy(xml) : 0;
-    if (cells > MOST_CELLS) throw fileTooLarge();
-    const asShown = withZeros(withErrorsAsText(xml));
-    copy.addFile(part.entryName, Buffer.from(asShown)).header.method = UNCOMPRESSED;
-  }
-  return copy.toBuffer();
+  const parts = entries.map((entry) => ({
+    path: entry.entryName,
+    // Some programs write `<x:c>` for `<c>`.
+    xml: String(entry.getData()).replace(/(<\/?)\w+:/g, '$1'),
+  }));
+  if (parts.filter(isSheet).reduce((sum, { xml }) => sum + cellsSpannedBy(xml), 0) > MOST_CELLS)
+    throw fileTooLarge();
+  return parts;
 }
 
 /** A spreadsheet keeps 15 digits. Beyond them is binary noise, or digits that it has lost. */
@@ -69,11 +74,27 @@ function cellOf(value: unknown): Cell {
   return textCell(String(value));
 }
 
+function readParts(parts: Part[], rewriteSheet: (xml: string) => string) {
+  const copy = new AdmZip();
+  for (const part of parts) {
+    const xml = isSheet(part) ? rewriteSheet(part.xml) : part.xml;
+    copy.addFile(part.path, Buffer.from(xml)).header.method = UNCOMPRESSED;
+  }
+  return readWorkbook(copy.toBuffer(), { parseNumber });
+}
+
 export async function xlsxSheets(bytes: Buffer): Promise<Sheet[]> {
   try {
-    const sheets = await readWorkbook(measured(bytes), { parseNumber });
-    return sheets.map(({ sheet, data }) => {
-      const rows = data.map((cells) => cells.map(cellOf));
+    const parts = partsOf(bytes);
+    const formats = formatsIn(parts.find(({ path }) => path.endsWith('/styles.xml'))?.xml ?? '');
+    const sheets = await readParts(parts, withErrorsAsText);
+    const styles = formats.some(Boolean) ? await readParts(parts, withStylesAsText) : [];
+    return sheets.map(({ sheet, data }, index) => {
+      const formatAt = (row: number, column: number) =>
+        formats[Number(styles[index]?.data[row]?.[column])];
+      const rows = data.map((cells, row) =>
+        cells.map((value, column) => formatted(cellOf(value), formatAt(row, column))),
+      );
       return { name: sheet, top: rows.slice(0, TOP_ROWS), rows: () => rows };
     });
   } catch (error) {
