@@ -2,14 +2,16 @@ import { describe, expect } from 'vitest';
 import { runCall } from '@/functions/src/calls/runCall';
 import { makeFirstAdmin } from '@/functions/src/directory/dealers';
 import { reasonOf, test } from '../support/serverTest';
-import { endsOf, times } from './scenes';
+import { endsOf } from './scenes';
 
 const signInNow = ({ server }, uid) =>
   runCall(server, 'getServerTime', { uid, signedInAtSec: Math.ceil(server.nowMs() / 1000) }, {});
 
 describe.concurrent('a dealer', () => {
   test('has claims that fit 24 offices, and is refused a 25th', async ({ brokerage }) => {
-    const [extra, ...offices] = await Promise.all(times(25, () => brokerage.office()));
+    const offices = [];
+    while (offices.length < 24) offices.push(await brokerage.office());
+    const extra = await brokerage.office();
     const dealer = await brokerage.dealer(offices);
     const officeIds = offices.map(({ id }) => id);
 
