@@ -34,6 +34,8 @@ export interface Office extends Editable, Searchable {
   sources: Record<AccountType, string[]>;
   /** Its latest. */
   signOff?: SignOff;
+  /** Passed over in each of its accounts, since a restored backup forgot those that were given. */
+  skippedReceipts?: number;
 }
 
 /** A group as one trading server names it. */

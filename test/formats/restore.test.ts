@@ -32,7 +32,7 @@ test('after a restore, no number is used twice and no posting is applied twice',
 
   const lost = await brokerage.account(group, { source: feed.source });
   emit(moneyEvent(lost, '7'));
-  await admin.post(account, 'deposit', '20', { idempotencyKey: 'retried' });
+  const forgotten = await admin.post(account, 'deposit', '20', { idempotencyKey: 'retried' });
   await sync();
 
   await restore(server, backup.data);
@@ -40,11 +40,12 @@ test('after a restore, no number is used twice and no posting is applied twice',
   await promisify(execFile)(process.execPath, ['--import', 'tsx', ...command]);
 
   const newcomer = await brokerage.account(group, { source: feed.source });
-  await admin.post(account, 'deposit', '20', { idempotencyKey: 'retried' });
   await admin.call('reverseTransaction', { id: unsent.id });
+  await admin.post(account, 'deposit', '20', { idempotencyKey: 'retried' });
   await sync();
 
   expect(newcomer.number).toBeGreaterThan(lost.number);
+  expect(await brokerage.list('moneyTransactions', { receipt: forgotten.receipt })).toEqual([]);
   expect(await brokerage.list('heldEvents')).toMatchObject([{ reason: 'unknown-account' }]);
   expect([...applied.values()]).toEqual([100, 20, -100]);
   expect(await admin.call('getStatus')).toMatchObject({ balance: '20.00' });

@@ -51,6 +51,7 @@ function entryOf(commit: Commit, office: Office, account: Account, booking: Book
   const { change, legs = [], occurredAt = commit.now, createdAt = commit.now, ...facts } = booking;
   const { officeId, currency, clientName, rosterPage } = account;
   const accountSeq = account.lastSeq + 1;
+  const receipt = `${account.number}-${accountSeq + (office.skippedReceipts ?? 0)}`;
   const entry = {
     refId: account.id,
     source: null,
@@ -76,7 +77,7 @@ function entryOf(commit: Commit, office: Office, account: Account, booking: Book
     occurredAt,
     day: openDayFrom(facts.day ?? commit.server.dayOf(occurredAt), office),
     ...(LOG_TYPES.some((type) => type === booking.type) && { createdAt }),
-    ...(booking.kind === 'money' && { receipt: `${account.number}-${accountSeq}` }),
+    ...(booking.kind === 'money' && { receipt }),
     summary: summaryOf(booking, currency),
   };
   return { ...entry, seal: sealOf(entry) };
