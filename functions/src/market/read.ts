@@ -12,7 +12,8 @@ const hasSource = ({ source }: MarketHead) => Number(source !== UNSOURCED.source
 
 /** What has no source comes first, and then the source that began last. */
 export async function readHeads(reader: Reader, choice: AccountTypeChoice): Promise<MarketHead[]> {
-  return (await reader.list(reader.collection('marketHeads')))
+  const heads = await reader.once('heads', () => reader.list(reader.collection('marketHeads')));
+  return heads
     .filter(({ accountType }) => choice !== 'live' || accountType === 'live')
     .sort((a, b) => hasSource(a) - hasSource(b) || ascending(b.since, a.since));
 }
