@@ -16,7 +16,7 @@ const FUNCTION_FAULTS: Record<number, string> = {
   403: 'Not public. Allow public invokers, delete these functions and deploy again',
   404: 'Not deployed in this region',
   429: 'Out of instances, or of CPU quota',
-  500: 'Cannot open the database. Their log names the role or the upgrade that is missing',
+  500: 'Cannot open the database. Their log names the missing role or upgrade, or the wrong time zone',
 };
 
 /** A function that works opens the database, and then turns a stranger away. */

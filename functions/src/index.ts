@@ -9,12 +9,15 @@ import { feedSecret, region, timeZone } from './params';
 import { createServer, type Server } from './server';
 import { sizeOf } from './sizes';
 import { requireKnownFormat } from './upgrade/format';
+import { keepTimeZone } from './upgrade/timeZone';
 
 const app = initializeApp();
 let opened: Server | undefined;
 
 async function openServer(): Promise<Server> {
-  return (opened ??= await requireKnownFormat(createServer(app, timeZone.value())));
+  return (opened ??= await requireKnownFormat(createServer(app, timeZone.value())).then(
+    keepTimeZone,
+  ));
 }
 
 const callable = (name: CallName) => callableOf(name, openServer, { region, ...sizeOf(name) });

@@ -7,7 +7,7 @@ export const region = defineString('REGION', {
 
 export const timeZone = defineString('TIME_ZONE', {
   default: 'UTC',
-  description: 'The IANA time zone in which days are cut. Choose it before the first transaction.',
+  description: 'The IANA time zone in which days are cut. It is fixed from the first account on.',
 });
 
 export const warmInstances = defineInt('WARM_INSTANCES', {

@@ -1,6 +1,7 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 import { expect, vi } from 'vitest';
+import { keepTimeZone } from '@/functions/src/upgrade/timeZone';
 import { rebuildTotals } from '@/functions/src/verify/rebuild';
 import { test } from '../support/serverTest';
 import { differencesIn } from '../support/verify';
@@ -118,7 +119,9 @@ test("the operator's command says what it corrected", async ({ brokerage }) => {
   const command = ['--import', 'tsx', 'scripts/rebuildTotals.ts', '--project', brokerage.projectId];
   const run = (zone) => promisify(execFile)(process.execPath, [...command, '--time-zone', zone]);
 
+  await keepTimeZone(brokerage.server);
   await expect(run('London')).rejects.toThrow('TIME_ZONE');
+  await expect(run('Asia/Dubai')).rejects.toThrow('cut in UTC');
   expect((await run('UTC')).stdout.trim().split('\n')).toEqual([
     'Corrected 100001, balance: stored 0.01, by the journal 512.34',
     'Every balance and total agrees with the journal.',
