@@ -35,14 +35,9 @@ const totalsOf = (requests: Waiting[]) =>
     }),
   );
 
-function Summary({ requests }: { requests: Waiting[] }) {
-  const ofOthers = requests.filter(({ otherPayer }) => otherPayer).length;
-  return (
-    <>
-      <JobTotals totals={totalsOf(requests)} />
-      {ofOthers > 0 && <Notice text={t('imports.together.otherPayers', counted(ofOthers))} />}
-    </>
-  );
+function OtherPayers({ requests = [] }: { requests?: Waiting[] }) {
+  const count = requests.filter(({ otherPayer }) => otherPayer).length;
+  return count > 0 && <Notice text={t('imports.together.otherPayers', counted(count))} />;
 }
 
 function Asker({ request: { makerEmail, createdAt } }: { request: Waiting }) {
@@ -138,8 +133,9 @@ export function BatchApprovalView({ id: jobId }: { id: string }) {
         }}
         header={
           <>
-            <Summary requests={ticked} />
+            <JobTotals totals={totalsOf(ticked)} />
             {waiting?.[0] && <Asker request={waiting[0]} />}
+            <OtherPayers requests={waiting} />
             {mayDecide && buttons}
           </>
         }
@@ -151,7 +147,8 @@ export function BatchApprovalView({ id: jobId }: { id: string }) {
           confirm={{ label: t('imports.confirm'), onPress: () => confirm(asked) }}
           onClose={() => setAsked(null)}
         >
-          <Summary requests={asked.of} />
+          <JobTotals totals={totalsOf(asked.of)} />
+          <OtherPayers requests={asked.of} />
         </ConfirmSheet>
       )}
     </PushedScreen>
