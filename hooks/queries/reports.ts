@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import type { Report, ReportQuery } from '@/domain/calls/reports';
+import { joinRatesUsed } from '@/domain/reports/rates';
 import { REPORT_LIMITS } from '@/domain/reports/terms';
 import { worded } from '@/lib/reports/worded';
 import { useServices } from '../session/useServices';
@@ -18,7 +19,8 @@ export function useReport(query: ReportQuery) {
   const totals = (lastPage && lastPage.asOf === head?.asOf ? lastPage : tail)?.totals;
   return {
     ...reading,
-    data: head && ({ ...head, rows, totals } as Report),
+    data: head && ({ ...head, ...joinRatesUsed(...pages), rows, totals } as Report),
+    basis: { ...reading.basis, accountId: head?.account?.id },
     /** Gets the totals that only the last page has, and keeps none of the rows on the way. */
     async readLastTotals() {
       let page = tail;

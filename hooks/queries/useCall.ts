@@ -20,6 +20,7 @@ function basisOf(input: unknown, result: unknown): Basis | undefined {
   const scope = {
     accountType: accountType ?? asked.accountType ?? 'live',
     officeIds: asked.officeId ? [asked.officeId] : [],
+    groupId: asked.groupId,
   };
   return { asOf, missing, stale, heldEvents, ...scope };
 }

@@ -2,7 +2,7 @@ import { doubtsAbout, isSilent } from '@/lib/trust/doubts';
 import { useConnectionStore } from '@/stores/connection';
 import { useSessionStore } from '@/stores/session';
 import { useIsOnline } from '../device/useConnection';
-import { useLiveList } from '../live/useLive';
+import { useLiveList, useLiveRecord } from '../live/useLive';
 import { MISSED_REFRESHES, type Reading } from '../queries/reading';
 import { useNow } from '../time/useNow';
 import { useKnownClock } from '../time/useTimeLabels';
@@ -18,11 +18,19 @@ export function useTrust({ data, basis = {}, copyFromMs }: Reading<unknown>) {
   const heartbeats =
     isOnline && sources && clock ? { sources, atMs: heardAtMs + clock.offsetMs } : null;
   const isAnySilent = heartbeats?.sources.some((source) => isSilent(source, heartbeats.atMs));
-  const enabled = Boolean(isAnySilent && basis.accountType);
+  const enabled = Boolean(isAnySilent && (basis.accountType ?? basis.accounts));
   const offices = useLiveList({ from: 'offices' }, { enabled }).data;
+  const group = useLiveRecord('groups', enabled ? basis.groupId : null).data;
+  const account = useLiveRecord('accounts', enabled ? basis.accountId : null).data;
   if (data === undefined) return { doubts: [], isCurrent: false };
 
-  const doubts = doubtsAbout(basis, { isOnline, heartbeats, offices, copyFromMs, nowMs });
+  const narrowed = {
+    ...basis,
+    ...(group && { officeIds: [group.officeId] }),
+    // No server books to a deleted account.
+    ...(account !== undefined && { accounts: account ? [account] : [] }),
+  };
+  const doubts = doubtsAbout(narrowed, { isOnline, heartbeats, offices, copyFromMs, nowMs });
   // A report or a breakdown stands still, so in time it is right only as of then.
   const isRecent =
     heartbeats !== null &&

@@ -16,10 +16,16 @@ export interface Basis {
   accountType?: AccountTypeChoice;
   /** in these offices or, with none named, in all that the dealer sees, */
   officeIds?: readonly string[];
+  /** narrowed to one group or one account, which `useTrust` looks up, */
+  groupId?: string | null;
+  accountId?: string;
   /** or are the prices of any trading server, */
   isMarket?: true;
   /** or else are those of these accounts. */
-  accounts?: readonly Pick<Account, 'type' | 'source' | 'hasPositions' | 'heldEvents'>[];
+  accounts?: readonly Pick<
+    Account,
+    'officeId' | 'type' | 'source' | 'hasPositions' | 'heldEvents'
+  >[];
 }
 
 /** The trading servers as they were when last looked at, by the server's clock. */
@@ -48,13 +54,17 @@ export interface Doubt {
 function feeds({ name, accountType }: Source, basis: Basis, offices: Circumstances['offices']) {
   const { accounts, isMarket, officeIds = [] } = basis;
   if (isMarket) return true;
+  const servesAny = (ids: readonly string[]) =>
+    offices
+      ?.filter(({ id }) => ids.length === 0 || ids.includes(id))
+      .some(({ sources }) => sources[accountType].includes(name)) ?? true;
   if (accounts)
-    return accounts.some(({ source, type, hasPositions }) =>
-      source === null ? hasPositions && type === accountType : source === name,
+    return accounts.some(({ officeId, source, type, hasPositions }) =>
+      source === null
+        ? hasPositions && type === accountType && servesAny([officeId])
+        : source === name,
     );
-  if (basis.accountType !== 'all' && basis.accountType !== accountType) return false;
-  const shown = offices?.filter(({ id }) => officeIds.length === 0 || officeIds.includes(id));
-  return shown?.some(({ sources }) => sources[accountType].includes(name)) ?? true;
+  return (basis.accountType === 'all' || basis.accountType === accountType) && servesAny(officeIds);
 }
 
 const doubt = (kind: Doubt['kind'], brief: string, ...facts: string[]): Doubt => ({

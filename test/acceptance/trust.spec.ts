@@ -176,3 +176,25 @@ test('a silent server warns only its own offices, and a retired one nobody', asy
   await phone.tap('Back');
   await expect(phone.page.getByText(/is down/)).toHaveCount(0);
 });
+
+test('a report of one account or group names only the servers behind it', async ({
+  brokerage,
+  phone,
+}) => {
+  const desks = {};
+  for (const [code, source] of [
+    ['LDN', 'live-2'],
+    ['TYO', 'live-3'],
+  ]) {
+    desks[source] = await brokerage.desk({ office: { code }, account: { source, login: '1' } });
+    await hearAt(brokerage, brokerage.otherFeed(source), Date.now() - 60_000);
+  }
+  await hearAt(brokerage, brokerage.feed, inAnHour());
+  await phone.signIn(brokerage.admin);
+
+  const { account } = desks['live-2'];
+  await phone.page.goto(`/report/account-statement?accountId=${account.id}`);
+  await expect(phone.text('The feed from live-2 is down.')).toBeVisible();
+  await phone.page.goto(`/report/balances?groupId=${desks['live-3'].group.id}`);
+  await expect(phone.text('The feed from live-3 is down.')).toBeVisible();
+});
