@@ -40,34 +40,34 @@ export function useAuditExport(
     async (open) => {
       const file = open(AUDIT_HEADER);
       const asOf = instantLabel(instantOf(nowMs()));
-      let count = 0;
+      const count = { entries: 0, rows: 0 };
       show({ step: 'confirming' });
       await convertPages({
         first: await read(),
         read,
         onProgress: (done) => show({ step: 'reading', done }),
         add(entries) {
-          count += entries.length;
-          if (count > REPORT_LIMITS.exportRows)
+          const lines = entries.flatMap((entry) =>
+            auditLines(entry, {
+              time: plainTime(entry.createdAt),
+              by: actorLabel(entry, staffName),
+              office: officeCodes.get(entry.officeId ?? ''),
+            }),
+          );
+          count.entries += entries.length;
+          count.rows += lines.length;
+          if (count.rows > REPORT_LIMITS.exportRows)
             throw new NotSent(
               t('files.audit.tooMany', { limit: numberLabel(REPORT_LIMITS.exportRows) }),
             );
-          file.add(
-            entries.flatMap((entry) =>
-              auditLines(entry, {
-                time: plainTime(entry.createdAt),
-                by: actorLabel(entry, staffName),
-                office: officeCodes.get(entry.officeId ?? ''),
-              }),
-            ),
-          );
+          file.add(lines);
         },
       });
       return file.finish({
         totals: [],
         notes: [
           [t('reports.report'), t('controls.audit.title')],
-          [t('files.audit.entries'), figureCell(String(count))],
+          [t('files.audit.entries'), figureCell(String(count.entries))],
           ...filters,
           [t('reports.heading.timeZone'), timeZone],
           [t('reports.heading.asOf'), asOf],

@@ -30,6 +30,6 @@ export const files = {
     before: 'Before',
     after: 'After',
     entries: 'Entries',
-    tooMany: 'An export holds at most {{limit}} entries. Choose one dealer or one day.',
+    tooMany: 'An export holds at most {{limit}} rows. Choose one dealer or one day.',
   },
 } as const;
