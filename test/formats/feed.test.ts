@@ -27,6 +27,16 @@ describe.for([1, 2])('a feed of format %i', (version) => {
     ]);
   });
 
+  test('lists a server with the office of its accounts, though it never booked there', async ({
+    brokerage,
+  }) => {
+    await upgrade(brokerage, {
+      accounts: { ...fixture.accounts, [account.id]: { ...account, source: 'live-2' } },
+    });
+    const { sources } = await brokerage.read('offices', account.officeId);
+    expect(sources[account.type]).toContain('live-2');
+  });
+
   test('counts a held event against its account, and never applies it', async ({ brokerage }) => {
     const { seq, time } = held.event;
     const event = { seq, time, kind: 'money', login: account.login, type: 'deposit', amount: '9' };

@@ -8,7 +8,7 @@ import type { Entry } from '@/domain/records/journal';
 import { Commit } from '../database/Commit';
 import { Reader } from '../database/Reader';
 import { takeRosterPage } from '../directory/numbering';
-import { book } from '../ledger/book';
+import { book, listSource } from '../ledger/book';
 import { bookDeletion } from '../ledger/membership';
 import type { Server } from '../server';
 import { bookingsOf, type OldMove, type PastBooking } from './history';
@@ -78,6 +78,8 @@ async function carryOut(commit: Commit, { account, seq, booking }: Task): Promis
   if (!stored?.stays) {
     const rosterPage = await takeRosterPage(commit, account.officeId);
     commit.put('accounts', id, { ...withoutDropped(account), ...BEFORE_ANY_ENTRY, rosterPage });
+    const office = await commit.require('offices', account.officeId);
+    listSource(commit, office, { accountType: account.type, source: account.source });
   } else if (stored.lastSeq >= seq) return;
 
   if (booking === 'deletion') {
