@@ -230,6 +230,6 @@ export const reports = {
     positions: 'Open positions at the end of the range',
     page: 'Page {{page}} of {{pages}}',
     unbooked: 'Some trading activity had not yet been booked when this statement was made.',
-    note: 'Amounts are in {{currency}}. Settled P/L is net of the swap and commission shown with its trade. A reversal or correction counts against the type that it changes. Equity is the balance, the credit and the floating P/L together.',
+    note: 'Amounts are in {{currency}}, and times in {{timeZone}}. Settled P/L is net of the swap and commission shown with its trade. A reversal or correction counts against the type that it changes. Equity is the balance, the credit and the floating P/L together.',
   },
 } as const;

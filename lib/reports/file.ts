@@ -1,6 +1,6 @@
 import type { Report } from '@/domain/calls/reports';
-import { decimal, ZERO } from '@/domain/decimal';
-import { roundingOf } from '@/domain/reports/figures';
+import { sumDecimals } from '@/domain/decimal';
+import { groupBy, recordOf } from '@/domain/lists';
 import { t } from '@/i18n';
 import {
   figureCell,
@@ -20,7 +20,7 @@ import {
   type ColumnKey,
 } from './columns';
 import { headingFacts, rateFacts, warningsOf } from './labels';
-import { knownOf, type Line, type Sums, type Table } from './layout';
+import type { Line, Sums, Table } from './layout';
 import { layoutOf } from './layouts';
 
 /** Takes a report's rows, and then its last page, which has all the totals. */
@@ -72,12 +72,23 @@ function totalsOf(report: Report): FileTotal[] {
   ];
 }
 
-/** What Open Positions' printed rows lack to reach their total. */
-function roundingOfRows(report: Report, sumOfValues: string): FileTotal[] {
-  if (report.report !== 'open-positions') return [];
-  const { currency } = report.totals;
-  const figure = roundingOf(knownOf(report.totals, 'floatingPl'), [sumOfValues], currency);
-  return figure ? [{ label: t('reports.roundingOfRows'), value: { figure }, currency }] : [];
+/** The columns in which each row is rounded by itself. */
+const VALUED = ['value', 'floatingPl', 'equity'] as const;
+
+/** One row for each currency, which holds its rows' sums. */
+const sumByCurrency = (rows: readonly Cells[]): Cells[] =>
+  [...groupBy(rows, ({ currency }) => currency)].map(([currency, own]) => ({
+    currency,
+    ...recordOf(VALUED, (key) =>
+      sumDecimals(own.map((cells) => String(cells[key] ?? 0))).toFixed(),
+    ),
+  }));
+
+/** What the printed rows lack to reach their total: the line before it on screen. */
+function roundingOfRows(report: Report, sums: Cells[]): FileTotal[] {
+  const { table, closeRows } = layoutOf(report);
+  const rounding = closeRows?.(sums).at(-2);
+  return rounding ? spread(t('reports.roundingOfRows'), rounding, table) : [];
 }
 
 function notesOf(report: Report, rejected: number): Summary['notes'] {
@@ -103,19 +114,18 @@ export function reportWriter<Content>(
   const columns: ColumnKey[] = [...first.columns];
   if ('rejectedIds' in first) columns.push('rejection');
   const file = open(columns.map((key) => columnLabel(key, first.totals.currency)));
-  let sumOfValues = ZERO;
+  const isSummed = 'closeRows' in layoutOf(first);
+  let sums: Cells[] = [];
   let rejected = 0;
   return {
     add(rows) {
       file.add(rows.map((cells) => columns.map((key) => cellOf(cells, key))));
-      for (const { value, rejection } of rows) {
-        if (value) sumOfValues = sumOfValues.plus(decimal(value));
-        if (rejection) rejected += 1;
-      }
+      if (isSummed) sums = sumByCurrency([...sums, ...rows]);
+      rejected += rows.filter(({ rejection }) => rejection).length;
     },
     finish: (last) =>
       file.finish({
-        totals: [...roundingOfRows(last, sumOfValues.toFixed()), ...totalsOf(last)],
+        totals: [...roundingOfRows(last, sums), ...totalsOf(last)],
         notes: notesOf(last, rejected),
       }),
   };

@@ -35,6 +35,8 @@ export interface Layout {
   /** The totals that stay in view. */
   headline: Total[];
   sections: { title: string; totals: Total[] }[];
+  /** Where rows are valued one by one: the lines that follow them. It takes their sums as well. */
+  closeRows?: (rows: readonly Cells[]) => Line[];
   bySymbol?: Table;
   /** Those that were open at a statement's end. */
   positions?: Table;

@@ -29,6 +29,10 @@ const totalsInView = (sums: Sums, keys: readonly ColumnKey[], always: readonly C
 const balanceInView = (sums: Sums) =>
   totalsInView(sums, BALANCE, ['openingBalance', ...MAIN_STEPS, 'closingBalance']);
 
+/** Lines in different currencies are not meant to add up. */
+const areAllIn = (currency: string, parts: readonly Cells[]) =>
+  parts.every((part) => part.currency === currency);
+
 const fundsSections = (totals: Cells) => [
   { title: t('terms.figure.balance'), totals: totalsOf(totals, BALANCE) },
   { title: t('terms.figure.credit'), totals: totalsOf(totals, CREDIT) },
@@ -112,11 +116,9 @@ function transactions({ rows, totals }: Report<'transactions'>): Layout {
 function officeSummary({ rows, totals }: Report<'office-summary'>): Layout {
   const { currency, byOffice } = totals;
   const figures = [...BALANCE, ...CREDIT, ...VALUED];
-  // Lines in different currencies are not meant to add up.
   const close = (label: string, sums: Sums & { currency: string }, parts: Cells[]) => {
-    const isAlike = parts.every((part) => part.currency === sums.currency);
     const line = { label, cells: sums, partial: sums.partial };
-    return closeWith(line, parts, isAlike ? figures : [], sums.currency);
+    return closeWith(line, parts, areAllIn(sums.currency, parts) ? figures : [], sums.currency);
   };
 
   const lines = byOffice.flatMap((office) => {
@@ -154,7 +156,7 @@ function openPositions({ rows, rowCount, totals }: Report<'open-positions'>): La
     cells: { value: knownOf(totals, 'floatingPl'), openPositions: count, currency },
     partial: partialIf(totals.partial.length > 0),
   };
-  const close = (parts: Cells[]) => closeWith(total, parts, ['value'], currency);
+  const close = (parts: readonly Cells[]) => closeWith(total, parts, ['value'], currency);
   const symbols = totals.bySymbol.map(({ floatingPl: value, partial, ...cells }) => ({
     cells: { ...cells, value, currency },
     partial: partialIf(partial),
@@ -171,6 +173,7 @@ function openPositions({ rows, rowCount, totals }: Report<'open-positions'>): La
     },
     headline: totalsOf(totals, ['openPositions', 'floatingPl']),
     sections: [],
+    closeRows: close,
     bySymbol: {
       pinned: ['symbol'],
       columns: ['value', 'openPositions', 'buyLots', 'sellLots'],
@@ -181,9 +184,16 @@ function openPositions({ rows, rowCount, totals }: Report<'open-positions'>): La
   };
 }
 
-function balances({ rows, totals }: Report<'balances'>): Layout {
-  const { currency } = totals;
-  const lines = rows.map((cells) => ({ cells }));
+function balances({ rows, rowCount, totals }: Report<'balances'>): Layout {
+  const { currency, partial } = totals;
+  const known = recordOf(HELD_FIGURES, (key) => knownOf(totals, key));
+  const total = { label: t('reports.total'), cells: { ...known, currency }, partial };
+  // A partial total holds parts of rows that read "n/a", so they are not meant to add up to it.
+  const whole = VALUED.filter((key) => !partial.includes(key));
+  const closeRows = (parts: readonly Cells[]) =>
+    closeWith(total, parts, areAllIn(currency, parts) ? whole : [], currency);
+  const lines: Line[] = rows.map((cells) => ({ cells }));
+  if (rows.length >= rowCount) lines.push(...closeRows(rows));
   const headline = totalsOf(totals, [...HELD_FIGURES, 'negativeEquity']);
   const details = OWNER_COLUMNS.filter((key) => key !== 'client');
   return {
@@ -196,6 +206,7 @@ function balances({ rows, totals }: Report<'balances'>): Layout {
     },
     headline,
     sections: [{ title: t('reports.totalsIn', { currency }), totals: headline }],
+    closeRows,
   };
 }
 

@@ -2,9 +2,12 @@ import fc from 'fast-check';
 import Papa from 'papaparse';
 import { expect, test } from 'vitest';
 import { sumFlows } from '@/domain/ledger/flows';
+import { BALANCES_COLUMNS, balanceTotals, valueBalance } from '@/domain/reports/balances';
 import { rollForward } from '@/domain/reports/figures';
 import { officeSummary, SUMMARY_COLUMNS } from '@/domain/reports/officeSummary';
 import { POSITION_COLUMNS, positionRow, positionTotals } from '@/domain/reports/openPositions';
+import { STATEMENT_COLUMNS, statementTotals } from '@/domain/reports/statement';
+import { statementPositions } from '@/domain/reports/statementPositions';
 import { TRANSACTION_COLUMNS, transactionTotals } from '@/domain/reports/transactions';
 import { legOf } from '@/domain/valuation/legs';
 import { Market } from '@/domain/valuation/Market';
@@ -13,6 +16,7 @@ import { barsOf } from '@/lib/reports/bars';
 import { reportWriter } from '@/lib/reports/file';
 import { cellLabel, rangeLabel } from '@/lib/reports/labels';
 import { layoutOf } from '@/lib/reports/layouts';
+import { statementWriter } from '@/lib/reports/pdf/statement';
 import { forex, sentBy } from '../support/symbols';
 
 const TIME = '2026-03-29T02:30:00.000+09:00';
@@ -33,10 +37,10 @@ const position = {
   ...{ accountNumber: 100001, currency: 'USD', openedAt: TIME },
 };
 
-function exported(report, columns, { rows, totals }) {
+function pageOf(report, columns, { rows, totals }) {
   const heading = { ...range, asOf: TIME, timeZone: 'Asia/Tokyo', accountType: 'live' };
   const table = { report, columns, rows, totals, rowCount: rows.length };
-  const page = {
+  return {
     ...heading,
     offices: [office],
     filters: {},
@@ -45,8 +49,12 @@ function exported(report, columns, { rows, totals }) {
     laterCloses: [],
     ...table,
   };
+}
+
+function exported(report, columns, table) {
+  const page = pageOf(report, columns, table);
   const writer = reportWriter(page, csvWriter);
-  writer.add(rows);
+  for (const row of page.rows) writer.add([row]);
   const csv = writer.finish(page);
   const { data, errors } = Papa.parse(csv, { header: true, newline: '\r\n' });
   expect(errors).toEqual([]);
@@ -126,10 +134,71 @@ test('positions that miss their total get a Rounding row', () => {
 
   expect(lines.map((line) => line['P/L in USD']).filter(Boolean)).toEqual(['0.01', '0.01']);
   expect(summaryOf(lines)).toMatchObject({
-    'Rounding of the rows': '-0.01',
+    'Rounding of the rows: P/L in USD': '-0.01',
     'EURUSD total: P/L in USD': '0.01',
     'Total: P/L in USD': '0.01',
   });
+});
+
+/** Each account holds 1.00, and gains half a cent where its symbol has a price. */
+function balancesOf(...accounts) {
+  const held = accounts.map(([currency, symbol = 'EURUSD']) => ({
+    ...{ subledger: subledgerOf('Standard', currency), balanceMinor: 100, creditMinor: 0 },
+    ...{ accounts: 1, legs: [legOf({ ...position, symbol })] },
+  }));
+  const rows = held.map((one) => valueBalance(one.subledger.group, one, 'USD', markets).row);
+  return { rows, totals: balanceTotals(held, undefined, 'USD', markets) };
+}
+
+function roundingsOf(table, rowCount = table.rows.length) {
+  const { lines } = layoutOf({ report: 'balances', ...table, rowCount }).table;
+  const summary = summaryOf(exported('balances', BALANCES_COLUMNS, table));
+  return {
+    onScreen: lines.find(({ label }) => label === 'Rounding')?.cells,
+    inFile: Object.entries(summary).filter(([label]) => label.startsWith('Rounding')),
+  };
+}
+
+test('balances that miss their total get a Rounding line, once all their rows are read', () => {
+  const table = balancesOf(['USD'], ['USD']);
+  expect(roundingsOf(table)).toEqual({
+    onScreen: { floatingPl: '-0.01', equity: '-0.01', currency: 'USD' },
+    inFile: [
+      ['Rounding of the rows: Equity', '-0.01'],
+      ['Rounding of the rows: Floating P/L', '-0.01'],
+    ],
+  });
+  expect(roundingsOf(table, 3).onScreen).toBeUndefined();
+});
+
+test.each([
+  ['another currency', ['EUR']],
+  ['an account that is n/a', ['USD', 'USDJPY']],
+])('what balances lack because of %s is not called rounding', (_, account) => {
+  expect(roundingsOf(balancesOf(['USD'], account, ['USD']))).toEqual({ inFile: [] });
+});
+
+test('a short statement is one page, with its trades, positions and notes', () => {
+  const legs = ['buy', 'sell'].flatMap((side) =>
+    ['EURUSD', 'USDJPY'].map((symbol) => legOf({ ...position, side, symbol })),
+  );
+  const held = { subledger: subledgerOf('A', 'EUR'), balanceMinor: 100, creditMinor: 0, legs };
+  const totals = statementTotals(rollForward(held, deposited, range), held, market);
+  const close = {
+    ...{ ...position, time: TIME, type: 'position_close', ticket: '90000001', amount: '110.00' },
+    ...{ openPrice: '1.10000', closePrice: '1.10120', reason: 'take-profit' },
+    ...{ swap: '-3.00', commission: '-7.00', balance: '125000.00', credit: '0.00' },
+  };
+  const rows = Array(4).fill(close);
+  const writer = statementWriter();
+  writer.add(rows);
+  const html = writer.finish({
+    ...pageOf('account-statement', STATEMENT_COLUMNS, { rows, totals }),
+    account: { number: 100001, clientName: 'Ada Byron', login: '50213' },
+    positions: statementPositions(held, market),
+    ratesUsed: [{ from: 'USD', to: 'EUR', rate: '0.904977375566', day: null }],
+  });
+  expect(html.match(/Page \d of \d/g)).toEqual(['Page 1 of 1']);
 });
 
 test('the positions’ CSV holds each symbol’s count and lots, as the screen does', () => {

@@ -11,7 +11,7 @@ import {
   signOffLabel,
   warningsOf,
 } from '../labels';
-import { closeWith, type Layout, type Sums } from '../layout';
+import { closeWith, tells, type Layout, type Sums, type Total } from '../layout';
 import { layoutOf } from '../layouts';
 import { markup } from './markup';
 import { cutIntoPages, linesOf } from './pages';
@@ -20,7 +20,10 @@ import { activityRow, figureCell, positionRow, type Printed, type Section } from
 
 const TITLE = t('reports.name.account-statement');
 const SUMMARY: Section = { height: 0, wrap: (content) => markup`${content}` };
-const NOTES: Section = { height: 0, wrap: (content) => markup`<footer>${content}</footer>` };
+const NOTES: Section = {
+  height: HEIGHT.note,
+  wrap: (content) => markup`<footer>${content}</footer>`,
+};
 /** Characters to a line. */
 const ROOM = { issuer: 40, fact: 23, running: 105, note: 125 };
 
@@ -34,9 +37,19 @@ const totalsTable = ({ title, totals }: Layout['sections'][number]) => markup`
     <table>${totals.map(({ label, figure }) => markup`<tr><td>${label}</td>${figureCell(figure.value)}</tr>`)}</table>
   </section>`;
 
-function summaryOf(report: Report, { sections }: Layout): Printed {
-  // These two are in the notes.
-  const facts = headingFacts({ ...report, signOffs: [], laterCloses: [] });
+/** Between the first total and the last, a step of 0 gives way. */
+const withoutIdleSteps = (totals: Total[]) =>
+  totals.filter(
+    ({ figure }, index) =>
+      index === 0 ||
+      index === totals.length - 1 ||
+      tells({ cells: { amount: figure.value } }, 'amount'),
+  );
+
+function summaryOf(report: Report, layout: Layout): Printed {
+  // These three are in the notes.
+  const facts = headingFacts({ ...report, signOffs: [], laterCloses: [], timeZone: '' });
+  const sections = layout.sections.map((one) => ({ ...one, totals: withoutIdleSteps(one.totals) }));
   // Four to a line, of which the client takes two.
   const factLines = chunk([1, ...facts.map(([, value]) => linesOf(value, ROOM.fact))], 4);
   const heights = [
@@ -74,12 +87,12 @@ function notesOf(report: Report, rejected: number): Printed[] {
     report.heldEvents > 0 && t('reports.pdf.unbooked'),
     ...warningsOf(report),
     laterClosesLabel(report),
-    t('reports.pdf.note', { currency: report.totals.currency }),
+    t('reports.pdf.note', { currency: report.totals.currency, timeZone: report.timeZone }),
     rates.length > 0 && dotted(t('reports.rates.title'), ...rates),
     ...report.signOffs.map((signOff) => signOffLabel({ ...signOff, by: issuerOf(report) })),
   ].flatMap((text) => {
     if (!text) return [];
-    const height = HEIGHT.note * (1 + linesOf(text, ROOM.note));
+    const height = HEIGHT.note * linesOf(text, ROOM.note);
     return followingOn({ section: NOTES, height, content: markup`<p class="note">${text}</p>` });
   });
 }
