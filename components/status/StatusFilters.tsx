@@ -10,7 +10,7 @@ import { Column } from '../ui/Stack';
 
 interface Props {
   withPeriod?: boolean;
-  /** All on one line, to leave room for a list. */
+  /** All on one line, to leave room for the figures. */
   compact?: boolean;
   /** A screen's own chips, which come first. */
   children?: ReactNode;

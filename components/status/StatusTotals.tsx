@@ -8,7 +8,6 @@ import { useStatusScope } from '@/hooks/queries/status';
 import { t } from '@/i18n';
 import { dotted } from '@/lib/labels/format';
 import { TrustBadge } from '../trust/TrustBadge';
-import { Button } from '../ui/Button';
 import { Hero } from '../ui/Hero';
 import { Tiles } from '../ui/Tiles';
 import { isGainOrLoss, isPartialTotal, totalFigure } from './totalFigure';
@@ -32,19 +31,15 @@ export function StatusTotals({ status, reading }: { status: Status; reading: Rea
   return (
     <>
       <Hero
+        dense
         label={t('terms.figure.equity')}
         figure={totalFigure(status, 'equity')}
         badge={<TrustBadge reading={reading} />}
         caption={dotted(place, t('status.accounts', { count: status.accounts }))}
-      >
-        <Button
-          compact
-          kind="outline"
-          label={t('status.byAccount')}
-          onPress={() => openBreakdown('equity')}
-        />
-      </Hero>
+        onPress={() => openBreakdown('equity')}
+      />
       <Tiles
+        dense
         tiles={[
           ...keysOf(TILE_TONES).map((name) => ({
             label: t(`terms.figure.${name}`),

@@ -10,6 +10,7 @@ import { PostManyButton } from '../imports/waysIn';
 import { UnfinishedJobs } from '../jobs/JobProgress';
 import { UnknownNotices } from '../posting/UnknownNotices';
 import { RiskSummary } from '../risk/RiskSummary';
+import { Column } from '../ui/Stack';
 import { NeedsYou } from './NeedsYou';
 import { OfficeRows } from './OfficeRows';
 import { StatusFilters } from './StatusFilters';
@@ -27,15 +28,17 @@ export function StatusView() {
       <ScrollBody onRefresh={refreshAllInView}>
         <UnknownNotices />
         <UnfinishedJobs />
-        {!hasNoOffice && <StatusFilters withPeriod />}
+        {!hasNoOffice && <StatusFilters compact withPeriod />}
         <Loaded reading={reading}>
           {(status) =>
             hasNoOffice ? (
               <NoOffices />
             ) : (
               <>
-                <NeedsYou />
-                <StatusTotals status={status} reading={reading} />
+                <Column>
+                  <NeedsYou />
+                  <StatusTotals status={status} reading={reading} />
+                </Column>
                 <RiskSummary />
                 <OfficeRows status={status} />
                 <PostManyButton />

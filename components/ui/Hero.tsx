@@ -7,21 +7,34 @@ import { withAlpha, type Tone } from '@/constants/palette';
 import { usePalette } from '@/hooks/appearance/usePalette';
 import { Card } from './Card';
 import { Figure, type FigureProps } from './Figure';
+import { Icon } from './Icon';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 
 interface Props {
+  /** With little room around it, where more must be in view. */
+  dense?: boolean;
   label: string;
   figure: FigureProps;
   tone?: Tone;
   /** A status pill. */
   badge?: ReactNode;
   caption?: string;
-  /** Its one action. */
+  /** Its one action is this, for the whole card, or else a button among its children. */
+  onPress?: () => unknown;
   children?: ReactNode;
 }
 
-export function Hero({ label, figure, tone = 'accent', badge, caption, children }: Props) {
+export function Hero({
+  dense = false,
+  label,
+  figure,
+  tone = 'accent',
+  badge,
+  caption,
+  onPress,
+  children,
+}: Props) {
   const palette = usePalette();
   const colour = palette.tone[tone];
   const glow = {
@@ -29,7 +42,7 @@ export function Hero({ label, figure, tone = 'accent', badge, caption, children 
     boxShadow: `0 6px 28px ${withAlpha(colour, 0.14)}`,
   };
   return (
-    <Card style={[styles.hero, glow]}>
+    <Card onPress={onPress} style={[dense ? styles.dense : styles.hero, glow]}>
       {Platform.OS === 'ios' && palette.scheme === 'dark' && (
         <BlurView tint="dark" intensity={30} style={StyleSheet.absoluteFill} />
       )}
@@ -40,11 +53,14 @@ export function Hero({ label, figure, tone = 'accent', badge, caption, children 
         style={StyleSheet.absoluteFill}
       />
       <View style={[styles.highlight, { backgroundColor: palette.highlight }]} />
-      <Column gap="xs" testID={label}>
+      <Column gap={dense ? 'none' : 'xs'} testID={label}>
         <Row justify="space-between" wrap>
-          <Text variant="capitals" tone={tone}>
-            {label}
-          </Text>
+          <Row gap="xs" wrap>
+            <Text variant="capitals" tone={tone}>
+              {label}
+            </Text>
+            {onPress && <Icon name="chevron-right" size={14} tone={tone} />}
+          </Row>
           {badge}
         </Row>
         <Figure variant="amount" align="left" fit {...figure} />
@@ -61,5 +77,6 @@ export function Hero({ label, figure, tone = 'accent', badge, caption, children 
 
 const styles = StyleSheet.create({
   hero: { padding: 20 },
+  dense: { paddingVertical: SPACE.row },
   highlight: { position: 'absolute', top: 0, left: SPACE.lg, right: SPACE.lg, height: 1 },
 });

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { SPACE } from '@/constants/layout';
 import type { Tone } from '@/constants/palette';
 import { usePalette } from '@/hooks/appearance/usePalette';
 import { useTileWidth } from '@/hooks/appearance/useIsLargeText';
@@ -18,7 +19,7 @@ export interface Tile {
 }
 
 /** Stat tiles, two to a line. */
-export function Tiles({ tiles }: { tiles: Tile[] }) {
+export function Tiles({ tiles, dense = false }: { tiles: Tile[]; dense?: boolean }) {
   const palette = usePalette();
   const flexBasis = useTileWidth();
   return (
@@ -28,7 +29,7 @@ export function Tiles({ tiles }: { tiles: Tile[] }) {
           key={label}
           shape="tile"
           onPress={onPress}
-          style={[styles.tile, { flexBasis }]}
+          style={[styles.tile, dense && styles.dense, { flexBasis }]}
           testID={label}
         >
           <Row>
@@ -56,5 +57,6 @@ export function Tiles({ tiles }: { tiles: Tile[] }) {
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1 },
+  dense: { paddingVertical: SPACE.sm, gap: 2 },
   dot: { width: 8, height: 8, borderRadius: 4 },
 });

@@ -9,7 +9,6 @@ export const status = {
   positions_other: '{{count}} positions',
   clients: 'Of clients',
   clientsResult: 'The clients’ profit or loss, not the house’s',
-  byAccount: 'See by account',
   netDeposits: 'Net deposits',
   needs: {
     title: 'Needs you',

@@ -90,7 +90,7 @@ test('a what-if shows whom a move would reach, and cannot pass for the live list
   await expect(uncovered).toHaveCount(0);
 
   await phone.tap('Back');
-  await phone.tap('See by account');
+  await phone.figure('Equity').click();
   const stored = () => storedCopy(phone);
   await expect.poll(stored).toContain('getBreakdown');
   expect(await stored()).not.toContain('shocks');
@@ -141,9 +141,14 @@ test('Status counts what waits for each person and leads to it, as far as a writ
   brokerage.setClock(Date.now() + 3_600_000);
   await feed.send();
   brokerage.setClock(null);
+  await phone.page.setViewportSize({ width: 360, height: 740 });
   await phone.signIn(admin);
   await expect(needsOf(phone)).toHaveText(Object.keys(leadsTo));
   await expect(phone.figure('Net deposits')).toContainText('+500.00 USD');
+  // With every need and a warning, the morning check is still one screen.
+  const lastTile = await phone.figure('Net deposits').boundingBox();
+  const tabBar = await phone.page.getByRole('tablist').boundingBox();
+  expect(lastTile.y + lastTile.height).toBeLessThanOrEqual(tabBar.y);
   await phone.expectAccessible();
   for (const [need, arrival] of Object.entries(leadsTo)) {
     await phone.tap(need);
@@ -151,7 +156,7 @@ test('Status counts what waits for each person and leads to it, as far as a writ
     await phone.tap('Back');
   }
 
-  await phone.tap('See by account');
+  await phone.figure('Equity').click();
   await phone.checkbox('Smallest first').click();
   const topOf = async (name) => (await phone.button(name).boundingBox()).y;
   await expect.poll(async () => (await topOf(/100002/)) < (await topOf(/100001/))).toBe(true);

@@ -41,7 +41,7 @@ test('the filters pick the office, group, account type and period', async ({
   await expect(phone.figure('Settled P/L')).toContainText('+3.00 USD');
   await choose(/^Group/, /^VIP/);
   await expect(phone.figure('Balance')).toContainText('20.00 USD');
-  await phone.radio('All').click();
+  await choose(/^Account type/, 'All');
   await expect(phone.figure('Balance')).toContainText('9,020.00 USD');
   await choose(/^Office/, /^LDN/);
   await expect(phone.figure('Balance')).toContainText('100.00 GBP');
