@@ -10,7 +10,7 @@ import { dotted } from '@/lib/labels/format';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/Stack';
-import { Text } from '../ui/Text';
+import { Text, WrittenText } from '../ui/Text';
 
 const TONES: Partial<Record<AuditAction, Tone>> = {
   create: 'up',
@@ -81,7 +81,9 @@ export function AuditCard({ entry, officeCode }: { entry: AuditEntry; officeCode
             isNew={change.before === null && entry.action !== 'edit'}
           />
         ))}
-        {entry.comment !== '' && <Text variant="caption">“{entry.comment}”</Text>}
+        {entry.comment !== '' && (
+          <WrittenText variant="caption">{`“${entry.comment}”`}</WrittenText>
+        )}
       </Column>
     </Card>
   );

@@ -9,16 +9,20 @@ import { dotted } from '@/lib/labels/format';
 import { outcomeLabel } from '@/lib/labels/notes';
 import { RelatedRows } from '../common/RelatedRows';
 import { Card } from '../ui/Card';
-import { Text } from '../ui/Text';
+import { Text, WrittenText } from '../ui/Text';
 
 function NoteCard({ note }: { note: Note }) {
   const { timeLabel, instantLabel } = useTimeLabels();
   const staffName = useStaffName();
+  const outcome = outcomeLabel(note, timeLabel);
   return (
     <Card shape="row" testID="note">
-      <Text variant="caption" selectable>
-        {dotted(outcomeLabel(note, timeLabel), note.text)}
-      </Text>
+      {Boolean(outcome) && <Text variant="caption">{outcome}</Text>}
+      {note.text !== '' && (
+        <WrittenText variant="caption" selectable>
+          {note.text}
+        </WrittenText>
+      )}
       <Text variant="small" tone="muted">
         {dotted(staffName(note.dealerEmail), instantLabel(note.createdAt), note.accountNumber)}
       </Text>

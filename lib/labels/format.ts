@@ -50,9 +50,15 @@ export function namesLabel(all: readonly string[]): string {
     : names;
 }
 
+/** Hebrew, Arabic and their neighbours, with the shaped letters that are pasted from a PDF. */
+const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
+
+/** A text reads in the direction of its first letter. */
+export const readsRightToLeft = (text: string): boolean =>
+  RIGHT_TO_LEFT.test(/\p{L}/u.exec(text)?.[0] ?? '');
+
 /** Keeps a right-to-left name from reordering the figures beside it, or turning the whole line round. */
-const isolate = (text: string) =>
-  /[\u0590-\u08ff]/.test(text) ? `\u200e\u2068${text}\u2069` : text;
+const isolate = (text: string) => (RIGHT_TO_LEFT.test(text) ? `\u200e\u2068${text}\u2069` : text);
 
 export const dotted = (...parts: (string | number | false | null | undefined)[]): string =>
   parts.flatMap((part) => (part || part === 0 ? isolate(String(part)) : [])).join(' · ');

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { expect, test } from '../support/browserTest';
 
 test.describe('with the brokerage in Dubai and the phone in Los Angeles', () => {
@@ -88,7 +89,7 @@ test('totals say what they add, and a breakdown shows n/a where its account does
   await feed.open(account, { symbol: 'GBPUSD', volume: '0.01' });
   await phone.signIn(admin);
   await expect(phone.figure('Floating P/L')).toContainText('Of clients');
-  await phone.tap('See by account');
+  await phone.figure('Equity').click();
   await expect(phone.button(/100001/)).toContainText(/Partial: 1,000\.00\sUSD is in the totaln\/a/);
   await phone.tap('Back');
   await phone.tap(/^Exposure/);
@@ -127,4 +128,31 @@ test('a held event shows its amount, and audit cards name and open their subject
   await expect(phone.button(/Dismissed/)).toContainText(/Account: 100001.*Amount: 2,500\.005/);
   await phone.tap(new RegExp(`^Group · Standard · ${office.code}`));
   await expect(phone.fact('Leverage')).toContainText('1:100');
+});
+
+test('a note in Arabic starts at the right, and one in English at the left', async ({
+  brokerage,
+  phone,
+}) => {
+  const { client } = await brokerage.desk();
+  const [arabic, english] = ['سيودع 500 USD غدا!', 'Rang رشيد at 9.'];
+  for (const text of [arabic, english])
+    await brokerage.admin.call('addNote', { id: randomUUID(), clientId: client.id, text });
+  await phone.signIn(brokerage.admin, `/clients/${client.id}`);
+
+  // How far along its line the first letter stands, from 0 at the left to 1 at the right.
+  const startOf = (text) =>
+    phone
+      .figure('note')
+      .getByText(text)
+      .evaluate((line) => {
+        const letter = document.createRange();
+        const at = line.textContent.search(/\p{L}/u);
+        letter.setStart(line.firstChild, at);
+        letter.setEnd(line.firstChild, at + 1);
+        const { x, width } = line.getBoundingClientRect();
+        return (letter.getBoundingClientRect().x - x) / width;
+      });
+  expect(await startOf(arabic)).toBeGreaterThan(0.9);
+  expect(await startOf(english)).toBeLessThan(0.1);
 });
