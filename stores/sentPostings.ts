@@ -33,12 +33,13 @@ interface SentPostingsState {
   /** Null until a dealer's list has been read from the phone. */
   ownerId: string | null;
   postings: SentPosting[];
+  /** The last try at reading it failed. */
+  isUnreadable: boolean;
 }
 
-export const useSentPostingsStore = create<SentPostingsState>(() => ({
-  ownerId: null,
-  postings: [],
-}));
+export const UNREAD_LOG: SentPostingsState = { ownerId: null, postings: [], isUnreadable: false };
+
+export const useSentPostingsStore = create<SentPostingsState>(() => UNREAD_LOG);
 
 export function amendSentPosting(key: string, changes: Partial<SentPosting>): void {
   useSentPostingsStore.setState(({ postings }) => ({

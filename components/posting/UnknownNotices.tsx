@@ -1,5 +1,5 @@
 import type { TransactionType } from '@/domain/records/history';
-import { useSentPostings } from '@/hooks/postings/useUnknownOutcomes';
+import { useSentLogRetry, useSentPostings } from '@/hooks/postings/useUnknownOutcomes';
 import { t } from '@/i18n';
 import { moneyLabel } from '@/lib/labels/format';
 import type { SentTerms } from '@/stores/sentPostings';
@@ -18,7 +18,10 @@ export const sentLabel = (
 
 /** The postings that got no answer: all of them, or one account's. */
 export function UnknownNotices({ accountId }: { accountId?: string }) {
-  return useSentPostings()
+  const postings = useSentPostings();
+  const retry = useSentLogRetry();
+  if (retry) return <Notice tone="down" text={t('posting.unknown.unopened')} onPress={retry} />;
+  return postings
     ?.filter(
       (posting) =>
         !posting.isInFlight &&

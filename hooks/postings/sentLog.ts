@@ -70,9 +70,13 @@ function changeLog(
   return inTurn(apply);
 }
 
+/** A list that cannot be read is not taken as empty: it may hold a posting that went through. */
 export async function openSentLog(services: Services, ownerId: string): Promise<void> {
-  const postings = await readLog(services, STORAGE_KEYS.sentPostings(ownerId));
-  useSentPostingsStore.setState({ ownerId, postings });
+  const postings = await readLog(services, STORAGE_KEYS.sentPostings(ownerId)).catch(() => null);
+  useSentPostingsStore.setState({
+    isUnreadable: !postings,
+    ...(postings && { ownerId, postings }),
+  });
 }
 
 /** Seals the lists of format 1, also those of dealers who may never sign in here again. */

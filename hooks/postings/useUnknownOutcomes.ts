@@ -6,6 +6,7 @@ import { dropDraft, useDraftStore } from '@/stores/draft';
 import {
   amendSentPosting,
   hasGoneThrough,
+  UNREAD_LOG,
   useSentPostingsStore,
   type Settlement,
 } from '@/stores/sentPostings';
@@ -47,6 +48,14 @@ export function useSentPostings() {
   return useSentPostingsStore(({ ownerId, postings }) => (ownerId === id ? postings : null));
 }
 
+/** The way to read them again, while the phone has failed to. */
+export function useSentLogRetry() {
+  const services = useServices();
+  const { id } = useDealer();
+  const hasFailed = useSentPostingsStore(({ isUnreadable }) => isUnreadable);
+  return hasFailed ? () => openSentLog(services, id) : null;
+}
+
 /** Settles every posting that got no answer, by its key. It never sends one again. */
 export function useUnknownOutcomes() {
   const services = useServices();
@@ -59,7 +68,7 @@ export function useUnknownOutcomes() {
 
   useEffect(() => {
     void openSentLog(services, dealerId);
-    return () => useSentPostingsStore.setState({ ownerId: null, postings: [] });
+    return () => useSentPostingsStore.setState(UNREAD_LOG);
   }, [services, dealerId]);
 
   useEffect(

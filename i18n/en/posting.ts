@@ -86,6 +86,8 @@ export const posting = {
       'not-posted': '{{what}} was not posted, and now never will be. You can enter it again.',
       refused: '{{what}} was refused. Nothing was posted.',
     },
+    unopened:
+      'The phone could not read its note of what you have sent, so you cannot post. Tap to try again. If this stays, restart the phone.',
     unrecorded:
       'The phone could not keep a note of this transaction, so it was not sent. Free some storage and try again.',
   },
@@ -108,8 +110,21 @@ export const posting = {
     resend: 'Send again',
     resendBody: 'The trading system will be offered this posting again.',
     resent: 'Queued again',
-    byHand: 'Mark as entered by hand',
-    byHandBody:
-      'It will count as accepted, and will no longer be sent. Do this only once it is in the trading system.',
+  },
+  byHand: {
+    title: 'Mark as entered by hand',
+    anyServer: 'the trading server',
+    markFirst:
+      'Mark it first, and enter it afterwards. Once marked, it counts as accepted, and Offdesk no longer sends it to {{source}}.',
+    unanswered:
+      '{{source}} was offered it and has not answered, so it may be there already. The next step says what to look for.',
+    marked: 'Now on the trading server',
+    enter: 'Offdesk never sent it. Enter it on {{source}} now, unless someone already has.',
+    lookFirst:
+      'Look for it on {{source}}, which may have applied it. Enter it only if it is not there.',
+    change: 'Change',
+    mark: 'Its comment there',
+    whyMark:
+      'Enter it with exactly this comment. A connector then neither repeats it nor reports it as new.',
   },
 } as const;

@@ -96,3 +96,29 @@ test('a posting that the phone cannot note down is not sent', async ({ brokerage
   await expect(phone.text(/so it was not sent/)).toBeVisible();
   expect(await brokerage.list('postingKeys')).toHaveLength(0);
 });
+
+test('a phone that cannot read what it has sent says so, and posts once it can', async ({
+  brokerage,
+  phone,
+}) => {
+  const { account } = await brokerage.desk();
+  await phone.page.addInitScript(() => {
+    const { getItem } = Storage.prototype;
+    Storage.prototype.getItem = function (key) {
+      if (/sent/i.test(key) && !globalThis.isMended) throw new Error('The disk is busy.');
+      return getItem.call(this, key);
+    };
+  });
+  await phone.signIn(brokerage.admin, `/accounts/${account.id}/post`);
+  await phone.field('Amount').fill('500');
+  const retry = phone.button(/could not read.*Tap to try again/);
+  await retry.click();
+  await expect(phone.button('Review')).toBeDisabled();
+
+  await phone.page.evaluate(() => (globalThis.isMended = true));
+  await retry.click();
+  await expect(retry).toHaveCount(0);
+  await phone.tap('Review');
+  await phone.tap('Confirm');
+  await expect(phone.figure('Balance')).toContainText('500.00 USD');
+});
