@@ -15,6 +15,7 @@ import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
+import { ByHandSheet } from './ByHandSheet';
 
 /** Who has sent it again, or marked it as entered. */
 function Reviews({ delivery: { id: subjectId, officeId } }: { delivery: Delivery }) {
@@ -45,19 +46,13 @@ export function DeliveryPanel({ delivery }: { delivery: Delivery }) {
   const { id, kind, state, source } = delivery;
   const canAct = useMay('reconcile') && (state === 'waiting' || state === 'rejected');
   const announce = useAnnounce();
-  const commands = {
-    resend: useCommand('resendPosting'),
-    byHand: useCommand('markPostingEntered'),
-  };
-  const [asked, setAsked] = useState<keyof typeof commands | null>(null);
+  const resend = useCommand('resendPosting');
+  const [asked, setAsked] = useState<'resend' | 'byHand' | null>(null);
 
-  async function carryOut(action: keyof typeof commands) {
-    await commands[action]({ id });
+  async function sendAgain() {
+    await resend({ id });
     setAsked(null);
-    announce(
-      'success',
-      t(action === 'resend' ? 'posting.detail.resent' : 'posting.delivery.byHand'),
-    );
+    announce('success', t('posting.detail.resent'));
   }
 
   return (
@@ -81,22 +76,21 @@ export function DeliveryPanel({ delivery }: { delivery: Delivery }) {
           writes
           compact
           kind="outline"
-          label={t('posting.detail.byHand')}
+          label={t('posting.byHand.title')}
           onPress={() => setAsked('byHand')}
         />
       )}
-      {asked && (
+      {asked === 'resend' && (
         <ConfirmSheet
-          title={t(`posting.detail.${asked}`)}
+          title={t('posting.detail.resend')}
           body={t(
-            kind === 'command' && asked === 'resend'
-              ? 'serverLink.command.resendBody'
-              : `posting.detail.${asked}Body`,
+            kind === 'command' ? 'serverLink.command.resendBody' : 'posting.detail.resendBody',
           )}
-          confirm={{ label: t('posting.confirm'), onPress: () => carryOut(asked) }}
+          confirm={{ label: t('posting.confirm'), onPress: sendAgain }}
           onClose={() => setAsked(null)}
         />
       )}
+      {asked === 'byHand' && <ByHandSheet delivery={delivery} onClose={() => setAsked(null)} />}
     </Section>
   );
 }

@@ -22,6 +22,12 @@ export function deliveryLabel({ kind, state, source, enteredByHand, rejection }:
   return rejection ? `${label}: ${rejection}` : label;
 }
 
+/** The comment by which a connector knows a deal as ours: the id's bytes in base64url. */
+export function connectorMarkOf(id: string): string {
+  const bytes = id.replace(/-?(\w\w)/g, (_, hex: string) => String.fromCharCode(parseInt(hex, 16)));
+  return `OD:${btoa(bytes).replace(/\+/g, '-').replace(/\//g, '_').replace(/=/g, '')}`;
+}
+
 export function differenceLabel(difference: Funds, currency: string): string {
   const text = fundsText(difference, currency);
   const part = (name: keyof typeof text) =>

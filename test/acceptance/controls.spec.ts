@@ -1,3 +1,4 @@
+import { markOf } from '@/dev/trading/connector/marks';
 import { dayLabel } from '@/lib/labels/format';
 import { expect, test } from '../support/browserTest';
 
@@ -92,8 +93,31 @@ test('a posting left waiting reaches the inbox, and can be marked as entered by 
   await phone.signIn(brokerage.admin, '/inbox');
   await phone.tap(/Waiting for live-1/);
   await phone.tap('Mark as entered by hand');
+  await expect(phone.sheet()).toContainText('Mark it first, and enter it afterwards.');
   await phone.tap('Confirm');
   await expect(secondPhone.button('Inbox')).toBeVisible();
+  await expect(phone.text(/^Offdesk never sent it/)).toBeVisible();
+});
+
+test('a posting that is offered while it is being marked is to be looked for first', async ({
+  brokerage,
+  phone,
+}) => {
+  const { account } = await brokerage.desk({ account: { source: 'live-1', login: '77' } });
+  const { id, receipt } = await brokerage.admin.post(account, 'deposit', '80');
+  await phone.signIn(brokerage.admin, `/transactions/${id}`);
+  await phone.tap('Mark as entered by hand');
+  await expect(phone.sheet()).not.toContainText('was offered');
+  await brokerage.feed.send({ wantPostings: true });
+  await expect(phone.sheet()).toContainText('live-1 was offered it and has not answered');
+
+  await phone.tap('Confirm');
+  await expect(phone.text(/^Look for it on live-1/)).toBeVisible();
+  for (const clue of ['77', '+80.00', receipt, markOf(id)])
+    await expect(phone.sheet()).toContainText(clue);
+  await phone.expectAccessible();
+  await phone.tap('OK');
+  await expect(phone.sheet()).toHaveCount(0);
 });
 
 test('held events warn on Status, and are retried or dismissed', async ({ brokerage, phone }) => {
