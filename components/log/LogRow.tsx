@@ -8,7 +8,7 @@ import { useStaffName } from '@/hooks/session/useStaff';
 import { useTimeLabels } from '@/hooks/time/useTimeLabels';
 import { t } from '@/i18n';
 import { entryLabel, positionLabel } from '@/lib/labels/entries';
-import { dotted, numberLabel } from '@/lib/labels/format';
+import { commentedLines, dotted, numberLabel } from '@/lib/labels/format';
 import { counterpartLabel } from '@/lib/labels/transfer';
 import { ENTRY_LOOKS } from '../common/entryLooks';
 import { EntryRow } from '../ui/EntryRow';
@@ -95,7 +95,10 @@ export function ActivityRow({ entry, fate }: { entry: Entry; fate: string | unde
       {...face}
       lines={[
         dotted(timeLabel(entry.occurredAt), ticketLabel(entry), entry.receipt),
-        dotted(trade && dealLabel(trade), counterpartLabel(entry), entry.reference, entry.comment),
+        ...commentedLines(
+          [trade && dealLabel(trade), counterpartLabel(entry), entry.reference],
+          entry.comment,
+        ),
         itemsLabel(entry),
       ]}
       figure={{ ...face.figure, unit: currency, tone: fate ? 'muted' : undefined }}

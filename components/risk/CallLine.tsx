@@ -2,7 +2,7 @@ import type { Tone } from '@/constants/palette';
 import { useStaffName } from '@/hooks/session/useStaff';
 import { useTimeLabels } from '@/hooks/time/useTimeLabels';
 import { t } from '@/i18n';
-import { dotted } from '@/lib/labels/format';
+import { commentedLines } from '@/lib/labels/format';
 import { outcomeLabel } from '@/lib/labels/notes';
 import type { LastCall } from '@/lib/risk/calls';
 import { Text } from '../ui/Text';
@@ -23,18 +23,15 @@ export function CallLine({ call: { note, state }, accountId, numberOfLines }: Pr
   const { minuteOrDayLabel } = useTimeLabels();
   const nameOf = useStaffName();
   const isElsewhere = (note.accountId ?? accountId) !== accountId;
-  return (
-    <Text variant="small" tone={TONES[state]} numberOfLines={numberOfLines}>
-      {dotted(
-        state === 'overdue' && t('risk.call.overdue'),
-        outcomeLabel(note, minuteOrDayLabel),
-        t('risk.call.rang', {
-          name: nameOf(note.dealerEmail),
-          time: minuteOrDayLabel(note.createdAt),
-        }),
-        isElsewhere && t('risk.call.about', { account: String(note.accountNumber) }),
-        note.text,
-      )}
+  const facts = [
+    state === 'overdue' && t('risk.call.overdue'),
+    outcomeLabel(note, minuteOrDayLabel),
+    t('risk.call.rang', { name: nameOf(note.dealerEmail), time: minuteOrDayLabel(note.createdAt) }),
+    isElsewhere && t('risk.call.about', { account: String(note.accountNumber) }),
+  ];
+  return commentedLines(facts, note.text).map((line, index) => (
+    <Text key={index} variant="small" tone={TONES[state]} numberOfLines={numberOfLines}>
+      {line}
     </Text>
-  );
+  ));
 }

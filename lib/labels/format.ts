@@ -63,6 +63,10 @@ const isolate = (text: string) => (RIGHT_TO_LEFT.test(text) ? `\u200e\u2068${tex
 export const dotted = (...parts: (string | number | false | null | undefined)[]): string =>
   parts.flatMap((part) => (part || part === 0 ? isolate(String(part)) : [])).join(' · ');
 
+/** A right-to-left comment takes a line of its own. Among the facts, it would be cut at its start. */
+export const commentedLines = (facts: Parameters<typeof dotted>, comment: string): string[] =>
+  readsRightToLeft(comment) ? [dotted(...facts), comment] : [dotted(...facts, comment)];
+
 export const MOST_COUNTED = 99;
 
 export const countLabel = (count: number): string =>

@@ -2,7 +2,7 @@ import { FirebaseError } from 'firebase/app';
 import { expect, test } from 'vitest';
 import { Refusal } from '@/domain/refusal';
 import { writeFailureMessage } from '@/lib/labels/failures';
-import { numberLabel } from '@/lib/labels/format';
+import { commentedLines, numberLabel } from '@/lib/labels/format';
 import { initialPosting, postingFormSchema } from '@/lib/forms/posting';
 
 test.each([
@@ -14,6 +14,14 @@ test.each([
   [null, true, 'n/a'],
 ])('%s is shown exactly', (plain, signed, label) =>
   expect(numberLabel(plain, { signed })).toBe(label),
+);
+
+test.each([
+  ['By wire', ['09:30 · FT24 · By wire']],
+  ['', ['09:30 · FT24']],
+  ['500 دولار غدا', ['09:30 · FT24', '500 دولار غدا']],
+])('in a list, the comment %j keeps its own direction', (comment, lines) =>
+  expect(commentedLines(['09:30', null, 'FT24'], comment)).toEqual(lines),
 );
 
 test('a write with no answer is never called failed', () => {

@@ -4,7 +4,7 @@ import { usePagedList } from '@/hooks/queries/usePagedList';
 import { useTimeLabels } from '@/hooks/time/useTimeLabels';
 import { t } from '@/i18n';
 import { differenceLabel } from '@/lib/labels/outbox';
-import { dotted } from '@/lib/labels/format';
+import { commentedLines } from '@/lib/labels/format';
 import { ConfirmSheet } from '../../common/ConfirmSheet';
 import { RelatedRows } from '../../common/RelatedRows';
 import { MoneyRow } from '../../transaction/MoneyRow';
@@ -34,7 +34,7 @@ export function UnsentPostings({ account: { id: accountId, officeId }, source }:
         !isCommand(delivery) && (
           <MoneyRow
             money={delivery}
-            lines={[dotted(timeLabel(delivery.createdAt), delivery.comment)]}
+            lines={commentedLines([timeLabel(delivery.createdAt)], delivery.comment)}
           />
         )
       }
