@@ -33,10 +33,11 @@ const factsOf = (lifetime: Lifetime) =>
   }));
 
 /** A client's accounts with their equity, and all that they have paid in and out. */
-export function ClientMoney({ clientId }: { clientId: string }) {
+export function ClientMoney({ clientId, officeId }: { clientId: string; officeId: string }) {
   const reading = useCall('valueClient', { id: clientId }, { everyMs: useRefreshMs() });
   const { accounts, lifetime = [] } = reading.data ?? {};
-  const basis = accounts?.length ? { ...reading.basis, accounts } : undefined;
+  const placed = accounts?.map((account) => ({ ...account, officeId }));
+  const basis = placed?.length ? { ...reading.basis, accounts: placed } : undefined;
   return (
     <>
       <RelatedRows

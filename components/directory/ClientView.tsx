@@ -65,7 +65,7 @@ export function ClientView({ id }: { id: string }) {
               officeFact(office),
             ]}
           />
-          <ClientMoney clientId={id} />
+          <ClientMoney clientId={id} officeId={client.officeId} />
           <ClientNotes client={client} />
           <Column>
             <HistoryLink subjectId={id} />

@@ -158,7 +158,7 @@ test('a silent server warns only its own offices, and a retired one nobody', asy
   await hearAt(brokerage, silent, Date.now() - 60_000);
 
   await phone.signIn(brokerage.admin);
-  await phone.tap(/All offices/);
+  await phone.tap(/^Office/);
   await phone.radio(/^LDN/).click();
   await expect(phone.figure('Equity')).toContainText('Current');
   await phone.tab('Live Log').click();
