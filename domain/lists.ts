@@ -24,10 +24,14 @@ export function groupBy<T, Key>(items: Iterable<T>, keyOf: (item: T) => Key) {
 export const uniqueBy = <T>(items: Iterable<T>, keyOf: (item: T) => unknown): T[] =>
   [...groupBy(items, keyOf).values()].map(([first]) => first);
 
-export const recordOf = <Key extends string, Value>(
+export function recordOf<Key extends string, Value>(
   keys: readonly Key[],
   valueOf: (key: Key) => Value,
-) => Object.fromEntries(keys.map((key) => [key, valueOf(key)])) as Record<Key, Value>;
+) {
+  const record = {} as Record<Key, Value>;
+  for (const key of keys) record[key] = valueOf(key);
+  return record;
+}
 
 export const keysOf = <T extends object>(value: T) => Object.keys(value) as (keyof T & string)[];
 

@@ -10,7 +10,9 @@ import { settlesPartOf } from './settles';
 
 /** All that a decision needs to know of an account. Plain JSON, so the app can preview with it. */
 export interface AccountState
-  extends Valuation, Pick<Account, 'status' | 'blocks' | 'heldEvents' | 'mismatch'> {
+  extends
+    Valuation,
+    Pick<Account, 'status' | 'blocks' | 'heldEvents' | 'rejectedPostings' | 'mismatch'> {
   /** It holds positions, and its trading server has gone quiet. */
   sourceSilent: boolean;
   oldPrices: boolean;
@@ -25,7 +27,7 @@ export interface Decision {
 const lowersFunds = (change: Funds): boolean => netMinor(change) < 0;
 
 /** It would cost money if our figures were wrong. A write-off would pay a debt that is not there. */
-export const carriesRisk = (order: Pick<MoneyTerms, 'change' | 'writesOff'>): boolean =>
+const carriesRisk = (order: Pick<MoneyTerms, 'change' | 'writesOff'>): boolean =>
   order.writesOff === true || lowersFunds(order.change);
 
 function shortfall(reason: RefusalReason, available: Decimal, currency: string): Refusal {
@@ -56,6 +58,7 @@ function risksOf(after: AccountState, order: MoneyTerms): Risk[] {
   if (after.sourceSilent) risks.push('source-silent');
   if (after.mismatch && !order.settles) risks.push('server-differs');
   if (after.oldPrices) risks.push('old-prices');
+  if (after.rejectedPostings) risks.push('rejected-postings');
   return risks;
 }
 

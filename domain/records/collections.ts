@@ -111,7 +111,13 @@ export interface Collections {
   /** `accounts` holds the last number given and a count per office; `heldEvents` a count per office. */
   counters: Record<string, number>;
   /** `format` holds the version; `offices` lists them all, so that Status needs no query. */
-  meta: { version?: number; upgradedBelow?: number; officeIds?: string[]; timeZone?: string };
+  meta: {
+    version?: number;
+    upgradedBelow?: number;
+    officeIds?: string[];
+    marketIds?: string[];
+    timeZone?: string;
+  };
   /** An edit whose copies did not all fit its commit. */
   staleCopies: { collection: 'positions' | 'deliveries' | 'accounts' | 'notes'; ownerId: string };
   recomputed: Recomputed;

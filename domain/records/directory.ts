@@ -118,6 +118,8 @@ export interface AccountLedger extends Funds {
 /** Where an account and its trading server may be apart. */
 interface ServerGaps {
   heldEvents: number;
+  /** Those that stand rejected. Either side of a transfer counts on both accounts. */
+  rejectedPostings?: number;
   /** The sum of our postings that the trading system has not accepted. */
   undelivered: Funds;
   mismatch: Mismatch | null;

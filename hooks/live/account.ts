@@ -19,16 +19,11 @@ export interface ValuedAccount {
   positions: ValuedPosition[];
 }
 
-function bookedPartOf({
-  balanceMinor,
-  creditMinor,
-  currency,
-  status,
-  blocks,
-  heldEvents,
-  mismatch,
-}: Account) {
-  return { balanceMinor, creditMinor, currency, status, blocks, heldEvents, mismatch };
+function bookedPartOf(account: Account) {
+  const { balanceMinor, creditMinor, currency, status, blocks } = account;
+  const { heldEvents, rejectedPostings, mismatch } = account;
+  const serverGaps = { heldEvents, rejectedPostings, mismatch };
+  return { balanceMinor, creditMinor, currency, status, blocks, ...serverGaps };
 }
 
 /** What the account's document tells by itself, which with no positions is everything. */

@@ -191,6 +191,27 @@ base(
   },
 );
 
+base(
+  'a posting that was rejected before the upgrade is a risk',
+  async ({ brokerage: { server } }) => {
+    const fixture = fixtureOf(2);
+    await restore(server, fixture);
+    const { id, accountId } = Object.values(fixture.deliveries).find(
+      (one) => one.state === 'waiting',
+    );
+    await server.db.doc(`deliveries/${id}`).update({ state: 'rejected' });
+    await upgradeFormat(server);
+    const { id: uid } = Object.values(fixture.dealers).find(({ role }) => role === 'admin');
+    const call = (name, input) => runCall(server, name, { uid, signedInAtSec: 0 }, input);
+    const risks = async () =>
+      (await call('previewOrder', { accountId, entry: { type: 'withdrawal', amount: '1' } })).risks;
+
+    expect(await risks()).toContain('rejected-postings');
+    await call('resendPosting', { id });
+    expect(await risks()).not.toContain('rejected-postings');
+  },
+);
+
 base('an upgrade does not guess the time zone of a deployed project', async () => {
   const command = ['--import', 'tsx', 'scripts/upgrade.ts', '--project', 'deployed-elsewhere'];
   await expect(promisify(execFile)(process.execPath, command)).rejects.toThrow(

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { requireKnownFormat } from '@/functions/src/upgrade/format';
+import { keepTimeZone } from '@/functions/src/upgrade/timeZone';
 import { checkFile } from './imports';
 import { forex } from './symbols';
 import { tradingServer } from './tradingServer';
@@ -39,7 +40,7 @@ export async function furnishOffice(brokerage, code, lastName) {
 
 /** One office and two administrators, with a document in every collection. */
 export async function furnish(brokerage) {
-  await requireKnownFormat(brokerage.server);
+  await keepTimeZone(await requireKnownFormat(brokerage.server));
   await brokerage.dealer([], { role: 'admin' });
   const { server, feed } = brokerage;
   const yesterday = tradingServer(

@@ -23,6 +23,7 @@ export const ACCOUNT_FIELDS = Object.keys({
   blocks: true,
   blockReason: true,
   heldEvents: true,
+  rejectedPostings: true,
   undelivered: true,
   mismatch: true,
 } satisfies Record<Exclude<keyof Account, UnusedByLedger>, unknown>);

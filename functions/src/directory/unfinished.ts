@@ -1,10 +1,9 @@
 import { keysOf } from '@/domain/lists';
 import type { Account } from '@/domain/records/directory';
-import { UNSENT_STATES } from '@/domain/records/outbox';
 import { Refusal } from '@/domain/refusal';
 import { awaitsMoney } from '../approvals/money';
 import type { Commit } from '../database/Commit';
-import { hasDelivery } from '../outbox/queue';
+import { hasUnsentPosting } from '../outbox/queue';
 
 /** What is still open on an account could never be put right once the account has gone. */
 export async function requireNothingUnfinished(commit: Commit, account: Account): Promise<void> {
@@ -13,7 +12,7 @@ export async function requireNothingUnfinished(commit: Commit, account: Account)
     .where('accountId', '==', account.id)
     .where('state', '==', 'pending');
   const [postings, ownRequests, moneyWaits] = await Promise.all([
-    hasDelivery(commit.unlocked, account.id, UNSENT_STATES),
+    hasUnsentPosting(commit.unlocked, account.id),
     commit.list(asked.limit(1)),
     awaitsMoney(commit, account),
   ]);

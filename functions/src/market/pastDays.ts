@@ -74,7 +74,9 @@ async function readPastSymbols(reader: Reader, head: MarketHead, day: Day) {
     .orderBy(FieldPath.documentId())
     .startAt(marketIdOf(head, day))
     .endAt(marketIdOf(head, head.symbols?.day));
-  const [table] = head.symbols && head.symbols.day > day ? await reader.list(fromDay.limit(1)) : [];
+  const changedOn = head.symbols?.day ?? '';
+  const isReplaced = changedOn > day && changedOn > reader.server.dayOf(head.since);
+  const [table] = isReplaced ? await reader.list(fromDay.limit(1)) : [];
   return SYMBOL_TABLE.unpack(table);
 }
 

@@ -10,10 +10,12 @@ export type SymbolTable = Pick<ReadonlyMap<string, SymbolSpec>, 'get'>;
 
 const hasSource = ({ source }: MarketHead) => Number(source !== UNSOURCED.source);
 
+export const readMarketIds = async (reader: Reader): Promise<string[]> =>
+  (await reader.get('meta', 'markets'))?.marketIds ?? [];
+
 /** What has no source comes first, and then the source that began last. */
 export async function readHeads(reader: Reader, choice: AccountTypeChoice): Promise<MarketHead[]> {
-  const heads = await reader.once('heads', () => reader.list(reader.collection('marketHeads')));
-  return heads
+  return (await reader.getAll('marketHeads', await readMarketIds(reader)))
     .filter(({ accountType }) => choice !== 'live' || accountType === 'live')
     .sort((a, b) => hasSource(a) - hasSource(b) || ascending(b.since, a.since));
 }

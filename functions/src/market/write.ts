@@ -1,4 +1,4 @@
-import { chunk } from '@/domain/lists';
+import { chunk, unique } from '@/domain/lists';
 import {
   marketIdOf,
   SYMBOL_TABLE,
@@ -9,7 +9,7 @@ import {
 import type { SymbolSpec } from '@/domain/schemas/symbols';
 import { shiftDay } from '@/domain/time';
 import type { Commit } from '../database/Commit';
-import { readUnpriced } from './read';
+import { readMarketIds, readUnpriced } from './read';
 import { pricePages, symbolTables } from './tables';
 
 /** Most sources have one page. One with thousands of symbols rewrites only the pages that ticked. */
@@ -23,10 +23,11 @@ export async function holdHead(
   commit: Commit,
   { source, accountType }: MarketKey,
 ): Promise<MarketHead> {
-  const stored = await commit.get('marketHeads', marketIdOf({ source, accountType }));
-  return (
-    stored ?? { source, accountType, since: commit.now, symbols: null, prices: null, dropped: [] }
-  );
+  const id = marketIdOf({ source, accountType });
+  const stored = await commit.get('marketHeads', id);
+  if (stored) return stored;
+  commit.put('meta', 'markets', { marketIds: unique([...(await readMarketIds(commit)), id]) });
+  return { source, accountType, since: commit.now, symbols: null, prices: null, dropped: [] };
 }
 
 /** Adds definitions to a source's table, and gives what its head must then say. */

@@ -32,6 +32,11 @@ export function enqueue(commit: Commit, account: Account, item: Item, after: Env
   });
 }
 
+async function countRejected(commit: Commit, accountIds: string[], more: number): Promise<void> {
+  for (const { id, rejectedPostings = 0 } of await commit.getAll('accounts', accountIds))
+    commit.patch('accounts', id, { rejectedPostings: rejectedPostings + more });
+}
+
 /** Once an item is accepted or cancelled, those that waited only for it can be offered. */
 export async function moveDelivery(
   commit: Commit,
@@ -39,9 +44,11 @@ export async function moveDelivery(
   state: DeliveryState,
   facts: Partial<Envelope> = {},
 ): Promise<void> {
+  const { state: earlier, accountIds, followers } = await commit.require('deliveries', id);
   commit.patch('deliveries', id, { ...facts, state, since: commit.now });
+  const rejections = Number(state === 'rejected') - Number(earlier === 'rejected');
+  if (rejections) await countRejected(commit, accountIds, rejections);
   if (UNSENT_STATES.includes(state)) return;
-  const { followers } = await commit.require('deliveries', id);
   for (const follower of await commit.getAll('deliveries', followers)) {
     if (follower.state !== 'blocked') continue;
     const waitsFor = follower.waitsFor.filter((other) => other !== id);
@@ -51,16 +58,12 @@ export async function moveDelivery(
   }
 }
 
-/** Whether an item that concerns the account, and is bound for a server, is in any of these states. */
-export async function hasDelivery(
-  reader: Reader,
-  accountId: string,
-  states: readonly DeliveryState[],
-): Promise<boolean> {
+/** Whether a posting that concerns the account has yet to be accepted by its server. */
+export async function hasUnsentPosting(reader: Reader, accountId: string): Promise<boolean> {
   const any = reader
     .collection('deliveries')
     .where('accountIds', 'array-contains', accountId)
-    .where('state', 'in', states)
+    .where('state', 'in', UNSENT_STATES)
     .where('source', '>', '')
     .limit(1);
   return (await reader.list(any)).length > 0;

@@ -20,7 +20,7 @@ export async function readAccountState(reader: Reader, account: Account) {
     readMarket(feedReader, account.type),
     isSourceSilent(feedReader, account),
   ]);
-  const { status, blocks = [], heldEvents, mismatch } = account;
+  const { status, blocks = [], heldEvents, rejectedPostings = 0, mismatch } = account;
   const valuation = valuationOf(account, group, market);
   const oldPrices = isOldPrice(valuation.oldestPriceAt, reader.nowMs);
   const accountState: AccountState = {
@@ -28,6 +28,7 @@ export async function readAccountState(reader: Reader, account: Account) {
     status,
     blocks,
     heldEvents,
+    rejectedPostings,
     mismatch,
     sourceSilent,
     oldPrices,

@@ -1,4 +1,4 @@
-import { carriesRisk, decideOrder } from '@/domain/ledger/decide';
+import { decideOrder } from '@/domain/ledger/decide';
 import { settlesPartOf } from '@/domain/ledger/settles';
 import { checkWriteOff } from '@/domain/ledger/writeOff';
 import type { MoneyOrder } from '@/domain/records/controls';
@@ -6,7 +6,6 @@ import type { Account } from '@/domain/records/directory';
 import { attempt, covers, Refusal, type Acknowledgement } from '@/domain/refusal';
 import { unlockedOf } from '../database/Commit';
 import type { Reader } from '../database/Reader';
-import { hasDelivery } from '../outbox/queue';
 import { readAccountState } from './accountState';
 import { checkReference, findLookalike } from './duplicates';
 import { readReceivingSide } from './receivingSide';
@@ -28,21 +27,13 @@ async function namingHeldEvents(reader: Reader, account: Account): Promise<Refus
 /** State, funds and risks, as they stand now. It throws the first refusal, and writes nothing. */
 export async function assessOrder(reader: Reader, account: Account, order: MoneyOrder) {
   if (order.writesOff) checkWriteOff(account, order.amountMinor);
-  const [{ accountState, market }, hasRejected] = await Promise.all([
-    readAccountState(reader, account),
-    carriesRisk(order) && hasDelivery(unlockedOf(reader), account.id, ['rejected']),
-  ]);
+  const { accountState, market } = await readAccountState(reader, account);
   const decision = attempt(() => decideOrder(accountState, order));
   if (decision instanceof Refusal)
     throw decision.details.reason === 'events-held'
       ? await namingHeldEvents(reader, account)
       : decision;
-  return {
-    after: decision.after,
-    market,
-    risks: hasRejected ? [...decision.risks, 'rejected-postings' as const] : decision.risks,
-    receiving: await readReceivingSide(reader, account, order),
-  };
+  return { ...decision, market, receiving: await readReceivingSide(reader, account, order) };
 }
 
 /** As `assessOrder`, for one that was just entered, and that someone may have entered before. */
