@@ -1,4 +1,4 @@
-import { decimal, ONE, type Decimal } from '../decimal';
+import { decimal, ONE, ZERO, type Decimal } from '../decimal';
 import { ascending, isPresent, unique, uniqueBy } from '../lists';
 import { memoised } from '../memoised';
 import type { AccountType } from '../records/directory';
@@ -130,7 +130,7 @@ export class Market {
     if (!rate) return unknown(...mergeNames(figure.missing, [pairOf(from, to)]));
     const product = figure.known.times(rate.times);
     return {
-      known: rate.per.eq(ONE) ? product : quotient(product, rate.per),
+      known: product.eq(ZERO) || rate.per.eq(ONE) ? product : quotient(product, rate.per),
       missing: figure.missing,
       ...mergeAges(figure, rate.age),
     };

@@ -72,6 +72,8 @@ describe.concurrent('ticks and symbols', () => {
         name,
       ),
     );
+    // A source's very first symbols add it to the list of markets.
+    for (const name of Object.keys(written)) await brokerage.otherFeed(name).symbols('GBPUSD');
     await a.symbols('EURUSD');
     await b.symbols('EURUSD');
     await b.quote({ EURUSD: '1.2' }, time);
