@@ -15,9 +15,8 @@ const app = initializeApp();
 let opened: Server | undefined;
 
 async function openServer(): Promise<Server> {
-  return (opened ??= await requireKnownFormat(createServer(app, timeZone.value())).then(
-    keepTimeZone,
-  ));
+  opened ??= await keepTimeZone(await requireKnownFormat(createServer(app, timeZone.value())));
+  return opened;
 }
 
 const callable = (name: CallName) => callableOf(name, openServer, { region, ...sizeOf(name) });
