@@ -22,6 +22,7 @@ import { settings } from './en/settings';
 import { status } from './en/status';
 import { terms } from './en/terms';
 import { trust } from './en/trust';
+import { grouped } from './grouped';
 
 const translation = {
   account,
@@ -62,5 +63,6 @@ void i18n.init({
   // React Native draws text as text. Whatever builds HTML escapes for itself.
   interpolation: { escapeValue: false },
 });
+i18n.services.formatter?.add('number', grouped);
 
 export const { t } = i18n;

@@ -15,7 +15,7 @@ export function BatchRow({ requests }: { requests: [Approval, ...Approval[]] }) 
   return (
     <EntryRow
       {...APPROVAL_LOOKS.pending}
-      title={t('imports.together.waiting', { number: countLabel(requests.length) })}
+      title={t('imports.together.waiting', { howMany: countLabel(requests.length) })}
       lines={[dotted(staffName(makerEmail), timeLabel(createdAt))]}
       note={t('approvals.state.pending')}
       onPress={() => router.navigate(`/jobs/${jobId}/approvals`)}

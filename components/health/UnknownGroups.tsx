@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import { PAGE_SIZE } from '@/domain/limits';
 import { useLiveList } from '@/hooks/live/useLive';
 import { t } from '@/i18n';
-import { counted } from '@/lib/labels/format';
 import { RecordRow } from '../ui/RecordRow';
 import { Section } from '../ui/Section';
 
@@ -25,7 +24,7 @@ export function UnknownGroups() {
               ? { label: t('serverLink.unknown.booking'), tone: 'up' }
               : { label: t('serverLink.unknown.link'), tone: 'warning' },
           ]}
-          subtitle={t('serverLink.unknown.waiting', counted(count))}
+          subtitle={t('serverLink.unknown.waiting', { count })}
           facts={[{ icon: 'server', text: source }]}
           onPress={isDue ? undefined : () => router.navigate(`/server-groups/${id}`)}
         />

@@ -12,7 +12,7 @@ import {
   problemLabel,
   problemRowsOf,
 } from '@/lib/imports/problems';
-import { counted, dotted, namesLabel, numberLabel } from '@/lib/labels/format';
+import { dotted, namesLabel, numberLabel } from '@/lib/labels/format';
 import { ConfirmSheet } from '../common/ConfirmSheet';
 import { JobTotals } from '../jobs/JobTotals';
 import { Button } from '../ui/Button';
@@ -60,7 +60,7 @@ export function Verdict({ dryRun, leave }: Props) {
       <JobTotals totals={totals} />
       {problemRows.length > toFix && (
         <Text variant="caption" tone="muted">
-          {t(`imports.${request.kind}.passedOver`, counted(problemRows.length - toFix))}
+          {t(`imports.${request.kind}.passedOver`, { count: problemRows.length - toFix })}
         </Text>
       )}
       {totalsRows.length > 0 && (
@@ -97,7 +97,7 @@ export function Verdict({ dryRun, leave }: Props) {
         >
           <JobTotals totals={totals} />
           {problemRows.length > 0 && (
-            <Notice text={t('imports.leftOut', counted(problemRows.length))} />
+            <Notice text={t('imports.leftOut', { count: problemRows.length })} />
           )}
         </ConfirmSheet>
       )}

@@ -10,7 +10,7 @@ import { useDealer, useMay } from '@/hooks/session/useDealer';
 import { useStaffName } from '@/hooks/session/useStaff';
 import { useTimeLabels } from '@/hooks/time/useTimeLabels';
 import { t } from '@/i18n';
-import { counted, dotted, minorLabel } from '@/lib/labels/format';
+import { dotted, minorLabel } from '@/lib/labels/format';
 import { ConfirmSheet } from '../common/ConfirmSheet';
 import { ListBody } from '../common/ListBody';
 import { PushedScreen } from '../common/Screen';
@@ -37,7 +37,7 @@ const totalsOf = (requests: Waiting[]) =>
 
 function OtherPayers({ requests = [] }: { requests?: Waiting[] }) {
   const count = requests.filter(({ otherPayer }) => otherPayer).length;
-  return count > 0 && <Notice text={t('imports.together.otherPayers', counted(count))} />;
+  return count > 0 && <Notice text={t('imports.together.otherPayers', { count })} />;
 }
 
 function Asker({ request: { makerEmail, createdAt } }: { request: Waiting }) {
@@ -106,7 +106,7 @@ export function BatchApprovalView({ id: jobId }: { id: string }) {
       key={verb}
       writes
       kind={verb === 'approve' ? 'primary' : 'link'}
-      label={t(`imports.together.${verb}`, { number: String(ticked.length) })}
+      label={t(`imports.together.${verb}`, { count: ticked.length })}
       disabled={ticked.length === 0}
       onPress={() => setAsked({ verb, of: ticked })}
     />
@@ -142,7 +142,7 @@ export function BatchApprovalView({ id: jobId }: { id: string }) {
       />
       {asked && (
         <ConfirmSheet
-          title={t(`imports.together.${asked.verb}`, { number: String(asked.of.length) })}
+          title={t(`imports.together.${asked.verb}`, { count: asked.of.length })}
           body={asked.verb === 'approve' ? t('imports.together.body') : undefined}
           confirm={{ label: t('imports.confirm'), onPress: () => confirm(asked) }}
           onClose={() => setAsked(null)}

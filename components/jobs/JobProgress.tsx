@@ -7,7 +7,7 @@ import { useDealer, useMay } from '@/hooks/session/useDealer';
 import { t } from '@/i18n';
 import { jobRowsLabel } from '@/lib/imports/labels';
 import { refusalMessage } from '@/lib/labels/failures';
-import { counted, numberLabel } from '@/lib/labels/format';
+import { numberLabel } from '@/lib/labels/format';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { ProgressBar } from '../ui/ProgressBar';
@@ -53,11 +53,11 @@ export function JobProgress({ job }: { job: Job }) {
       {held > 0 && (
         <Notice
           icon="clock"
-          text={t('imports.job.held', counted(held))}
+          text={t('imports.job.held', { count: held })}
           onPress={() => router.navigate(`/jobs/${id}/approvals`)}
         />
       )}
-      {refused > 0 && <Notice text={t('imports.job.left', counted(refused))} />}
+      {refused > 0 && <Notice text={t('imports.job.left', { count: refused })} />}
     </>
   );
 }

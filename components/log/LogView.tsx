@@ -35,7 +35,7 @@ export function LogView() {
   const [isScrolled, setScrolled] = useState(false);
   const { reading, arrivals, reversedIds } = useLog({ isPaused, isScrolled });
   const empty = useEmptyState();
-  const arrivalsLabel = t('log.arrivals', { number: countLabel(arrivals) });
+  const arrivalsLabel = t('log.arrivals', { howMany: countLabel(arrivals) });
 
   function showNewest() {
     list.current?.scrollToTop();

@@ -48,7 +48,7 @@ export function NeedsYou() {
                 align="center"
                 maxFontSizeMultiplier={DENSE_FONT_SCALE}
               >
-                {t(`status.needs.${need}`, { count, number: labelOf(count) })}
+                {t(`status.needs.${need}`, { count, howMany: labelOf(count) })}
               </Text>
             </Touchable>
           );

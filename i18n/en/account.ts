@@ -5,7 +5,7 @@ export const account = {
     'This account is on no trading server, so its postings stay in Offdesk until it is given one.',
   kind: { live: 'Live account', demo: 'Demo account' },
   open_one: '{{count}} open position',
-  open_other: '{{count}} open positions',
+  open_other: '{{count, number}} open positions',
   none: 'None',
   deleted: 'Deleted',
   deletedHint: 'This account was deleted. Its transactions and its statement stay.',

@@ -3,7 +3,7 @@ import type { Approval, ApprovalCause } from '@/domain/records/approvals';
 export const approvals = {
   inbox: {
     title: 'Inbox',
-    tabLabel: '{{label}}, {{count}} in the inbox',
+    tabLabel: '{{label}}, {{count, number}} in the inbox',
     toDecide: 'For you to decide',
     unread: 'Answers for you',
     markRead: 'Mark as read',

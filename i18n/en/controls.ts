@@ -106,7 +106,7 @@ export const controls = {
     heartbeat: 'Last heard {{time}}',
     sequence: 'Next event {{seq}}',
     dropped_one: '{{count}} tick dropped',
-    dropped_other: '{{count}} ticks dropped',
+    dropped_other: '{{count, number}} ticks dropped',
     lists: 'To look at',
     none: 'None',
     held: 'Held events',
@@ -116,7 +116,7 @@ export const controls = {
     allClear: 'All clear',
     allClearHint: 'Nothing is on this list.',
     positionsDiffer_one: '{{count}} position differs',
-    positionsDiffer_other: '{{count}} positions differ',
+    positionsDiffer_other: '{{count, number}} positions differ',
     sides: 'Theirs {{theirs}}, ours {{ours}}',
     theirsLessOurs: 'Theirs less ours: {{difference}}',
   },
@@ -203,7 +203,7 @@ export const controls = {
     clean: 'The books agree with their history, as of {{time}}.',
     differs_one: '{{count}} figure differs from its history. An operator can rebuild the totals.',
     differs_other:
-      '{{count}} figures differ from their history. An operator can rebuild the totals.',
+      '{{count, number}} figures differ from their history. An operator can rebuild the totals.',
     values: 'Stored {{stored}}, recomputed {{recomputed}}',
   },
 } as const;

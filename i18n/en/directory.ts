@@ -51,7 +51,7 @@ export const directory = {
     leaving: 'Leave margin call',
     unvalued: 'Cannot be valued',
     accountCount_one: '{{count}} account',
-    accountCount_other: '{{count}} accounts',
+    accountCount_other: '{{count, number}} accounts',
     termsWait: 'This office has an approval limit, so easier terms wait for another administrator.',
     changeTerms: 'Change terms',
     marginCall: 'Margin-call level',
@@ -86,7 +86,7 @@ export const directory = {
     refusedBody_one:
       '{{name}} has an account: {{numbers}}. A client can be deleted only when they have no accounts. A disabled account keeps its history, takes no transactions and is blocked from trading.',
     refusedBody_other:
-      '{{name}} has {{count}} accounts: {{numbers}}. A client can be deleted only when they have no accounts. A disabled account keeps its history, takes no transactions and is blocked from trading.',
+      '{{name}} has {{count, number}} accounts: {{numbers}}. A client can be deleted only when they have no accounts. A disabled account keeps its history, takes no transactions and is blocked from trading.',
   },
   accounts: {
     title: 'Accounts',
@@ -164,7 +164,7 @@ export const directory = {
     },
     noOffice: 'No office',
     noOfficeHint: 'With no office, a dealer sees quotes and nothing of the book.',
-    chosen: '{{count}} chosen, of at most {{most}}.',
+    chosen: '{{count, number}} chosen, of at most {{most}}.',
     invite: 'Send invitation',
     invited: 'Invitation sent',
     notInvited: 'The invitation did not go out',

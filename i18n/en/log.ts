@@ -3,7 +3,7 @@ export const log = {
   pause: 'Pause',
   resume: 'Resume',
   paused: 'Paused',
-  arrivals: '{{number}} new',
+  arrivals: '{{howMany}} new',
   allTypes: 'All types',
   empty: 'No activity yet',
   emptyHint: 'Transactions and trades appear here as they happen.',

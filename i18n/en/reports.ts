@@ -180,14 +180,14 @@ export const reports = {
     mark: 'Rejected',
     remark: 'Rejected by the trading server',
     warning_one:
-      'The trading server rejected {{count}} transaction. It counts in these figures until it is reversed.',
+      'The trading server rejected {{count, number}} transaction. It counts in these figures until it is reversed.',
     warning_other:
-      'The trading server rejected {{count}} transactions. They count in these figures until they are reversed.',
+      'The trading server rejected {{count, number}} transactions. They count in these figures until they are reversed.',
   },
   moreWhenOnline: 'The other rows will load when the connection is back.',
   partly: '{{label}} (partial)',
-  rows_one: '{{number}} row',
-  rows_other: '{{number}} rows',
+  rows_one: '{{count}} row',
+  rows_other: '{{count, number}} rows',
   chart: {
     previousDay: 'Previous day',
     nextDay: 'Next day',

@@ -26,9 +26,9 @@ export const serverLink = {
     because: 'Reason: {{reason}}',
     all: 'Block all accounts',
     confirm_one: 'Block {{count}} account',
-    confirm_other: 'Block {{count}} accounts',
+    confirm_other: 'Block {{count, number}} accounts',
     allBlocked_one: '{{count}} account blocked',
-    allBlocked_other: '{{count}} accounts blocked',
+    allBlocked_other: '{{count, number}} accounts blocked',
   },
   trading: {
     stopped: 'Trading has stopped on {{source}}.',
@@ -56,8 +56,8 @@ export const serverLink = {
   },
   unknown: {
     title: 'Unknown groups',
-    waiting_one: '{{number}} account event waits for it',
-    waiting_other: '{{number}} account events wait for it',
+    waiting_one: '{{count}} account event waits for it',
+    waiting_other: '{{count, number}} account events wait for it',
     link: 'Link',
     booking: 'Booking',
     pickHint: 'Pick one in the currency that it has on the server.',

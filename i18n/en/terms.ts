@@ -88,5 +88,5 @@ export const terms = {
   inclAccrued: 'Incl. {{amount}} accrued',
   missing: 'No price or rate for {{names}}. What depends on it is n/a, and left out of the totals.',
   stale: 'Valued with stale prices: {{names}}.',
-  andMore: '{{names}} and {{count}} more',
+  andMore: '{{names}} and {{count, number}} more',
 } as const;

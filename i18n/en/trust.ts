@@ -21,7 +21,7 @@ export const trust = {
   lastHeard: '{{name}} was last heard {{age}} ago.',
   silentMeans: 'Trades and money since then are not here.',
   held_one: '{{count}} trading event is held.',
-  held_other: '{{count}} trading events are held.',
+  held_other: '{{count, number}} trading events are held.',
   heldMeans: 'What is held is not booked, so these figures may be off.',
   missing: 'No price or rate for {{names}}.',
   missingMeans: 'What depends on it is n/a, and left out of the totals.',

@@ -5,6 +5,7 @@ import type { Tone } from '@/constants/palette';
 import { minorText } from '@/domain/money';
 import type { Day } from '@/domain/time';
 import { t } from '@/i18n';
+import { grouped } from '@/i18n/grouped';
 
 const NAMES_SHOWN = 6;
 
@@ -16,7 +17,7 @@ export function numberLabel(plain: string | number | null, { signed = false } = 
   const text = String(plain);
   const [whole = '', fraction] = text.replace('-', '').split('.');
   const sign = { [-1]: '−', 0: '', 1: signed ? '+' : '' }[signOf(text)];
-  return `${sign}${whole.replace(/\B(?=(\d{3})+$)/g, ',')}${fraction ? `.${fraction}` : ''}`;
+  return `${sign}${grouped(whole)}${fraction ? `.${fraction}` : ''}`;
 }
 
 export const moneyLabel = (
@@ -31,9 +32,6 @@ export const minorLabel = (
   currency: string,
   options?: { signed?: boolean },
 ): string => moneyLabel(minorText(minor, currency), currency, options);
-
-/** For a plural whose number is shown with its digits grouped. */
-export const counted = (count: number) => ({ count, number: numberLabel(count) });
 
 export const toneOfSign = (plain: string): Tone =>
   (({ [-1]: 'down', 0: 'plain', 1: 'up' }) as const)[signOf(plain)];

@@ -3,7 +3,7 @@ import { groupBy } from '@/domain/lists';
 import type { ReportName, ZonedTime } from '@/domain/reports/terms';
 import { monthOf, type DayRange } from '@/domain/time';
 import { t } from '@/i18n';
-import { counted, dayLabel, dotted, namesLabel } from '../labels/format';
+import { dayLabel, dotted, namesLabel } from '../labels/format';
 import { cellText, kindOf, type Cells, type ColumnKey } from './columns';
 
 export const takesRange = (report: ReportName): boolean => report !== 'open-positions';
@@ -25,7 +25,7 @@ export function rangeLabel({ from, to }: DayRange): string {
   return `${start} – ${dayLabel(to)}`;
 }
 
-export const rowsLabel = (count: number): string => t('reports.rows', counted(count));
+export const rowsLabel = (count: number): string => t('reports.rows', { count });
 
 /** A cell for reading: a time loses its seconds. */
 export function cellLabel(cells: Cells, key: ColumnKey): string {

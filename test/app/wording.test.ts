@@ -1,6 +1,7 @@
 import { FirebaseError } from 'firebase/app';
 import { expect, test } from 'vitest';
 import { Refusal } from '@/domain/refusal';
+import { t } from '@/i18n';
 import { writeFailureMessage } from '@/lib/labels/failures';
 import { commentedLines, numberLabel } from '@/lib/labels/format';
 import { initialPosting, postingFormSchema } from '@/lib/forms/posting';
@@ -23,6 +24,10 @@ test.each([
 ])('in a list, the comment %j keeps its own direction', (comment, lines) =>
   expect(commentedLines(['09:30', null, 'FT24'], comment)).toEqual(lines),
 );
+
+test('a count has its thousands marked', () => {
+  expect(t('status.accounts', { count: 8000 })).toBe('8,000 accounts');
+});
 
 test('a write with no answer is never called failed', () => {
   expect(writeFailureMessage(new FirebaseError('functions/internal', 'internal [0]'))).toMatch(
