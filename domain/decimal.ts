@@ -29,11 +29,5 @@ export function roundTo(value: Decimal, decimals: number, rounding: Rounding = '
 export const fitsDecimals = (value: Decimal, decimals: number): boolean =>
   value.round(decimals).eq(value);
 
-export const decimalsIn = (text: string): number => text.split('.')[1]?.length ?? 0;
-
-/** The same number, written with these decimals, or with more where it needs them. */
-export const withDecimals = (value: Decimal, decimals: number): string =>
-  value.toFixed(fitsDecimals(value, decimals) ? decimals : undefined);
-
 export const sumDecimals = (values: readonly (Decimal | string)[]): Decimal =>
   values.reduce<Decimal>((sum, value) => sum.plus(value), ZERO);

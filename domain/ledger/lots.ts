@@ -1,4 +1,4 @@
-import { decimal, decimalsIn, roundTo, withDecimals } from '../decimal';
+import { decimal, roundTo } from '../decimal';
 import { guardMinor } from '../money';
 import type { Position } from '../records/history';
 import type { Leg } from '../records/legs';
@@ -43,11 +43,9 @@ export function withLegChange(position: Position, change: Leg): Position {
   const [leg] = sumLegs(position.status === 'open' ? [legOf(position), change] : [change]);
   if (!leg) return { ...position, status: 'cancelled' };
   const isExact = (price: string) => decimal(leg.units).times(price).eq(leg.cost);
-  // A new price is written like the last, unless that was a rounded mean.
-  const decimals = position.cost ? 0 : decimalsIn(position.openPrice);
   const openPrice = isExact(position.openPrice)
     ? position.openPrice
-    : withDecimals(decimal(leg.cost).div(leg.units).prec(MEAN_PRICE_DIGITS), decimals);
+    : decimal(leg.cost).div(leg.units).prec(MEAN_PRICE_DIGITS).toFixed();
   return {
     ...position,
     ...NOT_CLOSED,

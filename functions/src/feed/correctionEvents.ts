@@ -10,7 +10,7 @@ import { eventIdOf } from '../database/ids';
 import { bookCorrection, recordOfClose, termsOf, type Terms } from '../ledger/corrections';
 import { CannotApply, minorOf, type EventContext } from './applier';
 import { moneyTermsOf } from './moneyEvents';
-import { asQuoted, checkOpenPrice } from './tradeEvents';
+import { checkOpenPrice } from './tradeEvents';
 
 /** The entries that can be corrected, and the events that book them. */
 const BOOKED_BY: Partial<Record<EntryKind, FeedEvent['kind']>> = {
@@ -80,9 +80,8 @@ export async function correct(
 
   if (!fitsKind(event, kind)) throw new CannotApply('invalid-value');
   if (history.some(({ ordinal }) => ordinal > event.seq)) throw new CannotApply('amended-since');
-  const symbol = original.trade?.symbol ?? '';
-  const price = event.price && asQuoted(context, symbol, event.price);
-  if (kind === 'open' && price) checkOpenPrice(context, symbol, price);
-  const after = amended(original, before, { ...event, price }, account);
+  if (kind === 'open' && original.trade && event.price)
+    checkOpenPrice(context, original.trade.symbol, event.price);
+  const after = amended(original, before, event, account);
   if (!isDeepStrictEqual(after, before)) await bookCorrection(commit, { ...correction, after });
 }

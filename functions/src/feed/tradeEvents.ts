@@ -1,4 +1,4 @@
-import { decimal, decimalsIn, withDecimals } from '@/domain/decimal';
+import { decimal } from '@/domain/decimal';
 import { CLOSE_REASONS } from '@/domain/records/history';
 import { SIDES } from '@/domain/records/legs';
 import type { Commit } from '../database/Commit';
@@ -18,14 +18,9 @@ export function checkOpenPrice({ symbols }: EventContext, symbol: string, price:
     throw new CannotApply('invalid-value');
 }
 
-/** A price is booked with its symbol's digits, so every screen and file prints it like a quote. */
-export const asQuoted = ({ symbols }: EventContext, symbol: string, price: string): string =>
-  withDecimals(decimal(price), symbols.get(symbol)?.digits ?? decimalsIn(price));
-
 export const open: Applier<'open'> = async (commit, context, event, account) => {
   const { source, symbols } = context;
-  const { position: ticket, symbol, volume, time: openedAt } = event;
-  const openPrice = asQuoted(context, symbol, event.price);
+  const { position: ticket, symbol, volume, price: openPrice, time: openedAt } = event;
   const id = positionIdOf(source, ticket);
   const side = oneOf(SIDES, event.side);
   const contractSize = symbols.get(symbol)?.contractSize;
@@ -46,8 +41,7 @@ export const open: Applier<'open'> = async (commit, context, event, account) => 
 export const increase: Applier<'increase'> = async (commit, context, event) => {
   const position = await requireOpen(commit, context.source, event.position);
   checkOpenPrice(context, position.symbol, event.price);
-  const price = asQuoted(context, position.symbol, event.price);
-  await bookIncrease(commit, position, { ...event, price }, timingOf(event));
+  await bookIncrease(commit, position, event, timingOf(event));
 };
 
 export const accrue: Applier<'accrual'> = async (commit, { source }, event, account) => {
@@ -57,14 +51,14 @@ export const accrue: Applier<'accrual'> = async (commit, { source }, event, acco
   await bookAccrual(commit, position, minorOf(event.amount, account), timingOf(event));
 };
 
-export const close: Applier<'close'> = async (commit, context, event, account) => {
-  const position = await requireOpen(commit, context.source, event.position);
+export const close: Applier<'close'> = async (commit, { source }, event, account) => {
+  const position = await requireOpen(commit, source, event.position);
   const { swap, commission, reason } = event;
   const volume = event.volume ?? position.volume;
   if (decimal(volume).gt(position.volume)) throw new CannotApply('volume-too-large');
   const closing = {
     volume,
-    closePrice: asQuoted(context, position.symbol, event.price),
+    closePrice: event.price,
     closedAt: event.time,
     settledPlMinor: minorOf(event.settledPl, account),
     ...(swap !== null && { swapMinor: minorOf(swap, account) }),
