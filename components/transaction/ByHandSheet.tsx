@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { isCommand, type Delivery } from '@/domain/records/outbox';
+import { Refusal } from '@/domain/refusal';
 import { useCommand } from '@/hooks/mutations/useCommand';
 import { t } from '@/i18n';
 import { connectorMarkOf, differenceLabel } from '@/lib/labels/outbox';
@@ -38,19 +39,26 @@ function Particulars({ delivery }: { delivery: Delivery }) {
 /** Marks first and has it entered afterwards, since a connector can take it until it is marked. */
 export function ByHandSheet({ delivery, onClose }: Props) {
   const mark = useCommand('markPostingEntered');
-  const [isMarked, setMarked] = useState(false);
+  const [isMarked, setMarked] = useState(delivery.enteredByHand);
+  const [isAnswerLost, setAnswerLost] = useState(false);
   const source = delivery.source ?? t('posting.byHand.anyServer');
 
-  if (!isMarked) {
+  async function confirm() {
+    await mark({ id: delivery.id }).catch((error: unknown) => {
+      if (!(error instanceof Refusal)) setAnswerLost(true);
+      throw error;
+    });
+    setMarked(true);
+  }
+
+  // After a lost answer a second try would be refused, as if someone else were to enter it.
+  if (!isMarked && !(isAnswerLost && delivery.enteredByHand)) {
     const isUnanswered = delivery.state === 'waiting' && delivery.wasOffered;
     return (
       <ConfirmSheet
         title={t('posting.byHand.title')}
         body={t('posting.byHand.markFirst', { source })}
-        confirm={{
-          label: t('posting.confirm'),
-          onPress: () => mark({ id: delivery.id }).then(() => setMarked(true)),
-        }}
+        confirm={{ label: t('posting.confirm'), onPress: confirm }}
         onClose={onClose}
       >
         {isUnanswered && <Notice text={t('posting.byHand.unanswered', { source })} />}

@@ -43,8 +43,9 @@ function Reviews({ delivery: { id: subjectId, officeId } }: { delivery: Delivery
 
 /** Where an item stands with the trading system, and what an administrator can do about it. */
 export function DeliveryPanel({ delivery }: { delivery: Delivery }) {
-  const { id, kind, state, source } = delivery;
-  const canAct = useMay('reconcile') && (state === 'waiting' || state === 'rejected');
+  const { id, kind, state, source, enteredByHand } = delivery;
+  const mayReconcile = useMay('reconcile');
+  const canAct = mayReconcile && (state === 'waiting' || state === 'rejected');
   const announce = useAnnounce();
   const resend = useCommand('resendPosting');
   const [asked, setAsked] = useState<'resend' | 'byHand' | null>(null);
@@ -77,6 +78,14 @@ export function DeliveryPanel({ delivery }: { delivery: Delivery }) {
           compact
           kind="outline"
           label={t('posting.byHand.title')}
+          onPress={() => setAsked('byHand')}
+        />
+      )}
+      {mayReconcile && enteredByHand && (
+        <Button
+          compact
+          kind="outline"
+          label={t('posting.byHand.showAgain')}
           onPress={() => setAsked('byHand')}
         />
       )}

@@ -118,6 +118,7 @@ export const posting = {
       'Mark it first, and enter it afterwards. Once marked, it counts as accepted, and Offdesk no longer sends it to {{source}}.',
     unanswered:
       '{{source}} was offered it and has not answered, so it may be there already. The next step says what to look for.',
+    showAgain: 'What to enter',
     marked: 'Now on the trading server',
     enter: 'Offdesk never sent it. Enter it on {{source}} now, unless someone already has.',
     lookFirst:

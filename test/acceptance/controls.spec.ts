@@ -1,6 +1,7 @@
 import { markOf } from '@/dev/trading/connector/marks';
 import { dayLabel } from '@/lib/labels/format';
 import { expect, test } from '../support/browserTest';
+import { loseNextAnswer } from '../support/formSteps';
 
 async function openGuardedDesk(brokerage) {
   await brokerage.dealer([], { role: 'admin' });
@@ -118,6 +119,35 @@ test('a posting that is offered while it is being marked is to be looked for fir
   await phone.expectAccessible();
   await phone.tap('OK');
   await expect(phone.sheet()).toHaveCount(0);
+});
+
+test('what to enter by hand is shown though the mark’s answer is lost', async ({
+  brokerage,
+  phone,
+  secondPhone,
+}) => {
+  const { account } = await brokerage.desk({ account: { source: 'live-1', login: '77' } });
+  const { id } = await brokerage.admin.post(account, 'deposit', '80');
+  await phone.signIn(brokerage.admin, `/transactions/${id}`);
+  await secondPhone.signIn(await brokerage.dealer([], { role: 'admin' }), `/transactions/${id}`);
+  for (const one of [phone, secondPhone]) await one.tap('Mark as entered by hand');
+  await loseNextAnswer(phone, 'markPostingEntered');
+  await phone.tap('Confirm');
+  await expect(phone.sheet()).toContainText(markOf(id));
+
+  // Only one of the two is told to enter it.
+  await secondPhone.tap('Confirm');
+  await expect(secondPhone.sheet()).toContainText('Someone has already dealt with this.');
+});
+
+test('what to enter by hand can be read again after a restart', async ({ brokerage, phone }) => {
+  const { account } = await brokerage.desk({ account: { source: 'live-1', login: '77' } });
+  const { id } = await brokerage.admin.post(account, 'deposit', '80');
+  await brokerage.admin.call('markPostingEntered', { id });
+  await phone.signIn(brokerage.admin, `/transactions/${id}`);
+  await phone.tap('What to enter');
+  await expect(phone.sheet()).toContainText('unless someone already has');
+  await expect(phone.sheet()).toContainText(markOf(id));
 });
 
 test('held events warn on Status, and are retried or dismissed', async ({ brokerage, phone }) => {
