@@ -24,6 +24,8 @@ import { ReceivingField } from './ReceivingField';
 interface Props {
   control: PostingControl;
   valued: ValuedAccount;
+  /** What is typed may be in the balance already. */
+  awaitsOutcome: boolean;
 }
 
 function previewOf(values: Partial<PostingFormValues>, { id, currency }: ValuedAccount['account']) {
@@ -58,7 +60,11 @@ function Direction({ control }: Pick<Props, 'control'>) {
   );
 }
 
-export function PostingFields({ control, valued: { account, accountState } }: Props) {
+export function PostingFields({
+  control,
+  valued: { account, accountState },
+  awaitsOutcome,
+}: Props) {
   const mayReconcile = useMay('reconcile');
   const values = useWatch({ control });
   const { value: type, onChange: setType } = useController({
@@ -128,7 +134,7 @@ export function PostingFields({ control, valued: { account, accountState } }: Pr
       )}
       <BeforeAfter
         before={accountState}
-        change={previewOf(values, account)}
+        change={awaitsOutcome ? null : previewOf(values, account)}
         names={[isTransfer || changeOf(type, 1).creditMinor === 0 ? 'balance' : 'credit']}
       />
     </>

@@ -107,7 +107,7 @@ function PostingForm({
           account.currency,
         )}
       />
-      <PostingFields control={form.control} valued={valued} />
+      <PostingFields control={form.control} valued={valued} awaitsOutcome={Boolean(earlier)} />
       <TrustLine reading={reading} />
       <UnknownNotices accountId={account.id} />
       {entry && (

@@ -47,6 +47,9 @@ test('cut after the commit: it is told as posted, and the form is closed', async
   phone,
 }) => {
   await postOverBadLine({ brokerage, phone }, afterCommit);
+  // The balance already has it, so the form must not add it a second time.
+  await expect(phone.text(/^Outcome unknown/)).toBeVisible();
+  await expect(phone.figure('change:balance')).toHaveText([/before500\.00 USD.*After—/]);
   await expectBlockedUntilTold(phone, 'Review', /was posted\. Do not post it again/);
   await expect(phone.button('New transaction')).toBeEnabled();
   expect(await brokerage.list('moneyTransactions')).toHaveLength(1);
