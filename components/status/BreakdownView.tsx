@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import type { BreakdownRow } from '@/domain/calls/status';
 import type { FigureName } from '@/domain/status/totals';
-import { useBreakdown } from '@/hooks/queries/status';
+import { useBreakdown, useStatusScope } from '@/hooks/queries/status';
 import { t } from '@/i18n';
 import { accountLine } from '@/lib/labels/directory';
 import { dotted, moneyLabel } from '@/lib/labels/format';
@@ -56,9 +56,12 @@ export function BreakdownView({ figure }: Props) {
   const [smallestFirst, setSmallestFirst] = useState(false);
   const reading = useBreakdown(figure, smallestFirst);
   const { head, data: rows = [] } = reading;
+  const { period } = useStatusScope();
+  const withPeriod = figure === 'settledPl';
+  const caption = dotted(withPeriod && t(`terms.period.${period}`), t('status.clientsResult'));
   const header = (
     <>
-      <StatusFilters withPeriod={figure === 'settledPl'}>
+      <StatusFilters withPeriod={withPeriod}>
         <Chip
           label={t('status.breakdown.smallestFirst')}
           selected={smallestFirst}
@@ -74,7 +77,7 @@ export function BreakdownView({ figure }: Props) {
               <Badge tone="warning" label={t('common.partial')} />
             )
           }
-          caption={isGainOrLoss(figure) ? t('status.clientsResult') : undefined}
+          caption={isGainOrLoss(figure) ? caption : undefined}
         />
       )}
     </>

@@ -23,7 +23,7 @@ const TILE_TONES = {
 const openBreakdown = (figure: FigureName) => router.navigate(`/breakdown/${figure}`);
 
 export function StatusTotals({ status, reading }: { status: Status; reading: Reading<Status> }) {
-  const { period } = useStatusScope();
+  const { accountType, period } = useStatusScope();
   const [office, otherOffice] = status.offices;
   const place = otherOffice
     ? t('status.allOfficesIn', { currency: status.currency })
@@ -35,7 +35,11 @@ export function StatusTotals({ status, reading }: { status: Status; reading: Rea
         label={t('terms.figure.equity')}
         figure={totalFigure(status, 'equity')}
         badge={<TrustBadge reading={reading} />}
-        caption={dotted(place, t('status.accounts', { count: status.accounts }))}
+        caption={dotted(
+          accountType !== 'live' && t(`status.withDemo.${accountType}`),
+          place,
+          t('status.accounts', { count: status.accounts }),
+        )}
         onPress={() => openBreakdown('equity')}
       />
       <Tiles

@@ -3,6 +3,7 @@ export const status = {
   accountType: 'Account type',
   period: 'Period for settled P/L',
   allOfficesIn: 'All offices, shown in {{currency}}',
+  withDemo: { demo: 'Demo only', all: 'Live and demo' },
   accounts_one: '{{count}} account',
   accounts_other: '{{count, number}} accounts',
   positions_one: '{{count}} position',

@@ -92,3 +92,23 @@ test('a breakdown pages to its end, where a rounding row makes it add up', async
   await expect(phone.text('0.12 USD')).toBeVisible();
   await expect(phone.button(/100030/)).toBeVisible();
 });
+
+test('a total names demo money and its period, whose chips may be out of view', async ({
+  brokerage,
+  phone,
+}) => {
+  await brokerage.desk();
+  await phone.signIn(brokerage.admin);
+  for (const [type, words] of [
+    ['Demo', 'Demo only'],
+    ['All', 'Live and demo'],
+  ]) {
+    await phone.tap(/^Account type/);
+    await phone.radio(type).click();
+    await expect(phone.figure('Equity')).toContainText(words);
+  }
+  await phone.tap(/^Period for settled/);
+  await phone.radio('Last month').click();
+  await phone.tap(/^Settled P/);
+  await expect(phone.figure('Total')).toContainText('Last month');
+});
