@@ -1,8 +1,11 @@
+import { setTimeout } from 'node:timers/promises';
 import { describe, expect } from 'vitest';
 import { ACCOUNTS_PER_ROSTER_PAGE } from '@/domain/records/rosters';
+import { runCall } from '@/functions/src/calls/runCall';
 import { rebuildTotals } from '@/functions/src/verify/rebuild';
 import { test } from '../support/serverTest';
 import { cfd } from '../support/symbols';
+import { withTransactions } from '../support/transactions';
 import { differencesIn } from '../support/verify';
 import { times, tradingDesk } from './scenes';
 
@@ -38,6 +41,31 @@ describe.concurrent('a ranking', () => {
     expect(await ranking(brokerage, 'settledPl')).toEqual([[100001, '9.00']]);
     expect(await ranking(brokerage, 'balance', { groupId: group.id })).toEqual([]);
     expect(await ranking(brokerage, 'balance', { groupId: vip.id })).toEqual([[100001, '5009.00']]);
+  });
+
+  test('reads a page once for all who ask at once, and again if that fails', async ({
+    brokerage,
+  }) => {
+    await brokerage.desk();
+    let reads = 0;
+    const slow = withTransactions(brokerage.server, (attempt, options) =>
+      brokerage.server.db.runTransaction((transaction) => {
+        async function getAll(...refs) {
+          if (!refs.some(({ path }) => path?.startsWith('rosters/')))
+            return transaction.getAll(...refs);
+          if (++reads === 1) throw new Error('Unavailable');
+          return setTimeout(300, await transaction.getAll(...refs));
+        }
+        return attempt({ getAll });
+      }, options),
+    );
+    const caller = { uid: brokerage.admin.id, signedInAtSec: Infinity };
+    const rank = () => runCall(slow, 'getBreakdown', caller, { figure: 'balance' });
+
+    await expect(rank()).rejects.toThrow('Unavailable');
+    const pages = await Promise.all(times(4, rank));
+    expect(pages.map(({ rows }) => rows.length)).toEqual([1, 1, 1, 1]);
+    expect(reads).toBe(2);
   });
 
   test('spans pages', async ({ brokerage }) => {

@@ -6,15 +6,18 @@ import type { Reader } from '../database/Reader';
 import { lacksLegs, unpackLine } from './line';
 
 /** The pages that a warm function has unpacked, by id. It holds no more than one ranking needs. */
-export type RosterCache = Map<string, { version: string; lines: RosterLine[] }>;
+export type RosterCache = Map<string, { version: string; lines: Promise<RosterLine[]> }>;
 
-async function readRosterPage(reader: Reader, id: string, version: string): Promise<RosterLine[]> {
+/** A page is kept from when it is asked for, or every dealer's call would read it after a cold start. */
+function readRosterPage(reader: Reader, id: string, version: string): Promise<RosterLine[]> {
   const { rosters } = reader.server;
   const known = rosters.get(id);
   if (known?.version === version) return known.lines;
-  const roster = await reader.get('rosters', id);
-  const lines = Object.entries(roster?.lines ?? {}).map((line) => unpackLine(...line));
+  const lines = reader
+    .get('rosters', id)
+    .then((roster) => Object.entries(roster?.lines ?? {}).map((line) => unpackLine(...line)));
   rosters.set(id, { version, lines });
+  lines.catch(() => rosters.delete(id));
   return lines;
 }
 
