@@ -1,4 +1,5 @@
 import { addDays } from 'date-fns/addDays';
+import { eachMonthOfInterval } from 'date-fns/eachMonthOfInterval';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
@@ -44,6 +45,16 @@ export const monthOf = (day: Day): Month => day.slice(0, 7);
 const toDay = (date: Date): Day => lightFormat(date, 'yyyy-MM-dd');
 
 export const shiftDay = (day: Day, days: number): Day => toDay(addDays(parseISO(day), days));
+
+export const earlierDay = (a: Day, b: Day): Day => (a < b ? a : b);
+
+/** Every month that a range touches. One that ends before it starts has none. */
+export const monthsOf = ({ from, to }: DayRange): Month[] =>
+  from > to
+    ? []
+    : eachMonthOfInterval({ start: parseISO(from), end: parseISO(to) })
+        .map(toDay)
+        .map(monthOf);
 
 /** Every day of the month that holds this one. */
 export const daysOfMonth = (day: Day): Day[] =>

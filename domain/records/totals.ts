@@ -83,5 +83,8 @@ export const writerIdOf = (source: string | null): string =>
 export const shareIdOf = (share: Share, ...parts: (string | number)[]): string =>
   [subledgerIdOf(share), writerIdOf(share.source), ...parts].join('_');
 
+export const accountMonthIdIn = (subledgerId: string, accountId: string, month: Month): string =>
+  `${accountId}_${month}_${subledgerId}`;
+
 export const accountMonthIdOf = (key: SubledgerKey & { accountId: string }, month: Month): string =>
-  `${key.accountId}_${month}_${subledgerIdOf(key)}`;
+  accountMonthIdIn(subledgerIdOf(key), key.accountId, month);

@@ -63,7 +63,7 @@ test.for([
   [{ edition: null }, /no Firestore database/],
   [{ edition: 'ENTERPRISE' }, /needs Standard/],
   [{ format: 2 }, /has format 2/],
-  [{ building: 0 }, /still building: accountMonths \([\w, ]+\)\.$/],
+  [{ building: 0 }, /still building: accounts \([\w, ]+\)\.$/],
   [{ hasRules: false }, /Strangers can read/],
   [{ allowsSignUp: true }, /Anyone can sign up/],
   [

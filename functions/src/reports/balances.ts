@@ -2,7 +2,7 @@ import type { Query } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { decimal } from '@/domain/decimal';
 import { QUERY_COMBINATIONS } from '@/domain/limits';
-import { chunk, groupBy, uniqueBy } from '@/domain/lists';
+import { chunk, uniqueBy } from '@/domain/lists';
 import type { Account } from '@/domain/records/directory';
 import {
   BALANCES_COLUMNS,
@@ -15,6 +15,7 @@ import { ratesUsedIn } from '@/domain/reports/rates';
 import { REPORT_LIMITS } from '@/domain/reports/terms';
 import type { Scope } from '@/domain/scope/scope';
 import { countAccounts, type Held } from '@/domain/status/totals';
+import { shiftDay } from '@/domain/time';
 import { sumValued } from '@/domain/valuation/valued';
 import { ACCOUNT_FIELDS } from '../database/accountFields';
 import type { Reader } from '../database/Reader';
@@ -55,16 +56,17 @@ async function readCandidates(reader: Reader, scope: Scope, after: number, most:
 /** The next accounts that were in the scope at the end of its last day, with what they held then. */
 async function readMembers(reader: Reader, scope: Scope, after: number, count: number) {
   const { to: day } = scope.range;
+  const since = { from: shiftDay(day, 1) };
   const subledgers = new Map(scope.subledgers.map((subledger) => [subledger.id, subledger]));
   const members: { account: Account; held: Held }[] = [];
   for (let last: number | undefined = after; last !== undefined && members.length < count;) {
     const most = Math.max(count - members.length, REPORT_LIMITS.page);
     const candidates = await readCandidates(reader, scope, last, most);
-    const ids = candidates.map(({ id }) => id);
-    const allMonths = await readAccountMonths(reader, ids, { from: day });
-    const byAccount = groupBy(allMonths, ({ accountId }) => accountId);
-    for (const account of candidates) {
-      const months = byAccount.get(account.id) ?? [];
+    const withMonths = candidates.map(async (account) => ({
+      account,
+      months: await readAccountMonths(reader, account, since),
+    }));
+    for (const { account, months } of await Promise.all(withMonths)) {
       const subledger = subledgers.get(subledgerIdAt(account, months, day) ?? '');
       if (subledger)
         members.push({ account, held: { subledger, ...heldAt(account, months, day) } });

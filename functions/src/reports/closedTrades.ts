@@ -24,7 +24,7 @@ async function readTotals(reader: Reader, { scope, account }: Subject, subledger
   const { range } = scope;
   if (account) {
     // An account only moves within its office and currency, so its earlier groups convert alike.
-    const months = await readAccountMonths(reader, [account.id], range);
+    const months = await readAccountMonths(reader, account, range);
     const sums = months
       .flatMap(({ closed = {} }) => Object.entries(closed))
       .filter(([on]) => on >= range.from && on <= range.to)

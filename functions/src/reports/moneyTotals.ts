@@ -45,7 +45,7 @@ export async function readMoneySums(
   const { scope, account, filters } = subject;
   // An account only moves within its office and currency, so its earlier groups convert alike.
   const months = account
-    ? await readAccountMonths(reader, [account.id], scope.range)
+    ? await readAccountMonths(reader, account, scope.range)
     : (await readSubledgerMonths(reader, subledger, scope.range)).months;
   const flows = sumFlows(months, scope.range);
   if (!(filters.type ?? filters.dealerId) || !flows.moneyCount) return { subledger, flows };

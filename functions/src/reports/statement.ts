@@ -32,7 +32,7 @@ export const runStatement = defineReport(
       order: ['day', 'occurredAt', 'accountSeq'],
     };
     const [months, market, { found, after }] = await Promise.all([
-      readAccountMonths(reader, [account.id], { from: scope.range.from }),
+      readAccountMonths(reader, account, { from: scope.range.from }),
       readMarketOn(reader, scope, scope.range.to),
       readRows(reader, stream, place?.after, size),
     ]);

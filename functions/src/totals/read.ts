@@ -1,27 +1,32 @@
 import { daysWithin, sumFlows, sumOfFlow } from '@/domain/ledger/flows';
 import { unique } from '@/domain/lists';
 import { sumMinor } from '@/domain/money';
+import type { Account } from '@/domain/records/directory';
 import { unpackLegs } from '@/domain/records/legs';
-import { shareIdOf } from '@/domain/records/totals';
+import { accountMonthIdIn, shareIdOf } from '@/domain/records/totals';
 import { rollForward } from '@/domain/reports/figures';
 import type { SubledgerHistory } from '@/domain/reports/officeSummary';
 import { sharesOf, type Scope, type Subledger } from '@/domain/scope/scope';
 import { valueSubledger, type SubledgerTotals } from '@/domain/status/totals';
-import { monthOf, shiftDay, type Day, type DayRange } from '@/domain/time';
+import { earlierDay, monthOf, monthsOf, shiftDay, type Day, type DayRange } from '@/domain/time';
 import { sumLegs } from '@/domain/valuation/legs';
 import type { Reader } from '../database/Reader';
 import { readMarketOn } from '../market/marketOn';
 import { readLegsOn } from './legs';
 
-/** Some accounts' day totals, for the months that a range touches. */
+/** An account's day totals in each group that has held it, for the months that a range touches. */
 export function readAccountMonths(
   reader: Reader,
-  accountIds: readonly string[],
-  range: { from: Day; to?: Day },
+  { id: accountId, createdAt, stays, subledgerIds }: Account,
+  { from, to = reader.today }: { from: Day; to?: Day },
 ) {
-  const since = reader.collection('accountMonths').where('month', '>=', monthOf(range.from));
-  const months = range.to ? since.where('month', '<=', monthOf(range.to)) : since;
-  return reader.listIn(months, 'accountId', accountIds);
+  const opened = reader.server.dayOf(createdAt);
+  const first = earlierDay(opened, stays[0]?.day ?? opened);
+  const months = monthsOf({ from: from > first ? from : first, to: earlierDay(to, reader.today) });
+  return reader.getAll(
+    'accountMonths',
+    months.flatMap((month) => subledgerIds.map((id) => accountMonthIdIn(id, accountId, month))),
+  );
 }
 
 export const readShares = (reader: Reader, subledger: Subledger) =>
