@@ -32,6 +32,14 @@ export function StatusFilters({ withPeriod = false, compact = false, children }:
       <ChipLine>
         {children}
         {compact && accountType}
+        {withPeriod && (
+          <ChoiceChip
+            title={t('status.period')}
+            options={periods}
+            value={scope.period}
+            onChange={(period) => setStatusFilters({ period })}
+          />
+        )}
         <OfficeChip
           value={scope.officeId}
           onChange={(officeId) => setStatusFilters({ officeId, groupId: null })}
@@ -41,14 +49,6 @@ export function StatusFilters({ withPeriod = false, compact = false, children }:
           value={scope.groupId}
           onChange={(groupId) => setStatusFilters({ groupId })}
         />
-        {withPeriod && (
-          <ChoiceChip
-            title={t('status.period')}
-            options={periods}
-            value={scope.period}
-            onChange={(period) => setStatusFilters({ period })}
-          />
-        )}
       </ChipLine>
       {!compact && accountType}
     </Column>

@@ -64,7 +64,7 @@ export const posting = {
     accepted: 'Accepted by {{source}}',
     byHand: 'Entered by hand',
     rejected: 'Rejected by {{source}}',
-    cancelled: 'Not sent: reversed before {{source}} booked it',
+    cancelled: 'Not sent, since it was reversed before {{source}} booked it',
   },
   unknown: {
     notice:
