@@ -7,6 +7,7 @@ import { rangeOfScope, type ScopeRequest } from '@/domain/schemas/scope';
 import { subledgersOf, type Scope } from '@/domain/scope/scope';
 import { PIVOT_CURRENCY } from '@/domain/valuation/Rates';
 import type { Reader } from '../database/Reader';
+import { readHeads } from '../market/read';
 
 async function officeIdsOf(reader: Reader, dealer: Dealer): Promise<string[]> {
   return may(dealer, 'see-all-offices')
@@ -41,6 +42,8 @@ export async function readScope(
   const [[offices, groups], preferences] = await Promise.all([
     readPlaces(reader, dealer, request),
     reader.get('preferences', dealer.id),
+    // Asked for now, so that they travel with the offices.
+    readHeads(reader, 'all'),
   ]);
   offices.sort((a, b) => ascending(a.code, b.code));
   groups.sort((a, b) => ascending(a.sortKey, b.sortKey) || ascending(a.id, b.id));

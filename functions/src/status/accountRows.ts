@@ -22,8 +22,11 @@ export function withAccountFigures<Row extends { accountId: string }>(
     await reader.preloadAccount(row.accountId);
     const account = await reader.require('accounts', row.accountId);
     const { number, clientId, clientName, type, status, openPositions } = account;
-    const valuation = valuationOf(account, await reader.require('groups', account.groupId), market);
-    const months = await readAccountMonths(reader, account, scope.range);
+    const [group, months] = await Promise.all([
+      reader.require('groups', account.groupId),
+      readAccountMonths(reader, account, scope.range),
+    ]);
+    const valuation = valuationOf(account, group, market);
     const own = months.filter((month) => inScope.has(subledgerIdOf(month)));
     return {
       ...row,
