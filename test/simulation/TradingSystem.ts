@@ -14,6 +14,7 @@ export class TradingSystem {
   booked = [];
   private correctable = [];
   private applied = new Set();
+  private rejected = new Set();
 
   constructor(
     private dice,
@@ -181,7 +182,9 @@ export class TradingSystem {
       );
       this.applyOnce(id, account, { balance, credit });
     }
-    if (!forgets)
-      this.emit({ kind: 'ack', posting: id, accepted, reason: accepted ? null : 'Busy' });
+    // A rejection ends the offers, so nothing would ask again for the answer that corrects it.
+    if (forgets && !this.rejected.has(id)) return;
+    if (!accepted) this.rejected.add(id);
+    this.emit({ kind: 'ack', posting: id, accepted, reason: accepted ? null : 'Busy' });
   }
 }
