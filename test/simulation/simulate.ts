@@ -1,5 +1,4 @@
 import assert from 'node:assert/strict';
-import { marginStateOf } from '@/domain/valuation/account';
 import { dump } from '../support/dump';
 import { cfd } from '../support/symbols';
 import { differencesIn } from '../support/verify';
@@ -96,7 +95,7 @@ async function settle(branch) {
 async function checkMarginWatch({ admin, list }) {
   const valued = { 'stop-out': 0, call: 0, near: 0, unknown: 0, negative: 0 };
   for (const { id, hasPositions, balanceMinor, creditMinor } of await list('accounts')) {
-    const state = marginStateOf((await admin.call('valueAccount', { id })).situation);
+    const { marginState: state } = await admin.call('valueAccount', { id });
     if (!hasPositions && balanceMinor + creditMinor < 0) valued.negative += 1;
     else if (state !== 'safe') valued[state] += 1;
   }
